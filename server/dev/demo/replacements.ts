@@ -1,0 +1,1 @@
+export async function seedReplacements(): Promise<void> {}

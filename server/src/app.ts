@@ -1,0 +1,18 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import type { Dependencies } from './context.ts';
+import { handleError } from './http/errorHandler.ts';
+import { createRequestLogger } from './http/requestLogger.ts';
+import { createApiRouter } from './http/router.ts';
+import { createSecurityHeaders } from './http/securityHeaders.ts';
+import { routes } from './modules/index.ts';
+
+export function createApp(dependencies: Dependencies): Express {
+  const app = express();
+  app.set('trust proxy', dependencies.trustedProxyCount);
+  app.set('etag', false);
+  app.use(createRequestLogger(dependencies.logger));
+  app.use(createSecurityHeaders(dependencies.publicUrl));
+  app.use('/api', compression(), createApiRouter(dependencies, routes), handleError);
+  return app;
+}

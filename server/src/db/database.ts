@@ -1,0 +1,46 @@
+import { userInfo } from 'node:os';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { StartupError } from '../config.ts';
+import type { DB } from './schema.generated.ts';
+
+pg.types.setTypeParser(pg.types.builtins.DATE, text => text);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+// pg reads the default user from $USER, which service managers and CI often leave unset.
+pg.defaults.user ??= userInfo().username;
+
+/** Unscoped access that bypasses row-level security. Department code gets a context instead. */
+export interface Database {
+  url: string;
+  pool: pg.Pool;
+  db: Kysely<DB>;
+}
+
+export async function connectDatabase(url: string, logger: Logger): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: 16,
+    connectionTimeoutMillis: 10_000,
+    options: '-c jit=off',
+  });
+  const logConnectionError = (error: Error): void => {
+    logger.warn({ reason: error.message }, 'Database connection lost');
+  };
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => client.on('error', logConnectionError));
+
+  try {
+    await pool.query('SELECT 1');
+  } catch (error) {
+    await pool.end();
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new StartupError(
+      `Cannot connect to PostgreSQL (${message || code}). Check DATABASE_URL.`,
+    );
+  }
+
+  const dialect = new PostgresDialect({ pool });
+  return { url, pool, db: new Kysely<DB>({ dialect, plugins: [new CamelCasePlugin()] }) };
+}

@@ -1,0 +1,15 @@
+import { sql, type RawBuilder } from 'kysely';
+
+/** True when `column`, a normalized search column, contains every word of `search`. */
+export function matchesSearch(column: string, search: string): RawBuilder<boolean> {
+  const conditions = search
+    .trim()
+    .split(/\s+/)
+    .map(word => sql`strpos(${sql.ref(column)}, normalize_search_text(${word})) > 0`);
+  return sql<boolean>`(${sql.join(conditions, sql` AND `)})`;
+}
+
+/** Like SQL's IN, but valid for an empty array and bound as one parameter. */
+export function isAnyOf(column: string, values: readonly string[]): RawBuilder<boolean> {
+  return sql<boolean>`${sql.ref(column)} = ANY(${values})`;
+}

@@ -1,0 +1,63 @@
+import { pipeline } from 'node:stream/promises';
+import cookieParser from 'cookie-parser';
+import express, { type RequestHandler, type Response, type Router } from 'express';
+import multer from 'multer';
+import type { Dependencies } from '../context.ts';
+import { authenticateSession } from '../modules/auth/authentication.ts';
+import { formatInstant } from '../time/zonedTime.ts';
+import { ApiError } from './errors.ts';
+import { fileResponseSchema, type FileResponse, type Route } from './route.ts';
+
+const MAX_JSON_BODY_SIZE = '1mb';
+
+function serializeJson(body: unknown, timeZone: string): string {
+  return JSON.stringify(body, function (this: Record<string, unknown>, key, value: unknown) {
+    // `value` has already been through Date.toJSON; `this[key]` has not.
+    const original = this[key];
+    return original instanceof Date ? formatInstant(original, timeZone) : value;
+  });
+}
+
+async function sendFile(response: Response, file: FileResponse): Promise<void> {
+  const content = await file.createContent();
+  if (file.fileName) response.attachment(file.fileName);
+  if (file.cacheControl) response.set('Cache-Control', file.cacheControl);
+  response.type(file.contentType);
+  if (Buffer.isBuffer(content)) response.send(content);
+  else await pipeline(content, response);
+}
+
+/** Authenticates first, so that an anonymous upload is never buffered. */
+function createUploadHandlers(dependencies: Dependencies, fileSize: number): RequestHandler[] {
+  const requireSession: RequestHandler = async (request, _response, next) => {
+    await authenticateSession(dependencies, request);
+    next();
+  };
+  const limits = { fileSize, files: 1, fields: 20 };
+  return [requireSession, multer({ limits, defParamCharset: 'utf8' }).single('file')];
+}
+
+function createRouteHandler(dependencies: Dependencies, route: Route): RequestHandler {
+  return async (request, response) => {
+    const { result, timeZone = 'UTC' } = await route.execute(dependencies, request, response);
+    response.status(route.status ?? 200).set('Cache-Control', 'no-store');
+    if (route.response === fileResponseSchema) await sendFile(response, result as FileResponse);
+    else if (result === undefined) response.end();
+    else response.type('json').send(serializeJson(route.response.parse(result), timeZone));
+  };
+}
+
+export function createApiRouter(dependencies: Dependencies, routes: Route[]): Router {
+  const router = express.Router();
+  router.use(express.json({ limit: MAX_JSON_BODY_SIZE }), cookieParser());
+  for (const route of routes) {
+    const uploadHandlers = route.maxUploadBytes
+      ? createUploadHandlers(dependencies, route.maxUploadBytes)
+      : [];
+    router[route.method](route.path, ...uploadHandlers, createRouteHandler(dependencies, route));
+  }
+  router.use(request => {
+    throw new ApiError(404, 'not_found', `No route for ${request.method} ${request.path}`);
+  });
+  return router;
+}

@@ -1,0 +1,48 @@
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { pino } from 'pino';
+import { createApp } from './app.ts';
+import { exitWithError, parseConfig } from './config.ts';
+import type { Dependencies } from './context.ts';
+import { connectDatabase } from './db/database.ts';
+import { migrateDatabase } from './db/migrate.ts';
+import { handleError } from './http/errorHandler.ts';
+import { createWebAppRouter } from './http/webApp.ts';
+import { startWorker } from './jobs/worker.ts';
+import { createSmtpMailer } from './mail/mailer.ts';
+import { createWebSocketPushGateway } from './modules/alerts/pushGateway.ts';
+import { jobHandlers } from './modules/index.ts';
+import { createDiskMediaStorage } from './modules/media/mediaStorage.ts';
+import { startServer } from './server.ts';
+import { systemClock } from './time/clock.ts';
+
+const WEB_DIRECTORY = fileURLToPath(new URL('../../web/dist', import.meta.url));
+
+async function main(): Promise<void> {
+  const config = parseConfig(process.env);
+  const logger = pino();
+  const database = await connectDatabase(config.DATABASE_URL, logger);
+  await migrateDatabase(database, logger);
+
+  const dependencies: Dependencies = {
+    database,
+    clock: systemClock,
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    pushGateway: createWebSocketPushGateway(database),
+    mediaStorage: createDiskMediaStorage(config.MEDIA_DIRECTORY),
+    logger,
+    authSecret: config.AUTH_SECRET,
+    publicUrl: config.PUBLIC_URL,
+    trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+  };
+  const app = createApp(dependencies).use(createWebAppRouter(WEB_DIRECTORY), handleError);
+  const worker = await startWorker(dependencies, jobHandlers);
+  const server = await startServer(app, dependencies, { port: config.PORT });
+  logger.info({ port: server.port }, 'Server listening');
+
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await Promise.all([server.stop(), worker.stop()]);
+  await database.pool.end();
+}
+
+main().catch(exitWithError);

@@ -1,0 +1,24 @@
+import { assetAlertKinds } from '../assets/alertKinds.ts';
+import { buildingAlertKinds } from '../buildings/alertKinds.ts';
+import { certificationAlertKinds } from '../certifications/alertKinds.ts';
+import { ppeAlertKinds } from '../ppe/alertKinds.ts';
+import { replacementAlertKinds } from '../replacements/alertKinds.ts';
+import { shiftAlertKinds } from '../shifts/alertKinds.ts';
+import { waterPointAlertKinds } from '../waterPoints/alertKinds.ts';
+import type { AlertKind } from './alertKind.ts';
+
+const alertKinds: AlertKind[] = [
+  ...assetAlertKinds,
+  ...buildingAlertKinds,
+  ...certificationAlertKinds,
+  ...ppeAlertKinds,
+  ...replacementAlertKinds,
+  ...shiftAlertKinds,
+  ...waterPointAlertKinds,
+];
+
+export function getAlertKind(name: string): AlertKind {
+  const kind = alertKinds.find(candidate => candidate.name === name);
+  if (!kind) throw new Error(`Alert kind "${name}" is not registered`);
+  return kind;
+}

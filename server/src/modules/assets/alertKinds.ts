@@ -1,0 +1,3 @@
+import type { AlertKind } from '../alerts/alertKind.ts';
+
+export const assetAlertKinds: AlertKind[] = [];

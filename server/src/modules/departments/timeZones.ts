@@ -1,0 +1,43 @@
+import type { Province } from '../../db/schema.generated.ts';
+
+export const CANADIAN_TIME_ZONES = [
+  'America/St_Johns',
+  'America/Goose_Bay',
+  'America/Halifax',
+  'America/Glace_Bay',
+  'America/Moncton',
+  'America/Blanc-Sablon',
+  'America/Toronto',
+  'America/Iqaluit',
+  'America/Atikokan',
+  'America/Winnipeg',
+  'America/Rankin_Inlet',
+  'America/Resolute',
+  'America/Regina',
+  'America/Swift_Current',
+  'America/Edmonton',
+  'America/Cambridge_Bay',
+  'America/Inuvik',
+  'America/Creston',
+  'America/Dawson_Creek',
+  'America/Fort_Nelson',
+  'America/Whitehorse',
+  'America/Dawson',
+  'America/Vancouver',
+] as const;
+
+export const SUGGESTED_TIME_ZONES: Record<Province, (typeof CANADIAN_TIME_ZONES)[number]> = {
+  AB: 'America/Edmonton',
+  BC: 'America/Vancouver',
+  MB: 'America/Winnipeg',
+  NB: 'America/Moncton',
+  NL: 'America/St_Johns',
+  NS: 'America/Halifax',
+  NT: 'America/Edmonton',
+  NU: 'America/Iqaluit',
+  ON: 'America/Toronto',
+  PE: 'America/Halifax',
+  QC: 'America/Toronto',
+  SK: 'America/Regina',
+  YT: 'America/Whitehorse',
+};

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import type { DepartmentContext, Dependencies, MemberContext, Session } from '../../context.ts';
+import { ApiError } from '../../http/errors.ts';
+import { defineJobType, enqueueJob } from '../../jobs/job.ts';
+import { composeInvitationMail } from './messages.ts';
+import { linkInvitedMembers, selectMembers, updateMemberRow } from './queries.ts';
+import type { Member } from './schemas.ts';
+import { getMember } from './service.ts';
+
+const invitationJobSchema = z.object({ memberId: z.uuid(), inviterName: z.string() });
+
+export const SEND_INVITATION_JOB = defineJobType('send_invitation', invitationJobSchema);
+
+export async function inviteMember(context: MemberContext, id: string): Promise<Member> {
+  const member = await getMember(context, id);
+  if (!member.email || !member.active || member.authSubject) {
+    throw new ApiError(
+      409,
+      'member_not_invitable',
+      `Member ${id} has no email, is inactive or already has an account`,
+    );
+  }
+  await updateMemberRow(context.db, id, { invitedAt: context.now });
+  await enqueueJob(
+    context,
+    SEND_INVITATION_JOB,
+    { memberId: id, inviterName: context.actor.displayName },
+    { key: id },
+  );
+  return getMember(context, id);
+}
+
+export async function revokeInvitation(context: DepartmentContext, id: string): Promise<Member> {
+  await updateMemberRow(context.db, id, { invitedAt: null });
+  return getMember(context, id);
+}
+
+export async function sendInvitation(
+  context: DepartmentContext,
+  { memberId, inviterName }: z.infer<typeof invitationJobSchema>,
+): Promise<void> {
+  const { email, invitedAt, language } = await getMember(context, memberId);
+  if (!email || !invitedAt) return;
+  const { mailer, publicUrl } = context.services;
+  const departmentName = context.department.name;
+  await mailer.send({
+    to: email,
+    ...composeInvitationMail(language, { inviterName, departmentName, publicUrl }),
+  });
+}
+
+/** Accepts the invitations sent to the account's address, then lists its active members. */
+export async function claimMemberships(
+  { database }: Dependencies,
+  { email, accountId }: Omit<Session, 'id'>,
+): Promise<Member[]> {
+  await linkInvitedMembers(database.db, email, accountId);
+  return selectMembers(database.db, { accountId, active: true });
+}

@@ -1,0 +1,31 @@
+import type { Language } from '../db/schema.generated.ts';
+import type { CalendarDate } from './calendarDate.ts';
+import type { LocalDateTime } from './zonedTime.ts';
+
+function createDateFormatter(
+  options: Intl.DateTimeFormatOptions,
+): (date: CalendarDate, language: Language) => string {
+  // The input is already local, so it is formatted as UTC to avoid any conversion.
+  const french = new Intl.DateTimeFormat('fr-CA', { ...options, timeZone: 'UTC' });
+  const english = new Intl.DateTimeFormat('en-CA', { ...options, timeZone: 'UTC' });
+  return (date, language) => {
+    const midnight = new Date(date.slice(0, 10));
+    return language === 'fr'
+      ? french.format(midnight).replace(/\b1 /, '1er ')
+      : english.format(midnight);
+  };
+}
+
+/** `15 janvier 2027`, `January 15, 2027`. */
+export const formatDate = createDateFormatter({ dateStyle: 'long' });
+
+/** `vendredi 15 janvier`, `Friday, January 15`. */
+export const formatDay = createDateFormatter({ weekday: 'long', day: 'numeric', month: 'long' });
+
+/** `18 h 30`, `18:30`. */
+export function formatTime(dateTime: LocalDateTime, language: Language): string {
+  const time = dateTime.slice(11, 16);
+  if (language === 'en') return time;
+  const [hours, minutes] = time.split(':');
+  return minutes === '00' ? `${Number(hours)} h` : `${Number(hours)} h ${minutes}`;
+}
