@@ -1,0 +1,7 @@
+import type { MapServices } from '../../src/platform/map';
+
+export type FakeMapServices = MapServices;
+
+export function createFakeMapServices(): FakeMapServices {
+  return {};
+}

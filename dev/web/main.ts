@@ -1,0 +1,6 @@
+import './iconFont.css';
+import { mountApp } from '../../web/mountApp';
+import { browserPlatform } from '../../web/platform';
+import { TestLoginPicker } from '../TestLoginPicker';
+
+mountApp({ ...browserPlatform, SignInFooter: TestLoginPicker });

@@ -1,0 +1,35 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStationOptions } from '../hooks/stations';
+import { useStationFilter } from '../hooks/useStationFilter';
+import { Chip } from './common/Chip';
+import { SelectSheet } from './common/SelectSheet';
+
+/** Edits the shared station filter. Hidden in a department with one station. */
+export function StationFilter(): ReactNode {
+  const { t } = useTranslation();
+  const { stationId, setStationId } = useStationFilter();
+  const stationOptions = useStationOptions();
+  const [isOpen, setIsOpen] = useState(false);
+  if (stationOptions.length < 2) return null;
+
+  const selected = stationOptions.find(option => option.value === stationId);
+  return (
+    <>
+      <Chip
+        label={selected?.label ?? t('common.stations')}
+        trailingIcon="chevron-down"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <SelectSheet
+          title={t('common.station')}
+          options={[{ value: '', label: t('common.allStations') }, ...stationOptions]}
+          value={stationId ?? ''}
+          onSelect={value => setStationId(value || undefined)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { THEMES } from '../constants/themes';
+import { usePreferencesStore } from '../store/preferencesStore';
+
+export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  const preference = usePreferencesStore(state => state.theme);
+  const systemScheme = useColorScheme();
+  const isDark = (preference === 'automatic' ? systemScheme : preference) === 'dark';
+  return (
+    <PaperProvider theme={isDark ? THEMES.dark : THEMES.light}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </PaperProvider>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { RADIUS } from '../constants/dimensions';
+import type { ToastContent } from '../services/toast';
+import { Notice } from './common/Notice';
+
+/** Clears the bottom bar and a pinned action. */
+const BOTTOM_OFFSET = 96;
+
+function ToastMessage({ message, tone = 'success', action }: ToastContent): ReactNode {
+  function runAction(): void {
+    Toast.hide();
+    action?.onPress();
+  }
+  return (
+    <View style={[styles.toast, !action && styles.passive]}>
+      <Notice
+        tone={tone}
+        message={message}
+        action={action && { label: action.label, onPress: runAction }}
+      />
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  message: ({ isVisible, props }) => isVisible && <ToastMessage {...(props as ToastContent)} />,
+};
+
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="message"
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    width: '92%',
+    maxWidth: 440,
+    borderRadius: RADIUS.control,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.22)',
+  },
+  passive: { pointerEvents: 'none' },
+});

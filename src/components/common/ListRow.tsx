@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TOUCH_TARGET } from '../../constants/dimensions';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** A status or a value. A pressable row without one shows a chevron. */
+  trailing?: ReactNode;
+  /** A button or switch, placed beside the pressable area rather than inside it. */
+  control?: ReactNode;
+  onPress?(): void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  control,
+  onPress,
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <Text variant="bodyStrong">{title}</Text>
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+      </View>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {onPress && !trailing && !control && <Icon name="chevron-right" />}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable style={styles.content} onPress={onPress}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {control ? <View style={styles.control}>{control}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: TOUCH_TARGET.field,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  text: { flex: 1 },
+  trailing: { maxWidth: '45%' },
+  control: { flexDirection: 'row', alignItems: 'center', paddingRight: 10 },
+});

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { ColorName } from '../../constants/colors';
+import { TEXT_VARIANTS, type TextVariant } from '../../constants/typography';
+import { useAppTheme } from '../../hooks/useAppTheme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  /** Defaults to grey for the `secondary` and `caption` variants. */
+  color?: ColorName;
+}
+
+export function Text({ variant = 'body', color, style, ...props }: TextProps): ReactNode {
+  const { colors } = useAppTheme();
+  const defaultColor =
+    variant === 'secondary' || variant === 'caption' ? 'onSurfaceVariant' : 'onSurface';
+  return (
+    <NativeText
+      {...props}
+      style={[TEXT_VARIANTS[variant], { color: colors[color ?? defaultColor] }, style]}
+    />
+  );
+}

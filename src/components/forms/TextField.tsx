@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useFormField } from '../../hooks/useFormField';
+import { TextInput, type TextInputProps } from '../common/TextInput';
+import { Field, type FieldProps } from './Field';
+
+export const EMAIL_INPUT_PROPS: TextInputProps = {
+  inputMode: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+};
+
+export function TextField({
+  name,
+  label,
+  hint,
+  isOptional,
+  ...inputProps
+}: FieldProps & TextInputProps): ReactNode {
+  const { value, error, setValue } = useFormField<string>(name);
+  return (
+    <Field label={label} hint={hint} isOptional={isOptional} error={error}>
+      <TextInput
+        aria-label={label}
+        value={value}
+        hasError={error !== undefined}
+        onChangeText={setValue}
+        {...inputProps}
+      />
+    </Field>
+  );
+}

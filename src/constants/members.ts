@@ -1,0 +1,2 @@
+export const ROLES = ['firefighter', 'officer', 'prevention', 'admin'] as const;
+export const EMPLOYMENTS = ['part_time', 'full_time'] as const;

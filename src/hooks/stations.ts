@@ -1,0 +1,33 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { listStations, type Station } from '../services/stations';
+import type { Option } from '../utils/options';
+import { canManageStation } from '../utils/permissions';
+import type { QueryDefinition } from './queryTypes';
+import { useMembership } from './useMembership';
+
+export const stationsQuery: QueryDefinition<Station[]> = {
+  queryKey: ['stations'],
+  queryFn: listStations,
+};
+
+export function useStations(): UseQueryResult<Station[]> {
+  return useQuery(stationsQuery);
+}
+
+export function useStationNameLookup(): (id: string) => string {
+  const { data: stations } = useStations();
+  return id => stations?.find(station => station.id === id)?.name ?? '';
+}
+
+export function useStationOptions(): Option[] {
+  const { data: stations = [] } = useStations();
+  return stations
+    .filter(station => !station.archived)
+    .map(({ id, name }) => ({ value: id, label: name }));
+}
+
+/** The stations whose records the member may edit. */
+export function useManagedStationOptions(): Option[] {
+  const { member } = useMembership();
+  return useStationOptions().filter(option => canManageStation(member, option.value));
+}

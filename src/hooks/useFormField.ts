@@ -1,0 +1,18 @@
+import { useField, useFormikContext } from 'formik';
+
+interface FormField<Value> {
+  value: Value;
+  /** Set only after a submit attempt, so that no field is marked while it is first being typed. */
+  error: string | undefined;
+  setValue(value: Value): void;
+}
+
+export function useFormField<Value>(name: string): FormField<Value> {
+  const { submitCount } = useFormikContext();
+  const [{ value }, { error }, helpers] = useField<Value>(name);
+  return {
+    value,
+    error: submitCount > 0 && typeof error === 'string' ? error : undefined,
+    setValue: newValue => void helpers.setValue(newValue),
+  };
+}

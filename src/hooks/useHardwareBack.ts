@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Handles the Android back button for a step that is outside the navigator. */
+export function useHardwareBack(onBack: () => void): void {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+}

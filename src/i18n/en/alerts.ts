@@ -1,0 +1,3 @@
+import type { alerts as french } from '../fr/alerts';
+
+export const alerts: typeof french = {};

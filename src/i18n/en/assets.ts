@@ -1,0 +1,3 @@
+import type { assets as french } from '../fr/assets';
+
+export const assets: typeof french = {};

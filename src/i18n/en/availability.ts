@@ -1,0 +1,3 @@
+import type { availability as french } from '../fr/availability';
+
+export const availability: typeof french = {};

@@ -1,0 +1,41 @@
+import type { departments as french } from '../fr/departments';
+
+export const departments: typeof french = {
+  welcomeTitle: 'Welcome to Tocsin',
+  welcomeMessage: 'Your account is not linked to a department yet.',
+  waitingTitle: 'Waiting for invitation',
+  waitingMessage:
+    'Ask your administrator to invite {{email}}. Your department will open here automatically.',
+  create: 'Create department',
+  createMessage: 'You will be its administrator and can invite your team.',
+  createSubmit: 'Create the department',
+  name: 'Department name',
+  namePlaceholder: 'Your municipality’s fire department',
+  province: 'Province or territory',
+  firstStationName: 'First station name',
+  firstStationPlaceholder: 'Station 1',
+  ownName: 'Your name',
+  provinces: {
+    AB: 'Alberta',
+    BC: 'British Columbia',
+    MB: 'Manitoba',
+    NB: 'New Brunswick',
+    NL: 'Newfoundland and Labrador',
+    NS: 'Nova Scotia',
+    NT: 'Northwest Territories',
+    NU: 'Nunavut',
+    ON: 'Ontario',
+    PE: 'Prince Edward Island',
+    QC: 'Quebec',
+    SK: 'Saskatchewan',
+    YT: 'Yukon',
+  },
+  errors: {
+    last_station: 'The department must keep at least one station',
+    rank_in_use: 'Members still hold this rank',
+    rank_name_taken: 'A rank already has this name',
+    skill_code_taken: 'A skill already has this code',
+    skill_name_taken: 'A skill already has this name',
+    station_name_taken: 'A station already has this name',
+  },
+};

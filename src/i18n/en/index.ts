@@ -1,0 +1,45 @@
+import { administration } from './administration';
+import { alerts } from './alerts';
+import { assets } from './assets';
+import { auth } from './auth';
+import { availability } from './availability';
+import { common } from './common';
+import { dashboard } from './dashboard';
+import { departments } from './departments';
+import { inspections } from './inspections';
+import { labels } from './labels';
+import { media } from './media';
+import { members } from './members';
+import { ppe } from './ppe';
+import { prevention } from './prevention';
+import { replacements } from './replacements';
+import { reports } from './reports';
+import { settings } from './settings';
+import { shifts } from './shifts';
+import { sync } from './sync';
+import { training } from './training';
+import { waterPoints } from './waterPoints';
+
+export const en = {
+  administration,
+  alerts,
+  assets,
+  auth,
+  availability,
+  common,
+  dashboard,
+  departments,
+  inspections,
+  labels,
+  media,
+  members,
+  ppe,
+  prevention,
+  replacements,
+  reports,
+  settings,
+  shifts,
+  sync,
+  training,
+  waterPoints,
+};

@@ -1,0 +1,3 @@
+import type { inspections as french } from '../fr/inspections';
+
+export const inspections: typeof french = {};

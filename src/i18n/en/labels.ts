@@ -1,0 +1,3 @@
+import type { labels as french } from '../fr/labels';
+
+export const labels: typeof french = {};

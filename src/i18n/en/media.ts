@@ -1,0 +1,3 @@
+import type { media as french } from '../fr/media';
+
+export const media: typeof french = {};

@@ -1,0 +1,3 @@
+import type { shifts as french } from '../fr/shifts';
+
+export const shifts: typeof french = {};

@@ -1,0 +1,3 @@
+import type { sync as french } from '../fr/sync';
+
+export const sync: typeof french = {};

@@ -1,0 +1,3 @@
+import type { training as french } from '../fr/training';
+
+export const training: typeof french = {};

@@ -1,0 +1,127 @@
+import { useContext, type ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { FAB } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, type Action } from '../components/common/Button';
+import { OfflineBanner } from '../components/OfflineBanner';
+import { useAppTheme } from '../hooks/useAppTheme';
+import { useLayoutSize } from '../hooks/useLayoutSize';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { ScreenFrameContext } from './screenFrameContext';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+const MAX_WIDTHS = { narrow: 680, standard: 1120, full: undefined };
+
+export interface ScreenProps extends ScreenHeaderProps {
+  /** Stays under the header while the content scrolls: search, tabs, filters. */
+  toolbar?: ReactNode;
+  /** "Add": a floating button on phones, and a header button on wider screens. */
+  addAction?: Action;
+  /** Pinned at the bottom, above the keyboard: the screen's main action. */
+  footer?: ReactNode;
+  /** Omits the scroll view, for a child that scrolls or fills the screen, such as a list or map. */
+  containsList?: boolean;
+  canRefresh?: boolean;
+  width?: keyof typeof MAX_WIDTHS;
+  children: ReactNode;
+}
+
+export function Screen({
+  toolbar,
+  addAction,
+  footer,
+  containsList,
+  canRefresh = true,
+  width = 'standard',
+  headerActions,
+  children,
+  ...headerProps
+}: ScreenProps): ReactNode {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const pullToRefresh = usePullToRefresh();
+  const isCompact = useLayoutSize() === 'compact';
+  const bottomInset = useContext(ScreenFrameContext).hasBottomBar ? 0 : insets.bottom;
+  const column = [
+    styles.column,
+    { maxWidth: MAX_WIDTHS[width], paddingHorizontal: isCompact ? 16 : 24 },
+  ];
+  const hasFloatingButton = addAction !== undefined && isCompact;
+
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[
+        styles.fill,
+        { paddingTop: insets.top + (isCompact ? 0 : 8), paddingRight: insets.right },
+      ]}
+    >
+      <View style={column}>
+        <ScreenHeader
+          {...headerProps}
+          headerActions={
+            <>
+              {headerActions}
+              {addAction && !isCompact && <Button icon="plus" {...addAction} />}
+            </>
+          }
+        />
+        <OfflineBanner />
+        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      </View>
+
+      <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>
+        {containsList ? (
+          <View style={[column, styles.fill]}>{children}</View>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={canRefresh ? <RefreshControl {...pullToRefresh} /> : undefined}
+            contentContainerStyle={[
+              column,
+              styles.content,
+              hasFloatingButton && styles.clearOfFloatingButton,
+            ]}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {hasFloatingButton && (
+          <FAB
+            icon={addAction.icon ?? 'plus'}
+            accessibilityLabel={addAction.label}
+            style={styles.floatingButton}
+            onPress={() => addAction.onPress()}
+          />
+        )}
+      </View>
+
+      {footer ? (
+        <View
+          style={[
+            styles.footer,
+            {
+              backgroundColor: colors.surface,
+              borderColor: colors.outlineVariant,
+              paddingBottom: bottomInset,
+            },
+          ]}
+        >
+          <View style={[column, styles.footerContent]}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  toolbar: { gap: 12, paddingBottom: 12 },
+  content: { gap: 16, paddingBottom: 24 },
+  clearOfFloatingButton: { paddingBottom: 88 },
+  floatingButton: { position: 'absolute', right: 16, bottom: 16 },
+  footer: { borderTopWidth: 1 },
+  footerContent: { maxWidth: MAX_WIDTHS.narrow, gap: 12, paddingVertical: 12 },
+});

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useContext, useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../components/common/IconButton';
+import { Text } from '../components/common/Text';
+import { ScreenFrameContext } from './screenFrameContext';
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** Grey text above the title. */
+  overline?: string;
+  subtitle?: string;
+  headerActions?: ReactNode;
+  backIcon?: 'arrow-left' | 'close';
+}
+
+export function ScreenHeader({
+  title,
+  overline,
+  subtitle,
+  headerActions,
+  backIcon = 'arrow-left',
+}: ScreenHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isTopLevel } = useContext(ScreenFrameContext);
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <View style={styles.header}>
+      {!isTopLevel && (
+        <View style={styles.back}>
+          <IconButton icon={backIcon} label={t('common.back')} onPress={navigation.goBack} />
+        </View>
+      )}
+      <View style={styles.titles}>
+        {overline ? <Text variant="secondary">{overline}</Text> : null}
+        <Text role="heading" variant={isTopLevel ? 'title' : 'heading'} maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+      </View>
+      {headerActions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 64, paddingVertical: 8 },
+  back: { marginLeft: -12 },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,82 @@
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Icon } from '../components/common/Icon';
+import { Logo } from '../components/common/Logo';
+import { Text } from '../components/common/Text';
+import { Touchable } from '../components/common/Touchable';
+import { OwnProfileRow } from '../components/OwnProfileRow';
+import { RADIUS } from '../constants/dimensions';
+import { useAppTheme } from '../hooks/useAppTheme';
+import { useMembership } from '../hooks/useMembership';
+import type { NavigationItem } from '../navigation/routeDefinition';
+
+function SidebarItem({ item }: { item: NavigationItem }): ReactNode {
+  const { colors } = useAppTheme();
+  const { label, icon, isActive, onPress } = item;
+  return (
+    <Touchable
+      role="link"
+      aria-label={label}
+      aria-current={isActive ? 'page' : undefined}
+      accessibilityState={{ selected: isActive }}
+      style={[styles.item, isActive && { backgroundColor: colors.primary }]}
+      onPress={onPress}
+    >
+      <Icon name={icon} size={20} color={isActive ? 'onPrimary' : 'onSurfaceVariant'} />
+      <Text
+        variant="secondaryMedium"
+        color={isActive ? 'onPrimary' : 'onSurface'}
+        style={styles.itemLabel}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function Sidebar({ items }: { items: NavigationItem[] }): ReactNode {
+  const { t } = useTranslation();
+  const { department } = useMembership();
+  return (
+    <View style={styles.sidebar}>
+      <View style={styles.brand}>
+        <Logo size={40} />
+        <View style={styles.brandText}>
+          <Text variant="figure">Tocsin</Text>
+          <Text variant="caption">{department.name}</Text>
+        </View>
+      </View>
+      <ScrollView contentContainerStyle={styles.items}>
+        {items.map((item, index) => (
+          <Fragment key={item.routeName}>
+            {index > 0 && item.group !== items[index - 1]?.group && (
+              <Text variant="caption" style={styles.groupTitle}>
+                {t(`common.navigation.groups.${item.group}`)}
+              </Text>
+            )}
+            <SidebarItem item={item} />
+          </Fragment>
+        ))}
+      </ScrollView>
+      <OwnProfileRow />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sidebar: { flex: 1, width: 232, paddingBottom: 8 },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 20, paddingBottom: 16 },
+  brandText: { flex: 1 },
+  items: { gap: 2, paddingHorizontal: 12 },
+  groupTitle: { paddingHorizontal: 14, paddingTop: 14, paddingBottom: 4 },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 42,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.capsule,
+  },
+  itemLabel: { flex: 1, fontSize: 15 },
+});

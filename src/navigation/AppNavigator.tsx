@@ -1,0 +1,83 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+import { useAccountRefresh } from '../hooks/useAccountRefresh';
+import { useAppTheme } from '../hooks/useAppTheme';
+import { useLayoutSize } from '../hooks/useLayoutSize';
+import { useNotifications } from '../hooks/useNotifications';
+import { useOfflineSupport } from '../hooks/useOfflineSupport';
+import { joinDetails } from '../utils/text';
+import { AppShell } from './AppShell';
+import { linking } from './linking';
+import { navigationRef } from './navigationRef';
+import { routes, type RouteParams } from './routes';
+import { ScreenFrame } from './ScreenFrame';
+import { RouteTableContext } from './useNavigationItems';
+
+type RouteName = keyof RouteParams;
+
+const Stack = createNativeStackNavigator<RouteParams>();
+const ROUTE_NAMES = Object.keys(routes) as RouteName[];
+
+/** The destination nearest the top of the stack. */
+function findActiveDestination(stack: readonly { name: string }[]): string | undefined {
+  return stack.filter(({ name }) => routes[name as RouteName].destination).at(-1)?.name;
+}
+
+/** Work that lasts as long as a member is signed in. */
+function BackgroundTasks(): ReactNode {
+  useAccountRefresh();
+  useOfflineSupport();
+  useNotifications();
+  return null;
+}
+
+export default function AppNavigator(): ReactNode {
+  const { dark, colors } = useAppTheme();
+  const isCompact = useLayoutSize() === 'compact';
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [dark, colors],
+  );
+
+  function isOpenedFromBar(name: RouteName): boolean {
+    const { destination } = routes[name];
+    return name === 'More' || Boolean(isCompact ? destination?.isTab : destination);
+  }
+
+  return (
+    <RouteTableContext value={routes}>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={navigationTheme}
+        linking={linking}
+        documentTitle={{ formatter: options => joinDetails(options?.title, 'Tocsin') }}
+      >
+        <Stack.Navigator
+          initialRouteName="Home"
+          screenOptions={({ route }) => ({
+            headerShown: false,
+            animation: isOpenedFromBar(route.name) ? 'none' : 'default',
+          })}
+          layout={({ state, children }) => (
+            <AppShell activeRouteName={findActiveDestination(state.routes)}>{children}</AppShell>
+          )}
+          screenLayout={({ route, children }) => (
+            <ScreenFrame routeName={route.name} definition={routes[route.name]}>
+              {children}
+            </ScreenFrame>
+          )}
+        >
+          {ROUTE_NAMES.map(name => (
+            <Stack.Screen key={name} name={name} component={routes[name].component} />
+          ))}
+        </Stack.Navigator>
+        <BackgroundTasks />
+      </NavigationContainer>
+    </RouteTableContext>
+  );
+}

@@ -1,0 +1,23 @@
+import { lazy, Suspense, type ReactNode } from 'react';
+import { MembershipContext } from '../hooks/useMembership';
+import { selectMembership, useSessionStore } from '../store/sessionStore';
+import AppNavigator from './AppNavigator';
+
+const SignInScreen = lazy(() => import('../screens/auth/SignInScreen'));
+const WelcomeScreen = lazy(() => import('../screens/auth/WelcomeScreen'));
+
+/** The navigator mounts only for a member, so a deep link survives the sign-in that precedes it. */
+export function SessionSwitch(): ReactNode {
+  const isRestored = useSessionStore(state => state.isRestored);
+  const email = useSessionStore(state => state.account?.email);
+  const membership = useSessionStore(selectMembership);
+
+  if (!isRestored) return null;
+  if (!membership)
+    return <Suspense>{email ? <WelcomeScreen email={email} /> : <SignInScreen />}</Suspense>;
+  return (
+    <MembershipContext value={membership}>
+      <AppNavigator key={membership.member.id} />
+    </MembershipContext>
+  );
+}

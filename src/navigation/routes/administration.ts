@@ -1,0 +1,5 @@
+import type { RouteTable } from '../routeDefinition';
+
+export type AdministrationRouteParams = Record<never, never>;
+
+export const administrationRoutes: RouteTable<AdministrationRouteParams> = {};

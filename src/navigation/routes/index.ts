@@ -1,0 +1,63 @@
+import type { RouteTable } from '../routeDefinition';
+import { administrationRoutes, type AdministrationRouteParams } from './administration';
+import { alertRoutes, type AlertRouteParams } from './alerts';
+import { assetRoutes, type AssetRouteParams } from './assets';
+import { availabilityRoutes, type AvailabilityRouteParams } from './availability';
+import { dashboardRoutes, type DashboardRouteParams } from './dashboard';
+import { inspectionRoutes, type InspectionRouteParams } from './inspections';
+import { labelRoutes, type LabelRouteParams } from './labels';
+import { mediaRoutes, type MediaRouteParams } from './media';
+import { memberRoutes, type MemberRouteParams } from './members';
+import { ppeRoutes, type PpeRouteParams } from './ppe';
+import { preventionRoutes, type PreventionRouteParams } from './prevention';
+import { replacementRoutes, type ReplacementRouteParams } from './replacements';
+import { reportRoutes, type ReportRouteParams } from './reports';
+import { settingsRoutes, type SettingsRouteParams } from './settings';
+import { shellRoutes, type ShellRouteParams } from './shell';
+import { shiftRoutes, type ShiftRouteParams } from './shifts';
+import { syncRoutes, type SyncRouteParams } from './sync';
+import { trainingRoutes, type TrainingRouteParams } from './training';
+import { waterPointRoutes, type WaterPointRouteParams } from './waterPoints';
+
+export type RouteParams = DashboardRouteParams &
+  ShiftRouteParams &
+  ReplacementRouteParams &
+  AvailabilityRouteParams &
+  MemberRouteParams &
+  TrainingRouteParams &
+  AssetRouteParams &
+  PpeRouteParams &
+  LabelRouteParams &
+  InspectionRouteParams &
+  PreventionRouteParams &
+  WaterPointRouteParams &
+  ReportRouteParams &
+  AdministrationRouteParams &
+  SettingsRouteParams &
+  AlertRouteParams &
+  SyncRouteParams &
+  MediaRouteParams &
+  ShellRouteParams;
+
+/** Within a navigation group, destinations appear in this order. */
+export const routes: RouteTable<RouteParams> = {
+  ...dashboardRoutes,
+  ...shiftRoutes,
+  ...replacementRoutes,
+  ...availabilityRoutes,
+  ...memberRoutes,
+  ...trainingRoutes,
+  ...assetRoutes,
+  ...ppeRoutes,
+  ...labelRoutes,
+  ...inspectionRoutes,
+  ...preventionRoutes,
+  ...waterPointRoutes,
+  ...reportRoutes,
+  ...administrationRoutes,
+  ...settingsRoutes,
+  ...alertRoutes,
+  ...syncRoutes,
+  ...mediaRoutes,
+  ...shellRoutes,
+};

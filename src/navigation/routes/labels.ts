@@ -1,0 +1,5 @@
+import type { RouteTable } from '../routeDefinition';
+
+export type LabelRouteParams = Record<never, never>;
+
+export const labelRoutes: RouteTable<LabelRouteParams> = {};

@@ -1,0 +1,27 @@
+import { lazy } from 'react';
+import { ADMIN_ROLES } from '../../utils/permissions';
+import type { RouteTable } from '../routeDefinition';
+
+export type MemberRouteParams = {
+  Members: undefined;
+  NewMember: undefined;
+  EditMember: { memberId: string };
+};
+
+export const memberRoutes: RouteTable<MemberRouteParams> = {
+  Members: {
+    path: 'members',
+    component: lazy(() => import('../../screens/members/MembersScreen')),
+    destination: { labelKey: 'members.title', icon: 'account-group-outline', group: 'staff' },
+  },
+  NewMember: {
+    path: 'members/new',
+    component: lazy(() => import('../../screens/members/NewMemberScreen')),
+    roles: ADMIN_ROLES,
+  },
+  EditMember: {
+    path: 'members/:memberId/edit',
+    component: lazy(() => import('../../screens/members/EditMemberScreen')),
+    roles: ADMIN_ROLES,
+  },
+};

@@ -1,0 +1,5 @@
+import type { RouteTable } from '../routeDefinition';
+
+export type PpeRouteParams = Record<never, never>;
+
+export const ppeRoutes: RouteTable<PpeRouteParams> = {};

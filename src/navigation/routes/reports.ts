@@ -1,0 +1,5 @@
+import type { RouteTable } from '../routeDefinition';
+
+export type ReportRouteParams = Record<never, never>;
+
+export const reportRoutes: RouteTable<ReportRouteParams> = {};

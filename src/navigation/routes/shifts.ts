@@ -1,0 +1,5 @@
+import type { RouteTable } from '../routeDefinition';
+
+export type ShiftRouteParams = Record<never, never>;
+
+export const shiftRoutes: RouteTable<ShiftRouteParams> = {};

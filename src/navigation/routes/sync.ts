@@ -1,0 +1,5 @@
+import type { RouteTable } from '../routeDefinition';
+
+export type SyncRouteParams = Record<never, never>;
+
+export const syncRoutes: RouteTable<SyncRouteParams> = {};

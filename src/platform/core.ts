@@ -1,0 +1,28 @@
+import type { AxiosAdapter } from 'axios';
+import type { ComponentType } from 'react';
+
+export interface TokenStorage {
+  readRefreshToken(): Promise<string | undefined>;
+  writeRefreshToken(token: string): Promise<void>;
+  deleteRefreshToken(): Promise<void>;
+}
+
+export interface DateTimeInputProps {
+  mode: 'date' | 'time';
+  /** `YYYY-MM-DD`, `HH:mm`, or an empty string. */
+  value: string;
+  label: string;
+  onChange(value: string): void;
+}
+
+export interface CoreServices {
+  defaultServerUrl: string;
+  canChangeServer: boolean;
+  deviceName: string;
+  /** Null in a browser, where an HttpOnly cookie holds the refresh token. */
+  tokenStorage: TokenStorage | null;
+  httpAdapter: AxiosAdapter | 'xhr';
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+  /** Extra content below the sign-in form. */
+  SignInFooter?: ComponentType;
+}

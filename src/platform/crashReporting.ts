@@ -1,0 +1,3 @@
+export interface CrashReportingServices {
+  reportError(error: unknown): void;
+}

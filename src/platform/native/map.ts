@@ -1,0 +1,3 @@
+import type { MapServices } from '../map';
+
+export const mapServices: MapServices = {};

@@ -1,0 +1,3 @@
+import type { NotificationServices } from '../notifications';
+
+export const notificationServices: NotificationServices = { WebSocket };

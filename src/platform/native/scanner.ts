@@ -1,0 +1,3 @@
+import type { ScannerServices } from '../scanner';
+
+export const scannerServices: ScannerServices = {};

@@ -1,0 +1,13 @@
+import { callApi } from './apiClient';
+import type { Schemas } from './apiTypes';
+import { reloadAccount } from './session';
+
+export type Department = Schemas['Department'];
+export type NewDepartment = Schemas['NewDepartment'];
+
+/** Creates the department, then switches to it. */
+export async function createDepartment(body: NewDepartment): Promise<Department> {
+  const department = await callApi('post', '/departments', { body });
+  await reloadAccount(department.id);
+  return department;
+}

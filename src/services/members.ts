@@ -1,0 +1,29 @@
+import { callApi } from './apiClient';
+import type { Page, QueryParameters, Schemas } from './apiTypes';
+
+export type Member = Schemas['Member'];
+export type Role = Schemas['Role'];
+export type NewMember = Schemas['NewMember'];
+export type MemberUpdate = Schemas['MemberChanges'] & { id: string };
+export type OwnProfileChanges = Schemas['OwnProfileChanges'];
+export type MemberQuery = QueryParameters<'get', '/members'>;
+
+export function listMembers(query: MemberQuery): Promise<Page<Member>> {
+  return callApi('get', '/members', { query });
+}
+
+export function getMember(id: string): Promise<Member> {
+  return callApi('get', '/members/{id}', { path: { id } });
+}
+
+export function createMember(body: NewMember): Promise<Member> {
+  return callApi('post', '/members', { body });
+}
+
+export function updateMember({ id, ...body }: MemberUpdate): Promise<Member> {
+  return callApi('patch', '/members/{id}', { path: { id }, body });
+}
+
+export function updateOwnProfile(body: OwnProfileChanges): Promise<Member> {
+  return callApi('patch', '/me/profile', { body });
+}

@@ -1,0 +1,16 @@
+import type { Page } from './apiTypes';
+
+const MAX_PAGE_SIZE = 1000;
+
+export async function fetchAllPages<Item>(
+  fetchPage: (page: { cursor?: string; limit: number }) => Promise<Page<Item>>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await fetchPage({ cursor, limit: MAX_PAGE_SIZE });
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}

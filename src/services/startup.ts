@@ -1,0 +1,16 @@
+import { i18n } from '../i18n';
+import { usePreferencesStore } from '../store/preferencesStore';
+import { useSessionStore } from '../store/sessionStore';
+import { startNotifications } from './notifications/startup';
+import { startOfflineSupport } from './offline/startup';
+
+/** Restores the stored state. The app renders nothing until this resolves. */
+export async function startServices(): Promise<void> {
+  usePreferencesStore.subscribe(({ language }) => {
+    if (language !== i18n.language) void i18n.changeLanguage(language);
+  });
+  startNotifications();
+  await Promise.all([usePreferencesStore.persist.rehydrate(), useSessionStore.persist.rehydrate()]);
+  await startOfflineSupport();
+  useSessionStore.setState({ isRestored: true });
+}

@@ -1,0 +1,17 @@
+import Toast from 'react-native-toast-message';
+import { getErrorMessage } from './errorMessage';
+
+export interface ToastContent {
+  message: string;
+  tone?: 'success' | 'error' | 'info';
+  action?: { label: string; onPress(): void };
+}
+
+export function showToast(content: ToastContent): void {
+  const needsAttention = content.action !== undefined || content.tone === 'error';
+  Toast.show({ type: 'message', props: content, visibilityTime: needsAttention ? 8000 : 4000 });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast({ message: getErrorMessage(error), tone: 'error' });
+}

@@ -1,0 +1,77 @@
+// Each function takes a calendar date or a date-time in department time, and uses the current language.
+import 'dayjs/locale/fr-ca';
+import { getLanguage, i18n } from '../i18n';
+import { parseWallClock, type CalendarDate } from './calendarDate';
+
+function formatWithPatterns(value: string, frenchPattern: string, englishPattern: string): string {
+  const date = parseWallClock(value);
+  if (getLanguage() === 'en') return date.locale('en').format(englishPattern);
+  return date
+    .locale('fr-ca')
+    .format(date.date() === 1 ? frenchPattern.replace('D', 'D[er]') : frenchPattern);
+}
+
+/** `15 janvier 2027` */
+export function formatDate(value: string): string {
+  return formatWithPatterns(value, 'D MMMM YYYY', 'MMMM D, YYYY');
+}
+
+/** `15 janvier` */
+export function formatDayAndMonth(value: string): string {
+  return formatWithPatterns(value, 'D MMMM', 'MMMM D');
+}
+
+/** `vendredi 15 janvier` */
+export function formatDay(value: string): string {
+  return formatWithPatterns(value, 'dddd D MMMM', 'dddd, MMMM D');
+}
+
+/** `janvier 2027` */
+export function formatMonth(value: string): string {
+  return formatWithPatterns(value, 'MMMM YYYY', 'MMMM YYYY');
+}
+
+/** `janvier` */
+export function formatMonthName(value: string): string {
+  return formatWithPatterns(value, 'MMMM', 'MMMM');
+}
+
+/** `vendredi` */
+export function formatWeekday(value: string): string {
+  return formatWithPatterns(value, 'dddd', 'dddd');
+}
+
+/** `ven.` */
+export function formatShortWeekday(value: string): string {
+  return formatWithPatterns(value, 'ddd', 'ddd');
+}
+
+/** `18 h 30`, with no-break spaces. Also accepts `HH:mm`. */
+export function formatTime(value: string): string {
+  const [hours, minutes] = value.slice(value.indexOf('T') + 1).split(':');
+  if (getLanguage() === 'en') return `${hours}:${minutes}`;
+  return minutes === '00' ? `${Number(hours)}\u00a0h` : `${Number(hours)}\u00a0h\u00a0${minutes}`;
+}
+
+/** `18 h à 6 h` */
+export function formatTimeRange(start: string, end: string): string {
+  return i18n.t('common.timeRange', { start: formatTime(start), end: formatTime(end) });
+}
+
+/** `15 janvier à 18 h` */
+export function formatDateTime(value: string): string {
+  return i18n.t('common.dateAtTime', { date: formatDayAndMonth(value), time: formatTime(value) });
+}
+
+/** `10 au 16 janvier`, without the year. */
+export function formatDateRange(from: CalendarDate, to: CalendarDate): string {
+  const isSameMonth = from.slice(0, 7) === to.slice(0, 7);
+  return i18n.t('common.dateRange', {
+    from: isSameMonth
+      ? formatWithPatterns(from, 'D', 'MMMM D')
+      : formatWithPatterns(from, 'D MMM', 'MMM D'),
+    to: isSameMonth
+      ? formatWithPatterns(to, 'D MMMM', 'D')
+      : formatWithPatterns(to, 'D MMM', 'MMM D'),
+  });
+}

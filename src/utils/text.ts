@@ -1,0 +1,34 @@
+/** Lower case, without accents, ligatures or typographic apostrophes. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/œ/g, 'oe')
+    .replace(/’/g, "'");
+}
+
+/** True when `text` contains every word of `search`. */
+export function matchesSearch(text: string, search: string): boolean {
+  const normalizedText = normalizeSearchText(text);
+  return normalizeSearchText(search)
+    .split(/\s+/)
+    .every(word => normalizedText.includes(word));
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function getInitials(name: string): string {
+  const [first, ...others] = name.trim().split(/\s+/);
+  return [first, others.at(-1)]
+    .map(word => Array.from(word ?? '')[0] ?? '')
+    .join('')
+    .toUpperCase();
+}

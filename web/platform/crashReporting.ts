@@ -1,0 +1,5 @@
+import type { CrashReportingServices } from '../../src/platform/crashReporting';
+
+export const crashReportingServices: CrashReportingServices = {
+  reportError: error => window.reportError(error),
+};

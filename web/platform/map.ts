@@ -1,0 +1,3 @@
+import type { MapServices } from '../../src/platform/map';
+
+export const mapServices: MapServices = {};

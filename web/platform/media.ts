@@ -1,0 +1,3 @@
+import type { MediaServices } from '../../src/platform/media';
+
+export const mediaServices: MediaServices = {};

@@ -1,0 +1,3 @@
+import type { NotificationServices } from '../../src/platform/notifications';
+
+export const notificationServices: NotificationServices = { WebSocket };

@@ -1,0 +1,3 @@
+import type { ScannerServices } from '../../src/platform/scanner';
+
+export const scannerServices: ScannerServices = {};

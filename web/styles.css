@@ -1,0 +1,49 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url('@fontsource/inter/files/inter-latin-400-normal.woff2');
+}
+@font-face {
+  font-family: Inter-Medium;
+  src: url('@fontsource/inter/files/inter-latin-500-normal.woff2');
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('@fontsource/inter/files/inter-latin-600-normal.woff2');
+}
+@font-face {
+  font-family: Inter-Bold;
+  src: url('@fontsource/inter/files/inter-latin-700-normal.woff2');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+}
+
+body {
+  margin: 0;
+  overflow: hidden;
+  background: #f9f9f9;
+  -webkit-font-smoothing: antialiased;
+}
+
+#root {
+  display: flex;
+}
+
+* {
+  scrollbar-width: thin;
+  scrollbar-color: #85898e transparent;
+}
+
+:focus-visible {
+  outline: 2px solid #3d7be0;
+  outline-offset: -2px;
+}
+
+@media (prefers-color-scheme: dark) {
+  body {
+    background: #18181b;
+  }
+}
