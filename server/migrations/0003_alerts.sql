@@ -7,6 +7,7 @@ CREATE TABLE alerts (
   parameters jsonb NOT NULL,
   deduplication_key text,
   read boolean NOT NULL DEFAULT false,
+  acknowledged_at timestamptz,
   resolved_at timestamptz,
   created_at timestamptz NOT NULL DEFAULT current_instant(),
   UNIQUE (department_id, id),
