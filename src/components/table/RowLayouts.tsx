@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TOUCH_TARGET } from '../../constants/dimensions';
+import { Text } from '../common/Text';
+import type { TableColumn } from './columns';
+
+interface RowLayoutProps<Row> {
+  columns: TableColumn<Row>[];
+  row: Row;
+  highlightedKey: string;
+}
+
+export function CellRow<Row>({ columns, row }: RowLayoutProps<Row>): ReactNode {
+  return (
+    <View style={styles.row}>
+      {columns.map(column => (
+        <View
+          key={column.key}
+          style={[{ flex: column.flex }, column.isNumeric && styles.numericCell]}
+        >
+          {column.renderCell(row)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function CardRow<Row>({ columns, row, highlightedKey }: RowLayoutProps<Row>): ReactNode {
+  const [titleColumn, ...otherColumns] = columns;
+  return (
+    <View style={styles.card}>
+      <View style={styles.cardHeader}>
+        <View style={styles.cardTitle}>{titleColumn?.renderCell(row)}</View>
+        {otherColumns.find(column => column.key === highlightedKey)?.renderCell(row)}
+      </View>
+      <View style={styles.fields}>
+        {otherColumns
+          .filter(column => column.key !== highlightedKey && column.getSortValue(row) !== null)
+          .map(column => (
+            <View key={column.key} style={styles.field}>
+              <Text variant="caption">{column.label}</Text>
+              {column.renderCell(row)}
+            </View>
+          ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: TOUCH_TARGET.standard,
+    paddingHorizontal: 16,
+    paddingVertical: 6,
+  },
+  numericCell: { alignItems: 'flex-end' },
+  card: { gap: 8, padding: 14 },
+  cardHeader: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  cardTitle: { flex: 1 },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
+  field: { minWidth: '33.3%', maxWidth: '100%', paddingRight: 6 },
+});
