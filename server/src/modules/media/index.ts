@@ -1,3 +1,5 @@
 import type { Module } from '../module.ts';
+import { mediaRoutes } from './routes.ts';
+import { deleteUnattachedMedia } from './service.ts';
 
-export const mediaModule: Module = { routes: [] };
+export const mediaModule: Module = { routes: mediaRoutes, runDailyCheck: deleteUnattachedMedia };

@@ -1,3 +1,4 @@
 import type { Module } from '../module.ts';
+import { memberDocumentRoutes } from './routes.ts';
 
-export const memberDocumentsModule: Module = { routes: [] };
+export const memberDocumentsModule: Module = { routes: memberDocumentRoutes };
