@@ -1,3 +1,4 @@
 import type { Module } from '../module.ts';
+import { availabilityRoutes } from './routes.ts';
 
-export const availabilityModule: Module = { routes: [] };
+export const availabilityModule: Module = { routes: availabilityRoutes };
