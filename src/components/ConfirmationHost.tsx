@@ -1,19 +1,26 @@
-import type { ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirmationStore } from '../store/confirmationStore';
+import { registerConfirmationHost, useConfirmationStore } from '../store/confirmationStore';
 import { Button } from './common/Button';
-import { Sheet } from './common/Sheet';
+import { SheetFrame } from './common/SheetFrame';
 import { Text } from './common/Text';
 
-/** Shows the question that `confirmAction` is waiting on. */
+/**
+ * Shows the question that `confirmAction` is waiting on. iOS presents a modal only from the topmost
+ * one, so the root and each open sheet have a host, and the host mounted last is the active one.
+ */
 export function ConfirmationHost(): ReactNode {
   const { t } = useTranslation();
-  const pending = useConfirmationStore(state => state.pending);
+  const hostId = useId();
+  const pending = useConfirmationStore(state =>
+    state.hostIds.at(-1) === hostId ? state.pending : null,
+  );
+  useEffect(() => registerConfirmationHost(hostId), [hostId]);
   if (!pending) return null;
 
   const { title, message, confirmLabel, cancelLabel = t('common.back'), resolve } = pending;
   return (
-    <Sheet
+    <SheetFrame
       title={title}
       onClose={() => resolve(false)}
       footer={
@@ -24,6 +31,6 @@ export function ConfirmationHost(): ReactNode {
       }
     >
       <Text color="onSurfaceVariant">{message}</Text>
-    </Sheet>
+    </SheetFrame>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../hooks/useMembership';
+import { navigationRef } from '../navigation/navigationRef';
 import { Avatar } from './common/Avatar';
 import { ListRow } from './common/ListRow';
 
@@ -11,6 +12,7 @@ export function OwnProfileRow(): ReactNode {
     <ListRow
       leading={<Avatar name={member.displayName} />}
       title={member.displayName}
+      onPress={() => navigationRef.navigate('Member', { memberId: member.id })}
       subtitle={member.rank ?? t(`members.roles.${member.role}`)}
     />
   );

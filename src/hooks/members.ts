@@ -1,8 +1,12 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
   createMember,
+  deactivateMember,
   getMember,
+  inviteMember,
   listMembers,
+  reactivateMember,
+  revokeInvitation,
   updateMember,
   updateOwnProfile,
   type Member,
@@ -52,4 +56,24 @@ export function useUpdateMember(): Mutation<MemberUpdate, Member> {
 
 export function useUpdateOwnProfile(): Mutation<OwnProfileChanges, Member> {
   return useMutation({ mutationFn: updateOwnProfile });
+}
+
+export function useInviteMember(): Mutation<string, Member> {
+  return useMutation({ mutationFn: inviteMember });
+}
+
+export function useRevokeInvitation(): Mutation<string, Member> {
+  return useMutation({ mutationFn: revokeInvitation });
+}
+
+export function useUpdateOwnPhone(): Mutation<string | null, Member> {
+  return useMutation({ mutationFn: phone => updateOwnProfile({ phone }), meta: FORM_MUTATION });
+}
+
+export function useDeactivateMember(): Mutation<string, Member> {
+  return useMutation({ mutationFn: deactivateMember });
+}
+
+export function useReactivateMember(): Mutation<string, Member> {
+  return useMutation({ mutationFn: reactivateMember });
 }

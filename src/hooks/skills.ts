@@ -1,7 +1,8 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { listSkills, type Skill } from '../services/skills';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { FORM_MUTATION } from '../services/queryClient';
+import { listSkills, saveSkill, type Skill, type SkillInput } from '../services/skills';
 import type { Option } from '../utils/options';
-import type { QueryDefinition } from './queryTypes';
+import type { Mutation, QueryDefinition } from './queryTypes';
 
 export const skillsQuery: QueryDefinition<Skill[]> = { queryKey: ['skills'], queryFn: listSkills };
 
@@ -20,4 +21,8 @@ export function useSkillOptions(): Option[] {
   return skills
     .filter(skill => !skill.archived)
     .map(({ code, name }) => ({ value: code, label: name }));
+}
+
+export function useSaveSkill(): Mutation<SkillInput, Skill> {
+  return useMutation({ mutationFn: saveSkill, meta: FORM_MUTATION });
 }

@@ -1,8 +1,9 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { listStations, type Station } from '../services/stations';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { FORM_MUTATION } from '../services/queryClient';
+import { listStations, saveStation, type Station, type StationInput } from '../services/stations';
 import type { Option } from '../utils/options';
 import { canManageStation } from '../utils/permissions';
-import type { QueryDefinition } from './queryTypes';
+import type { Mutation, QueryDefinition } from './queryTypes';
 import { useMembership } from './useMembership';
 
 export const stationsQuery: QueryDefinition<Station[]> = {
@@ -30,4 +31,8 @@ export function useStationOptions(): Option[] {
 export function useManagedStationOptions(): Option[] {
   const { member } = useMembership();
   return useStationOptions().filter(option => canManageStation(member, option.value));
+}
+
+export function useSaveStation(): Mutation<StationInput, Station> {
+  return useMutation({ mutationFn: saveStation, meta: FORM_MUTATION });
 }

@@ -1,18 +1,20 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { i18n } from '../i18n';
 import { confirmAction } from '../store/confirmationStore';
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirmAction({
+    title: i18n.t('common.discard.title'),
+    message: i18n.t('common.discard.message'),
+    confirmLabel: i18n.t('common.discard.confirm'),
+    cancelLabel: i18n.t('common.discard.cancel'),
+  });
+}
 
 /** Asks before the screen closes, whether by a button, a swipe or the Android back button. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const isConfirmed = await confirmAction({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
+    if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 }

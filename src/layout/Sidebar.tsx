@@ -9,6 +9,7 @@ import { OwnProfileRow } from '../components/OwnProfileRow';
 import { RADIUS } from '../constants/dimensions';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useMembership } from '../hooks/useMembership';
+import { navigationRef } from '../navigation/navigationRef';
 import type { NavigationItem } from '../navigation/routeDefinition';
 
 function SidebarItem({ item }: { item: NavigationItem }): ReactNode {
@@ -40,13 +41,17 @@ export function Sidebar({ items }: { items: NavigationItem[] }): ReactNode {
   const { department } = useMembership();
   return (
     <View style={styles.sidebar}>
-      <View style={styles.brand}>
+      <Touchable
+        accessibilityHint={t('departments.switchTitle')}
+        style={styles.brand}
+        onPress={() => navigationRef.navigate('Departments')}
+      >
         <Logo size={40} />
         <View style={styles.brandText}>
           <Text variant="figure">Tocsin</Text>
           <Text variant="caption">{department.name}</Text>
         </View>
-      </View>
+      </Touchable>
       <ScrollView contentContainerStyle={styles.items}>
         {items.map((item, index) => (
           <Fragment key={item.routeName}>

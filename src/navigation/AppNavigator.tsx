@@ -32,7 +32,8 @@ function BackgroundTasks(): ReactNode {
   return null;
 }
 
-export default function AppNavigator(): ReactNode {
+/** `opensInitialUrl` is false after a switch, when the URL belongs to the previous department. */
+export function AppNavigator({ opensInitialUrl }: { opensInitialUrl: boolean }): ReactNode {
   const { dark, colors } = useAppTheme();
   const isCompact = useLayoutSize() === 'compact';
   const navigationTheme = useMemo(
@@ -55,6 +56,7 @@ export default function AppNavigator(): ReactNode {
         ref={navigationRef}
         theme={navigationTheme}
         linking={linking}
+        initialState={opensInitialUrl ? undefined : { routes: [{ name: 'Home' }] }}
         documentTitle={{ formatter: options => joinDetails(options?.title, 'Tocsin') }}
       >
         <Stack.Navigator

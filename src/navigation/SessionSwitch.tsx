@@ -1,7 +1,7 @@
-import { lazy, Suspense, type ReactNode } from 'react';
+import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { MembershipContext } from '../hooks/useMembership';
 import { selectMembership, useSessionStore } from '../store/sessionStore';
-import AppNavigator from './AppNavigator';
+import { AppNavigator } from './AppNavigator';
 
 const SignInScreen = lazy(() => import('../screens/auth/SignInScreen'));
 const WelcomeScreen = lazy(() => import('../screens/auth/WelcomeScreen'));
@@ -11,13 +11,18 @@ export function SessionSwitch(): ReactNode {
   const isRestored = useSessionStore(state => state.isRestored);
   const email = useSessionStore(state => state.account?.email);
   const membership = useSessionStore(selectMembership);
+  const [firstMemberId, setFirstMemberId] = useState<string>();
+  if (membership && !firstMemberId) setFirstMemberId(membership.member.id);
 
   if (!isRestored) return null;
   if (!membership)
     return <Suspense>{email ? <WelcomeScreen email={email} /> : <SignInScreen />}</Suspense>;
   return (
     <MembershipContext value={membership}>
-      <AppNavigator key={membership.member.id} />
+      <AppNavigator
+        key={membership.member.id}
+        opensInitialUrl={membership.member.id === firstMemberId}
+      />
     </MembershipContext>
   );
 }

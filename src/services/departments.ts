@@ -11,3 +11,13 @@ export async function createDepartment(body: NewDepartment): Promise<Department>
   await reloadAccount(department.id);
   return department;
 }
+
+export type DepartmentChanges = Schemas['DepartmentChanges'];
+
+export function updateDepartment(body: DepartmentChanges): Promise<Department> {
+  return callApi('patch', '/departments/current', { body });
+}
+
+export function leaveDepartment(): Promise<void> {
+  return callApi('delete', '/me/membership');
+}

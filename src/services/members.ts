@@ -27,3 +27,19 @@ export function updateMember({ id, ...body }: MemberUpdate): Promise<Member> {
 export function updateOwnProfile(body: OwnProfileChanges): Promise<Member> {
   return callApi('patch', '/me/profile', { body });
 }
+
+export function inviteMember(id: string): Promise<Member> {
+  return callApi('post', '/members/{id}/invitation', { path: { id } });
+}
+
+export function revokeInvitation(id: string): Promise<Member> {
+  return callApi('delete', '/members/{id}/invitation', { path: { id } });
+}
+
+export function deactivateMember(id: string): Promise<Member> {
+  return callApi('post', '/members/{id}/deactivate', { path: { id } });
+}
+
+export function reactivateMember(id: string): Promise<Member> {
+  return callApi('post', '/members/{id}/reactivate', { path: { id } });
+}

@@ -10,9 +10,22 @@ interface Confirmation {
 
 interface ConfirmationState {
   pending: (Confirmation & { resolve(isConfirmed: boolean): void }) | null;
+  hostIds: string[];
 }
 
-export const useConfirmationStore = create<ConfirmationState>()(() => ({ pending: null }));
+export const useConfirmationStore = create<ConfirmationState>()(() => ({
+  pending: null,
+  hostIds: [],
+}));
+
+/** Returns the function that unregisters the host. */
+export function registerConfirmationHost(hostId: string): () => void {
+  useConfirmationStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+  return () =>
+    useConfirmationStore.setState(({ hostIds }) => ({
+      hostIds: hostIds.filter(id => id !== hostId),
+    }));
+}
 
 /** Shows a confirmation sheet, and resolves to the user's answer. */
 export function confirmAction(confirmation: Confirmation): Promise<boolean> {

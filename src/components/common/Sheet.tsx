@@ -1,92 +1,24 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS } from '../../constants/dimensions';
-import { useAppTheme } from '../../hooks/useAppTheme';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { useEffect, useState, type ReactNode } from 'react';
+import { subscribeToErrorToasts, type ToastContent } from '../../services/toast';
+import { ConfirmationHost } from '../ConfirmationHost';
+import { Notice } from './Notice';
+import { SheetFrame, type SheetProps } from './SheetFrame';
 
-interface SheetProps {
-  title: string;
-  onClose(): void;
-  footer?: ReactNode;
-  /** Gives the sheet a fixed height and no scroll view, for a child that is a virtualized list. */
-  containsList?: boolean;
-  children: ReactNode;
-}
+/** Open while mounted. It covers the toasts, so it repeats their errors above its footer. */
+export function Sheet({ footer, children, ...frameProps }: SheetProps): ReactNode {
+  const [error, setError] = useState<ToastContent>();
+  useEffect(() => subscribeToErrorToasts(setError), []);
 
-/**
- * A bottom sheet on phones and a dialog on wider screens. It is open while mounted.
- * iOS presents one modal at a time, so a second sheet must be a child of the first.
- */
-export function Sheet({ title, onClose, footer, containsList, children }: SheetProps): ReactNode {
-  const { t } = useTranslation();
-  const { colors } = useAppTheme();
-  const insets = useSafeAreaInsets();
-  const isCompact = useLayoutSize() === 'compact';
-
+  const footerWithError = error && (
+    <>
+      <Notice {...error} tone="error" />
+      {footer}
+    </>
+  );
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[
-          styles.overlay,
-          !isCompact && styles.centered,
-          { backgroundColor: colors.backdrop, paddingTop: insets.top + 24 },
-        ]}
-      >
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <View
-          style={[
-            isCompact ? [styles.sheet, { paddingBottom: insets.bottom }] : styles.dialog,
-            containsList && styles.fixedHeight,
-            { backgroundColor: colors.background },
-          ]}
-        >
-          <View style={styles.header}>
-            <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </View>
-          {containsList ? (
-            <View style={[styles.content, styles.listContent]}>{children}</View>
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+    <SheetFrame {...frameProps} footer={footerWithError ?? footer}>
+      {children}
+      <ConfirmationHost />
+    </SheetFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  overlay: { flex: 1, justifyContent: 'flex-end' },
-  centered: { justifyContent: 'center', alignItems: 'center' },
-  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
-  dialog: { flexShrink: 1, width: 480, marginBottom: 24, borderRadius: RADIUS.sheet },
-  fixedHeight: { height: 640 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: 18,
-    paddingRight: 6,
-    paddingVertical: 8,
-  },
-  title: { flex: 1 },
-  content: { gap: 16, paddingHorizontal: 16, paddingBottom: 16 },
-  listContent: { flex: 1, gap: 12, paddingBottom: 0 },
-  footer: { gap: 12, padding: 16, paddingTop: 8 },
-});

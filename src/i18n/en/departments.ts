@@ -15,6 +15,12 @@ export const departments: typeof french = {
   firstStationName: 'First station name',
   firstStationPlaceholder: 'Station 1',
   ownName: 'Your name',
+  switchTitle: 'My departments',
+  current: 'Open',
+  leave: 'Leave this department',
+  leaveTitle: 'Leave {{name}}?',
+  leaveMessage:
+    'You will lose access to this department and your upcoming shifts will be vacated. Only its administrator can invite you again.',
   provinces: {
     AB: 'Alberta',
     BC: 'British Columbia',

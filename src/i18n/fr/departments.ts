@@ -13,6 +13,12 @@ export const departments = {
   firstStationName: 'Nom de la première caserne',
   firstStationPlaceholder: 'Caserne 1',
   ownName: 'Votre nom',
+  switchTitle: 'Mes services',
+  current: 'Ouvert',
+  leave: 'Quitter ce service',
+  leaveTitle: 'Quitter {{name}}?',
+  leaveMessage:
+    'Vous perdrez l’accès à ce service et vos quarts à venir seront libérés. Seule sa direction pourra vous réinviter.',
   provinces: {
     AB: 'Alberta',
     BC: 'Colombie-Britannique',

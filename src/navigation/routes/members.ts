@@ -5,6 +5,7 @@ import type { RouteTable } from '../routeDefinition';
 export type MemberRouteParams = {
   Members: undefined;
   NewMember: undefined;
+  Member: { memberId: string };
   EditMember: { memberId: string };
 };
 
@@ -18,6 +19,10 @@ export const memberRoutes: RouteTable<MemberRouteParams> = {
     path: 'members/new',
     component: lazy(() => import('../../screens/members/NewMemberScreen')),
     roles: ADMIN_ROLES,
+  },
+  Member: {
+    path: 'members/:memberId',
+    component: lazy(() => import('../../screens/members/MemberScreen')),
   },
   EditMember: {
     path: 'members/:memberId/edit',

@@ -51,11 +51,7 @@ export default function MembersScreen(): ReactNode {
         renderRow={member => (
           <MemberRow
             member={member}
-            onPress={
-              isAdministrator
-                ? () => navigation.navigate('EditMember', { memberId: member.id })
-                : undefined
-            }
+            onPress={() => navigation.navigate('Member', { memberId: member.id })}
           />
         )}
       />

@@ -20,9 +20,15 @@ export default function MoreScreen(): ReactNode {
   const groups = NAVIGATION_GROUPS.filter(group => items.some(item => item.group === group));
 
   return (
-    <Screen title={t('common.navigation.more')} overline={department.name} width="narrow">
+    <Screen title={t('common.navigation.more')} width="narrow">
       <CardList>
         <OwnProfileRow />
+        <ListRow
+          leading={<IconTile icon="fire-station" />}
+          title={department.name}
+          subtitle={t('departments.switchTitle')}
+          onPress={() => navigation.navigate('Departments')}
+        />
       </CardList>
       {groups.map(group => (
         <Section key={group} title={t(`common.navigation.groups.${group}`)}>

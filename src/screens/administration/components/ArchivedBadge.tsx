@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBadge } from '../../../components/common/StatusBadge';
+
+export function ArchivedBadge(): ReactNode {
+  const { t } = useTranslation();
+  return <StatusBadge tone="neutral" icon="archive-outline" label={t('administration.archived')} />;
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../../components/common/Avatar';
+import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
+import { Row } from '../../../components/common/Row';
+import { StatusBadge } from '../../../components/common/StatusBadge';
+import { Text } from '../../../components/common/Text';
+import { useSkillNameLookup } from '../../../hooks/skills';
+import { useMembership } from '../../../hooks/useMembership';
+import { callPhoneNumber, textPhoneNumber } from '../../../services/contactLinks';
+import type { Member } from '../../../services/members';
+import { joinDetails } from '../../../utils/text';
+
+export function MemberCard({ member }: { member: Member }): ReactNode {
+  const { t } = useTranslation();
+  const getSkillName = useSkillNameLookup();
+  const isOwnProfile = useMembership().member.id === member.id;
+  const { phone } = member;
+
+  return (
+    <Card>
+      <View style={styles.identity}>
+        <Avatar name={member.displayName} size={72} />
+        <View style={styles.names}>
+          <Text variant="figure">{member.displayName}</Text>
+          <Text variant="secondary">
+            {joinDetails(member.rank, t(`members.employments.${member.employment}`))}
+          </Text>
+        </View>
+      </View>
+      <View role="group" aria-label={t('members.fields.skills')} style={styles.skills}>
+        {member.skills.map(code => (
+          <StatusBadge key={code} tone="neutral" icon="check" label={getSkillName(code)} />
+        ))}
+        {member.skills.length === 0 && (
+          <Text variant="secondary">{t('members.profile.noSkills')}</Text>
+        )}
+      </View>
+      {phone !== null && !isOwnProfile && (
+        <Row>
+          <Button
+            variant="outlined"
+            icon="phone-outline"
+            label={t('members.profile.call')}
+            onPress={() => callPhoneNumber(phone)}
+          />
+          <Button
+            variant="outlined"
+            icon="message-outline"
+            label={t('members.profile.text')}
+            onPress={() => textPhoneNumber(phone)}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+  names: { flex: 1 },
+  skills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});
