@@ -1,4 +1,4 @@
-import { useContext, type ReactNode } from 'react';
+import { useContext, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,6 +22,7 @@ export interface ScreenProps extends ScreenHeaderProps {
   /** Omits the scroll view, for a child that scrolls or fills the screen, such as a list or map. */
   containsList?: boolean;
   canRefresh?: boolean;
+  scrollRef?: Ref<ScrollView>;
   width?: keyof typeof MAX_WIDTHS;
   children: ReactNode;
 }
@@ -32,6 +33,7 @@ export function Screen({
   footer,
   containsList,
   canRefresh = true,
+  scrollRef,
   width = 'standard',
   headerActions,
   children,
@@ -76,6 +78,7 @@ export function Screen({
           <View style={[column, styles.fill]}>{children}</View>
         ) : (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             refreshControl={canRefresh ? <RefreshControl {...pullToRefresh} /> : undefined}
             contentContainerStyle={[

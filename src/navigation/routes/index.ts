@@ -6,7 +6,6 @@ import { availabilityRoutes, type AvailabilityRouteParams } from './availability
 import { dashboardRoutes, type DashboardRouteParams } from './dashboard';
 import { inspectionRoutes, type InspectionRouteParams } from './inspections';
 import { labelRoutes, type LabelRouteParams } from './labels';
-import { mediaRoutes, type MediaRouteParams } from './media';
 import { memberRoutes, type MemberRouteParams } from './members';
 import { ppeRoutes, type PpeRouteParams } from './ppe';
 import { preventionRoutes, type PreventionRouteParams } from './prevention';
@@ -36,7 +35,6 @@ export type RouteParams = DashboardRouteParams &
   SettingsRouteParams &
   AlertRouteParams &
   SyncRouteParams &
-  MediaRouteParams &
   ShellRouteParams;
 
 /** Within a navigation group, destinations appear in this order. */
@@ -58,6 +56,5 @@ export const routes: RouteTable<RouteParams> = {
   ...settingsRoutes,
   ...alertRoutes,
   ...syncRoutes,
-  ...mediaRoutes,
   ...shellRoutes,
 };
