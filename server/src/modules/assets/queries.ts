@@ -1,0 +1,131 @@
+import { sql, type Insertable, type Kysely, type Selectable, type Updateable } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { isAnyOf, matchesSearch } from '../../db/expressions.ts';
+import { selectPage, type Page, type PageQuery } from '../../db/pagination.ts';
+import type { AssetEvents, Assets, DB } from '../../db/schema.generated.ts';
+import type { CalendarDate } from '../../time/calendarDate.ts';
+import type { MaintenanceSchedule } from './maintenanceSchemas.ts';
+import type { Asset, AssetEvent, AssetListQuery } from './schemas.ts';
+
+export type AssetRow = Selectable<Assets>;
+export type DetailedAssetRow = AssetRow &
+  Pick<Asset, 'odometerKm' | 'lastInspection' | 'openDeficiencyCount'> & {
+    schedules: Omit<MaintenanceSchedule, 'dueStatus'>[];
+  };
+
+const LATEST_ODOMETER_READING = sql<number | null>`(
+  SELECT odometer_km FROM (
+    (SELECT date, inspected_at AS read_at, (details ->> 'odometerKm')::integer AS odometer_km
+     FROM inspections WHERE target_id = assets.id AND details ->> 'odometerKm' IS NOT NULL
+     ORDER BY inspected_at DESC LIMIT 1)
+    UNION ALL
+    SELECT date, created_at, odometer_km
+    FROM maintenance_records WHERE asset_id = assets.id AND odometer_km IS NOT NULL
+  ) AS readings
+  WHERE assets.kind = 'vehicle' ORDER BY date DESC, read_at DESC LIMIT 1
+)`;
+
+export function selectAssets(db: Kysely<DB>, ids: string[]): Promise<DetailedAssetRow[]> {
+  return db
+    .selectFrom('assets')
+    .selectAll()
+    .select(eb => [
+      LATEST_ODOMETER_READING.as('odometerKm'),
+      sql<string | null>`(
+        SELECT date FROM inspections WHERE target_id = assets.id ORDER BY inspected_at DESC LIMIT 1
+      )`.as('lastInspection'),
+      sql<number>`(
+        SELECT count(*) FROM deficiencies WHERE target_id = assets.id AND status = 'open'
+      )`.as('openDeficiencyCount'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('maintenanceSchedules')
+          .select(['id', 'assetId', 'name', 'intervalDays', 'lastMaintenance', 'nextDue'])
+          .whereRef('assetId', '=', 'assets.id')
+          .orderBy('nextDue')
+          .orderBy('name'),
+      ).as('schedules'),
+    ])
+    .where(isAnyOf('id', ids))
+    .orderBy('kind')
+    .orderBy('searchText')
+    .orderBy('id')
+    .execute();
+}
+
+/** Pages over ids first, so that the subqueries do not run for the rows that the offset skips. */
+export async function selectAssetPage(
+  db: Kysely<DB>,
+  { search, stationId, kind, status, maintenanceDue, archived = false, ...page }: AssetListQuery,
+  warningHorizon: CalendarDate,
+): Promise<Page<DetailedAssetRow>> {
+  let query = db
+    .selectFrom('assets')
+    .select('id')
+    .where('archived', '=', archived)
+    .orderBy('kind')
+    .orderBy('searchText')
+    .orderBy('id');
+  if (search) query = query.where(matchesSearch('searchText', search));
+  if (stationId) query = query.where('stationId', '=', stationId);
+  if (kind) query = query.where('kind', '=', kind);
+  if (status) query = query.where('status', '=', status);
+  if (maintenanceDue !== undefined) {
+    const dueSchedules = db
+      .selectFrom('maintenanceSchedules')
+      .where('nextDue', '<=', warningHorizon);
+    query = query.where('id', maintenanceDue ? 'in' : 'not in', dueSchedules.select('assetId'));
+  }
+  const { items, nextCursor } = await selectPage(query, page);
+  const ids = items.map(({ id }) => id);
+  return { items: await selectAssets(db, ids), nextCursor };
+}
+
+export function lockAssetRow(db: Kysely<DB>, id: string): Promise<AssetRow | undefined> {
+  return db
+    .selectFrom('assets')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+export function insertAsset(db: Kysely<DB>, row: Insertable<Assets>): Promise<{ id: string }> {
+  return db.insertInto('assets').values(row).returning('id').executeTakeFirstOrThrow();
+}
+
+export function updateAssetRow(
+  db: Kysely<DB>,
+  id: string,
+  row: Updateable<Assets>,
+): Promise<AssetRow> {
+  return db
+    .updateTable('assets')
+    .set(eb => ({ ...row, version: eb('version', '+', 1) }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function insertAssetEvent(
+  db: Kysely<DB>,
+  row: Insertable<AssetEvents>,
+): Promise<void> {
+  await db.insertInto('assetEvents').values(row).execute();
+}
+
+export function selectAssetEventPage(
+  db: Kysely<DB>,
+  assetId: string,
+  page: PageQuery,
+): Promise<Page<AssetEvent>> {
+  const query = db
+    .selectFrom('assetEvents')
+    .innerJoin('members', 'members.id', 'assetEvents.memberId')
+    .selectAll('assetEvents')
+    .select('members.displayName as memberName')
+    .where('assetId', '=', assetId)
+    .orderBy('assetEvents.createdAt', 'desc')
+    .orderBy('assetEvents.id');
+  return selectPage(query, page);
+}

@@ -1,0 +1,45 @@
+import type { Insertable, Kysely, SelectQueryBuilder } from 'kysely';
+import { isAnyOf } from '../../db/expressions.ts';
+import { selectPage, type Page } from '../../db/pagination.ts';
+import type { DB, Inspections } from '../../db/schema.generated.ts';
+import type { Inspection, InspectionListQuery, TargetType } from './schemas.ts';
+
+function buildInspectionQuery(
+  db: Kysely<DB>,
+): SelectQueryBuilder<DB, 'inspections' | 'members', Inspection> {
+  return db
+    .selectFrom('inspections')
+    .innerJoin('members', 'members.id', 'inspections.inspectorId')
+    .selectAll('inspections')
+    .select('members.displayName as inspectorName')
+    .$narrowType<Pick<Inspection, 'checklist' | 'details'>>();
+}
+
+export function selectInspection(db: Kysely<DB>, id: string): Promise<Inspection | undefined> {
+  return buildInspectionQuery(db).where('inspections.id', '=', id).executeTakeFirst();
+}
+
+export function selectInspectionPage(
+  db: Kysely<DB>,
+  { targetType, targetId, ...page }: InspectionListQuery,
+  readableTypes: TargetType[],
+): Promise<Page<Inspection>> {
+  let query = buildInspectionQuery(db)
+    .where(isAnyOf('targetType', readableTypes))
+    .orderBy('inspectedAt', 'desc')
+    .orderBy('inspections.id');
+  if (targetType) query = query.where('targetType', '=', targetType);
+  if (targetId) query = query.where('targetId', '=', targetId);
+  return selectPage(query, page);
+}
+
+export async function upsertInspection(
+  db: Kysely<DB>,
+  row: Insertable<Inspections>,
+): Promise<void> {
+  await db
+    .insertInto('inspections')
+    .values(row)
+    .onConflict(conflict => conflict.columns(['departmentId', 'id']).doUpdateSet(row))
+    .execute();
+}
