@@ -22,15 +22,15 @@ CREATE TABLE training_sessions (
   course_id uuid NOT NULL,
   -- NULL for a session that is open to every station.
   station_id uuid,
-  starts_at timestamptz NOT NULL,
-  ends_at timestamptz NOT NULL CHECK (ends_at > starts_at),
+  start timestamptz NOT NULL,
+  "end" timestamptz NOT NULL CHECK ("end" > start),
   location text NOT NULL DEFAULT '',
   instructor text NOT NULL DEFAULT '',
   notes text NOT NULL DEFAULT '',
   FOREIGN KEY (department_id, course_id) REFERENCES courses (department_id, id),
   FOREIGN KEY (department_id, station_id) REFERENCES stations (department_id, id)
 );
-CREATE INDEX ON training_sessions (department_id, starts_at);
+CREATE INDEX ON training_sessions (department_id, start);
 CALL isolate_by_department('training_sessions');
 CALL track_changes('training_sessions', 'training');
 
@@ -76,6 +76,6 @@ CREATE TABLE certifications (
 );
 CREATE INDEX ON certifications (member_id, series_key, issued_on);
 CREATE INDEX ON certifications (department_id, expires_on);
-CREATE INDEX ON certifications (course_id);
+CREATE INDEX ON certifications (course_id, member_id, issued_on, expires_on, id);
 CALL isolate_by_department('certifications');
 CALL track_changes('certifications', 'certifications');

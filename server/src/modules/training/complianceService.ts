@@ -1,0 +1,57 @@
+import type { MemberContext } from '../../context.ts';
+import type { Page } from '../../db/pagination.ts';
+import { calculateRate } from '../../tables/aggregates.ts';
+import type { CalendarDate } from '../../time/calendarDate.ts';
+import { getToday } from '../../time/today.ts';
+import { evaluateExpiry } from '../certifications/expiry.ts';
+import {
+  selectComplianceCounts,
+  selectMatrixCells,
+  selectMatrixMemberPage,
+  selectMatrixMembers,
+  type MatrixMember,
+} from './complianceQueries.ts';
+import type { ComplianceSummary, MatrixQuery, MatrixRow } from './complianceSchemas.ts';
+
+async function addCells(
+  { db }: MemberContext,
+  members: MatrixMember[],
+  date: CalendarDate,
+): Promise<MatrixRow[]> {
+  const rowsById = new Map<string, MatrixRow>(
+    members.map(member => [member.id, { ...member, cells: [] }]),
+  );
+  for (const { memberId, ...cell } of await selectMatrixCells(db, [...rowsById.keys()], date)) {
+    const status = cell.certificationId ? evaluateExpiry(cell.expiresOn, date).status : 'missing';
+    rowsById.get(memberId)?.cells.push({ ...cell, status });
+  }
+  return [...rowsById.values()];
+}
+
+export async function listMatrixRows(
+  context: MemberContext,
+  query: MatrixQuery,
+): Promise<Page<MatrixRow>> {
+  const today = getToday(context);
+  const scope = { actor: context.actor, stationId: query.stationId };
+  const page = await selectMatrixMemberPage(context.db, scope, today, query);
+  return { ...page, items: await addCells(context, page.items, today) };
+}
+
+/** The whole matrix, with the certifications that had been issued by `date`. */
+export async function findMatrixRows(
+  context: MemberContext,
+  { stationId, date }: { stationId?: string; date: CalendarDate },
+): Promise<MatrixRow[]> {
+  const members = await selectMatrixMembers(context.db, { actor: context.actor, stationId }, date);
+  return addCells(context, members, date);
+}
+
+export async function getComplianceSummary(
+  context: MemberContext,
+  { stationId }: { stationId?: string },
+): Promise<ComplianceSummary> {
+  const { db, actor } = context;
+  const counts = await selectComplianceCounts(db, { actor, stationId }, getToday(context));
+  return { ...counts, complianceRate: calculateRate(counts.compliantCount, counts.memberCount) };
+}
