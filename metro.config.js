@@ -1,3 +1,14 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const EXCLUDED_DIRECTORIES = ['android', 'ios', 'server', 'web', 'test-results', 'vendor'];
+
+/** Anchored to the project root, because packages have directories with the same names. */
+function createDirectoryPattern(directory) {
+  const prefix = path.join(__dirname, directory, path.sep);
+  return new RegExp(`^${prefix.replace(/\W/g, '\\$&')}`);
+}
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: EXCLUDED_DIRECTORIES.map(createDirectoryPattern) },
+});
