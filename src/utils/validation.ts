@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { i18n } from '../i18n';
+import { getLanguage, i18n } from '../i18n';
 
 // The browser's content security policy forbids the code generation that zod tries by default.
 z.config({ jitless: true });
@@ -30,6 +30,8 @@ export function translateIssue(issue: z.core.$ZodRawIssue): string {
 
 /** Accepts a decimal comma or point, and spaces between thousands. NaN when invalid or empty. */
 export function parseDecimal(text: string): number {
+  // In English, "1,500" could be 1500 or 1.5.
+  if (getLanguage() === 'en' && /,\d{3}\s*$/.test(text)) return NaN;
   const normalized = text.replace(/\s/g, '').replace(',', '.').replace('−', '-');
   return /^-?\d*\.?\d+$/.test(normalized) ? Number(normalized) : NaN;
 }
