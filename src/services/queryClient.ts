@@ -3,8 +3,12 @@ import { showErrorToast } from './toast';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** `topics` lists the live topics that outdate the query, besides the first item of its key. */
-    queryMeta: { topics?: string[] };
+    queryMeta: {
+      /** The live topics that outdate the query, besides the first item of its key. */
+      topics?: string[];
+      /** Keeps the query out of the device's storage. */
+      isTransient?: boolean;
+    };
     mutationMeta: { showsErrorInline?: boolean };
   }
 }

@@ -1,25 +1,42 @@
 import { getPlatform } from '../platform';
 import { useSessionStore } from '../store/sessionStore';
-import { hasErrorCode } from './apiError';
+import { ApiError, hasErrorCode } from './apiError';
 import type { Schemas } from './apiTypes';
 import { sendRequest } from './httpClient';
+import { postTabMessage } from './offline/tabMessages';
 
-let accessToken: string | undefined;
-let pendingRefresh: Promise<string> | undefined;
-
-export async function storeTokens(tokens: Schemas['Tokens']): Promise<void> {
-  if (tokens.refreshToken) await getPlatform().tokenStorage?.writeRefreshToken(tokens.refreshToken);
-  accessToken = tokens.accessToken;
+interface Credentials {
+  accessToken?: string;
+  pendingRefresh?: Promise<string>;
 }
 
-/** Forgets the tokens and the account, which returns the app to the sign-in screen. */
+/** Replaced when the session ends, so that a refresh still in flight cannot restore it. */
+let credentials: Credentials = {};
+
+export function createSessionEndedError(): ApiError {
+  const detail = 'The session ended while the request was in progress';
+  return new ApiError({ status: 0, code: 'unauthenticated', detail, parameters: {} });
+}
+
+export async function storeTokens({ accessToken, refreshToken }: Schemas['Tokens']): Promise<void> {
+  credentials.accessToken = accessToken;
+  if (refreshToken) await getPlatform().tokenStorage?.writeRefreshToken(refreshToken);
+}
+
+export function clearAccessToken(): void {
+  credentials = {};
+}
+
+/** Forgets the tokens and the account, which returns every tab to the sign-in screen. */
 export async function clearSession(): Promise<void> {
-  accessToken = undefined;
+  clearAccessToken();
   useSessionStore.setState({ account: null });
+  postTabMessage({ type: 'sessionChanged', account: null });
   await getPlatform().tokenStorage?.deleteRefreshToken();
 }
 
 async function requestNewTokens(): Promise<string> {
+  const initialCredentials = credentials;
   const refreshToken = await getPlatform().tokenStorage?.readRefreshToken();
   try {
     const tokens = await sendRequest<Schemas['Tokens']>({
@@ -27,22 +44,26 @@ async function requestNewTokens(): Promise<string> {
       url: '/auth/refresh',
       data: { refreshToken },
     });
+    if (credentials !== initialCredentials) throw createSessionEndedError();
     await storeTokens(tokens);
     return tokens.accessToken;
   } catch (error) {
-    if (hasErrorCode(error, 'unauthenticated')) await clearSession();
+    if (credentials === initialCredentials && hasErrorCode(error, 'unauthenticated')) {
+      await clearSession();
+    }
     throw error;
   }
 }
 
 /** Concurrent callers share one request. */
 export function refreshAccessToken(): Promise<string> {
-  pendingRefresh ??= requestNewTokens().finally(() => {
-    pendingRefresh = undefined;
+  const current = credentials;
+  current.pendingRefresh ??= requestNewTokens().finally(() => {
+    current.pendingRefresh = undefined;
   });
-  return pendingRefresh;
+  return current.pendingRefresh;
 }
 
 export async function getAccessToken(): Promise<string> {
-  return accessToken ?? refreshAccessToken();
+  return credentials.accessToken ?? refreshAccessToken();
 }

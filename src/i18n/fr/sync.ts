@@ -1,1 +1,49 @@
-export const sync = {};
+export const sync = {
+  title: 'Synchronisation',
+  pendingBadge: 'À envoyer',
+  view: 'Voir',
+  superseded: '{{title}} : une modification plus récente a été conservée.',
+  refusedToast: '{{title}} : envoi refusé. {{reason}}',
+  banner: {
+    offline: 'Hors ligne',
+    unreachable: 'Serveur injoignable',
+    delayed: 'Envoi en cours',
+    refused_one: '{{count}} envoi refusé',
+    refused_other: '{{count}} envois refusés',
+    dataFromTime: 'données de {{time}}',
+    dataFromDate: 'données du {{date}}',
+    pendingCount: '{{count}} en attente',
+  },
+  status: {
+    offline:
+      'Vos saisies sont conservées sur cet appareil. Elles partiront dès le retour de la connexion.',
+    sending:
+      'Vos saisies sont conservées sur cet appareil jusqu’à ce que le serveur les ait reçues.',
+  },
+  sendNow: 'Envoyer maintenant',
+  pending: 'En attente',
+  refused: 'Refusés',
+  queuedAt: 'Saisi le {{dateTime}}',
+  emptyTitle: 'Tout est envoyé',
+  emptyMessage:
+    'Les disponibilités, inspections, formations et photos saisies sans connexion attendent ici, puis partent toutes seules.',
+  discard: {
+    action: 'Abandonner',
+    title: 'Abandonner cette saisie?',
+    message: '« {{title}} » sera effacé de cet appareil et ne sera jamais envoyé.',
+    confirm: 'Effacer la saisie',
+  },
+  signOut: {
+    title: 'Vous déconnecter?',
+    message: 'Cet appareil ne recevra plus vos offres, et ses données hors ligne seront effacées.',
+    unsentWarning_one:
+      '{{count}} saisie n’a pas encore été envoyée. Elle restera sur cet appareil jusqu’à votre prochaine connexion avec ce compte.',
+    unsentWarning_other:
+      '{{count}} saisies n’ont pas encore été envoyées. Elles resteront sur cet appareil jusqu’à votre prochaine connexion avec ce compte.',
+    confirm: 'Me déconnecter',
+    confirmAnyway: 'Me déconnecter quand même',
+  },
+  errors: {
+    storage_full: 'L’appareil manque d’espace. Libérez-en, puis réessayez',
+  },
+};
