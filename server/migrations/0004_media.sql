@@ -17,12 +17,13 @@ CALL track_changes('media', 'media');
 
 CREATE TABLE media_attachments (
   department_id uuid NOT NULL,
+  record_type text NOT NULL,
   record_id uuid NOT NULL,
   key uuid NOT NULL,
   reader_roles text[] NOT NULL,
   -- This member, their officers and the administrators may also read the file.
   reader_member_id uuid,
-  PRIMARY KEY (department_id, record_id, key),
+  PRIMARY KEY (department_id, record_type, record_id, key),
   FOREIGN KEY (department_id, key) REFERENCES media,
   FOREIGN KEY (department_id, reader_member_id) REFERENCES members (department_id, id)
 );

@@ -1,4 +1,5 @@
 import { i18n } from '../i18n';
+import { useDictationStore } from '../store/dictationStore';
 import { usePreferencesStore } from '../store/preferencesStore';
 import { useSessionStore } from '../store/sessionStore';
 import { startNotifications } from './notifications/startup';
@@ -10,7 +11,11 @@ export async function startServices(): Promise<void> {
     if (language !== i18n.language) void i18n.changeLanguage(language);
   });
   startNotifications();
-  await Promise.all([usePreferencesStore.persist.rehydrate(), useSessionStore.persist.rehydrate()]);
+  await Promise.all([
+    usePreferencesStore.persist.rehydrate(),
+    useDictationStore.persist.rehydrate(),
+    useSessionStore.persist.rehydrate(),
+  ]);
   await startOfflineSupport();
   useSessionStore.setState({ isRestored: true });
 }

@@ -1,3 +1,28 @@
-import type { MediaServices } from '../../src/platform/media';
+import type { LocalFile, MediaServices } from '../../src/platform/media';
+import { dictation } from './media/dictation';
+import { pickFiles } from './media/filePicker';
+import { fileStorage } from './media/fileStorage';
+import { PdfView } from './media/PdfView';
+import { exportDrawing } from './media/photoCanvas';
+import { PhotoView } from './media/PhotoView';
 
-export const mediaServices: MediaServices = {};
+async function saveFile({ uri, name }: LocalFile): Promise<boolean> {
+  const link = document.createElement('a');
+  link.href = uri;
+  link.download = name;
+  link.click();
+  return true;
+}
+
+export const mediaServices: MediaServices = {
+  fileStorage,
+  dictation,
+  // Desktop browsers do not implement the attribute that opens the camera.
+  hasCamera: 'capture' in HTMLInputElement.prototype,
+  pickFiles,
+  exportDrawing,
+  saveFile,
+  shareFile: null,
+  PhotoView,
+  PdfView,
+};

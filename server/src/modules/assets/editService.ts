@@ -39,7 +39,11 @@ async function attachPhoto(
   photoKey: string | null | undefined,
 ): Promise<void> {
   if (photoKey === undefined) return;
-  await attachMedia(context, { recordId: id, keys: photoKey ? [photoKey] : [] });
+  await attachMedia(context, {
+    recordType: 'asset',
+    recordId: id,
+    keys: photoKey ? [photoKey] : [],
+  });
 }
 
 export async function createAsset(context: MemberContext, input: NewAsset): Promise<Asset> {

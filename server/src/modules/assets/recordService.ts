@@ -36,7 +36,12 @@ export async function createMaintenanceRecord(
 
   const record = await insertRecord(context.db, { ...fields, assetId });
   if (scheduleId) await refreshSchedule(context, scheduleId);
-  if (documentKey) await attachMedia(context, { recordId: record.id, keys: [documentKey] });
+  if (documentKey)
+    await attachMedia(context, {
+      recordType: 'maintenance_record',
+      recordId: record.id,
+      keys: [documentKey],
+    });
   await resolveDeficiencies(context, {
     targetType: 'asset',
     targetId: assetId,
@@ -51,6 +56,6 @@ export async function deleteMaintenanceRecord(context: MemberContext, id: string
   const record = requireFound(await selectRecord(context.db, id), 'maintenance record', id);
   await lockManagedAsset(context, record.assetId);
   await deleteRecordRow(context.db, id);
-  await attachMedia(context, { recordId: id, keys: [] });
+  await attachMedia(context, { recordType: 'maintenance_record', recordId: id, keys: [] });
   if (record.scheduleId) await refreshSchedule(context, record.scheduleId);
 }

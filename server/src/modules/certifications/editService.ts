@@ -73,6 +73,7 @@ async function finishSave(context: MemberContext, id: string): Promise<Certifica
   const certification = await getCertification(context, id);
   const { memberId, documentKey } = certification;
   await attachMedia(context, {
+    recordType: 'certification',
     recordId: id,
     keys: documentKey ? [documentKey] : [],
     readers: { memberId },
@@ -87,7 +88,7 @@ async function removeCertifications(
   values: string[],
 ): Promise<void> {
   for (const { id } of await deleteCertificationRows(context.db, column, values)) {
-    await attachMedia(context, { recordId: id, keys: [] });
+    await attachMedia(context, { recordType: 'certification', recordId: id, keys: [] });
     await resolveExpiryAlerts(context, id);
   }
 }

@@ -52,6 +52,7 @@ async function assertCanReplace(
 function attachPhotos(context: MemberContext, inspection: Inspection): Promise<void> {
   const { id, targetType, photoKeys, checklist } = inspection;
   return attachMedia(context, {
+    recordType: 'inspection',
     recordId: id,
     keys: [...photoKeys, ...checklist.flatMap(answer => answer.photoKeys ?? [])],
     readers: { roles: INSPECTION_TARGETS[targetType].readerRoles },

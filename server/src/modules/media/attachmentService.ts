@@ -8,10 +8,10 @@ import {
   selectAttachments,
   updateMediaRows,
   upsertAttachments,
+  type RecordReference,
 } from './queries.ts';
 
-interface RecordMedia {
-  recordId: string;
+interface RecordMedia extends RecordReference {
   /** All the keys of the record. Their files may not have arrived yet. */
   keys: string[];
   /**
@@ -33,14 +33,14 @@ export async function claimKeys({ db, actor }: MemberContext, keys: string[]): P
 /** Replaces the files of a record. Call it on every save, and with no keys on deletion. */
 export async function attachMedia(
   context: MemberContext,
-  { recordId, keys, readers = { roles: ALL_ROLES } }: RecordMedia,
+  { keys, readers = { roles: ALL_ROLES }, ...record }: RecordMedia,
 ): Promise<void> {
   const { db, now } = context;
-  const previousKeys = (await selectAttachments(db, { recordId })).map(({ key }) => key);
+  const previousKeys = (await selectAttachments(db, record)).map(({ key }) => key);
   const addedKeys = keys.filter(key => !previousKeys.includes(key));
   const removedKeys = previousKeys.filter(key => !keys.includes(key));
 
-  if (removedKeys.length > 0) await deleteAttachments(db, { recordId, keys: removedKeys }, now);
+  if (removedKeys.length > 0) await deleteAttachments(db, { ...record, keys: removedKeys }, now);
   if (addedKeys.length > 0) {
     await claimKeys(context, addedKeys);
     await updateMediaRows(db, addedKeys, { unattachedSince: null });
@@ -49,7 +49,7 @@ export async function attachMedia(
   await upsertAttachments(
     db,
     [...new Set(keys)].map(key => ({
-      recordId,
+      ...record,
       key,
       readerRoles: [...(readers.roles ?? [])],
       readerMemberId: readers.memberId,

@@ -3,6 +3,12 @@ import { isAnyOf } from '../../db/expressions.ts';
 import type { DB, Media, MediaAttachments } from '../../db/schema.generated.ts';
 import type { MediaFile } from './schemas.ts';
 
+export interface RecordReference {
+  /** Such as `inspection`. Clients choose some ids, so an id alone may name two records. */
+  recordType: string;
+  recordId: string;
+}
+
 /** Gives each unknown key to `ownerId`, then locks and returns the rows of all `keys`. */
 export async function reserveMediaRows(
   db: Kysely<DB>,
@@ -46,7 +52,7 @@ export function selectUploadedFile(
 
 export function selectAttachments(
   db: Kysely<DB>,
-  filter: { key: string } | { recordId: string },
+  filter: { key: string } | RecordReference,
 ): Promise<Selectable<MediaAttachments>[]> {
   return db
     .selectFrom('mediaAttachments')
@@ -63,7 +69,7 @@ export async function upsertAttachments(
     .insertInto('mediaAttachments')
     .values(rows)
     .onConflict(conflict =>
-      conflict.columns(['departmentId', 'recordId', 'key']).doUpdateSet(eb => ({
+      conflict.columns(['departmentId', 'recordType', 'recordId', 'key']).doUpdateSet(eb => ({
         readerRoles: eb.ref('excluded.readerRoles'),
         readerMemberId: eb.ref('excluded.readerMemberId'),
       })),
@@ -73,12 +79,12 @@ export async function upsertAttachments(
 
 export async function deleteAttachments(
   db: Kysely<DB>,
-  { recordId, keys }: { recordId: string; keys: string[] },
+  { keys, ...record }: RecordReference & { keys: string[] },
   now: Date,
 ): Promise<void> {
   await db
     .deleteFrom('mediaAttachments')
-    .where('recordId', '=', recordId)
+    .where(eb => eb.and(record))
     .where(isAnyOf('key', keys))
     .execute();
   const attachedKeys = db.selectFrom('mediaAttachments').select('key').where(isAnyOf('key', keys));

@@ -25,7 +25,11 @@ export async function changeMemberPhoto(
     `Member ${actor.id} cannot change the photo of member ${memberId}`,
   );
   const member = await setMemberPhoto(context, memberId, photoKey);
-  await attachMedia(context, { recordId: memberId, keys: photoKey ? [photoKey] : [] });
+  await attachMedia(context, {
+    recordType: 'member',
+    recordId: memberId,
+    keys: photoKey ? [photoKey] : [],
+  });
   return member;
 }
 
@@ -44,7 +48,12 @@ export async function createMemberDocument(
   const { memberId, documentKey } = input;
   assertCanViewPrivateRecords(context.actor, await getMember(context, memberId));
   const document = await insertDocument(context.db, { ...input, authorId: context.actor.id });
-  await attachMedia(context, { recordId: document.id, keys: [documentKey], readers: { memberId } });
+  await attachMedia(context, {
+    recordType: 'member_document',
+    recordId: document.id,
+    keys: [documentKey],
+    readers: { memberId },
+  });
   return document;
 }
 
@@ -58,5 +67,5 @@ export async function deleteMemberDocument(context: MemberContext, id: string): 
     `Member ${actor.id} cannot delete document ${id}`,
   );
   await deleteDocumentRow(db, id);
-  await attachMedia(context, { recordId: id, keys: [] });
+  await attachMedia(context, { recordType: 'member_document', recordId: id, keys: [] });
 }

@@ -1,0 +1,83 @@
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+  type DocumentPickerResponse,
+} from '@react-native-documents/picker';
+import { Platform } from 'react-native';
+import {
+  launchCamera,
+  launchImageLibrary,
+  type ImagePickerResponse,
+  type OptionsCommon,
+} from 'react-native-image-picker';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+import { CONTENT_TYPES, PHOTO_LIMITS } from '../../../constants/media';
+import type { FileSource, PickedFile, PickerResult } from '../../media';
+
+const PHOTO_OPTIONS: OptionsCommon = {
+  mediaType: 'photo',
+  maxWidth: PHOTO_LIMITS.maxSide,
+  maxHeight: PHOTO_LIMITS.maxSide,
+  quality: PHOTO_LIMITS.quality,
+  // Converts HEIC, which the server cannot decode, to JPEG.
+  assetRepresentationMode: 'compatible',
+};
+
+export function ignoreCancellation(error: unknown): never[] {
+  if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return [];
+  throw error;
+}
+
+function convertResponse({
+  assets = [],
+  errorCode,
+  errorMessage,
+}: ImagePickerResponse): PickerResult {
+  if (errorCode === 'permission') return 'denied';
+  if (errorCode === 'camera_unavailable') return 'unavailable';
+  if (errorCode) throw new Error(`The image picker failed: ${errorMessage}`);
+  return assets.flatMap(({ uri, fileSize = 0, type = CONTENT_TYPES.jpeg }) =>
+    uri ? { uri, name: 'photo.jpg', contentType: type, byteCount: fileSize } : [],
+  );
+}
+
+async function takePhoto(): Promise<PickerResult> {
+  const status = await request(
+    Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA,
+  );
+  if (status === RESULTS.UNAVAILABLE) return 'unavailable';
+  if (status !== RESULTS.GRANTED) return 'denied';
+  return convertResponse(await launchCamera(PHOTO_OPTIONS));
+}
+
+/** Android gives a `content://` URI, which may stand for a file in a cloud drive. */
+async function copyDocument({ uri, name, size }: DocumentPickerResponse): Promise<PickedFile> {
+  const fileName = 'document.pdf';
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+  return {
+    uri: copy.localUri,
+    name: name ?? fileName,
+    contentType: CONTENT_TYPES.pdf,
+    byteCount: size ?? 0,
+  };
+}
+
+/** The system's photo and document pickers need no permission. */
+export async function pickFiles(source: FileSource, maxCount: number): Promise<PickerResult> {
+  if (source === 'camera') return takePhoto();
+  if (source === 'library') {
+    return convertResponse(
+      await launchImageLibrary({ ...PHOTO_OPTIONS, selectionLimit: maxCount }),
+    );
+  }
+  const options = { type: types.pdf, allowMultiSelection: maxCount > 1 };
+  const documents: DocumentPickerResponse[] = await pick(options).catch(ignoreCancellation);
+  return Promise.all(documents.slice(0, maxCount).map(copyDocument));
+}
