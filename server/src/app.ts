@@ -12,7 +12,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.set('trust proxy', dependencies.trustedProxyCount);
   app.set('etag', false);
   app.use(createRequestLogger(dependencies.logger));
-  app.use(createSecurityHeaders(dependencies.publicUrl));
+  app.use(createSecurityHeaders(dependencies.publicUrl, dependencies.sentryDsn));
   app.use('/api', compression(), createApiRouter(dependencies, routes), handleError);
   return app;
 }

@@ -34,6 +34,7 @@ async function main(): Promise<void> {
     authSecret: config.AUTH_SECRET,
     publicUrl: config.PUBLIC_URL,
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+    sentryDsn: config.SENTRY_DSN,
   };
   const app = createApp(dependencies).use(createWebAppRouter(WEB_DIRECTORY), handleError);
   const worker = await startWorker(dependencies, jobHandlers);

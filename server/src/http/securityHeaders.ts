@@ -1,13 +1,14 @@
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 
-export function createSecurityHeaders(publicUrl: string): RequestHandler {
+export function createSecurityHeaders(publicUrl: string, sentryDsn?: string): RequestHandler {
   const usesTls = publicUrl.startsWith('https:');
+  const sentryOrigins = sentryDsn ? [new URL(sentryDsn).origin] : [];
   return helmet({
     strictTransportSecurity: usesTls,
     contentSecurityPolicy: {
       directives: {
-        connectSrc: ["'self'", 'blob:', 'data:'],
+        connectSrc: ["'self'", 'blob:', 'data:', ...sentryOrigins],
         fontSrc: ["'self'"],
         frameSrc: ["'self'", 'blob:'],
         imgSrc: ["'self'", 'blob:', 'data:'],

@@ -1,14 +1,11 @@
-import { z } from 'zod';
 import type { DepartmentContext } from '../../context.ts';
-import { defineJobType, enqueueJob } from '../../jobs/job.ts';
+import { enqueueJob } from '../../jobs/job.ts';
+import { addMilliseconds, MINUTE_MS } from '../../time/duration.ts';
 import type { AlertKind } from './alertKind.ts';
-import { getAlertKind } from './kindRegistry.ts';
-import { insertAlerts, selectUnresolvedAlerts, updateAlertsAsResolved } from './queries.ts';
+import { DELIVER_ALERTS_JOB, QUEUE_ALERT_EMAILS_JOB } from './jobTypes.ts';
+import { insertAlerts, updateAlertsAsResolved, type AlertTarget } from './queries.ts';
 
-export const DELIVER_ALERTS_JOB = defineJobType(
-  'deliver_alerts',
-  z.object({ alertIds: z.array(z.uuid()) }),
-);
+const OFFER_EMAIL_DELAY_MS = MINUTE_MS;
 
 interface NewAlerts<Parameters> {
   memberIds: string[];
@@ -35,27 +32,21 @@ export async function createAlerts<Parameters>(
       parameters: storedParameters,
     })),
   );
-  if (inserted.length > 0) {
-    await enqueueJob(context, DELIVER_ALERTS_JOB, { alertIds: inserted.map(({ id }) => id) });
+  if (inserted.length === 0) return;
+
+  const alertIds = inserted.map(({ id }) => id);
+  await enqueueJob(context, DELIVER_ALERTS_JOB, { alertIds, retryCount: 0 });
+  if (kind.category === 'offers') {
+    const runAt = addMilliseconds(context.now, OFFER_EMAIL_DELAY_MS);
+    await enqueueJob(context, QUEUE_ALERT_EMAILS_JOB, { alertIds }, { runAt });
   }
 }
 
-/** Marks alerts about `refId` as no longer needing attention, for one member or for all. */
+/** Marks the alerts that match `target` as no longer needing attention. */
 export function resolveAlerts(
   { db, now }: DepartmentContext,
   kinds: AlertKind[],
-  target: { refId: string; memberId?: string },
+  target: AlertTarget,
 ): Promise<void> {
   return updateAlertsAsResolved(db, { ...target, kinds: kinds.map(({ name }) => name) }, now);
-}
-
-export async function deliverAlerts(
-  { db, services }: DepartmentContext,
-  { alertIds }: { alertIds: string[] },
-): Promise<void> {
-  for (const alert of await selectUnresolvedAlerts(db, alertIds)) {
-    const { id, memberId, kind, refId, parameters, language } = alert;
-    const { title, body, path } = getAlertKind(kind).renderAlert(refId, parameters, language);
-    await services.pushGateway.send(memberId, title, body, { alertId: id, kind, refId, path });
-  }
 }

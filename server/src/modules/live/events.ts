@@ -14,6 +14,7 @@ export const liveEventSchema = z
       data: z.record(z.string(), z.string()),
     }),
     z.object({ type: z.literal('revoked') }),
+    z.object({ type: z.literal('heartbeat') }),
   ])
   .meta({ id: 'LiveEvent' });
 

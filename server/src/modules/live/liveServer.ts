@@ -1,10 +1,29 @@
-import type { IncomingMessage, Server } from 'node:http';
-import { WebSocketServer, type WebSocket } from 'ws';
+import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http';
+import type { Duplex } from 'node:stream';
+import { WebSocketServer } from 'ws';
 import type { Dependencies } from '../../context.ts';
+import { ApiError } from '../../http/errors.ts';
 import { verifyToken } from '../auth/tokens.ts';
 import { startChannelListener } from './channelListener.ts';
+import { createConnectionRegistry } from './connectionRegistry.ts';
 import { liveNotificationSchema } from './events.ts';
 import { LIVE_TOKEN, type LiveClaims } from './liveToken.ts';
+import { hasActiveSession } from './queries.ts';
+
+/** Shorter than the 60-second idle timeout of common reverse proxies. */
+const HEARTBEAT_INTERVAL_MS = 25_000;
+
+async function authenticateUpgrade(
+  { authSecret, clock, database }: Dependencies,
+  request: IncomingMessage,
+): Promise<LiveClaims> {
+  const token = new URLSearchParams(request.url?.split('?')[1]).get('token') ?? '';
+  const claims = await verifyToken(LIVE_TOKEN, token, { authSecret, now: clock.getNow() });
+  if (!(await hasActiveSession(database.db, claims))) {
+    throw new ApiError(401, 'unauthenticated', `Session ${claims.sessionId} is revoked`);
+  }
+  return claims;
+}
 
 /** Accepts WebSockets at `/api/live?token=`, and forwards each live event to its audience. */
 export async function startLiveServer(
@@ -12,49 +31,49 @@ export async function startLiveServer(
   dependencies: Dependencies,
 ): Promise<{ stop(): Promise<void> }> {
   const socketServer = new WebSocketServer({ noServer: true, path: '/api/live', maxPayload: 1024 });
-  const connections = new Map<WebSocket, LiveClaims>();
+  const registry = createConnectionRegistry();
 
-  function forwardNotification(payload: string): void {
-    const { audienceId, event } = liveNotificationSchema.parse(JSON.parse(payload));
-    const message = JSON.stringify(event);
-    for (const [socket, { departmentId, memberId, sessionId }] of connections) {
-      if (![departmentId, memberId, sessionId].includes(audienceId)) continue;
-      socket.send(message);
-      if (event.type === 'revoked') socket.close();
-    }
+  async function acceptUpgrade(
+    request: IncomingMessage,
+    stream: Duplex,
+    head: Buffer,
+  ): Promise<void> {
+    const { departmentId, memberId, sessionId, pushToken } = await authenticateUpgrade(
+      dependencies,
+      request,
+    );
+    if (pushToken) await dependencies.pushGateway.registerToken(memberId, pushToken);
+    socketServer.handleUpgrade(request, stream, head, socket =>
+      registry.addConnection(socket, [departmentId, memberId, sessionId]),
+    );
   }
 
-  /** Devices reconnect and refetch, which covers any event that they missed. */
-  function closeConnections(): void {
-    for (const socket of connections.keys()) socket.terminate();
-  }
-
-  async function readClaims(request: IncomingMessage): Promise<LiveClaims> {
-    const { authSecret, clock, publicUrl } = dependencies;
-    const token = new URL(request.url ?? '', publicUrl).searchParams.get('token') ?? '';
-    return verifyToken(LIVE_TOKEN, token, { authSecret, now: clock.getNow() });
+  function refuseUpgrade(stream: Duplex, error: unknown): void {
+    const status = error instanceof ApiError ? error.status : 500;
+    if (status === 500) dependencies.logger.error({ err: error }, 'WebSocket upgrade failed');
+    stream.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\n\r\n`, () => stream.destroy());
   }
 
   httpServer.on('upgrade', (request, stream, head) => {
     stream.on('error', () => stream.destroy());
-    readClaims(request).then(
-      claims =>
-        socketServer.handleUpgrade(request, stream, head, socket => {
-          connections.set(socket, claims);
-          socket.on('close', () => connections.delete(socket));
-          socket.on('error', () => socket.terminate());
-        }),
-      () => stream.end('HTTP/1.1 401 Unauthorized\r\n\r\n'),
-    );
+    acceptUpgrade(request, stream, head).catch((error: unknown) => refuseUpgrade(stream, error));
   });
 
   const listener = await startChannelListener(dependencies, {
-    onNotification: forwardNotification,
-    onReconnect: closeConnections,
+    onNotification: payload => {
+      const { audienceId, event } = liveNotificationSchema.parse(JSON.parse(payload));
+      registry.sendEvent(audienceId, event);
+    },
+    // Devices reconnect and refetch, which covers any event that they missed.
+    onReconnect: () => registry.terminateConnections(),
   });
+  const heartbeatTimer = setInterval(() => registry.sendHeartbeats(), HEARTBEAT_INTERVAL_MS);
+
   return {
     stop: () => {
-      closeConnections();
+      clearInterval(heartbeatTimer);
+      socketServer.close();
+      registry.terminateConnections();
       return listener.stop();
     },
   };

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import type { TokenType } from '../auth/tokens.ts';
 
-const claimsSchema = z.object({ departmentId: z.uuid(), memberId: z.uuid(), sessionId: z.uuid() });
+const claimsSchema = z.object({
+  departmentId: z.uuid(),
+  memberId: z.uuid(),
+  sessionId: z.uuid(),
+  pushToken: z.string().optional(),
+});
 
 export type LiveClaims = z.infer<typeof claimsSchema>;
 
