@@ -5,7 +5,7 @@ import { selectPage, type Page, type PageQuery } from '../../db/pagination.ts';
 import type { AssetEvents, Assets, DB } from '../../db/schema.generated.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
 import type { MaintenanceSchedule } from './maintenanceSchemas.ts';
-import type { Asset, AssetEvent, AssetListQuery } from './schemas.ts';
+import type { Asset, AssetEvent, AssetFilter, AssetListQuery } from './schemas.ts';
 
 export type AssetRow = Selectable<Assets>;
 export type DetailedAssetRow = AssetRow &
@@ -25,8 +25,11 @@ const LATEST_ODOMETER_READING = sql<number | null>`(
   WHERE assets.kind = 'vehicle' ORDER BY date DESC, read_at DESC LIMIT 1
 )`;
 
-export function selectAssets(db: Kysely<DB>, ids: string[]): Promise<DetailedAssetRow[]> {
-  return db
+export function selectAssets(
+  db: Kysely<DB>,
+  { ids, stationId, archived }: AssetFilter,
+): Promise<DetailedAssetRow[]> {
+  let query = db
     .selectFrom('assets')
     .selectAll()
     .select(eb => [
@@ -46,11 +49,13 @@ export function selectAssets(db: Kysely<DB>, ids: string[]): Promise<DetailedAss
           .orderBy('name'),
       ).as('schedules'),
     ])
-    .where(isAnyOf('id', ids))
     .orderBy('kind')
     .orderBy('searchText')
-    .orderBy('id')
-    .execute();
+    .orderBy('id');
+  if (ids) query = query.where(isAnyOf('id', ids));
+  if (stationId) query = query.where('stationId', '=', stationId);
+  if (archived !== undefined) query = query.where('archived', '=', archived);
+  return query.execute();
 }
 
 /** Pages over ids first, so that the subqueries do not run for the rows that the offset skips. */
@@ -78,7 +83,7 @@ export async function selectAssetPage(
   }
   const { items, nextCursor } = await selectPage(query, page);
   const ids = items.map(({ id }) => id);
-  return { items: await selectAssets(db, ids), nextCursor };
+  return { items: await selectAssets(db, { ids }), nextCursor };
 }
 
 export function lockAssetRow(db: Kysely<DB>, id: string): Promise<AssetRow | undefined> {

@@ -112,3 +112,4 @@ export type NewAsset = z.infer<typeof newAssetSchema>;
 export type AssetChanges = z.infer<typeof assetChangesSchema>;
 export type AssetListQuery = z.infer<typeof assetListQuerySchema>;
 export type AssetEvent = z.infer<typeof assetEventSchema>;
+export type AssetFilter = Pick<AssetListQuery, 'stationId' | 'archived'> & { ids?: string[] };

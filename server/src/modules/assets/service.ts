@@ -13,7 +13,7 @@ import {
   type AssetRow,
   type DetailedAssetRow,
 } from './queries.ts';
-import type { Asset, AssetEvent, AssetListQuery } from './schemas.ts';
+import type { Asset, AssetEvent, AssetFilter, AssetListQuery } from './schemas.ts';
 
 function toAsset(row: DetailedAssetRow, today: CalendarDate): Asset {
   const schedules = row.schedules.map(schedule => addDueStatus(schedule, today));
@@ -37,8 +37,18 @@ export async function listAssets(
   return { ...page, items: page.items.map(row => toAsset(row, today)) };
 }
 
+/** Every asset that matches `filter`. Archived ones are left out unless it asks for them. */
+export async function findAssets(
+  context: DepartmentContext,
+  filter: AssetFilter,
+): Promise<Asset[]> {
+  const today = getToday(context);
+  const rows = await selectAssets(context.db, { archived: false, ...filter });
+  return rows.map(row => toAsset(row, today));
+}
+
 export async function getAsset(context: DepartmentContext, id: string): Promise<Asset> {
-  const [row] = await selectAssets(context.db, [id]);
+  const [row] = await selectAssets(context.db, { ids: [id] });
   return toAsset(requireFound(row, 'asset', id), getToday(context));
 }
 

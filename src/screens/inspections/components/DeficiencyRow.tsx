@@ -1,0 +1,64 @@
+import { useState, type ReactNode } from 'react';
+import { IconTile } from '../../../components/common/IconTile';
+import { ListRow } from '../../../components/common/ListRow';
+import { Sheet } from '../../../components/common/Sheet';
+import { PhotoThumbnail } from '../../../components/media/PhotoThumbnail';
+import { SEVERITY_TONES } from '../../../constants/inspections';
+import type { Deficiency } from '../../../services/deficiencies';
+import { describeDeficiencyProgress, getDeficiencyTitle } from '../inspectionText';
+import { DeficiencyBadge } from './DeficiencyBadge';
+import { DeficiencyFormSheet } from './DeficiencyFormSheet';
+import { DeficiencySummary } from './DeficiencySummary';
+
+interface DeficiencyRowProps {
+  deficiency: Deficiency;
+  canResolve: boolean;
+  showsTarget?: boolean;
+}
+
+export function DeficiencyRow({
+  deficiency,
+  canResolve,
+  showsTarget,
+}: DeficiencyRowProps): ReactNode {
+  // A virtualized list reuses this row for other deficiencies, so the state names the open one.
+  const [openId, setOpenId] = useState<string>();
+  const { id, status, severity, description, targetName } = deficiency;
+  const [photoKey] = deficiency.photoKeys;
+  const title = getDeficiencyTitle(deficiency);
+  const subtitleLines = [
+    showsTarget && targetName,
+    description,
+    describeDeficiencyProgress(deficiency),
+  ];
+  const closeSheet = (): void => setOpenId(undefined);
+
+  return (
+    <>
+      <ListRow
+        leading={
+          photoKey ? (
+            <PhotoThumbnail photoKey={photoKey} size={40} />
+          ) : (
+            <IconTile
+              icon="alert-outline"
+              tone={status === 'open' ? SEVERITY_TONES[severity] : 'neutral'}
+            />
+          )
+        }
+        title={title}
+        subtitle={subtitleLines.filter(Boolean).join('\n')}
+        trailing={<DeficiencyBadge deficiency={deficiency} />}
+        onPress={() => setOpenId(id)}
+      />
+      {openId === id && canResolve && (
+        <DeficiencyFormSheet deficiency={deficiency} onClose={closeSheet} />
+      )}
+      {openId === id && !canResolve && (
+        <Sheet title={title} onClose={closeSheet}>
+          <DeficiencySummary deficiency={deficiency} onLeave={closeSheet} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ListRow } from '../../../components/common/ListRow';
+import { StatusBadge } from '../../../components/common/StatusBadge';
+import { useAppNavigation } from '../../../navigation/hooks';
+import type { Inspection } from '../../../services/inspections';
+import { formatDate } from '../../../utils/dateFormat';
+import { joinDetails } from '../../../utils/text';
+import { INSPECTION_TARGETS } from '../targetRegistry';
+import { ResultBadge } from './ResultBadge';
+
+export function InspectionRow({
+  inspection,
+  isPending,
+}: {
+  inspection: Inspection;
+  isPending?: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { id, targetType, date, inspectorName, result, details } = inspection;
+  const detailValues = INSPECTION_TARGETS[targetType]
+    .describeDetails(details)
+    .map(({ value }) => value);
+  return (
+    <ListRow
+      title={formatDate(date)}
+      subtitle={joinDetails(inspectorName, ...detailValues)}
+      trailing={
+        <View style={styles.badges}>
+          <ResultBadge result={result} />
+          {isPending && (
+            <StatusBadge
+              tone="neutral"
+              icon="cloud-upload-outline"
+              label={t('sync.pendingBadge')}
+            />
+          )}
+        </View>
+      }
+      onPress={() => navigation.navigate('Inspection', { inspectionId: id })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { alignItems: 'flex-end', gap: 4 },
+});

@@ -1,0 +1,111 @@
+import { FormikProvider } from 'formik';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/common/Card';
+import { IconButton } from '../../../components/common/IconButton';
+import { DateTimeField } from '../../../components/forms/DateTimeField';
+import { FormSection } from '../../../components/forms/FormSection';
+import { NotesField } from '../../../components/forms/NotesField';
+import { PhotoField } from '../../../components/forms/PhotoField';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { Screen } from '../../../layout/Screen';
+import { ResolvedDeficienciesField } from '../components/ResolvedDeficienciesField';
+import { isUnanswered, passRemainingItems, type Answer } from './answers';
+import { ChecklistPicker } from './ChecklistPicker';
+import { ChecklistSections } from './ChecklistSections';
+import { useDraftAutosave } from './draftHooks';
+import { FormFooter } from './FormFooter';
+import { FormProgress } from './FormProgress';
+import { ResultFields } from './ResultFields';
+import { useInspectionForm, type InspectionFormOptions } from './useInspectionForm';
+import { useItemScroll } from './useItemScroll';
+import { useVoiceEntry } from './useVoiceEntry';
+
+export interface InspectionFormProps extends InspectionFormOptions {
+  /** Shown above the fields. */
+  notices: ReactNode;
+  submitLabel: string;
+}
+
+export function InspectionForm({
+  notices,
+  submitLabel,
+  ...options
+}: InspectionFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { reference, target, checklists } = options;
+  const form = useInspectionForm(options);
+  const hasChecklist = !target.skipsChecklist?.(form.values.details);
+  const answers = hasChecklist ? form.values.answers : [];
+  const draftStatus = useDraftAutosave(reference.targetId, form.values);
+  const { scrollRef, contentRef, registerItem, scrollToItem } = useItemScroll();
+  const voiceEntry = useVoiceEntry(answers, answerAndAdvance);
+  useDiscardGuard(draftStatus === 'failed' && !form.isSubmitting);
+
+  function answerAndAdvance(updatedAnswers: Answer[]): void {
+    void form.setFieldValue('answers', updatedAnswers);
+    scrollToItem(updatedAnswers.findIndex(isUnanswered));
+  }
+
+  const canStartVoiceEntry =
+    voiceEntry.isAvailable && !voiceEntry.isListening && answers.some(isUnanswered);
+  return (
+    <FormikProvider value={form}>
+      <Screen
+        title={t('inspections.title')}
+        subtitle={target.name}
+        width="narrow"
+        backIcon="close"
+        canRefresh={false}
+        scrollRef={scrollRef}
+        headerActions={
+          <>
+            {canStartVoiceEntry && (
+              <IconButton
+                icon="account-voice"
+                label={t('inspections.voice.start')}
+                onPress={voiceEntry.start}
+              />
+            )}
+            {hasChecklist && <ChecklistPicker checklists={checklists} />}
+          </>
+        }
+        toolbar={<FormProgress answers={answers} draftStatus={draftStatus} />}
+        footer={
+          <FormFooter
+            form={form}
+            target={target}
+            voiceEntry={voiceEntry}
+            submitLabel={submitLabel}
+            onShowNextItem={() => scrollToItem(answers.findIndex(isUnanswered))}
+          />
+        }
+      >
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          {notices}
+          {target.detailFields ? <Card>{target.detailFields}</Card> : null}
+          {hasChecklist && (
+            <ResolvedDeficienciesField {...reference} isReadOnly={!target.canResolveDeficiencies} />
+          )}
+          <ChecklistSections
+            answers={answers}
+            target={target}
+            registerItem={registerItem}
+            onPassSection={section => answerAndAdvance(passRemainingItems(answers, section))}
+          />
+          <FormSection title={t('inspections.form.conclusion')}>
+            <NotesField name="notes" label={t('inspections.fields.notes')} isOptional />
+            <PhotoField name="photoKeys" label={t('inspections.fields.photos')} isOptional />
+            <DateTimeField name="date" mode="date" label={t('inspections.fields.date')} />
+          </FormSection>
+          {hasChecklist && <ResultFields target={target} />}
+        </View>
+      </Screen>
+    </FormikProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 16 },
+});
