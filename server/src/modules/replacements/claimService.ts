@@ -1,0 +1,91 @@
+import type { MemberContext } from '../../context.ts';
+import { ApiError } from '../../http/errors.ts';
+import { listActiveAssignments } from '../assignments/service.ts';
+import { evaluateMember } from '../eligibility/evaluation.ts';
+import { listVacantRanges } from '../eligibility/service.ts';
+import { loadEligibilitySnapshot } from '../eligibility/snapshot.ts';
+import { getShift, getSlot, lockShift, type ShiftRecord } from '../shifts/service.ts';
+import { takeRequest } from './fillService.ts';
+import { insertRequest, selectRequests, type RequestRecord } from './queries.ts';
+import { getRequest, isActiveRequest } from './requestService.ts';
+import type { Replacement, ShiftReplacements } from './schemas.ts';
+import { findReplacements, getReplacement } from './service.ts';
+import { selectShiftSlots } from './slotQueries.ts';
+import { assertConfirmedShift } from './targetService.ts';
+
+type Vacancy = ShiftReplacements['claimableSlots'][number];
+
+/** Per slot: the range that an officer offered, or else the first vacancy that has not started. */
+async function listVacancies(context: MemberContext, shift: ShiftRecord): Promise<Vacancy[]> {
+  const { db, now } = context;
+  const assignments = await listActiveAssignments(context, shift.id);
+  const requests = await selectRequests(db, { shiftId: shift.id, active: true });
+  return (await selectShiftSlots(db, shift.id)).flatMap(({ id: slotId, skill }) => {
+    const range = [
+      ...requests.filter(request => request.slotId === slotId && !request.assignmentId),
+      ...listVacantRanges(shift, slotId, assignments),
+    ].find(({ start }) => start > now);
+    return range ? [{ slotId, skill, start: range.start, end: range.end }] : [];
+  });
+}
+
+async function listClaimableSlots(context: MemberContext, shift: ShiftRecord): Promise<Vacancy[]> {
+  const vacancies = shift.status === 'confirmed' ? await listVacancies(context, shift) : [];
+  if (vacancies.length === 0) return [];
+  const { stationId, type } = shift;
+  const snapshot = await loadEligibilitySnapshot(context, shift, { ids: [context.actor.id] });
+  return vacancies.filter(vacancy =>
+    snapshot.members.some(
+      member =>
+        evaluateMember(snapshot, member, { ...vacancy, stationId, type }).reasons.length === 0,
+    ),
+  );
+}
+
+export async function getShiftReplacements(
+  context: MemberContext,
+  shiftId: string,
+): Promise<ShiftReplacements> {
+  const shift = await getShift(context, shiftId);
+  return {
+    requests: await findReplacements(context, { shiftId, active: true }),
+    claimableSlots: await listClaimableSlots(context, shift),
+  };
+}
+
+async function createClaimRequest(
+  context: MemberContext,
+  shiftId: string,
+  { slotId, start, end }: Vacancy,
+): Promise<RequestRecord> {
+  const row = { shiftId, slotId, start, end, deadline: start, requesterId: context.actor.id };
+  const { id } = await insertRequest(context.db, row);
+  return getRequest(context, id);
+}
+
+/** A claim is stored as a filled request, so that officers are alerted and can reverse it. */
+export async function claimSlot(context: MemberContext, slotId: string): Promise<Replacement> {
+  const { shiftId } = await getSlot(context, slotId);
+  const shift = await lockShift(context, shiftId);
+  assertConfirmedShift(shift);
+  const slotRequests = await selectRequests(context.db, { shiftId, slotIds: [slotId] });
+  const vacancy = (await listVacancies(context, shift)).find(other => other.slotId === slotId);
+
+  if (!vacancy) {
+    const assignments = await listActiveAssignments(context, shiftId);
+    const ownAssignment = assignments.find(({ memberId }) => memberId === context.actor.id);
+    const ownClaim = slotRequests.find(other => other.fillingAssignmentId === ownAssignment?.id);
+    if (ownClaim) return getReplacement(context, ownClaim.id);
+    throw new ApiError(
+      409,
+      'already_filled',
+      `Already filled: slot ${slotId} has no future vacancy`,
+    );
+  }
+
+  const request =
+    slotRequests.find(other => isActiveRequest(other) && !other.assignmentId) ??
+    (await createClaimRequest(context, shiftId, vacancy));
+  await takeRequest(context, request, 'claimed');
+  return getReplacement(context, request.id);
+}
