@@ -21,6 +21,8 @@ CREATE TABLE water_points (
   address text NOT NULL DEFAULT '',
   access_notes text NOT NULL DEFAULT '',
   volume_litres integer,
+  -- The flow entered by hand, which applies until a flow test is recorded.
+  initial_flow_lpm double precision,
   flow_lpm double precision,
   last_flow_test date,
   next_flow_test date GENERATED ALWAYS AS (
@@ -50,7 +52,7 @@ CALL track_changes('water_points', 'waterPoints');
 
 CREATE TABLE flow_tests (
   -- A flow measured during an inspection has that inspection's id.
-  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
   department_id uuid NOT NULL,
   water_point_id uuid NOT NULL,
   tester_id uuid NOT NULL,
@@ -60,9 +62,9 @@ CREATE TABLE flow_tests (
   residual_pressure_kpa integer,
   notes text NOT NULL DEFAULT '',
   sequence_number bigint GENERATED ALWAYS AS IDENTITY,
+  PRIMARY KEY (water_point_id, id),
   FOREIGN KEY (department_id, water_point_id) REFERENCES water_points (department_id, id),
   FOREIGN KEY (department_id, tester_id) REFERENCES members (department_id, id)
 );
-CREATE INDEX ON flow_tests (water_point_id, date);
 CALL isolate_by_department('flow_tests');
 CALL track_changes('flow_tests', 'waterPoints');

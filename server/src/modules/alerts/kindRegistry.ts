@@ -1,5 +1,4 @@
 import { assetAlertKinds } from '../assets/alertKinds.ts';
-import { buildingAlertKinds } from '../buildings/alertKinds.ts';
 import { certificationAlertKinds } from '../certifications/alertKinds.ts';
 import { ppeAlertKinds } from '../ppe/alertKinds.ts';
 import { replacementAlertKinds } from '../replacements/alertKinds.ts';
@@ -9,7 +8,6 @@ import type { AlertKind } from './alertKind.ts';
 
 const alertKinds: AlertKind[] = [
   ...assetAlertKinds,
-  ...buildingAlertKinds,
   ...certificationAlertKinds,
   ...ppeAlertKinds,
   ...replacementAlertKinds,

@@ -1,3 +1,4 @@
 import type { Module } from '../module.ts';
+import { buildingRoutes } from './routes.ts';
 
-export const buildingsModule: Module = { routes: [] };
+export const buildingsModule: Module = { routes: buildingRoutes };

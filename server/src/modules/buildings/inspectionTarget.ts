@@ -1,17 +1,27 @@
-import { ApiError } from '../../http/errors.ts';
+import type { MemberContext } from '../../context.ts';
+import { assertPermitted } from '../../http/errors.ts';
 import { ALL_ROLES, PREVENTION_ROLES } from '../auth/permissions.ts';
 import type { InspectionTargetDefinition } from '../inspections/targetDefinition.ts';
+import { BUILDING_CHECKLISTS } from './checklists.ts';
+import { refreshLastInspection } from './queries.ts';
+import { lockBuilding } from './service.ts';
 
-const rejectTarget = (): Promise<never> =>
-  Promise.reject(new ApiError(404, 'not_found', 'Unknown targetId'));
+async function authorizeVisit(context: MemberContext, id: string): Promise<{ targetName: string }> {
+  const { address } = await lockBuilding(context, id);
+  const { role } = context.actor;
+  assertPermitted(PREVENTION_ROLES.includes(role), `Role ${role} cannot inspect buildings`);
+  return { targetName: address };
+}
 
 export const buildingInspectionTarget: InspectionTargetDefinition = {
   readerRoles: ALL_ROLES,
   checklistEditorRoles: PREVENTION_ROLES,
-  defaultChecklists: [],
+  defaultChecklists: BUILDING_CHECKLISTS,
   correctionDayCount: 30,
   skipsChecklist: ({ visitOutcome }) => visitOutcome === 'absent' || visitOutcome === 'refused',
-  authorizeInspection: rejectTarget,
-  authorizeDeficiencyChange: rejectTarget,
-  applyInspection: rejectTarget,
+  authorizeInspection: (context, { targetId }) => authorizeVisit(context, targetId),
+  authorizeDeficiencyChange: async (context, targetId) => {
+    await authorizeVisit(context, targetId);
+  },
+  applyInspection: ({ db }, { targetId }) => refreshLastInspection(db, targetId),
 };

@@ -1,3 +1,4 @@
 import type { Module } from '../module.ts';
+import { responsePlanRoutes } from './routes.ts';
 
-export const responsePlansModule: Module = { routes: [] };
+export const responsePlansModule: Module = { routes: responsePlanRoutes };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { flowSchema } from './schemas.ts';
 
 export const waterPointInspectionDetails = {
   failureStatus: z.enum(['restricted', 'out_of_service']).optional(),
-  flowLpm: z.number().min(0).max(100_000).nullish(),
+  flowLpm: flowSchema.nullish(),
 };

@@ -1,3 +1,0 @@
-import type { AlertKind } from '../alerts/alertKind.ts';
-
-export const buildingAlertKinds: AlertKind[] = [];

@@ -1,0 +1,120 @@
+import {
+  sql,
+  type Insertable,
+  type Kysely,
+  type SelectQueryBuilder,
+  type Updateable,
+} from 'kysely';
+import { isAnyOf, matchesSearch } from '../../db/expressions.ts';
+import { selectPage, type Page, type PageQuery } from '../../db/pagination.ts';
+import type { Buildings, DB } from '../../db/schema.generated.ts';
+import type { CalendarDate } from '../../time/calendarDate.ts';
+import type { Building, BuildingListQuery, Contact, OpenDeficiency } from './schemas.ts';
+
+export type BuildingRow = Omit<Building, 'dueStatus'>;
+
+type BuildingFilter = Pick<BuildingListQuery, 'search' | 'stationId' | 'riskLevel' | 'archived'> & {
+  dueBy?: CalendarDate;
+};
+
+function filterBuildings(
+  db: Kysely<DB>,
+  { search, stationId, riskLevel, dueBy, archived = false }: BuildingFilter,
+): SelectQueryBuilder<DB, 'buildings', object> {
+  let query = db.selectFrom('buildings').where('archived', '=', archived);
+  if (search) query = query.where(matchesSearch('searchText', search));
+  if (stationId) query = query.where('stationId', '=', stationId);
+  if (riskLevel) query = query.where('riskLevel', '=', riskLevel);
+  if (dueBy) {
+    query = query.where(eb => eb('nextInspection', '<=', dueBy).or('nextInspection', 'is', null));
+  }
+  return query;
+}
+
+/** In the order of `ids`. */
+export function selectBuildings(db: Kysely<DB>, ids: string[]): Promise<BuildingRow[]> {
+  return db
+    .selectFrom('buildings')
+    .selectAll()
+    .select(
+      sql<number>`(
+        SELECT count(*) FROM deficiencies WHERE target_id = buildings.id AND status = 'open'
+      )`.as('openDeficiencyCount'),
+    )
+    .where(isAnyOf('id', ids))
+    .orderBy(sql`array_position(${ids}::uuid[], id)`)
+    .$narrowType<{ contacts: Contact[] }>()
+    .execute();
+}
+
+/** Pages over ids first, so that a search reads only the index. */
+export async function selectBuildingPage(
+  db: Kysely<DB>,
+  filter: BuildingFilter & PageQuery,
+): Promise<Page<BuildingRow>> {
+  let query = filterBuildings(db, filter).select('id');
+  if (filter.dueBy) query = query.orderBy('nextInspection').orderBy('riskLevel', 'desc');
+  const { items, nextCursor } = await selectPage(query.orderBy('sortKey').orderBy('id'), filter);
+  const ids = items.map(({ id }) => id);
+  return { items: await selectBuildings(db, ids), nextCursor };
+}
+
+export async function countBuildings(db: Kysely<DB>, filter: BuildingFilter): Promise<number> {
+  const { count } = await filterBuildings(db, filter)
+    .select(db.fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** The most urgent open deficiencies of unarchived buildings. Each row repeats the total. */
+export function selectOpenDeficiencies(
+  db: Kysely<DB>,
+  { stationId, today, limit }: { stationId?: string; today: CalendarDate; limit: number },
+): Promise<(OpenDeficiency & { totalCount: number })[]> {
+  return filterBuildings(db, { stationId })
+    .innerJoin('deficiencies', 'deficiencies.targetId', 'buildings.id')
+    .select([
+      'deficiencies.id',
+      'buildings.id as buildingId',
+      'address',
+      'item',
+      'description',
+      'deadline',
+    ])
+    .select(sql<boolean>`coalesce(deadline < ${today}, false)`.as('overdue'))
+    .select(db.fn.countAll<number>().over().as('totalCount'))
+    .where('status', '=', 'open')
+    .orderBy('deadline')
+    .orderBy('deficiencies.id')
+    .limit(limit)
+    .execute();
+}
+
+export async function lockBuildingRow(db: Kysely<DB>, id: string): Promise<void> {
+  await db.selectFrom('buildings').select('id').where('id', '=', id).forNoKeyUpdate().execute();
+}
+
+export function insertBuilding(
+  db: Kysely<DB>,
+  row: Insertable<Buildings>,
+): Promise<{ id: string }> {
+  return db.insertInto('buildings').values(row).returning('id').executeTakeFirstOrThrow();
+}
+
+export async function updateBuildingRow(
+  db: Kysely<DB>,
+  id: string,
+  row: Updateable<Buildings>,
+): Promise<void> {
+  await db.updateTable('buildings').set(row).where('id', '=', id).execute();
+}
+
+/** A visit that ended as absent or refused has no result, and does not count. */
+export async function refreshLastInspection(db: Kysely<DB>, id: string): Promise<void> {
+  await sql`
+    UPDATE buildings SET last_inspection = greatest(
+      initial_inspection,
+      (SELECT max(date) FROM inspections WHERE target_id = ${id} AND result IS NOT NULL)
+    ) WHERE id = ${id}
+  `.execute(db);
+}
