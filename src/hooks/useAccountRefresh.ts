@@ -8,6 +8,6 @@ export function useAccountRefresh(pollIntervalMs?: number): void {
     queryFn: () => reloadAccount(),
     staleTime: 0,
     refetchInterval: pollIntervalMs,
-    meta: { topics: ['members', 'ranks', 'departments'] },
+    meta: { isTransient: true, topics: ['members', 'ranks', 'departments'] },
   });
 }

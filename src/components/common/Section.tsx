@@ -1,18 +1,26 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../../constants/colors';
 import type { Action } from './Button';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface SectionProps {
   title: string;
-  /** Grey text at the end of the title row, such as a count. */
+  /** Text at the end of the title row, such as a count. */
   detail?: string;
+  detailColor?: ColorName;
   action?: Action;
   children?: ReactNode;
 }
 
-export function Section({ title, detail, action, children }: SectionProps): ReactNode {
+export function Section({
+  title,
+  detail,
+  detailColor = 'onSurfaceVariant',
+  action,
+  children,
+}: SectionProps): ReactNode {
   return (
     <View style={styles.section}>
       <View style={styles.header}>
@@ -20,7 +28,7 @@ export function Section({ title, detail, action, children }: SectionProps): Reac
           {title}
         </Text>
         {detail !== undefined && (
-          <Text variant="secondaryMedium" color="onSurfaceVariant">
+          <Text variant="secondaryMedium" color={detailColor}>
             {detail}
           </Text>
         )}

@@ -7,6 +7,7 @@ import { listOffsetTransitions } from '../../time/zonedTime.ts';
 import { createMember } from '../members/editService.ts';
 import { claimMemberships } from '../members/invitationService.ts';
 import type { DepartmentInitializer } from '../module.ts';
+import { enqueueRematch } from '../replacements/jobTypes.ts';
 import { createStation } from '../stations/service.ts';
 import { insertDepartment, selectDepartment, updateDepartmentRow } from './queries.ts';
 import type { Account, DepartmentChanges, DepartmentProfile, NewDepartment } from './schemas.ts';
@@ -77,8 +78,10 @@ export async function createDepartment(
 }
 
 export async function updateDepartment(
-  { db, department, now }: DepartmentContext,
+  context: DepartmentContext,
   changes: DepartmentChanges,
 ): Promise<DepartmentProfile> {
+  const { db, department, now } = context;
+  await enqueueRematch(context);
   return toDepartmentProfile(await updateDepartmentRow(db, department.id, changes), now);
 }

@@ -2,6 +2,7 @@ import type { DepartmentContext, MemberContext } from '../../context.ts';
 import { ApiError, assertCurrentVersion } from '../../http/errors.ts';
 import { publishLiveEvent } from '../live/events.ts';
 import { getRankByName } from '../ranks/service.ts';
+import { enqueueRematch } from '../replacements/jobTypes.ts';
 import { inviteMember } from './invitationService.ts';
 import {
   insertMember,
@@ -53,6 +54,7 @@ export async function createAndInviteMember(
   input: NewMember,
 ): Promise<Member> {
   const member = await createMember(context, input);
+  await enqueueRematch(context);
   return member.email ? inviteMember(context, member.id) : member;
 }
 
@@ -74,6 +76,7 @@ export async function updateMember(
     if (fields.email && member.active) await inviteMember(context, id);
   }
   await assertAdministratorRemains(context);
+  await enqueueRematch(context);
   return getMember(context, id);
 }
 
@@ -91,6 +94,7 @@ export async function setMemberActive(
   await lockMemberForEdit(context, id);
   await updateMemberRow(context.db, id, { active });
   await assertAdministratorRemains(context);
+  await enqueueRematch(context);
   if (!active) await publishLiveEvent(context.db, id, { type: 'revoked' });
   return getMember(context, id);
 }
