@@ -20,7 +20,7 @@ export const sync: typeof french = {
     offline: 'Your entries are kept on this device. They will be sent when the connection returns.',
     sending: 'Your entries are kept on this device until the server has received them.',
   },
-  sendNow: 'Send now',
+  sendAgain: 'Send again',
   pending: 'Pending',
   refused: 'Refused',
   queuedAt: 'Entered on {{dateTime}}',
@@ -43,6 +43,7 @@ export const sync: typeof french = {
     confirm: 'Sign me out',
     confirmAnyway: 'Sign out anyway',
   },
+  update: { message: 'A new version of Tocsin is ready.', action: 'Reload' },
   errors: {
     storage_full: 'This device is out of space. Free some up, then try again',
   },

@@ -20,7 +20,7 @@ export const sync = {
     sending:
       'Vos saisies sont conservées sur cet appareil jusqu’à ce que le serveur les ait reçues.',
   },
-  sendNow: 'Envoyer maintenant',
+  sendAgain: 'Renvoyer',
   pending: 'En attente',
   refused: 'Refusés',
   queuedAt: 'Saisi le {{dateTime}}',
@@ -43,6 +43,7 @@ export const sync = {
     confirm: 'Me déconnecter',
     confirmAnyway: 'Me déconnecter quand même',
   },
+  update: { message: 'Une nouvelle version de Tocsin est prête.', action: 'Recharger' },
   errors: {
     storage_full: 'L’appareil manque d’espace. Libérez-en, puis réessayez',
   },

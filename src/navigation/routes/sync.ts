@@ -1,5 +1,8 @@
+import { lazy } from 'react';
 import type { RouteTable } from '../routeDefinition';
 
-export type SyncRouteParams = Record<never, never>;
+export type SyncRouteParams = { Sync: undefined };
 
-export const syncRoutes: RouteTable<SyncRouteParams> = {};
+export const syncRoutes: RouteTable<SyncRouteParams> = {
+  Sync: { path: 'sync', component: lazy(() => import('../../screens/sync/SyncScreen')) },
+};

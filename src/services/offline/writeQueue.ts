@@ -11,7 +11,7 @@ import {
   type RecordOperation,
   type WriteSummary,
 } from './queueEntry';
-import { deleteStoredEntry, hideEntries, saveEntry } from './queueStorage';
+import { deleteStoredEntry, hideEntries, reloadQueue, saveEntry } from './queueStorage';
 
 export type { QueuedFile, WriteSummary };
 export type QueuedMethod = RecordOperation['method'];
@@ -66,4 +66,9 @@ export async function discardEntry(entry: QueueEntry): Promise<void> {
   await deleteStoredEntry(entry);
   hideEntries(entry.owner, [entry]);
   if (entry.lane === 'files') await releaseQueuedFile(entry.file);
+}
+
+/** Skips the retry delay: the sender runs whenever the queue is loaded. */
+export function sendQueueNow(): Promise<void> {
+  return reloadQueue();
 }

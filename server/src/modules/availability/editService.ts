@@ -4,6 +4,7 @@ import { isLatestEdit, resolveEditedAt, type WriteResult } from '../../http/queu
 import { getWallClockMinutes, resolveInstant, toCalendarDate } from '../../time/zonedTime.ts';
 import { canManageMember } from '../auth/permissions.ts';
 import { getMember, lockMembers } from '../members/service.ts';
+import { enqueueRematch } from '../replacements/jobTypes.ts';
 import { selectEntry, selectEntryByRange, upsertEntry } from './queries.ts';
 import type { Availability, AvailabilityInput } from './schemas.ts';
 
@@ -53,6 +54,7 @@ async function applyEdit(
     await upsertEntry(db, { ...sameRange, editedAt: entry.editedAt, deleted: true });
   }
   await upsertEntry(db, entry);
+  await enqueueRematch(context);
   return { entity: entry, applied: true };
 }
 
