@@ -1,15 +1,45 @@
-import { ApiError } from '../../http/errors.ts';
+import { assertPermitted } from '../../http/errors.ts';
 import { ALL_ROLES, OFFICER_ROLES } from '../auth/permissions.ts';
-import type { InspectionTargetDefinition } from '../inspections/targetDefinition.ts';
-
-const rejectTarget = (): Promise<never> =>
-  Promise.reject(new ApiError(404, 'not_found', 'Unknown targetId'));
+import {
+  isFailureInEffect,
+  type InspectionTargetDefinition,
+} from '../inspections/targetDefinition.ts';
+import { INSPECTION_FAILED_ALERT } from './alertKinds.ts';
+import { alertAboutItems } from './alertService.ts';
+import { PPE_CHECKLISTS } from './checklists.ts';
+import { applyPpeEvent, refreshPpeItem } from './eventService.ts';
+import { canManageItem } from './permissions.ts';
+import { lockManagedPpeItem, lockPpeItem } from './service.ts';
+import { PPE_TYPE_NAMES } from './typeNames.ts';
 
 export const ppeInspectionTarget: InspectionTargetDefinition = {
   readerRoles: ALL_ROLES,
   checklistEditorRoles: OFFICER_ROLES,
-  defaultChecklists: [],
-  authorizeInspection: rejectTarget,
-  authorizeDeficiencyChange: rejectTarget,
-  applyInspection: rejectTarget,
+  defaultChecklists: PPE_CHECKLISTS,
+  correctionDayCount: 30,
+
+  async authorizeInspection(context, { targetId, details }) {
+    const { actor, department } = context;
+    const item = await lockPpeItem(context, targetId);
+    const isOwnRoutineCheck = item.memberId === actor.id && details?.level !== 'advanced';
+    assertPermitted(
+      canManageItem(actor, item) || (department.firefightersCanInspect && isOwnRoutineCheck),
+      `Member ${actor.id} cannot record this inspection of PPE item ${targetId}`,
+    );
+    return { targetName: `${PPE_TYPE_NAMES[item.type][actor.language]} ${item.serial}` };
+  },
+
+  async authorizeDeficiencyChange(context, targetId) {
+    await lockManagedPpeItem(context, targetId);
+  },
+
+  async applyInspection(context, inspection) {
+    const item = await lockPpeItem(context, inspection.targetId);
+    if (item.status === 'in_service' && isFailureInEffect(inspection, item.returnedToServiceAt)) {
+      await applyPpeEvent(context, item, { type: 'sent_to_repair', notes: inspection.notes });
+      await alertAboutItems(context, INSPECTION_FAILED_ALERT, [item], inspection.date);
+    } else {
+      await refreshPpeItem(context, item.id);
+    }
+  },
 };

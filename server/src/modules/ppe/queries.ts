@@ -1,0 +1,112 @@
+import {
+  sql,
+  type Insertable,
+  type Kysely,
+  type SelectQueryBuilder,
+  type Updateable,
+} from 'kysely';
+import { isAnyOf, matchesSearch } from '../../db/expressions.ts';
+import { selectPage, type Page } from '../../db/pagination.ts';
+import type { DB, PpeItems } from '../../db/schema.generated.ts';
+import type { CalendarDate } from '../../time/calendarDate.ts';
+import { isAtStation, isInView } from './conditions.ts';
+import type { StoredPpeItem } from './rules.ts';
+import type { PpeFilter, PpeListQuery } from './schemas.ts';
+
+function buildItemQuery(
+  db: Kysely<DB>,
+  { id, memberId, memberIds, search, view, type, stationId }: PpeFilter,
+  today: CalendarDate,
+): SelectQueryBuilder<DB, 'ppeItems', StoredPpeItem> {
+  let query = db
+    .selectFrom('ppeItems')
+    .leftJoin('members', 'members.id', 'ppeItems.memberId')
+    .selectAll('ppeItems')
+    .select([
+      'members.displayName as memberName',
+      sql<string[]>`to_json(CASE WHEN ppe_items.member_id IS NULL
+        THEN array_remove(ARRAY[ppe_items.station_id], NULL)
+        ELSE ARRAY(SELECT station_id FROM member_stations WHERE member_id = ppe_items.member_id)
+      END)`.as('stationIds'),
+    ])
+    .where(isAtStation(stationId))
+    .orderBy('members.searchText')
+    .orderBy('memberId')
+    .orderBy('type')
+    .orderBy('retirementDate')
+    .orderBy('ppeItems.id');
+
+  if (id) query = query.where('ppeItems.id', '=', id);
+  if (memberId) query = query.where('memberId', '=', memberId);
+  if (memberIds) query = query.where(isAnyOf('memberId', memberIds));
+  if (type) query = query.where('type', '=', type);
+  if (view) query = query.where(isInView(view, today));
+  if (search) {
+    query = query.where(eb =>
+      eb.or([
+        matchesSearch('ppeItems.searchText', search),
+        matchesSearch('members.searchText', search),
+      ]),
+    );
+  }
+  return query;
+}
+
+export function selectItems(
+  db: Kysely<DB>,
+  filter: PpeFilter,
+  today: CalendarDate,
+): Promise<StoredPpeItem[]> {
+  return buildItemQuery(db, filter, today).execute();
+}
+
+export function selectItemPage(
+  db: Kysely<DB>,
+  query: PpeListQuery,
+  today: CalendarDate,
+): Promise<Page<StoredPpeItem>> {
+  return selectPage(buildItemQuery(db, query, today), query);
+}
+
+export function lockItemRow(
+  db: Kysely<DB>,
+  id: string,
+): Promise<{ returnedToServiceAt: Date | null } | undefined> {
+  return db
+    .selectFrom('ppeItems')
+    .select('returnedToServiceAt')
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+export function insertItem(db: Kysely<DB>, row: Insertable<PpeItems>): Promise<{ id: string }> {
+  return db.insertInto('ppeItems').values(row).returning('id').executeTakeFirstOrThrow();
+}
+
+export async function updateItemRow(
+  db: Kysely<DB>,
+  id: string,
+  row: Updateable<PpeItems>,
+): Promise<void> {
+  await db
+    .updateTable('ppeItems')
+    .set(eb => ({ ...row, version: eb('version', '+', 1) }))
+    .where('id', '=', id)
+    .execute();
+}
+
+/** Recomputes the dates from the history, whose entries arrive in any order. */
+export async function updateCareDates(db: Kysely<DB>, id: string): Promise<void> {
+  await db
+    .updateTable('ppeItems')
+    .set({
+      lastAdvancedInspection: sql`greatest(initial_advanced_inspection, (
+        SELECT max(date) FROM inspections
+        WHERE target_id = ${id} AND details ->> 'level' = 'advanced'
+      ))`,
+      lastCleaning: sql`(SELECT max(date) FROM ppe_events WHERE item_id = ${id} AND type = 'cleaned')`,
+    })
+    .where('id', '=', id)
+    .execute();
+}
