@@ -51,6 +51,7 @@ CREATE TABLE shifts (
 );
 CREATE INDEX ON shifts (station_id, start);
 CREATE INDEX ON shifts (department_id, start);
+CREATE INDEX ON shifts (department_id, "end") WHERE status = 'confirmed';
 CREATE INDEX ON shifts (template_id);
 CALL isolate_by_department('shifts');
 CALL track_changes('shifts', 'shifts');

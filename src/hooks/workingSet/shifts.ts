@@ -1,1 +1,20 @@
-export async function prefetchShifts(): Promise<void> {}
+import { addMonths } from '../../utils/calendarDate';
+import { getMonthGridPeriod } from '../../utils/calendarPeriod';
+import { buildShiftQuery, buildShiftsQuery, buildUpcomingShiftsQuery } from '../shifts';
+import { shiftTemplatesQuery } from '../shiftTemplates';
+import { prefetchQuery, type WorkingSetScope } from './prefetch';
+
+export async function prefetchShifts({
+  member,
+  department,
+  today,
+  stationId,
+}: WorkingSetScope): Promise<void> {
+  await prefetchQuery(shiftTemplatesQuery);
+  for (const date of [today, addMonths(today, 1)]) {
+    const period = getMonthGridPeriod(date, department.weekStartDay);
+    await prefetchQuery(buildShiftsQuery({ ...period, stationId }));
+  }
+  const { items } = await prefetchQuery(buildUpcomingShiftsQuery(member.id));
+  for (const { id } of items) await prefetchQuery(buildShiftQuery(id));
+}

@@ -1,3 +1,4 @@
 import type { Module } from '../module.ts';
+import { assignmentRoutes } from './routes.ts';
 
-export const assignmentsModule: Module = { routes: [] };
+export const assignmentsModule: Module = { routes: assignmentRoutes };

@@ -1,0 +1,61 @@
+import type { MemberContext } from '../../context.ts';
+import { ApiError } from '../../http/errors.ts';
+import { checkEligibility, listVacantRanges } from '../eligibility/service.ts';
+import type { Member } from '../members/schemas.ts';
+import { getMember, lockMembers } from '../members/service.ts';
+import { SHIFT_ASSIGNED } from '../shifts/alertKinds.ts';
+import { alertCrew } from '../shifts/alertService.ts';
+import { lockShiftForEdit } from '../shifts/permissions.ts';
+import type { Shift, Slot } from '../shifts/schemas.ts';
+import { getVisibleAssignment } from './readService.ts';
+import type { CreatedAssignment, NewAssignment } from './schemas.ts';
+import { createAssignment, isActiveAssignment } from './service.ts';
+
+function findVacantSlot(
+  shift: Shift,
+  member: Member,
+  { slotId, skill }: NewAssignment,
+): Slot | undefined {
+  const vacantSlots = shift.slots.filter(slot => !slot.isFilled);
+  if (slotId) return vacantSlots.find(slot => slot.id === slotId);
+
+  const unrestrictedSlot = vacantSlots.find(slot => slot.skill === null);
+  if (skill !== undefined)
+    return vacantSlots.find(slot => slot.skill === skill) ?? unrestrictedSlot;
+
+  const qualifiedSlot = vacantSlots.find(slot => slot.skill && member.skills.includes(slot.skill));
+  return qualifiedSlot ?? unrestrictedSlot ?? vacantSlots[0];
+}
+
+/** An overlap violates an exclusion constraint. The other eligibility rules only give warnings. */
+export async function assignMember(
+  context: MemberContext,
+  input: NewAssignment,
+): Promise<CreatedAssignment> {
+  const { shiftId, memberId } = input;
+  const shift = await lockShiftForEdit(context, shiftId);
+  await lockMembers(context, [memberId]);
+  const member = await getMember(context, memberId);
+  if (!member.active) throw new ApiError(409, 'member_inactive', `Member ${memberId} is inactive`);
+
+  const slot = findVacantSlot(shift, member, input);
+  const activeAssignments = shift.assignments.filter(isActiveAssignment);
+  const range = slot && listVacantRanges(shift, slot.id, activeAssignments)[0];
+  if (!slot || !range) {
+    throw new ApiError(409, 'slot_filled', `Shift ${shiftId} has no matching vacant slot`);
+  }
+
+  const opening = { ...range, stationId: shift.stationId, type: shift.type, skill: slot.skill };
+  const { reasons: warnings } = await checkEligibility(context, memberId, opening);
+  const status = shift.status === 'completed' ? 'worked' : 'assigned';
+  const assignment = await createAssignment(context, {
+    ...range,
+    shiftId,
+    slotId: slot.id,
+    memberId,
+    status,
+  });
+
+  await alertCrew(context, SHIFT_ASSIGNED, { ...shift, ...range }, [assignment]);
+  return { ...(await getVisibleAssignment(context, shift, assignment.id)), warnings };
+}

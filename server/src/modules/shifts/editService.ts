@@ -1,0 +1,85 @@
+import type { MemberContext } from '../../context.ts';
+import { assertCurrentVersion } from '../../http/errors.ts';
+import {
+  cancelCrew,
+  markCrewAsAssigned,
+  markCrewAsWorked,
+  moveCrew,
+} from '../assignments/crewService.ts';
+import { assertCanManageStation } from '../auth/permissions.ts';
+import { SHIFT_ASSIGNED, SHIFT_CANCELLED, SHIFT_MOVED } from './alertKinds.ts';
+import { alertCrew } from './alertService.ts';
+import { getPublishedStatus, scheduleCompletion } from './completionService.ts';
+import { updateShiftRow } from './editQueries.ts';
+import { lockShiftForEdit } from './permissions.ts';
+import { getShiftDetail } from './readService.ts';
+import type { Shift, ShiftChanges } from './schemas.ts';
+import type { ShiftRecord } from './service.ts';
+import { resolveChangedRange } from './shiftTimes.ts';
+import { saveSlots } from './slotService.ts';
+
+function hasMoved(previous: Shift, updated: ShiftRecord): boolean {
+  return (
+    previous.stationId !== updated.stationId ||
+    previous.start.getTime() !== updated.start.getTime() ||
+    previous.end.getTime() !== updated.end.getTime()
+  );
+}
+
+async function applyMove(
+  context: MemberContext,
+  previous: Shift,
+  updated: ShiftRecord,
+): Promise<void> {
+  await moveCrew(context, previous, updated);
+  if (previous.status !== 'planned') await alertCrew(context, SHIFT_MOVED, updated, previous.crew);
+}
+
+async function applyStatusChange(
+  context: MemberContext,
+  previous: Shift,
+  updated: ShiftRecord,
+): Promise<void> {
+  if (updated.status === 'completed') await markCrewAsWorked(context, [updated.id]);
+  if (previous.status === 'completed') await markCrewAsAssigned(context, updated.id);
+  if (previous.status === 'planned')
+    await alertCrew(context, SHIFT_ASSIGNED, updated, previous.crew);
+}
+
+async function editShift(
+  context: MemberContext,
+  shift: Shift,
+  changes: ShiftChanges,
+): Promise<void> {
+  const { db, actor, department, now } = context;
+  const { stationId, name, type, requiredSkills } = changes;
+  if (stationId) assertCanManageStation(actor, stationId);
+
+  const range = resolveChangedRange(shift, changes, department.timeZone);
+  const isDraft = (changes.status ?? shift.status) === 'planned';
+  const status = isDraft ? 'planned' : getPublishedStatus(range.end, now);
+  const updated = await updateShiftRow(db, shift.id, { ...range, stationId, name, type, status });
+
+  if (requiredSkills) await saveSlots(context, shift, requiredSkills);
+  if (hasMoved(shift, updated)) await applyMove(context, shift, updated);
+  if (status !== shift.status) await applyStatusChange(context, shift, updated);
+  if (status === 'confirmed') await scheduleCompletion(context, updated.end);
+}
+
+async function cancelShift(context: MemberContext, shift: Shift): Promise<void> {
+  await updateShiftRow(context.db, shift.id, { status: 'cancelled' });
+  await cancelCrew(context, shift.id);
+  await alertCrew(context, SHIFT_CANCELLED, shift, shift.crew);
+}
+
+export async function updateShift(
+  context: MemberContext,
+  id: string,
+  changes: ShiftChanges,
+): Promise<Shift> {
+  const shift = await lockShiftForEdit(context, id);
+  assertCurrentVersion(shift.version, changes.version);
+  if (changes.status === 'cancelled') await cancelShift(context, shift);
+  else await editShift(context, shift, changes);
+  return getShiftDetail(context, id);
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCreateShift } from '../../hooks/shifts';
+import { useToday } from '../../hooks/useDepartmentTime';
+import { useForm } from '../../hooks/useForm';
+import { FormScreen } from '../../layout/FormScreen';
+import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
+import { FORM_MUTATION } from '../../services/queryClient';
+import { showToast } from '../../services/toast';
+import { formatDay } from '../../utils/dateFormat';
+import { ShiftFields } from './components/ShiftFields';
+import { DEFAULT_SHIFT_FIELDS, shiftFormSchema } from './shiftForm';
+import { useDefaultStationId } from './useDefaultStationId';
+
+export default function NewShiftScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const params = useRouteParams<'NewShift'>();
+  const today = useToday();
+  const stationId = useDefaultStationId(params?.stationId);
+  const createShift = useCreateShift(FORM_MUTATION);
+
+  const form = useForm({
+    schema: shiftFormSchema,
+    initialValues: {
+      ...DEFAULT_SHIFT_FIELDS,
+      name: '',
+      stationId,
+      date: params?.date ?? today,
+      isDraft: params?.status === 'planned',
+    },
+    onSubmit: async ({ isDraft, ...fields }) => {
+      const status = isDraft ? 'planned' : 'confirmed';
+      const shift = await createShift.mutateAsync({ ...fields, status });
+      showToast({ message: t('shifts.added', { day: formatDay(shift.start) }) });
+      navigation.replace('Shift', { shiftId: shift.id });
+    },
+  });
+
+  return (
+    <FormScreen title={t('shifts.custom')} form={form} submitLabel={t('shifts.addSubmit')}>
+      <ShiftFields canBeDraft />
+    </FormScreen>
+  );
+}

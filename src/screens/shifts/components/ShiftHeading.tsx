@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '../../../components/common/Text';
+import { useStationNameLookup } from '../../../hooks/stations';
+import type { Shift } from '../../../services/shifts';
+import { toCalendarDate } from '../../../utils/calendarDate';
+import { formatDay, formatTimeRange, formatWeekday } from '../../../utils/dateFormat';
+import { formatHours } from '../../../utils/numberFormat';
+import { capitalizeFirstLetter, joinDetails } from '../../../utils/text';
+
+export function ShiftHeading({ shift }: { shift: Shift }): ReactNode {
+  const { t } = useTranslation();
+  const getStationName = useStationNameLookup();
+  const { start, end } = shift;
+  const duration = formatHours(shift.durationHours);
+  const endsSameDay = toCalendarDate(start) === toCalendarDate(end);
+  return (
+    <View>
+      <Text variant="secondary">{capitalizeFirstLetter(formatDay(start))}</Text>
+      <Text variant="display" maxFontSizeMultiplier={1.5}>
+        {formatTimeRange(start, end)}
+      </Text>
+      <Text variant="secondary">
+        {joinDetails(
+          endsSameDay ? duration : t('shifts.endsOn', { duration, weekday: formatWeekday(end) }),
+          getStationName(shift.stationId),
+          shift.type === 'on_call' && t('shifts.types.on_call'),
+        )}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import type { Shift } from '../../services/shifts';
+import { addDays, parseWallClock, toCalendarDate } from '../../utils/calendarDate';
+import { allowEmptyField, dateField, nameField, timeField } from '../../utils/validation';
+
+export const SHIFT_TYPES = ['shift', 'on_call'] as const;
+export const MAX_SLOTS_PER_SKILL = 50;
+
+/** The fields that a shift and a template have in common. */
+export const shiftFieldsSchema = z.object({
+  stationId: z.string().min(1),
+  type: z.enum(SHIFT_TYPES),
+  startTime: timeField,
+  endTime: timeField,
+  requiredSkills: z
+    .array(z.object({ skill: z.string().nullable(), count: z.number() }))
+    .min(1)
+    .max(20),
+});
+
+export type ShiftFieldValues = z.input<typeof shiftFieldsSchema>;
+type Times = Pick<ShiftFieldValues, 'startTime' | 'endTime'>;
+
+export const DEFAULT_SHIFT_FIELDS: Omit<ShiftFieldValues, 'stationId'> = {
+  type: 'shift',
+  startTime: '06:00',
+  endTime: '18:00',
+  requiredSkills: [{ skill: null, count: 4 }],
+};
+
+export function endsNextDay({ startTime, endTime }: Times): boolean {
+  return endTime <= startTime;
+}
+
+/** Wall-clock hours. Equal times give 24. */
+export function getDurationHours(times: Times): number {
+  const start = parseWallClock(`2000-01-01T${times.startTime}`);
+  const hours = parseWallClock(`2000-01-01T${times.endTime}`).diff(start, 'hour', true);
+  return endsNextDay(times) ? hours + 24 : hours;
+}
+
+export const shiftFormSchema = shiftFieldsSchema
+  .extend({ name: allowEmptyField(nameField), date: dateField, isDraft: z.boolean() })
+  .transform(({ date, startTime, endTime, ...fields }) => ({
+    ...fields,
+    start: `${date}T${startTime}`,
+    end: `${endsNextDay({ startTime, endTime }) ? addDays(date, 1) : date}T${endTime}`,
+  }));
+
+export function toShiftFormValues(shift: Shift): z.input<typeof shiftFormSchema> {
+  return {
+    name: shift.name ?? '',
+    stationId: shift.stationId,
+    type: shift.type,
+    date: toCalendarDate(shift.start),
+    startTime: shift.start.slice(11, 16),
+    endTime: shift.end.slice(11, 16),
+    requiredSkills: shift.requiredSkills,
+    isDraft: shift.status === 'planned',
+  };
+}
