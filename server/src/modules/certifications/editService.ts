@@ -5,6 +5,7 @@ import { getToday } from '../../time/today.ts';
 import { canManageMember } from '../auth/permissions.ts';
 import { attachMedia } from '../media/attachmentService.ts';
 import { getMember } from '../members/service.ts';
+import { enqueueRematch } from '../replacements/jobTypes.ts';
 import { resolveExpiryAlerts, resolveOutdatedAlerts } from './alertService.ts';
 import {
   deleteCertificationRows,
@@ -69,6 +70,11 @@ async function buildCertificationRow(
   };
 }
 
+async function propagateChanges(context: DepartmentContext, memberIds: string[]): Promise<void> {
+  await resolveOutdatedAlerts(context, memberIds);
+  await enqueueRematch(context);
+}
+
 async function finishSave(context: MemberContext, id: string): Promise<CertificationDetail> {
   const certification = await getCertification(context, id);
   const { memberId, documentKey } = certification;
@@ -78,7 +84,7 @@ async function finishSave(context: MemberContext, id: string): Promise<Certifica
     keys: documentKey ? [documentKey] : [],
     readers: { memberId },
   });
-  await resolveOutdatedAlerts(context, [memberId]);
+  await propagateChanges(context, [memberId]);
   return certification;
 }
 
@@ -90,6 +96,7 @@ async function removeCertifications(
   for (const { id } of await deleteCertificationRows(context.db, column, values)) {
     await attachMedia(context, { recordType: 'certification', recordId: id, keys: [] });
     await resolveExpiryAlerts(context, id);
+    await enqueueRematch(context);
   }
 }
 
@@ -144,7 +151,7 @@ export async function applyTrainingRecords(
     }));
   if (rows.length === 0) return;
   await upsertRecordCertifications(context.db, rows);
-  await resolveOutdatedAlerts(
+  await propagateChanges(
     context,
     rows.map(row => row.memberId),
   );
@@ -160,7 +167,7 @@ export async function applyCourse(
   previousValidityMonths: number | null,
 ): Promise<void> {
   const rows = await updateCourseCertifications(context.db, course, previousValidityMonths);
-  await resolveOutdatedAlerts(
+  await propagateChanges(
     context,
     rows.map(row => row.memberId),
   );

@@ -1,0 +1,86 @@
+import { sql, type Kysely } from 'kysely';
+import { isAnyOf } from '../../db/expressions.ts';
+import { isInMemberScope, type MemberScope } from '../../db/memberScope.ts';
+import type { DB } from '../../db/schema.generated.ts';
+import type { CalendarDate } from '../../time/calendarDate.ts';
+import type { TimeRange } from '../../time/duration.ts';
+
+export interface AssignmentTotals {
+  stationMinutes: number;
+  onCallMinutes: number;
+  workedCount: number;
+  onCallCount: number;
+  absentCount: number;
+}
+
+/** The totals of one member, or of one bucket. */
+export type AssignmentGroup = AssignmentTotals & {
+  memberId: string | null;
+  bucketIndex: number | null;
+};
+
+export interface HoursMember {
+  id: string;
+  displayName: string;
+  rank: string | null;
+  trainingHours: number;
+}
+
+/** `scope.stationId` selects the shifts of that station, whoever worked them. */
+export async function selectAssignmentGroups(
+  db: Kysely<DB>,
+  { actor, stationId }: MemberScope,
+  period: TimeRange,
+  bucketStarts: Date[],
+): Promise<AssignmentGroup[]> {
+  const { rows } = await sql<AssignmentGroup>`
+    SELECT member_id,
+      width_bucket(assignments.start, ${bucketStarts}::timestamptz[]) - 1 AS bucket_index,
+      coalesce(sum(worked_minutes) FILTER (WHERE type = 'shift'), 0) AS station_minutes,
+      coalesce(sum(worked_minutes) FILTER (WHERE type = 'on_call'), 0) AS on_call_minutes,
+      count(*) FILTER (WHERE assignments.status = 'worked') AS worked_count,
+      count(*) FILTER (WHERE assignments.status = 'worked' AND type = 'on_call') AS on_call_count,
+      count(*) FILTER (WHERE assignments.status = 'absent') AS absent_count
+    FROM assignments JOIN shifts ON shifts.id = shift_id
+    WHERE assignments.status IN ('worked', 'absent')
+      AND assignments.start >= ${period.start} AND assignments.start < ${period.end}
+      AND shifts."end" > ${period.start} AND shifts.start < ${period.end}
+      AND ${stationId ? sql`station_id = ${stationId}` : sql`true`}
+      AND member_id IN (SELECT id FROM members WHERE ${isInMemberScope({ actor })})
+    GROUP BY GROUPING SETS (member_id, bucket_index)
+  `.execute(db);
+  return rows;
+}
+
+/** The members of `scope` who are active or trained in the period, and those of `assignedIds`. */
+export function selectHoursMembers(
+  db: Kysely<DB>,
+  scope: MemberScope,
+  { from, to }: { from: CalendarDate; to: CalendarDate },
+  assignedIds: string[],
+): Promise<HoursMember[]> {
+  const training = db
+    .selectFrom('trainingRecords')
+    .select(['memberId', sql<number>`sum(hours)`.as('hours')])
+    .where('completedOn', '>=', from)
+    .where('completedOn', '<=', to)
+    .where('deleted', '=', false)
+    .groupBy('memberId');
+  return db
+    .selectFrom('members')
+    .leftJoin('ranks', 'ranks.id', 'members.rankId')
+    .leftJoin(training.as('training'), 'training.memberId', 'members.id')
+    .select([
+      'members.id',
+      'displayName',
+      'ranks.name as rank',
+      sql<number>`coalesce(hours, 0)`.as('trainingHours'),
+    ])
+    .where(
+      sql<boolean>`(
+      ((active OR hours > 0) AND ${isInMemberScope(scope)}) OR ${isAnyOf('members.id', assignedIds)}
+    )`,
+    )
+    .orderBy('searchText')
+    .execute();
+}

@@ -1,0 +1,139 @@
+import type { MemberContext } from '../../context.ts';
+import { calculateRate, groupBy, sumBy } from '../../tables/aggregates.ts';
+import type { Column } from '../../tables/table.ts';
+import { convertMinutesToHours } from '../../time/duration.ts';
+import { resolveDateRange, resolveInstant } from '../../time/zonedTime.ts';
+import { dividePeriod } from './buckets.ts';
+import {
+  selectAssignmentGroups,
+  selectHoursMembers,
+  type AssignmentTotals,
+} from './hoursQueries.ts';
+import { listMemberColumns } from './memberColumns.ts';
+import { formatCount, type ReportRequest, type Translate } from './request.ts';
+import type { ReportContent, ReportFigure } from './schemas.ts';
+
+type HoursCells = Record<
+  'stationHours' | 'onCallHours' | 'hoursWorked' | 'workedCount' | 'onCallCount' | 'absentCount',
+  number
+> & {
+  attendanceRate: number | null;
+};
+
+function summarizeGroups(groups: AssignmentTotals[] = []): HoursCells {
+  const sumField = (field: keyof AssignmentTotals): number => sumBy(groups, group => group[field]);
+  const workedCount = sumField('workedCount');
+  const absentCount = sumField('absentCount');
+  return {
+    stationHours: convertMinutesToHours(sumField('stationMinutes')),
+    onCallHours: convertMinutesToHours(sumField('onCallMinutes')),
+    hoursWorked: convertMinutesToHours(sumField('stationMinutes') + sumField('onCallMinutes')),
+    workedCount,
+    onCallCount: sumField('onCallCount'),
+    absentCount,
+    attendanceRate: calculateRate(workedCount, workedCount + absentCount),
+  };
+}
+
+function listColumns(translate: Translate): Column[] {
+  return [
+    ...listMemberColumns(translate),
+    { key: 'stationHours', type: 'hours', label: translate('En caserne', 'In station') },
+    { key: 'onCallHours', type: 'hours', label: translate('Garde externe', 'On call') },
+    { key: 'hoursWorked', type: 'hours', label: 'Total' },
+    { key: 'workedCount', type: 'number', label: translate('Quarts travaillés', 'Shifts worked') },
+    { key: 'absentCount', type: 'number', label: 'Absences' },
+    { key: 'attendanceRate', type: 'percentage', label: translate('Présence', 'Attendance') },
+    { key: 'trainingHours', type: 'hours', label: translate('Formation', 'Training') },
+  ];
+}
+
+function listFigures(totals: HoursCells, { language, translate }: ReportRequest): ReportFigure[] {
+  const formatAssignmentCount = (count: number): string =>
+    formatCount(count, language, {
+      fr: ['affectation', 'affectations'],
+      en: ['assignment', 'assignments'],
+    });
+  return [
+    {
+      label: translate('Total des heures', 'Total hours'),
+      type: 'hours',
+      value: totals.hoursWorked,
+      detail: formatAssignmentCount(totals.workedCount),
+    },
+    {
+      label: translate('En caserne', 'In station'),
+      type: 'hours',
+      value: totals.stationHours,
+      detail: formatAssignmentCount(totals.workedCount - totals.onCallCount),
+    },
+    {
+      label: translate('Garde externe', 'On call'),
+      type: 'hours',
+      value: totals.onCallHours,
+      detail: formatAssignmentCount(totals.onCallCount),
+    },
+    {
+      label: translate('Taux de présence', 'Attendance rate'),
+      type: 'percentage',
+      value: totals.attendanceRate,
+      detail: formatCount(totals.absentCount, language, {
+        fr: ['absence', 'absences'],
+        en: ['absence', 'absences'],
+      }),
+    },
+  ];
+}
+
+export async function buildHoursReport(
+  { db, actor, department }: MemberContext,
+  request: ReportRequest,
+): Promise<ReportContent> {
+  const { from, to, stationId, translate } = request;
+  const { timeZone, weekStartDay } = department;
+  const scope = { actor, stationId };
+  const { buckets, unitName } = dividePeriod(request, weekStartDay);
+  const bucketStarts = buckets.map(bucket => resolveInstant(`${bucket.from}T00:00`, timeZone));
+  const groups = await selectAssignmentGroups(
+    db,
+    scope,
+    resolveDateRange(from, to, timeZone),
+    bucketStarts,
+  );
+  const members = await selectHoursMembers(
+    db,
+    scope,
+    request,
+    groups.flatMap(group => group.memberId ?? []),
+  );
+  const groupsByMember = groupBy(groups, group => group.memberId);
+  const groupsByBucket = groupBy(groups, group => group.bucketIndex);
+  const totals = summarizeGroups(groups.filter(group => group.memberId !== null));
+
+  return {
+    title: translate('Heures et présence', 'Hours and attendance'),
+    figures: listFigures(totals, request),
+    chart: {
+      title: translate(`Heures par ${unitName}`, `Hours by ${unitName}`),
+      type: 'hours',
+      series: [
+        { label: translate('En caserne', 'In station'), color: 'info' },
+        { label: translate('Garde externe', 'On call'), color: 'infoSecondary' },
+      ],
+      bars: buckets.map(({ label }, index) => {
+        const { stationHours, onCallHours } = summarizeGroups(groupsByBucket.get(index));
+        return { label, values: [stationHours, onCallHours] };
+      }),
+    },
+    columns: listColumns(translate),
+    highlightedKey: 'hoursWorked',
+    sort: { key: 'hoursWorked', isDescending: true },
+    rows: members.map(member => ({
+      ...member,
+      ...summarizeGroups(groupsByMember.get(member.id)),
+      memberId: member.id,
+      path: `/members/${member.id}`,
+    })),
+    totals: { ...totals, trainingHours: sumBy(members, member => member.trainingHours) },
+  };
+}

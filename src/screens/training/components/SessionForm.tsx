@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../../components/common/Row';
+import { DateTimeField } from '../../../components/forms/DateTimeField';
+import { FormSection } from '../../../components/forms/FormSection';
+import { NotesField } from '../../../components/forms/NotesField';
+import { SelectField } from '../../../components/forms/SelectField';
+import { TextField } from '../../../components/forms/TextField';
+import { useCourseOptions } from '../../../hooks/courses';
+import { useManagedStationOptions } from '../../../hooks/stations';
+import { useSaveTrainingSession } from '../../../hooks/trainingSessions';
+import { useForm } from '../../../hooks/useForm';
+import { useMembership } from '../../../hooks/useMembership';
+import { FormScreen } from '../../../layout/FormScreen';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { showToast } from '../../../services/toast';
+import {
+  endsNextDay,
+  sessionFormSchema,
+  toSessionFormValues,
+  type InitialSession,
+} from '../sessionForm';
+
+/** Edits `initial` if it has an id, and creates a session otherwise. */
+export function SessionForm({
+  title,
+  initial,
+}: {
+  title: string;
+  initial: InitialSession;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isAdministrator = useMembership().member.role === 'admin';
+  const courseOptions = useCourseOptions();
+  const stationOptions = useManagedStationOptions();
+  const saveSession = useSaveTrainingSession();
+  const form = useForm({
+    schema: sessionFormSchema,
+    initialValues: toSessionFormValues(initial),
+    onSubmit: async values => {
+      const { id } = await saveSession.mutateAsync({ ...values, id: initial.id });
+      showToast({ message: t('training.sessions.saved') });
+      navigation.popTo('TrainingSession', { sessionId: id });
+    },
+  });
+
+  return (
+    <FormScreen title={title} form={form} submitLabel={t('common.save')}>
+      <FormSection title={t('training.sessions.one')}>
+        <SelectField name="courseId" label={t('training.fields.course')} options={courseOptions} />
+        <SelectField
+          name="stationId"
+          label={t('common.station')}
+          options={
+            isAdministrator
+              ? [{ value: '', label: t('common.allStations') }, ...stationOptions]
+              : stationOptions
+          }
+        />
+        <DateTimeField name="date" mode="date" label={t('training.fields.date')} />
+        <Row>
+          <DateTimeField name="startTime" mode="time" label={t('training.fields.startTime')} />
+          <DateTimeField
+            name="endTime"
+            mode="time"
+            label={t('training.fields.endTime')}
+            hint={endsNextDay(form.values) ? t('training.fields.nextDay') : undefined}
+          />
+        </Row>
+      </FormSection>
+      <FormSection title={t('training.sessions.details')}>
+        <TextField name="location" label={t('training.fields.location')} isOptional />
+        <TextField
+          name="instructor"
+          label={t('training.fields.instructor')}
+          isOptional
+          autoCapitalize="words"
+        />
+        <NotesField name="notes" label={t('training.fields.notes')} isOptional />
+      </FormSection>
+    </FormScreen>
+  );
+}
