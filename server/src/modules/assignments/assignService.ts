@@ -3,6 +3,7 @@ import { ApiError } from '../../http/errors.ts';
 import { checkEligibility, listVacantRanges } from '../eligibility/service.ts';
 import type { Member } from '../members/schemas.ts';
 import { getMember, lockMembers } from '../members/service.ts';
+import { handleSlotAssigned } from '../replacements/lifecycleService.ts';
 import { SHIFT_ASSIGNED } from '../shifts/alertKinds.ts';
 import { alertCrew } from '../shifts/alertService.ts';
 import { lockShiftForEdit } from '../shifts/permissions.ts';
@@ -56,6 +57,7 @@ export async function assignMember(
     status,
   });
 
+  await handleSlotAssigned(context, assignment);
   await alertCrew(context, SHIFT_ASSIGNED, { ...shift, ...range }, [assignment]);
   return { ...(await getVisibleAssignment(context, shift, assignment.id)), warnings };
 }

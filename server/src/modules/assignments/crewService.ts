@@ -3,6 +3,7 @@ import type { DepartmentContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
 import type { TimeRange } from '../../time/duration.ts';
 import { lockMembers } from '../members/service.ts';
+import { handleAssignmentsCancelled } from '../replacements/lifecycleService.ts';
 import { lockShift } from '../shifts/service.ts';
 import {
   selectFutureAssignments,
@@ -37,6 +38,7 @@ export async function cancelAssignments(
   if (assignments.length === 0) return;
   const ids = assignments.map(({ id }) => id);
   await updateAssignmentsAsCancelled(context.db, ids);
+  await handleAssignmentsCancelled(context, ids);
 }
 
 async function assertNoOverlap(

@@ -1,6 +1,10 @@
 import type { MemberContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
 import { lockMembers } from '../members/service.ts';
+import {
+  handleAssignmentsCancelled,
+  handleSlotAssigned,
+} from '../replacements/lifecycleService.ts';
 import { SHIFT_UNASSIGNED } from '../shifts/alertKinds.ts';
 import { alertCrew } from '../shifts/alertService.ts';
 import { lockShiftForEdit } from '../shifts/permissions.ts';
@@ -35,7 +39,14 @@ async function recordAttendance(
     requestedStatus === 'assigned' && shift.status === 'completed' ? 'worked' : requestedStatus;
 
   await lockMembers(context, [memberId]);
-  await updateAssignmentRow(context.db, id, { ...toOverrideColumns(changes), status });
+  const updated = await updateAssignmentRow(context.db, id, {
+    ...toOverrideColumns(changes),
+    status,
+  });
+
+  if (status === previous.status) return;
+  if (previous.status === 'assigned') await handleAssignmentsCancelled(context, [id]);
+  if (previous.status === 'absent') await handleSlotAssigned(context, updated);
 }
 
 export async function updateAssignment(

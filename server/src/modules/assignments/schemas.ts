@@ -51,7 +51,7 @@ export const assignmentChangesSchema = z
   .partial()
   .meta({ id: 'AssignmentChanges' });
 
-const hoursTotalsSchema = z
+export const hoursTotalsSchema = z
   .object({
     from: calendarDateSchema,
     to: calendarDateSchema,

@@ -38,8 +38,8 @@ export const SHIFT_UNASSIGNED = defineShiftAlertKind('shift_unassigned', {
 });
 
 export const SHIFT_MOVED = defineShiftAlertKind('shift_moved', {
-  fr: 'Votre quart a été déplacé',
-  en: 'Your shift was moved',
+  fr: 'Votre quart a changé',
+  en: 'Your shift has changed',
 });
 
 export const SHIFT_CANCELLED = defineShiftAlertKind('shift_cancelled', {

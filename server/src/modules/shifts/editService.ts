@@ -7,6 +7,7 @@ import {
   moveCrew,
 } from '../assignments/crewService.ts';
 import { assertCanManageStation } from '../auth/permissions.ts';
+import { handleShiftCancelled, handleShiftMoved } from '../replacements/lifecycleService.ts';
 import { SHIFT_ASSIGNED, SHIFT_CANCELLED, SHIFT_MOVED } from './alertKinds.ts';
 import { alertCrew } from './alertService.ts';
 import { getPublishedStatus, scheduleCompletion } from './completionService.ts';
@@ -18,9 +19,11 @@ import type { ShiftRecord } from './service.ts';
 import { resolveChangedRange } from './shiftTimes.ts';
 import { saveSlots } from './slotService.ts';
 
+/** A change of station or type also changes where the crew reports. */
 function hasMoved(previous: Shift, updated: ShiftRecord): boolean {
   return (
     previous.stationId !== updated.stationId ||
+    previous.type !== updated.type ||
     previous.start.getTime() !== updated.start.getTime() ||
     previous.end.getTime() !== updated.end.getTime()
   );
@@ -32,6 +35,7 @@ async function applyMove(
   updated: ShiftRecord,
 ): Promise<void> {
   await moveCrew(context, previous, updated);
+  await handleShiftMoved(context, updated.id);
   if (previous.status !== 'planned') await alertCrew(context, SHIFT_MOVED, updated, previous.crew);
 }
 
@@ -69,6 +73,7 @@ async function editShift(
 async function cancelShift(context: MemberContext, shift: Shift): Promise<void> {
   await updateShiftRow(context.db, shift.id, { status: 'cancelled' });
   await cancelCrew(context, shift.id);
+  await handleShiftCancelled(context, shift.id);
   await alertCrew(context, SHIFT_CANCELLED, shift, shift.crew);
 }
 

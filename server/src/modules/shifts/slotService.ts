@@ -1,6 +1,7 @@
 import type { DepartmentContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
 import { isActiveAssignment } from '../assignments/service.ts';
+import { handleSlotsRemoved } from '../replacements/lifecycleService.ts';
 import { updateSlotsAsArchived, upsertSlots } from './editQueries.ts';
 import type { RequiredSkill, Shift } from './schemas.ts';
 
@@ -32,5 +33,6 @@ export async function saveSlots(
   if (removedIds.some(id => staffedIds.has(id))) {
     throw new ApiError(409, 'slot_in_use', 'requiredSkills omits a slot that has an assignment');
   }
+  await handleSlotsRemoved(context, removedIds);
   await updateSlotsAsArchived(context.db, removedIds);
 }
