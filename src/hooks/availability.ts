@@ -108,3 +108,11 @@ export function useAvailabilityGrid(
     meta: { topics: ['members'] },
   });
 }
+
+/** The start dates of the shifts that can overlap a block of the week. */
+export function getWeekShiftDates(weekStart: CalendarDate): {
+  from: CalendarDate;
+  to: CalendarDate;
+} {
+  return { from: addDays(weekStart, -1), to: addDays(weekStart, 7) };
+}

@@ -41,7 +41,6 @@ export const availability: typeof french = {
     endDate: 'End date',
     endDateHint: 'For several days, such as a vacation.',
     endsNextDay: 'The next day',
-    weeklyRepeat: 'Repeat every week',
     weekdays: 'Days',
     from: 'Starting on',
     repeatUntil: 'Until',
@@ -55,7 +54,6 @@ export const availability: typeof french = {
   weekly: {
     title: 'Repeat every week',
     hint: 'Your usual days and hours',
-    count: '{{count}} repeats',
     add: 'Add a repeat',
     addFirst: 'Add first repeat',
     edit: 'Edit repeat',
@@ -76,9 +74,9 @@ export const availability: typeof french = {
   },
   team: {
     title: 'Team availability',
-    hint: 'Who is available, day by day',
+    open: 'Team',
     block: 'Time block',
-    availableCount: 'Available',
+    availableCount: '{{count}} free',
     fullTime: 'Full-time',
     emptyTitle: 'No members',
     emptyMessage: 'Members assigned to this station will appear here.',

@@ -44,7 +44,6 @@ export const availability = {
     endDate: 'Date de fin',
     endDateHint: 'Pour plusieurs jours, comme des vacances.',
     endsNextDay: 'Le lendemain',
-    weeklyRepeat: 'Répéter chaque semaine',
     weekdays: 'Jours',
     from: 'À partir du',
     repeatUntil: 'Jusqu’au',
@@ -58,7 +57,6 @@ export const availability = {
   weekly: {
     title: 'Répéter chaque semaine',
     hint: 'Vos jours et vos heures habituels',
-    count: '{{count}} répétitions',
     add: 'Ajouter une répétition',
     addFirst: 'Ajouter une première répétition',
     edit: 'Modifier la répétition',
@@ -80,9 +78,9 @@ export const availability = {
   },
   team: {
     title: 'Disponibilités de l’équipe',
-    hint: 'Qui est disponible, jour par jour',
+    open: 'Équipe',
     block: 'Plage horaire',
-    availableCount: 'Disponibles',
+    availableCount: '{{count}} disp.',
     fullTime: 'Temps plein',
     emptyTitle: 'Aucun membre',
     emptyMessage: 'Les membres affectés à cette caserne apparaîtront ici.',

@@ -1,5 +1,30 @@
+import { lazy } from 'react';
+import { OFFICER_ROLES } from '../../utils/permissions';
 import type { RouteTable } from '../routeDefinition';
 
-export type AvailabilityRouteParams = Record<never, never>;
+export type AvailabilityRouteParams = {
+  Availability: { date?: string } | undefined;
+  WeeklyAvailability: undefined;
+  TeamAvailability: { date?: string } | undefined;
+};
 
-export const availabilityRoutes: RouteTable<AvailabilityRouteParams> = {};
+export const availabilityRoutes: RouteTable<AvailabilityRouteParams> = {
+  Availability: {
+    path: 'availability',
+    component: lazy(() => import('../../screens/availability/AvailabilityScreen')),
+    destination: {
+      labelKey: 'availability.title',
+      icon: 'calendar-check-outline',
+      group: 'schedule',
+    },
+  },
+  WeeklyAvailability: {
+    path: 'availability/weekly',
+    component: lazy(() => import('../../screens/availability/WeeklyAvailabilityScreen')),
+  },
+  TeamAvailability: {
+    path: 'availability/team',
+    component: lazy(() => import('../../screens/availability/TeamAvailabilityScreen')),
+    roles: OFFICER_ROLES,
+  },
+};

@@ -5,6 +5,7 @@ import type { TimeRange } from '../../time/duration.ts';
 import { resolveDateRange, toCalendarDate } from '../../time/zonedTime.ts';
 import { assertCanManageStation, assertCanViewPrivateRecords } from '../auth/permissions.ts';
 import { findMembers, getMember } from '../members/service.ts';
+import { getStation } from '../stations/service.ts';
 import { selectEntries, selectEntryPage, type PeriodFilter } from './queries.ts';
 import { resolveEntries, type ResolvedAvailability } from './resolution.ts';
 import type {
@@ -50,7 +51,7 @@ export async function getAvailabilityGrid(
   context: MemberContext,
   { stationId, from, to }: AvailabilityGridQuery,
 ): Promise<AvailabilityGridRow[]> {
-  assertCanManageStation(context.actor, stationId);
+  assertCanManageStation(context.actor, (await getStation(context, stationId)).id);
   const members = await findMembers(context, { stationId, active: true });
   const memberIds = members.map(member => member.id);
   const period = resolveDateRange(from, to, context.department.timeZone);
