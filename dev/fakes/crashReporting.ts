@@ -4,5 +4,9 @@ export type FakeCrashReportingServices = CrashReportingServices & { reportedErro
 
 export function createFakeCrashReportingServices(): FakeCrashReportingServices {
   const reportedErrors: unknown[] = [];
-  return { reportedErrors, reportError: error => void reportedErrors.push(error) };
+  return {
+    reportedErrors,
+    reportError: error => void reportedErrors.push(error),
+    setCrashReportUser: () => {},
+  };
 }

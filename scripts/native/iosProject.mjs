@@ -23,7 +23,8 @@ function checkUsageDescriptions(info) {
 }
 
 export function checkIosProject() {
-  const { name, version } = readJson('app.json');
+  const { name } = readJson('app.json');
+  const { version } = readJson('package.json');
   const project = getPbxproj(process.cwd());
   const info = plist.parse(readText('ios/Tocsin/Info.plist'));
   const files = listReferencedFiles(project);
@@ -41,7 +42,7 @@ export function checkIosProject() {
   assert.equal(
     project.getBuildProperty('MARKETING_VERSION', 'Release'),
     version,
-    `MARKETING_VERSION must be ${version}, as in app.json`,
+    `MARKETING_VERSION must be ${version}, as in package.json`,
   );
   assert(
     readText('ios/Tocsin/AppDelegate.swift').includes(`"${name}"`),

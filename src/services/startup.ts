@@ -1,7 +1,9 @@
 import { i18n } from '../i18n';
 import { useDictationStore } from '../store/dictationStore';
+import { useNotificationStore } from '../store/notificationStore';
 import { usePreferencesStore } from '../store/preferencesStore';
 import { useSessionStore } from '../store/sessionStore';
+import { startCrashReporting } from './crashReporting';
 import { startNotifications } from './notifications/startup';
 import { startOfflineSupport } from './offline/startup';
 
@@ -10,10 +12,12 @@ export async function startServices(): Promise<void> {
   usePreferencesStore.subscribe(({ language }) => {
     if (language !== i18n.language) void i18n.changeLanguage(language);
   });
+  startCrashReporting();
   startNotifications();
   await Promise.all([
     usePreferencesStore.persist.rehydrate(),
     useDictationStore.persist.rehydrate(),
+    useNotificationStore.persist.rehydrate(),
     useSessionStore.persist.rehydrate(),
   ]);
   await startOfflineSupport();

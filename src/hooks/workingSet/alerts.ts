@@ -1,1 +1,6 @@
-export async function prefetchAlerts(): Promise<void> {}
+import { alertsQuery } from '../alerts';
+import { prefetchPagedQuery } from './prefetch';
+
+export async function prefetchAlerts(): Promise<void> {
+  await prefetchPagedQuery(alertsQuery);
+}

@@ -1,1 +1,53 @@
-export const alerts = {};
+export const alerts = {
+  title: 'Alertes',
+  emptyTitle: 'Aucune alerte',
+  emptyMessage:
+    'Les offres de remplacement, les changements d’horaire et les échéances s’afficheront ici.',
+  unread: 'Non lue',
+  unreadCount_one: '{{count}} non lue',
+  unreadCount_other: '{{count}} non lues',
+  resolved: 'Aucune action requise',
+  markAllRead: 'Tout marquer comme lu',
+  notificationSettings: 'Paramètres des notifications',
+  today: 'Aujourd’hui',
+  yesterday: 'Hier',
+  newOffer: 'Nouvelle offre reçue',
+  open: 'Ouvrir',
+  enable: 'Activer',
+  reminderTitle: 'Votre quart approche',
+  channels: {
+    offers: 'Offres de remplacement',
+    replacements: 'Suivi des remplacements',
+    schedule: 'Horaire',
+    equipment: 'Matériel',
+    training: 'Formation',
+    prevention: 'Prévention',
+    reminders: 'Rappel de quart',
+    backgroundService: 'Réception en arrière-plan',
+  },
+  offer: {
+    accept: 'Accepter',
+    decline: 'Refuser',
+    acceptedTitle: 'Remplacement accepté',
+    acceptedBody: 'Ce quart est maintenant à votre horaire.',
+    failedBody: 'Votre réponse n’a pas été confirmée. Touchez pour voir la demande.',
+  },
+  permission: {
+    request: 'Recevez une notification dès qu’un quart vous est proposé.',
+    denied: 'Notifications désactivées',
+    deviceHint: 'Vous pourriez manquer une offre.',
+    browserHint: 'Autorisez-les dans les paramètres du site, à côté de l’adresse.',
+    openSettings: 'Réglages',
+  },
+  backgroundService: {
+    proposalTitle: 'Recevoir les offres même quand Tocsin est fermé?',
+    description:
+      'Tocsin reste connecté, affiche une notification discrète et utilise un peu plus de batterie.',
+    dismiss: 'Non merci',
+    runningTitle: 'À l’écoute des offres',
+  },
+  test: {
+    title: 'Notification d’essai',
+    body: 'Les offres de remplacement s’afficheront ainsi.',
+  },
+};

@@ -1,1 +1,56 @@
-export const settings = {};
+export const settings = {
+  title: 'Paramètres',
+  preferences: 'Préférences',
+  account: 'Compte',
+  language: 'Langue',
+  theme: 'Thème',
+  themes: { automatic: 'Automatique', light: 'Clair', dark: 'Sombre' },
+  allSent: 'Tout est envoyé',
+  unsentCount_one: '{{count}} élément à envoyer',
+  unsentCount_other: '{{count}} éléments à envoyer',
+  signOut: 'Déconnexion',
+  version: 'Tocsin, version {{version}}',
+  dictation: {
+    title: 'Dictée',
+    available: 'Bouton micro dans les notes',
+    downloadable: 'La langue sera téléchargée au premier usage',
+    denied: 'L’accès au microphone est refusé',
+    unsupported: 'Non offerte sur cet appareil',
+  },
+  notifications: {
+    title: 'Notifications',
+    permissions: {
+      granted: 'Activées',
+      denied: 'Désactivées',
+      undetermined: 'À activer',
+      unavailable: 'Non offertes dans ce navigateur',
+    },
+    unavailableHint:
+      'Ce navigateur n’affiche pas de notifications. Sur iPhone et iPad, ajoutez d’abord Tocsin à l’écran d’accueil.',
+    categoriesTitle: 'M’aviser sur cet appareil',
+    categories: {
+      offers: 'Quarts qui vous sont proposés',
+      replacements: 'Demandes comblées ou expirées',
+      schedule: 'Affectations et changements',
+      equipment: 'Entretiens, inspections et EPI',
+      training: 'Certifications à renouveler',
+      prevention: 'Bâtiments et points d’eau',
+    },
+    reminderLead_one: '{{count}} heure avant',
+    reminderLead_other: '{{count}} heures avant',
+    emailHint:
+      'Toutes les alertes restent visibles dans Tocsin. Une offre non ouverte après une minute vous est aussi envoyée par courriel.',
+    sendTest: 'Tester les notifications',
+  },
+  devices: {
+    title: 'Appareils connectés',
+    current: 'Cet appareil',
+    unnamed: 'Appareil sans nom',
+    lastUsed: 'Actif le {{time}}',
+    revoke: 'Déconnecter {{name}}',
+    revokeTitle: 'Déconnecter {{name}}?',
+    revokeMessage:
+      'Cet appareil ne recevra plus de notifications et aura besoin d’un nouveau code pour se connecter.',
+    revokeConfirm: 'Déconnecter',
+  },
+};

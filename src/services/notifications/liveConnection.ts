@@ -1,37 +1,67 @@
-import ReconnectingWebSocket from 'partysocket/ws';
-import { getPlatform } from '../../platform';
+import { focusManager } from '@tanstack/react-query';
+import { useConnectionStore } from '../../store/connectionStore';
+import { useNotificationStore } from '../../store/notificationStore';
 import { callApi } from '../apiClient';
 import type { Schemas } from '../apiTypes';
 import { getApiUrl } from '../httpClient';
-import { invalidateTopics, queryClient } from '../queryClient';
-
-/** One transaction announces several topics. Waiting this long refetches each query once. */
-const INVALIDATION_DELAY_MS = 30;
+import { reloadAccount } from '../session';
+import { reportUnexpectedError } from './errors';
+import {
+  discardChangedTopics,
+  flushChangedTopics,
+  invalidateUnwatchedQueries,
+  recordChangedTopic,
+} from './liveUpdates';
+import { openReconnectingSocket } from './reconnectingSocket';
+import { synchronizeReminders } from './reminders';
+import { receiveMissedAlerts, receivePush, removeSettledAlerts } from './tray';
 
 async function createLiveUrl(): Promise<string> {
-  const { token } = await callApi('post', '/live/token');
+  const { pushToken } = useNotificationStore.getState();
+  const { token } = await callApi('post', '/live/token', { body: { pushToken } });
   return `${getApiUrl().replace(/^http/, 'ws')}/live?token=${token}`;
 }
 
-/** Keeps queries current until the returned function is called. */
+async function handleLiveEvent(event: Schemas['LiveEvent']): Promise<void> {
+  if (event.type === 'push') await receivePush(event);
+  if (event.type === 'revoked') await reloadAccount();
+  if (event.type !== 'changed') return;
+
+  recordChangedTopic(event.topic);
+  if (event.topic !== 'alerts') return;
+  // A change to the member's own shifts comes with an alert.
+  if (!focusManager.isFocused()) synchronizeReminders();
+  await removeSettledAlerts();
+}
+
+/** Keeps queries and notifications current until the returned function is called. */
 export function openLiveConnection(): () => void {
-  const socket = new ReconnectingWebSocket(createLiveUrl, [], {
-    WebSocket: getPlatform().WebSocket,
+  let isFirstConnection = true;
+  const socket = openReconnectingSocket({
+    createUrl: createLiveUrl,
+    onOpen: () => {
+      void invalidateUnwatchedQueries(isFirstConnection);
+      isFirstConnection = false;
+      receiveMissedAlerts().catch(reportUnexpectedError);
+      synchronizeReminders();
+    },
+    onMessage: data => void handleLiveEvent(JSON.parse(data)).catch(reportUnexpectedError),
   });
-  const changedTopics = new Set<string>();
 
-  function flushChangedTopics(): void {
-    void invalidateTopics(new Set(changedTopics));
-    changedTopics.clear();
-  }
+  const unsubscribeFromFocus = focusManager.subscribe(isFocused => {
+    if (!isFocused) return;
+    flushChangedTopics();
+    socket.reconnectIfIdle();
+  });
+  const unsubscribeFromConnection = useConnectionStore.subscribe((current, previous) => {
+    if (current.hasNetwork && !previous.hasNetwork) socket.reconnect();
+    else if (current.isServerReachable && !previous.isServerReachable) socket.reconnectIfIdle();
+  });
 
-  socket.onopen = () => void queryClient.invalidateQueries({}, { cancelRefetch: false });
-  socket.onmessage = ({ data }) => {
-    const event = JSON.parse(String(data)) as Schemas['LiveEvent'];
-    if (event.type === 'revoked') void queryClient.invalidateQueries({ queryKey: ['account'] });
-    if (event.type !== 'changed') return;
-    if (changedTopics.size === 0) setTimeout(flushChangedTopics, INVALIDATION_DELAY_MS);
-    changedTopics.add(event.topic);
+  return () => {
+    unsubscribeFromFocus();
+    unsubscribeFromConnection();
+    discardChangedTopics();
+    socket.close();
   };
-  return () => socket.close();
 }

@@ -25,10 +25,6 @@
     <intent>
       <action android:name="android.speech.RecognitionService" />
     </intent>
-    <intent>
-      <action android:name="android.intent.action.VIEW" />
-      <data android:mimeType="*/*" />
-    </intent>
   </queries>
 
   <application
