@@ -3,6 +3,14 @@ import { OFFICER_ROLES } from '../../utils/permissions';
 import type { RouteTable } from '../routeDefinition';
 
 export type ShiftRouteParams = {
+  Calendar:
+    | {
+        view?: 'month' | 'week';
+        date?: string;
+        shiftId?: string;
+        filter?: 'mine' | 'understaffed' | 'cancelled';
+      }
+    | undefined;
   Shift: { shiftId: string };
   NewShift: { date?: string; stationId?: string; status?: 'planned' | 'confirmed' } | undefined;
   EditShift: { shiftId: string };
@@ -14,6 +22,16 @@ export type ShiftRouteParams = {
 };
 
 export const shiftRoutes: RouteTable<ShiftRouteParams> = {
+  Calendar: {
+    path: 'calendar',
+    component: lazy(() => import('../../screens/calendar/CalendarScreen')),
+    destination: {
+      labelKey: 'shifts.calendar.title',
+      icon: 'calendar-month-outline',
+      group: 'schedule',
+      isTab: true,
+    },
+  },
   Shift: {
     path: 'shifts/:shiftId',
     component: lazy(() => import('../../screens/shifts/ShiftScreen')),

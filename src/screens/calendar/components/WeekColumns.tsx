@@ -1,0 +1,96 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/common/Card';
+import { Text } from '../../../components/common/Text';
+import { TONE_COLORS } from '../../../constants/colors';
+import type { ShiftSummary } from '../../../services/shifts';
+import type { CalendarDate } from '../../../utils/calendarDate';
+import { formatTimeRange } from '../../../utils/dateFormat';
+import { countVacancies, getVacancyTone } from '../../shifts/shiftAppearance';
+import { useSlotNameLookup } from '../../shifts/useSlotNameLookup';
+import {
+  arePropsDeepEqual,
+  MAX_LISTED_SHIFT_COUNT,
+  type CalendarDay,
+  type DayCellProps,
+} from '../calendarDay';
+import { DraggableShift } from '../gestures/DraggableShift';
+import { DayFrame } from './DayFrame';
+import { OverflowHint } from './OverflowHint';
+import { SessionPill, ShiftPill } from './Pills';
+import { WeekdayHeader } from './WeekdayHeader';
+
+function Roster({ shift }: { shift: ShiftSummary }): ReactNode {
+  const { t } = useTranslation();
+  const getSlotName = useSlotNameLookup();
+  const vacancyCount = countVacancies(shift);
+  const missingSkills = shift.missingSkills.map(({ skill }) => getSlotName(skill)).join(', ');
+  return (
+    <View style={styles.roster}>
+      <Text variant="secondaryStrong">{formatTimeRange(shift.start, shift.end)}</Text>
+      {shift.crew.map(({ memberId, displayName }) => (
+        <Text key={memberId} variant="caption" color="onSurface">
+          {displayName}
+        </Text>
+      ))}
+      {vacancyCount > 0 && (
+        <Text variant="caption" color={TONE_COLORS[getVacancyTone(vacancyCount)].foreground}>
+          {t('shifts.missingSkill', { skill: missingSkills })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const DayColumn = memo(function DayColumn({ day, onSelect }: DayCellProps): ReactNode {
+  return (
+    <DayFrame day={day} onSelect={onSelect} style={styles.column}>
+      {day.shifts.slice(0, MAX_LISTED_SHIFT_COUNT).map(shift => (
+        <DraggableShift key={shift.id} shift={shift}>
+          {onPress => (
+            <ShiftPill shift={shift} onPress={onPress}>
+              <Roster shift={shift} />
+            </ShiftPill>
+          )}
+        </DraggableShift>
+      ))}
+      {day.sessions.map(session => (
+        <SessionPill key={session.id} session={session} />
+      ))}
+      {day.availability?.isAvailable && (
+        <Text variant="caption" color="success" style={styles.availability}>
+          {day.availability.label}
+        </Text>
+      )}
+      <OverflowHint day={day} />
+    </DayFrame>
+  );
+}, arePropsDeepEqual);
+
+export function WeekColumns({
+  days,
+  onSelect,
+}: {
+  days: CalendarDay[];
+  onSelect(date: CalendarDate): void;
+}): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <WeekdayHeader days={days} />
+      <View style={styles.columns}>
+        {days.map(day => (
+          <DayColumn key={day.date} day={day} onSelect={onSelect} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0, overflow: 'hidden' },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1, gap: 6, minHeight: 360 },
+  roster: { gap: 5, minHeight: 128, paddingHorizontal: 2, paddingBottom: 8 },
+  availability: { paddingHorizontal: 6 },
+});

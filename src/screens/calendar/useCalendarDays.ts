@@ -1,0 +1,74 @@
+import { useEffect } from 'react';
+import { getUsableData, type QueryState } from '../../components/QueryView';
+import { useAvailabilityOverlay } from '../../hooks/availability';
+import { buildShiftsQuery, useShifts } from '../../hooks/shifts';
+import { useTrainingSessions } from '../../hooks/trainingSessions';
+import { useMembership } from '../../hooks/useMembership';
+import { useStationFilter } from '../../hooks/useStationFilter';
+import { queryClient } from '../../services/queryClient';
+import type { ShiftSummary } from '../../services/shifts';
+import { addMonths, countDaysBetween, getMonthRange, listDates } from '../../utils/calendarDate';
+import { getMonthGridPeriod, isInPeriod } from '../../utils/calendarPeriod';
+import { countVacancies } from '../shifts/shiftAppearance';
+import type { CalendarDay } from './calendarDay';
+import type { CalendarState, ShiftFilter } from './useCalendarState';
+
+export interface CalendarDays {
+  query: QueryState<ShiftSummary[]>;
+  days: CalendarDay[];
+  /** The shifts that start in the period and match the filter. */
+  periodShifts: ShiftSummary[];
+}
+
+function matchesFilter(shift: ShiftSummary, filter: ShiftFilter | undefined): boolean {
+  if (filter === 'mine') return shift.isMine;
+  if (filter === 'understaffed') return countVacancies(shift) > 0;
+  if (filter === 'cancelled') return shift.status === 'cancelled';
+  return shift.status !== 'cancelled';
+}
+
+/** Both views read the selected date's month, so switching between them needs no request. */
+export function useCalendarDays({
+  view,
+  today,
+  selectedDate,
+  period,
+  filter,
+}: CalendarState): CalendarDays {
+  const { member, department } = useMembership();
+  const { weekStartDay } = department;
+  const stationFilter = useStationFilter();
+  // A member's own shifts include the replacements that they took at other stations.
+  const memberId = filter === 'mine' ? member.id : undefined;
+  const stationId = filter === 'mine' ? undefined : stationFilter.stationId;
+  const monthStart = getMonthRange(selectedDate).from;
+  const grid = getMonthGridPeriod(monthStart, weekStartDay);
+
+  const query = useShifts({ ...grid, stationId, memberId });
+  const { data: sessions = [] } = useTrainingSessions({
+    ...grid,
+    stationId: stationFilter.stationId,
+  });
+  const getAvailability = useAvailabilityOverlay(grid.from, grid.to);
+
+  useEffect(() => {
+    if (!query.isSuccess) return;
+    for (const monthCount of [1, -1]) {
+      const adjacentGrid = getMonthGridPeriod(addMonths(monthStart, monthCount), weekStartDay);
+      void queryClient.prefetchQuery(buildShiftsQuery({ ...adjacentGrid, stationId, memberId }));
+    }
+  }, [query.isSuccess, monthStart, weekStartDay, stationId, memberId]);
+
+  const shifts = (getUsableData(query) ?? []).filter(shift => matchesFilter(shift, filter));
+  const { from, to } = view === 'month' ? grid : period;
+  const days = listDates(from, countDaysBetween(from, to) + 1).map(date => ({
+    date,
+    isToday: date === today,
+    isSelected: date === selectedDate,
+    isInPeriod: isInPeriod(date, period),
+    shifts: shifts.filter(({ start }) => start.startsWith(date)),
+    sessions: filter ? [] : sessions.filter(({ start }) => start.startsWith(date)),
+    availability: date < today ? undefined : getAvailability(date),
+  }));
+  return { query, days, periodShifts: days.flatMap(day => (day.isInPeriod ? day.shifts : [])) };
+}
