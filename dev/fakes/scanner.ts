@@ -1,7 +1,17 @@
-import type { ScannerServices } from '../../src/platform/scanner';
+import { createElement } from 'react';
+import { View } from 'react-native';
+import type { CameraAccess, Scanner, ScannerServices } from '../../src/platform/scanner';
 
-export type FakeScannerServices = ScannerServices;
+export interface FakeScannerServices extends ScannerServices {
+  /** Scan with `fireEvent(screen.getByTestId('scanner'), 'code', text)`. */
+  scanner: Scanner & { access: CameraAccess };
+}
 
 export function createFakeScannerServices(): FakeScannerServices {
-  return {};
+  const scanner: FakeScannerServices['scanner'] = {
+    access: 'granted',
+    requestCameraAccess: async () => scanner.access,
+    ScannerView: props => createElement(View, { testID: 'scanner', ...props }),
+  };
+  return { scanner };
 }

@@ -1,3 +1,3 @@
 import type { ScannerServices } from '../../src/platform/scanner';
 
-export const scannerServices: ScannerServices = {};
+export const scannerServices: ScannerServices = { scanner: null };

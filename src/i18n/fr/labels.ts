@@ -1,1 +1,36 @@
-export const labels = {};
+export const labels = {
+  title: 'Étiquettes',
+  print: 'Imprimer des étiquettes',
+  printOne: 'Imprimer l’étiquette',
+  sheet: {
+    subjects: { asset: 'Véhicules et équipements', ppe: 'EPI' },
+    singleLabel: 'Une seule étiquette',
+    format: 'Feuilles de 14 étiquettes de 4 × 1⅓\u00a0po',
+    formatHint: 'Comme les Avery 5162. Imprimez à 100\u00a0%, sans ajuster à la page.',
+    firstLabel: 'Première étiquette libre de la feuille',
+    create: 'Créer le PDF',
+    fileName: 'etiquettes.pdf',
+  },
+  scan: {
+    title: 'Lire un code',
+    code: 'Code ou numéro de série',
+    starting: 'Ouverture de l’appareil photo…',
+    cameraHint: 'Visez l’étiquette ou le code-barres du fabricant.',
+    turnTorchOn: 'Allumer la lampe',
+    turnTorchOff: 'Éteindre la lampe',
+    keyboardTitle: 'Ouvrez une fiche par son code',
+    keyboardHint:
+      'Utilisez un lecteur de codes-barres USB ou Bluetooth, ou tapez le numéro de série.',
+    deniedTitle: 'Accès à l’appareil photo refusé',
+    deniedMessage: 'Autorisez-le dans les réglages, ou tapez le numéro de série.',
+    openSettings: 'Ouvrir les réglages',
+    unavailable: 'L’appareil photo n’est pas disponible. Tapez le numéro de série.',
+    noMatch: 'Aucune fiche pour «\u00a0{{code}}\u00a0»',
+    noMatchHint: 'Vérifiez que ce numéro de série est inscrit à la fiche.',
+    severalMatches: 'Plusieurs fiches portent ce numéro',
+  },
+  errors: {
+    no_labels: 'Il n’y a rien à étiqueter dans cette sélection',
+    too_many_labels: 'Un PDF compte au plus {{maximum}} étiquettes. Choisissez une caserne',
+  },
+};

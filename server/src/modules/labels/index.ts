@@ -1,3 +1,4 @@
 import type { Module } from '../module.ts';
+import { labelRoutes } from './routes.ts';
 
-export const labelsModule: Module = { routes: [] };
+export const labelsModule: Module = { routes: labelRoutes };

@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { DEVICE_QUERY_OPTIONS } from '../../../hooks/deviceQuery';
 import { readDraft, writeDraft } from './draftStorage';
 import type { InspectionFormValues } from './formValues';
 
@@ -8,12 +9,11 @@ export type DraftStatus = 'unchanged' | 'saved' | 'failed';
 /** The draft as it was when the screen opened, or null. */
 export function useStoredDraft(targetId: string): UseQueryResult<InspectionFormValues | null> {
   return useQuery({
+    ...DEVICE_QUERY_OPTIONS,
     queryKey: ['inspectionDraft', targetId],
     queryFn: () => readDraft(targetId),
-    networkMode: 'always',
     staleTime: 'static',
     gcTime: 0,
-    meta: { isTransient: true },
   });
 }
 
