@@ -30,6 +30,9 @@ function handleSessionChange(session: SessionState, previous: SessionState): voi
   const memberIds = listMemberIds(session.account);
   const hasLostAccess = listMemberIds(previous.account).some(id => !memberIds.includes(id));
   if (hasLostAccess) {
+    getPlatform()
+      .tileStorage.deleteLayers(() => true)
+      .catch(getPlatform().reportError);
     Promise.all([deleteReadCache(), deleteDownloadedFiles()]).catch(getPlatform().reportError);
   }
 }

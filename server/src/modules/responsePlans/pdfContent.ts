@@ -35,15 +35,15 @@ function buildSectionTable(plan: ResponsePlan, language: Language): Content[] {
 }
 
 function buildWaterPointRow(point: NearbyWaterPoint, language: Language): TableCell[] {
-  const { format } = new Intl.NumberFormat(`${language}-CA`);
+  const numberFormat = new Intl.NumberFormat(`${language}-CA`);
   return [
     { text: formatWaterPointName(point, language), bold: true },
     point.address,
-    `${format(point.distanceMetres)} m`,
+    `${numberFormat.format(point.distanceMetres)} m`,
     point.flowLpm === null
       ? PLAN_MESSAGES[language].unknownFlow
-      : `${format(point.flowLpm)} L/min (${point.flowClass})`,
-    point.volumeLitres === null ? '–' : `${format(point.volumeLitres)} L`,
+      : `${numberFormat.format(point.flowLpm)} L/min (${point.flowClass})`,
+    point.volumeLitres === null ? '–' : `${numberFormat.format(point.volumeLitres)} L`,
   ];
 }
 

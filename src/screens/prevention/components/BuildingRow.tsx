@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '../../../components/common/IconTile';
+import { ListRow } from '../../../components/common/ListRow';
+import { BUILDING_USE_ICONS, RISK_APPEARANCES } from '../../../constants/prevention';
+import { useAppNavigation } from '../../../navigation/hooks';
+import type { Schemas } from '../../../services/apiTypes';
+import type { Building } from '../../../services/buildings';
+import { joinDetails } from '../../../utils/text';
+import { InspectionDueBadge } from './InspectionDueBadge';
+
+interface BuildingRowProps {
+  building: Schemas['PlanBuilding'] & Partial<Building>;
+  /** Replaces opening the building. */
+  onPress?(): void;
+}
+
+export function BuildingRow({ building, onPress }: BuildingRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { riskLevel, dueStatus = 'current', openDeficiencyCount = 0 } = building;
+  return (
+    <ListRow
+      leading={
+        <IconTile
+          icon={BUILDING_USE_ICONS[building.use ?? 'other']}
+          tone={RISK_APPEARANCES[riskLevel].tone}
+        />
+      }
+      title={building.address}
+      subtitle={joinDetails(
+        building.name || building.municipality,
+        t(`prevention.riskLevels.${riskLevel}`),
+        openDeficiencyCount > 0 &&
+          t('prevention.buildings.deficiencyCount', { count: openDeficiencyCount }),
+      )}
+      trailing={dueStatus !== 'current' && <InspectionDueBadge dueStatus={dueStatus} />}
+      onPress={onPress ?? (() => navigation.navigate('Building', { buildingId: building.id }))}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { ChipGroup } from '../../../components/common/Chip';
+import { useAppNavigation, useRouteParams } from '../../../navigation/hooks';
+import type { PreventionView } from '../../../navigation/routes/prevention';
+import type { Option } from '../../../utils/options';
+
+/** The view named in the URL, if the tab has it. */
+export function usePreventionView<Name extends PreventionView>(
+  views: readonly Name[],
+): Name | 'all' {
+  const params = useRouteParams<'Prevention'>();
+  return views.find(view => view === params?.view) ?? 'all';
+}
+
+export function ViewChips({
+  options,
+  view,
+}: {
+  options: Option<PreventionView>[];
+  view: PreventionView;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      <ChipGroup
+        label={t('prevention.views')}
+        options={options}
+        selectedValues={[view]}
+        onPress={value => navigation.setParams({ view: value })}
+      />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,20 @@
+import { i18n } from '../../i18n';
+import type { Building } from '../../services/buildings';
+import { formatDate } from '../../utils/dateFormat';
+
+export function listInspectionFacts({
+  lastInspection,
+  nextInspection,
+}: Pick<Building, 'lastInspection' | 'nextInspection'>): { label: string; value: string }[] {
+  return [
+    {
+      label: i18n.t('prevention.fields.lastInspection'),
+      value: lastInspection ? formatDate(lastInspection) : i18n.t('prevention.neverInspected'),
+    },
+    { label: i18n.t('prevention.fields.nextInspection'), value: formatDueDate(nextInspection) },
+  ];
+}
+
+export function formatDueDate(date: string | null): string {
+  return date ? formatDate(date) : i18n.t('prevention.dueStatuses.unscheduled');
+}

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '../../components/common/Card';
+import { Section } from '../../components/common/Section';
+import { TwoColumns } from '../../components/common/TwoColumns';
+import { useResponsePlan } from '../../hooks/responsePlans';
+import { QueryScreen } from '../../layout/QueryScreen';
+import { Screen } from '../../layout/Screen';
+import { useRouteParams } from '../../navigation/hooks';
+import type { ResponsePlan } from '../../services/responsePlans';
+import { formatDate } from '../../utils/dateFormat';
+import { joinDetails } from '../../utils/text';
+import { ArchivedNotice } from '../prevention/components/ArchivedNotice';
+import { BuildingMap } from '../prevention/components/BuildingMap';
+import { BuildingRow } from '../prevention/components/BuildingRow';
+import { ContactSection } from '../prevention/components/ContactSection';
+import { RiskBadge } from '../prevention/components/RiskBadge';
+import { SummaryCard } from '../prevention/components/SummaryCard';
+import { formatDueDate } from '../prevention/inspectionFacts';
+import { NearestWaterPoints } from './components/NearestWaterPoints';
+import { PlanActions } from './components/PlanActions';
+import { PlanFiles } from './components/PlanFiles';
+import { PlanSections } from './components/PlanSections';
+import { ReviewBadge } from './components/ReviewBadge';
+
+function PlanContent({ plan }: { plan: ResponsePlan }): ReactNode {
+  const { t } = useTranslation();
+  const { building, reviewDate } = plan;
+
+  return (
+    <Screen
+      title={plan.title}
+      subtitle={joinDetails(building.address, building.municipality)}
+      headerActions={<PlanActions plan={plan} />}
+    >
+      {plan.archived && <ArchivedNotice />}
+      <TwoColumns
+        first={
+          <>
+            <PlanSections plan={plan} />
+            <PlanFiles plan={plan} />
+            <ContactSection contacts={plan.contacts} />
+            <SummaryCard
+              badges={
+                <>
+                  <RiskBadge riskLevel={building.riskLevel} />
+                  {plan.reviewOverdue && <ReviewBadge />}
+                </>
+              }
+              facts={[
+                { label: t('prevention.plans.updatedAt'), value: formatDate(plan.updatedAt) },
+                { label: t('prevention.plans.reviewDate'), value: formatDueDate(reviewDate) },
+              ]}
+            />
+          </>
+        }
+        second={
+          <>
+            <BuildingMap building={building} waterPoints={plan.nearestWaterPoints} />
+            <NearestWaterPoints plan={plan} />
+            <Section title={t('prevention.tabs.buildings')}>
+              <CardList>
+                {[building, ...plan.linkedBuildings].map(covered => (
+                  <BuildingRow key={covered.id} building={covered} />
+                ))}
+              </CardList>
+            </Section>
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+export default function PlanScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useResponsePlan(useRouteParams<'ResponsePlan'>().planId);
+  return (
+    <QueryScreen title={t('prevention.plans.title')} query={query}>
+      {plan => <PlanContent plan={plan} />}
+    </QueryScreen>
+  );
+}

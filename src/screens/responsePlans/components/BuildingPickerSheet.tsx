@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SearchBar } from '../../../components/common/SearchBar';
+import { Sheet } from '../../../components/common/Sheet';
+import { EmptyState } from '../../../components/EmptyState';
+import { QueryList } from '../../../components/QueryList';
+import { useBuildings } from '../../../hooks/buildings';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import type { Building } from '../../../services/buildings';
+import { BuildingRow } from '../../prevention/components/BuildingRow';
+
+interface BuildingPickerSheetProps {
+  onSelect(building: Building): void;
+  onClose(): void;
+}
+
+export function BuildingPickerSheet({ onSelect, onClose }: BuildingPickerSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const query = useBuildings({ search: useDebouncedValue(search) });
+  return (
+    <Sheet title={t('prevention.plans.linkBuilding')} containsList onClose={onClose}>
+      <SearchBar
+        value={search}
+        placeholder={t('prevention.buildings.searchPlaceholder')}
+        onChange={setSearch}
+      />
+      <QueryList
+        query={query}
+        isFiltered={search !== ''}
+        renderRow={building => (
+          <BuildingRow building={building} onPress={() => onSelect(building)} />
+        )}
+        emptyState={
+          <EmptyState
+            icon="office-building-outline"
+            title={t('prevention.buildings.emptyTitle')}
+            message={t('prevention.plans.buildingRequired')}
+          />
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { WaterPoint } from '../../../services/waterPoints';
+import { formatFlow, formatVolume } from '../../../utils/waterPointFormat';
+import { InspectionDueBadge } from '../../prevention/components/InspectionDueBadge';
+import { SummaryCard } from '../../prevention/components/SummaryCard';
+import { formatDueDate, listInspectionFacts } from '../../prevention/inspectionFacts';
+import { FlowClassBadge } from './FlowClassBadge';
+import { WaterPointStatusBadge } from './WaterPointStatusBadge';
+
+export function WaterPointSummary({ waterPoint }: { waterPoint: WaterPoint }): ReactNode {
+  const { t } = useTranslation();
+  const { kind, status, dueStatus, flowClass, flowLpm, volumeLitres, nextFlowTest } = waterPoint;
+  return (
+    <SummaryCard
+      badges={
+        <>
+          <WaterPointStatusBadge status={status} />
+          <FlowClassBadge flowClass={flowClass} />
+          {dueStatus !== 'current' && <InspectionDueBadge dueStatus={dueStatus} />}
+        </>
+      }
+      facts={[
+        { label: t('waterPoints.fields.flow'), value: formatFlow(flowLpm) },
+        {
+          label: t('waterPoints.fields.volume'),
+          value: volumeLitres === null ? '–' : formatVolume(volumeLitres),
+        },
+        ...listInspectionFacts(waterPoint),
+        kind === 'dry_hydrant' && {
+          label: t('waterPoints.flowTests.next'),
+          value: formatDueDate(nextFlowTest),
+        },
+      ]}
+    />
+  );
+}
