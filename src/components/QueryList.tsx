@@ -10,7 +10,7 @@ import { ListSkeleton } from './skeletons/ListSkeleton';
 
 interface QueryListProps<Item> extends Pick<
   VirtualListProps<Item>,
-  'renderRow' | 'getGroupTitle' | 'ListHeaderComponent'
+  'renderRow' | 'getGroupTitle' | 'getGroupDetail' | 'ListHeaderComponent'
 > {
   query: PagedQuery<Item> | UseQueryResult<Item[]>;
   /** The first-use state. While `isFiltered`, an empty list shows "no results" instead. */

@@ -19,6 +19,8 @@ export interface VirtualListProps<Item> extends Pick<
   renderRow(item: Item): ReactNode;
   /** Consecutive items with the same title share one card, under that title. */
   getGroupTitle?(item: Item): string;
+  /** Shown beside the title. It receives the group's first item. */
+  getGroupDetail?(item: Item): string;
 }
 
 /** A list of any length that looks like a CardList. It scrolls, so its parent must not. */
@@ -27,6 +29,7 @@ export function VirtualList<Item>({
   getKey,
   renderRow,
   getGroupTitle,
+  getGroupDetail,
   ...listProps
 }: VirtualListProps<Item>): ReactNode {
   const { colors } = useAppTheme();
@@ -48,7 +51,9 @@ export function VirtualList<Item>({
         const isLast = !isSameGroup(item, items[index + 1]);
         return (
           <View style={[styles.item, isLast && styles.lastItem]}>
-            {isFirst && getGroupTitle && <Section title={getGroupTitle(item)} />}
+            {isFirst && getGroupTitle && (
+              <Section title={getGroupTitle(item)} detail={getGroupDetail?.(item)} />
+            )}
             <View
               style={[
                 styles.row,

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../components/common/ListRow';
+import { StatusBadge } from '../../../components/common/StatusBadge';
+import { useToday } from '../../../hooks/useDepartmentTime';
+import { useAppNavigation } from '../../../navigation/hooks';
+import type { PpeItem } from '../../../services/ppe';
+import { joinDetails } from '../../../utils/text';
+import { getItemStatus } from '../itemStatus';
+import { PpeTypeTile } from './PpeTypeTile';
+
+export function PpeItemRow({
+  item,
+  showsSerial,
+}: {
+  item: PpeItem;
+  showsSerial?: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { detail, ...badge } = getItemStatus(item, useToday());
+  return (
+    <ListRow
+      leading={<PpeTypeTile type={item.type} tone={badge.tone} />}
+      title={t(`ppe.types.${item.type}`)}
+      subtitle={joinDetails(showsSerial && item.serial, detail)}
+      trailing={<StatusBadge {...badge} />}
+      onPress={() => navigation.navigate('PpeItem', { itemId: item.id })}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '../../../components/common/Card';
+import { IconTile } from '../../../components/common/IconTile';
+import { ListRow } from '../../../components/common/ListRow';
+import { StatusBadge } from '../../../components/common/StatusBadge';
+import { useMembership } from '../../../hooks/useMembership';
+import type { PpeSet, PpeType } from '../../../services/ppe';
+import { canManageMember } from '../../../utils/permissions';
+import { PpeItemRow } from './PpeItemRow';
+import { PpeTypeTile } from './PpeTypeTile';
+import { ReserveSheet } from './ReserveSheet';
+
+/** A member's items, then the pieces that they lack. */
+export function SetCard({ set }: { set: PpeSet }): ReactNode {
+  const { t } = useTranslation();
+  const canIssue = canManageMember(useMembership().member, set);
+  const [typeToIssue, setTypeToIssue] = useState<PpeType>();
+  return (
+    <>
+      <CardList>
+        {set.items.map(item => (
+          <PpeItemRow key={item.id} item={item} />
+        ))}
+        {set.missingTypes.map(type => (
+          <ListRow
+            key={type}
+            leading={<PpeTypeTile type={type} tone="warning" />}
+            title={t(`ppe.types.${type}`)}
+            subtitle={t(canIssue ? 'ppe.set.issueHint' : 'ppe.set.askHint')}
+            trailing={
+              <StatusBadge tone="warning" icon="alert-outline" label={t('ppe.set.missing')} />
+            }
+            onPress={canIssue ? () => setTypeToIssue(type) : undefined}
+          />
+        ))}
+        {!set.active && set.items.length === 0 && (
+          <ListRow leading={<IconTile icon="check" />} title={t('ppe.set.nothingToReturn')} />
+        )}
+      </CardList>
+      {typeToIssue && (
+        <ReserveSheet
+          memberId={set.id}
+          type={typeToIssue}
+          onClose={() => setTypeToIssue(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import type { PpeEvent, PpeEventType, PpeItem } from '../../services/ppe';
+
+/** The events that can be recorded for `item`, the most likely first. */
+export function listPossibleEvents(item: PpeItem, history: PpeEvent[] | undefined): PpeEventType[] {
+  const returnEvents: PpeEventType[] = item.memberId === null ? [] : ['returned'];
+  if (item.status === 'repair') return ['repaired', 'cleaned', ...returnEvents, 'retired'];
+  if (item.status === 'in_service') {
+    return ['issued', ...returnEvents, 'cleaned', 'sent_to_repair', 'repaired', 'retired'];
+  }
+  if (item.retirementStatus === 'overdue') return ['retired', 'disposed'];
+  return history?.every(event => event.type !== 'disposed') ? ['disposed'] : [];
+}
