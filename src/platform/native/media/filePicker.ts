@@ -6,16 +6,15 @@ import {
   types,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
-import { Platform } from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
   type ImagePickerResponse,
   type OptionsCommon,
 } from 'react-native-image-picker';
-import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import { CONTENT_TYPES, PHOTO_LIMITS } from '../../../constants/media';
 import type { FileSource, PickedFile, PickerResult } from '../../media';
+import { requestCameraAccess } from '../cameraAccess';
 
 const PHOTO_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
@@ -45,12 +44,8 @@ function convertResponse({
 }
 
 async function takePhoto(): Promise<PickerResult> {
-  const status = await request(
-    Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA,
-  );
-  if (status === RESULTS.UNAVAILABLE) return 'unavailable';
-  if (status !== RESULTS.GRANTED) return 'denied';
-  return convertResponse(await launchCamera(PHOTO_OPTIONS));
+  const access = await requestCameraAccess();
+  return access === 'granted' ? convertResponse(await launchCamera(PHOTO_OPTIONS)) : access;
 }
 
 /** Android gives a `content://` URI, which may stand for a file in a cloud drive. */

@@ -1,0 +1,91 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common/Button';
+import { ListRow } from '../../../components/common/ListRow';
+import { SearchBar } from '../../../components/common/SearchBar';
+import { Sheet } from '../../../components/common/Sheet';
+import { StatusBadge } from '../../../components/common/StatusBadge';
+import { EmptyState } from '../../../components/EmptyState';
+import { QueryList } from '../../../components/QueryList';
+import { usePpeItems } from '../../../hooks/ppe';
+import { useStationNameLookup } from '../../../hooks/stations';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useToday } from '../../../hooks/useDepartmentTime';
+import { useMembership } from '../../../hooks/useMembership';
+import { useAppNavigation } from '../../../navigation/hooks';
+import type { PpeItem, PpeType } from '../../../services/ppe';
+import { joinDetails } from '../../../utils/text';
+import { getItemStatus } from '../itemStatus';
+import { canManageItem } from '../permissions';
+import { EventSheet } from './EventSheet';
+
+interface ReserveSheetProps {
+  memberId: string;
+  type: PpeType;
+  onClose(): void;
+}
+
+/** Chooses an item of the reserve to issue to a member. */
+export function ReserveSheet({ memberId, type, onClose }: ReserveSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const { member: viewer } = useMembership();
+  const getStationName = useStationNameLookup();
+  const [search, setSearch] = useState('');
+  const [selectedItem, setSelectedItem] = useState<PpeItem>();
+  const items = usePpeItems({ view: 'reserve', type, search: useDebouncedValue(search) });
+
+  function addItem(): void {
+    onClose();
+    navigation.navigate('NewPpeItem', { memberId, type });
+  }
+
+  function renderItem(item: PpeItem): ReactNode {
+    const canIssue = item.status === 'in_service' && canManageItem(viewer, item);
+    const status = getItemStatus(item, today);
+    return (
+      <ListRow
+        title={item.serial}
+        subtitle={joinDetails(
+          item.size && t('ppe.sizeValue', { size: item.size }),
+          item.stationId && getStationName(item.stationId),
+        )}
+        trailing={
+          canManageItem(viewer, item) ? (
+            status.tone !== 'success' && <StatusBadge {...status} />
+          ) : (
+            <StatusBadge tone="neutral" icon="lock-outline" label={t('ppe.otherStation')} />
+          )
+        }
+        onPress={canIssue ? () => setSelectedItem(item) : undefined}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      title={joinDetails(t(`ppe.types.${type}`), t('ppe.views.reserve'))}
+      containsList
+      footer={<Button variant="outlined" icon="plus" label={t('ppe.add')} onPress={addItem} />}
+      onClose={onClose}
+    >
+      <SearchBar value={search} placeholder={t('ppe.fields.serial')} onChange={setSearch} />
+      <QueryList
+        query={items}
+        isFiltered={search !== ''}
+        emptyState={
+          <EmptyState
+            icon="archive-outline"
+            title={t('ppe.empty.reserve.title')}
+            message={t('ppe.empty.reserve.message')}
+          />
+        }
+        renderRow={renderItem}
+      />
+      {selectedItem && (
+        <EventSheet type="issued" items={[selectedItem]} memberId={memberId} onClose={onClose} />
+      )}
+    </Sheet>
+  );
+}
