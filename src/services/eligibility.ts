@@ -3,7 +3,7 @@ import type { Schemas } from './apiTypes';
 
 export type Candidate = Schemas['Candidate'];
 export type CandidateEvaluation = Schemas['CandidateEvaluation'];
-export type Exclusion = Schemas['Exclusion'];
+export type WeekProjection = Schemas['WeekProjection'];
 export type ExclusionReason = Schemas['ExclusionReason'];
 
 export function listSlotCandidates(id: string, allStations: boolean): Promise<CandidateEvaluation> {

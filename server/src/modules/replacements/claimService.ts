@@ -1,7 +1,7 @@
 import type { MemberContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
 import { listActiveAssignments } from '../assignments/service.ts';
-import { evaluateMember } from '../eligibility/evaluation.ts';
+import { evaluateCandidates } from '../eligibility/evaluation.ts';
 import { listVacantRanges } from '../eligibility/service.ts';
 import { loadEligibilitySnapshot } from '../eligibility/snapshot.ts';
 import { getShift, getSlot, lockShift, type ShiftRecord } from '../shifts/service.ts';
@@ -11,11 +11,11 @@ import { getRequest, isActiveRequest } from './requestService.ts';
 import type { Replacement, ShiftReplacements } from './schemas.ts';
 import { findReplacements, getReplacement } from './service.ts';
 import { selectShiftSlots } from './slotQueries.ts';
-import { assertConfirmedShift } from './targetService.ts';
+import { assertConfirmedShift, assertFutureStart } from './targetService.ts';
 
-type Vacancy = ShiftReplacements['claimableSlots'][number];
+type Vacancy = Omit<ShiftReplacements['vacancies'][number], 'isClaimable'>;
 
-/** Per slot: the range that an officer offered, or else the first vacancy that has not started. */
+/** Per slot: the range that an officer offered, or else the first vacancy that has not ended. */
 async function listVacancies(context: MemberContext, shift: ShiftRecord): Promise<Vacancy[]> {
   const { db, now } = context;
   const assignments = await listActiveAssignments(context, shift.id);
@@ -24,22 +24,23 @@ async function listVacancies(context: MemberContext, shift: ShiftRecord): Promis
     const range = [
       ...requests.filter(request => request.slotId === slotId && !request.assignmentId),
       ...listVacantRanges(shift, slotId, assignments),
-    ].find(({ start }) => start > now);
+    ].find(({ end }) => end > now);
     return range ? [{ slotId, skill, start: range.start, end: range.end }] : [];
   });
 }
 
-async function listClaimableSlots(context: MemberContext, shift: ShiftRecord): Promise<Vacancy[]> {
+async function evaluateVacancies(
+  context: MemberContext,
+  shift: ShiftRecord,
+): Promise<ShiftReplacements['vacancies']> {
   const vacancies = shift.status === 'confirmed' ? await listVacancies(context, shift) : [];
   if (vacancies.length === 0) return [];
   const { stationId, type } = shift;
   const snapshot = await loadEligibilitySnapshot(context, shift, { ids: [context.actor.id] });
-  return vacancies.filter(vacancy =>
-    snapshot.members.some(
-      member =>
-        evaluateMember(snapshot, member, { ...vacancy, stationId, type }).reasons.length === 0,
-    ),
-  );
+  return vacancies.map(vacancy => {
+    const { eligible } = evaluateCandidates(snapshot, { ...vacancy, stationId, type });
+    return { ...vacancy, isClaimable: vacancy.start > context.now && eligible.length > 0 };
+  });
 }
 
 export async function getShiftReplacements(
@@ -49,7 +50,7 @@ export async function getShiftReplacements(
   const shift = await getShift(context, shiftId);
   return {
     requests: await findReplacements(context, { shiftId, active: true }),
-    claimableSlots: await listClaimableSlots(context, shift),
+    vacancies: await evaluateVacancies(context, shift),
   };
 }
 
@@ -76,13 +77,10 @@ export async function claimSlot(context: MemberContext, slotId: string): Promise
     const ownAssignment = assignments.find(({ memberId }) => memberId === context.actor.id);
     const ownClaim = slotRequests.find(other => other.fillingAssignmentId === ownAssignment?.id);
     if (ownClaim) return getReplacement(context, ownClaim.id);
-    throw new ApiError(
-      409,
-      'already_filled',
-      `Already filled: slot ${slotId} has no future vacancy`,
-    );
+    throw new ApiError(409, 'already_filled', `Already filled: slot ${slotId} has no vacancy`);
   }
 
+  assertFutureStart(vacancy.start, context.now);
   const request =
     slotRequests.find(other => isActiveRequest(other) && !other.assignmentId) ??
     (await createClaimRequest(context, shiftId, vacancy));

@@ -17,7 +17,12 @@ import { insertRequest, selectRequests, type RequestRecord } from './queries.ts'
 import { getRequest, toOpening } from './requestService.ts';
 import type { NewReplacement, Replacement } from './schemas.ts';
 import { getReplacement } from './service.ts';
-import { assertConfirmedShift, listTargetRanges, type RequestTarget } from './targetService.ts';
+import {
+  assertConfirmedShift,
+  assertFutureStart,
+  listTargetRanges,
+  type RequestTarget,
+} from './targetService.ts';
 import { getDefaultDeadline } from './timing.ts';
 
 async function resolveTarget(
@@ -53,7 +58,7 @@ function resolvePeriod(
     const detail = 'expected start before end, both inside the assignment or the vacancy';
     throw new ApiError(400, 'invalid_replacement_range', detail);
   }
-  if (start <= now) throw new ApiError(409, 'replacement_started', 'start is not in the future');
+  assertFutureStart(start, now);
   if (deadline <= now || deadline > start) {
     const detail = 'expected a deadline in the future and not after start';
     throw new ApiError(400, 'invalid_replacement_deadline', detail);

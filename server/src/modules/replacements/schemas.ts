@@ -91,9 +91,9 @@ export const replacementDetailSchema = z
     nextBatchAt: instantSchema
       .nullable()
       .describe('Null when no eligible member is left to notify'),
-    ownRanking: candidateSchema.optional().describe('As stored by matching'),
+    ownRanking: candidateSchema.optional(),
     ownExclusionReasons: z.array(exclusionReasonSchema),
-    ownWeek: weekProjectionSchema.optional().describe('While the member holds an offer'),
+    ownWeek: weekProjectionSchema.optional(),
     timeline: z.array(eventSchema),
   })
   .meta({ id: 'ReplacementDetail' });
@@ -125,15 +125,16 @@ export const replacementListQuerySchema = pageQuerySchema.extend({
 export const shiftReplacementsSchema = z
   .object({
     requests: z.array(replacementSchema),
-    claimableSlots: z.array(
+    vacancies: z.array(
       z
         .object({
           slotId: idSchema,
           skill: z.string().nullable(),
           start: instantSchema,
           end: instantSchema,
+          isClaimable: z.boolean(),
         })
-        .meta({ id: 'ClaimableSlot' }),
+        .meta({ id: 'Vacancy' }),
     ),
   })
   .meta({ id: 'ShiftReplacements' });

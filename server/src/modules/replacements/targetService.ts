@@ -18,6 +18,10 @@ export function assertConfirmedShift({ id, status }: ShiftRecord): void {
   }
 }
 
+export function assertFutureStart(start: Date, now: Date): void {
+  if (start <= now) throw new ApiError(409, 'replacement_started', 'start is not in the future');
+}
+
 /** The ranges of `target` that have not ended, and that another member could take. */
 export async function listTargetRanges(
   context: DepartmentContext,

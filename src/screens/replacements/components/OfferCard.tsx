@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/common/Card';
+import { Text } from '../../../components/common/Text';
+import { Touchable } from '../../../components/common/Touchable';
+import { useSkillNameLookup } from '../../../hooks/skills';
+import { useStationNameLookup } from '../../../hooks/stations';
+import { useAppTheme } from '../../../hooks/useAppTheme';
+import { useToday } from '../../../hooks/useDepartmentTime';
+import { useAppNavigation } from '../../../navigation/hooks';
+import type { Replacement } from '../../../services/replacements';
+import { formatDay, formatTimeRange } from '../../../utils/dateFormat';
+import { capitalizeFirstLetter, joinDetails } from '../../../utils/text';
+import { formatRelativeDay } from '../replacementText';
+import { OfferButtons } from './OfferButtons';
+import { DeadlineBadge } from './ReplacementBadges';
+
+/** A pending offer with its answer buttons, without a frame. */
+export function OfferSummary({ replacement }: { replacement: Replacement }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const getStationName = useStationNameLookup();
+  const getSkillName = useSkillNameLookup();
+  const { id, start, end, deadline, stationId, skill, shiftType } = replacement;
+  const day = formatRelativeDay(start, useToday()) ?? formatDay(start);
+
+  return (
+    <>
+      <Touchable
+        style={styles.summary}
+        onPress={() => navigation.navigate('Replacement', { replacementId: id })}
+      >
+        <View style={styles.header}>
+          <Text variant="secondaryStrong">{t('replacements.offer.cardTitle')}</Text>
+          <DeadlineBadge deadline={deadline} length="short" />
+        </View>
+        <Text variant="figure">{`${capitalizeFirstLetter(day)}, ${formatTimeRange(start, end)}`}</Text>
+        <Text variant="secondary">
+          {joinDetails(
+            getStationName(stationId),
+            skill && getSkillName(skill),
+            shiftType === 'on_call' && t('shifts.types.on_call'),
+          )}
+        </Text>
+      </Touchable>
+      <View style={styles.buttons}>
+        <OfferButtons replacement={replacement} size="medium" />
+      </View>
+    </>
+  );
+}
+
+export function OfferCard({ replacement }: { replacement: Replacement }): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <Card style={[styles.card, { borderColor: colors.onSurface }]}>
+      <OfferSummary replacement={replacement} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0, overflow: 'hidden' },
+  summary: { paddingHorizontal: 16, paddingTop: 14, paddingBottom: 12 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+    marginBottom: 6,
+  },
+  buttons: { gap: 12, paddingHorizontal: 16, paddingBottom: 14 },
+});

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '../../../components/EmptyState';
+import { QueryList } from '../../../components/QueryList';
+import { useAppTheme } from '../../../hooks/useAppTheme';
+import type { PagedQuery } from '../../../hooks/usePagedQuery';
+import { useAppNavigation } from '../../../navigation/hooks';
+import type { Replacement } from '../../../services/replacements';
+import { formatMonth } from '../../../utils/dateFormat';
+import { capitalizeFirstLetter } from '../../../utils/text';
+import { getStage, needsAnswer } from '../replacementStage';
+import { OfferSummary } from './OfferCard';
+import { ReplacementRow } from './ReplacementRow';
+
+export const LIST_TABS = ['active', 'filled', 'expired', 'cancelled'] as const;
+export type ListTab = (typeof LIST_TABS)[number];
+
+interface ReplacementListProps {
+  tab: ListTab;
+  query: PagedQuery<Replacement>;
+  /** Set when a pane beside the list shows one request. */
+  selection?: { id: string; onChange(id: string): void };
+}
+
+export function ReplacementList({ tab, query, selection }: ReplacementListProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const navigation = useAppNavigation();
+  const calendarAction = {
+    label: t('replacements.list.openCalendar'),
+    onPress: () => navigation.navigate('Calendar'),
+  };
+
+  function getGroupTitle(replacement: Replacement): string {
+    if (needsAnswer(replacement)) return t('replacements.list.groups.ownOffers');
+    const stage = getStage(replacement);
+    return stage === 'awaitingApproval' || stage === 'noCandidate' || stage === 'offered'
+      ? t(`replacements.list.groups.${stage}`)
+      : capitalizeFirstLetter(formatMonth(replacement.start));
+  }
+
+  function renderRow(replacement: Replacement): ReactNode {
+    const Row = needsAnswer(replacement) && !selection ? OfferSummary : ReplacementRow;
+    const isSelected = replacement.id === selection?.id;
+    return (
+      <View key={replacement.id} style={isSelected && { backgroundColor: colors.surfaceVariant }}>
+        <Row
+          replacement={replacement}
+          onPress={selection && (() => selection.onChange(replacement.id))}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <QueryList
+      query={query}
+      getGroupTitle={getGroupTitle}
+      renderRow={renderRow}
+      emptyState={
+        <EmptyState
+          icon="swap-horizontal"
+          title={t(`replacements.list.emptyTitles.${tab}`)}
+          message={t(`replacements.list.emptyMessages.${tab}`)}
+          action={tab === 'active' ? calendarAction : undefined}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { DateTile } from '../../../components/common/DateTile';
+import { ListRow } from '../../../components/common/ListRow';
+import { useStationNameLookup } from '../../../hooks/stations';
+import { useAppNavigation } from '../../../navigation/hooks';
+import type { Replacement } from '../../../services/replacements';
+import { formatTimeRange } from '../../../utils/dateFormat';
+import { joinDetails } from '../../../utils/text';
+import { formatParticipants } from '../replacementText';
+import { StageBadge } from './ReplacementBadges';
+
+interface ReplacementRowProps {
+  replacement: Replacement;
+  /** Defaults to opening the request's screen. */
+  onPress?(): void;
+}
+
+export function ReplacementRow({ replacement, onPress }: ReplacementRowProps): ReactNode {
+  const navigation = useAppNavigation();
+  const getStationName = useStationNameLookup();
+  const { id, start, end, stationId } = replacement;
+  return (
+    <ListRow
+      leading={<DateTile date={start} />}
+      title={formatTimeRange(start, end)}
+      subtitle={joinDetails(formatParticipants(replacement), getStationName(stationId))}
+      trailing={<StageBadge replacement={replacement} />}
+      onPress={onPress ?? (() => navigation.navigate('Replacement', { replacementId: id }))}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common/Button';
+import { useShiftReplacements } from '../../../hooks/replacements';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { RequestSheet, type RequestTarget } from './RequestSheet';
+
+/** Starts a request for an assignment or a vacant slot, or opens the one that is active. */
+export function RequestButton(target: RequestTarget): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { shiftId, assignment, slotId } = target;
+  const activeRequest = useShiftReplacements(shiftId).data?.requests.find(request =>
+    assignment
+      ? request.assignmentId === assignment.id
+      : request.assignmentId === null && request.slotId === slotId,
+  );
+
+  return (
+    <>
+      {activeRequest ? (
+        <Button
+          size="large"
+          variant="outlined"
+          label={t('replacements.actions.viewRequest')}
+          onPress={() =>
+            navigation.navigate('Replacement', { replacementId: activeRequest.id, view: 'request' })
+          }
+        />
+      ) : (
+        <Button
+          size="large"
+          icon={assignment ? 'swap-horizontal' : 'send-outline'}
+          label={t(`replacements.form.${assignment ? 'assignment' : 'slot'}.title`)}
+          onPress={() => setIsOpen(true)}
+        />
+      )}
+      {isOpen && <RequestSheet {...target} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

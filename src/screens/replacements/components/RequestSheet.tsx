@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/common/Notice';
+import { Sheet } from '../../../components/common/Sheet';
+import { QueryView } from '../../../components/QueryView';
+import { useShiftReplacements } from '../../../hooks/replacements';
+import type { Period } from '../requestForm';
+import { RequestForm } from './RequestForm';
+
+/** Give `assignment` to request a replacement, or `slotId` to offer a vacant slot. */
+export interface RequestTarget {
+  shiftId: string;
+  assignment?: Period & { id: string };
+  slotId?: string;
+}
+
+export function RequestSheet({
+  shiftId,
+  assignment,
+  slotId,
+  onClose,
+}: RequestTarget & { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const query = useShiftReplacements(shiftId);
+  const period = assignment ?? query.data?.vacancies.find(vacancy => vacancy.slotId === slotId);
+  if (!period) {
+    return (
+      <Sheet title={t('replacements.form.slot.title')} onClose={onClose}>
+        <QueryView query={query}>
+          {() => <Notice tone="neutral" message={t('replacements.errors.already_filled')} />}
+        </QueryView>
+      </Sheet>
+    );
+  }
+  const target = assignment ? { assignmentId: assignment.id } : { slotId };
+  return <RequestForm shiftId={shiftId} target={target} period={period} onClose={onClose} />;
+}
