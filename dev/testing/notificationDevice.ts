@@ -3,6 +3,7 @@ import {
   useNotificationStatusStore,
   useNotificationStore,
 } from '../../src/store/notificationStore';
+import { usePushStore } from '../../src/store/pushStore';
 import { seedUnreadAlerts } from '../fixtures/alerts';
 import { advanceTime, createTestDevice } from './renderApp';
 
@@ -11,6 +12,7 @@ export function createNotificationDevice({ permission = 'granted', alerts = [] }
   const device = createTestDevice();
   const { platform, api } = device;
   useNotificationStore.setState(useNotificationStore.getInitialState());
+  usePushStore.setState(usePushStore.getInitialState());
   useNotificationStatusStore.setState({}, true);
   platform.notifications.permission = permission;
   seedUnreadAlerts(api, alerts);

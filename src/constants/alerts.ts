@@ -5,7 +5,7 @@ export const ALERT_CATEGORY_ICONS: Record<AlertCategory, IconName> = {
   offers: 'bell-ring-outline',
   replacements: 'swap-horizontal',
   schedule: 'calendar-month-outline',
-  equipment: 'fire-truck',
+  equipment: 'toolbox-outline',
   training: 'certificate-outline',
   prevention: 'fire-hydrant',
 };

@@ -2,6 +2,7 @@ import { i18n } from '../i18n';
 import { useDictationStore } from '../store/dictationStore';
 import { useNotificationStore } from '../store/notificationStore';
 import { usePreferencesStore } from '../store/preferencesStore';
+import { usePushStore } from '../store/pushStore';
 import { useSessionStore } from '../store/sessionStore';
 import { startCrashReporting } from './crashReporting';
 import { startNotifications } from './notifications/startup';
@@ -18,6 +19,7 @@ export async function startServices(): Promise<void> {
     usePreferencesStore.persist.rehydrate(),
     useDictationStore.persist.rehydrate(),
     useNotificationStore.persist.rehydrate(),
+    usePushStore.persist.rehydrate(),
     useSessionStore.persist.rehydrate(),
   ]);
   await startOfflineSupport();

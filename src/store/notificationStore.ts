@@ -1,11 +1,10 @@
-import { v4 as createUuid } from 'uuid';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import type { NotificationPermission } from '../platform/notifications';
 import type { Schemas } from '../services/apiTypes';
 import { createDeviceStorage } from './deviceStorage';
 
-export interface NotificationPreferences {
+interface NotificationPreferences {
   mutedCategories: Schemas['AlertCategory'][];
   /** 0 turns shift reminders off. */
   reminderLeadHours: number;
@@ -13,29 +12,16 @@ export interface NotificationPreferences {
   isBackgroundServiceEnabled: boolean | null;
 }
 
-interface StoredNotificationState {
-  preferences: NotificationPreferences;
-  pushToken: string;
-  /** The latest alerts that reached this device. A repeat of one is not displayed. */
-  receivedAlertIds: string[];
-}
-
-export const useNotificationStore = create<StoredNotificationState>()(
+export const useNotificationStore = create<NotificationPreferences>()(
   persist(
-    (): StoredNotificationState => ({
-      preferences: { mutedCategories: [], reminderLeadHours: 2, isBackgroundServiceEnabled: null },
-      pushToken: createUuid(),
-      receivedAlertIds: [],
+    (): NotificationPreferences => ({
+      mutedCategories: [],
+      reminderLeadHours: 2,
+      isBackgroundServiceEnabled: null,
     }),
     { name: 'notifications', storage: createDeviceStorage(), skipHydration: true },
   ),
 );
-
-export function updateNotificationPreferences(changes: Partial<NotificationPreferences>): void {
-  useNotificationStore.setState(({ preferences }) => ({
-    preferences: { ...preferences, ...changes },
-  }));
-}
 
 interface NotificationStatus {
   permission?: NotificationPermission;

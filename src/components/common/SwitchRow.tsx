@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { Switch } from 'react-native-paper';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 
 interface SwitchRowProps {
+  icon?: IconName;
   label: string;
   description?: string;
   value: boolean;
@@ -11,6 +14,7 @@ interface SwitchRowProps {
 }
 
 export function SwitchRow({
+  icon,
   label,
   description,
   value,
@@ -19,6 +23,7 @@ export function SwitchRow({
 }: SwitchRowProps): ReactNode {
   return (
     <ListRow
+      leading={icon && <IconTile icon={icon} />}
       title={label}
       subtitle={description}
       control={

@@ -4,30 +4,24 @@ import { Button } from '../../components/common/Button';
 import { CardList } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
 import { Section } from '../../components/common/Section';
+import { SwitchRow } from '../../components/common/SwitchRow';
 import { Text } from '../../components/common/Text';
 import { ALERT_CATEGORIES, ALERT_CATEGORY_ICONS } from '../../constants/alerts';
 import { Screen } from '../../layout/Screen';
 import { getPlatform } from '../../platform';
 import { displayTestNotification } from '../../services/notifications/permission';
 import { showErrorToast } from '../../services/toast';
-import {
-  updateNotificationPreferences,
-  useNotificationStatusStore,
-  useNotificationStore,
-} from '../../store/notificationStore';
+import { useNotificationStatusStore, useNotificationStore } from '../../store/notificationStore';
 import { toggleValue } from '../../utils/options';
 import { PermissionNotice } from '../alerts/components/PermissionNotice';
 import { SelectRow } from './components/SelectRow';
-import { ToggleRow } from './components/ToggleRow';
 
 const REMINDER_LEAD_HOURS = [0, 1, 2, 12, 24];
 
 export default function NotificationSettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const permission = useNotificationStatusStore(state => state.permission);
-  const { mutedCategories, reminderLeadHours, isBackgroundServiceEnabled } = useNotificationStore(
-    state => state.preferences,
-  );
+  const { mutedCategories, reminderLeadHours, isBackgroundServiceEnabled } = useNotificationStore();
   const reminderOptions = REMINDER_LEAD_HOURS.map(count => ({
     value: String(count),
     label: count > 0 ? t('settings.notifications.reminderLead', { count }) : t('common.none'),
@@ -45,13 +39,13 @@ export default function NotificationSettingsScreen(): ReactNode {
       )}
       <CardList>
         {getPlatform().backgroundService && (
-          <ToggleRow
+          <SwitchRow
             icon="access-point"
             label={t('alerts.channels.backgroundService')}
             description={t('alerts.backgroundService.description')}
             value={isBackgroundServiceEnabled === true}
             onChange={isEnabled =>
-              updateNotificationPreferences({ isBackgroundServiceEnabled: isEnabled })
+              useNotificationStore.setState({ isBackgroundServiceEnabled: isEnabled })
             }
           />
         )}
@@ -60,20 +54,20 @@ export default function NotificationSettingsScreen(): ReactNode {
           title={t('alerts.channels.reminders')}
           options={reminderOptions}
           value={String(reminderLeadHours)}
-          onSelect={hours => updateNotificationPreferences({ reminderLeadHours: Number(hours) })}
+          onSelect={hours => useNotificationStore.setState({ reminderLeadHours: Number(hours) })}
         />
       </CardList>
       <Section title={t('settings.notifications.categoriesTitle')}>
         <CardList>
           {ALERT_CATEGORIES.map(category => (
-            <ToggleRow
+            <SwitchRow
               key={category}
               icon={ALERT_CATEGORY_ICONS[category]}
               label={t(`alerts.channels.${category}`)}
               description={t(`settings.notifications.categories.${category}`)}
               value={!mutedCategories.includes(category)}
               onChange={() =>
-                updateNotificationPreferences({
+                useNotificationStore.setState({
                   mutedCategories: toggleValue(mutedCategories, category),
                 })
               }

@@ -7,7 +7,7 @@ import { getChannel } from './channels';
 /** Runs the service while a member is signed in, has enabled it, and allows notifications. */
 export async function synchronizeBackgroundService(): Promise<void> {
   const { backgroundService } = getPlatform();
-  const { isBackgroundServiceEnabled } = useNotificationStore.getState().preferences;
+  const { isBackgroundServiceEnabled } = useNotificationStore.getState();
   const membership = getMembership();
   if (!membership || !isBackgroundServiceEnabled || !hasNotificationPermission()) {
     await backgroundService?.stop();

@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { useConnectionStore } from '../../store/connectionStore';
-import { useNotificationStore } from '../../store/notificationStore';
+import { getOrCreatePushToken } from '../../store/pushStore';
 import { callApi } from '../apiClient';
 import type { Schemas } from '../apiTypes';
 import { getApiUrl } from '../httpClient';
@@ -17,7 +17,7 @@ import { synchronizeReminders } from './reminders';
 import { receiveMissedAlerts, receivePush, removeSettledAlerts } from './tray';
 
 async function createLiveUrl(): Promise<string> {
-  const { pushToken } = useNotificationStore.getState();
+  const pushToken = getOrCreatePushToken();
   const { token } = await callApi('post', '/live/token', { body: { pushToken } });
   return `${getApiUrl().replace(/^http/, 'ws')}/live?token=${token}`;
 }

@@ -29,7 +29,7 @@ function buildReminder(
 }
 
 async function replaceReminders(): Promise<void> {
-  const { reminderLeadHours } = useNotificationStore.getState().preferences;
+  const { reminderLeadHours } = useNotificationStore.getState();
   const isEnabled =
     reminderLeadHours > 0 && hasNotificationPermission() && getMembership() !== undefined;
   const reminders = isEnabled ? await listShiftReminders() : [];

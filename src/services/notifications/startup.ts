@@ -29,9 +29,7 @@ async function clearTray(): Promise<void> {
 }
 
 function subscribeToNotifications(): () => void {
-  const unsubscribeFromPreferences = useNotificationStore.subscribe((current, previous) => {
-    if (current.preferences !== previous.preferences) applySettings();
-  });
+  const unsubscribeFromPreferences = useNotificationStore.subscribe(applySettings);
   const unsubscribeFromPermission = useNotificationStatusStore.subscribe((current, previous) => {
     if (current.permission !== previous.permission) applySettings();
   });

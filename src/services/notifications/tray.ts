@@ -5,6 +5,7 @@ import {
   useNotificationStatusStore,
   useNotificationStore,
 } from '../../store/notificationStore';
+import { recordReceivedAlert } from '../../store/pushStore';
 import { acknowledgeAlerts, listUnreadAlerts, type Alert } from '../alerts';
 import type { Schemas } from '../apiTypes';
 import { showToast } from '../toast';
@@ -19,17 +20,13 @@ type PushEvent = Extract<Schemas['LiveEvent'], { type: 'push' }>;
 type PushData = Pick<Alert, 'kind' | 'category' | 'refId' | 'path'> & { alertId: string };
 
 const ALERT_ID_PREFIX = 'alert:';
-const MAX_RECEIVED_IDS = 300;
 const MAX_MISSED_ALERTS = 3;
 
 /** Records the alert as received. False for a repeat and for a muted category. */
 function admitAlert({ id, category }: ReceivedAlert): boolean {
-  const { receivedAlertIds, preferences } = useNotificationStore.getState();
-  if (receivedAlertIds.includes(id)) return false;
-  useNotificationStore.setState({
-    receivedAlertIds: [id, ...receivedAlertIds].slice(0, MAX_RECEIVED_IDS),
-  });
-  return !preferences.mutedCategories.includes(category);
+  return (
+    recordReceivedAlert(id) && !useNotificationStore.getState().mutedCategories.includes(category)
+  );
 }
 
 function displayAlert(alert: ReceivedAlert): Promise<void> {

@@ -5,20 +5,14 @@ import { Card } from '../../../components/common/Card';
 import { Row } from '../../../components/common/Row';
 import { Text } from '../../../components/common/Text';
 import { getPlatform } from '../../../platform';
-import {
-  updateNotificationPreferences,
-  useNotificationStatusStore,
-  useNotificationStore,
-} from '../../../store/notificationStore';
+import { useNotificationStatusStore, useNotificationStore } from '../../../store/notificationStore';
 import { PermissionNotice } from './PermissionNotice';
 
 /** The next step, if any, for offers to reach this device. */
 export function NotificationBanner(): ReactNode {
   const { t } = useTranslation();
   const isGranted = useNotificationStatusStore(state => state.permission === 'granted');
-  const isUndecided = useNotificationStore(
-    state => state.preferences.isBackgroundServiceEnabled === null,
-  );
+  const isUndecided = useNotificationStore(state => state.isBackgroundServiceEnabled === null);
 
   if (!isGranted) return <PermissionNotice />;
   if (!isUndecided || !getPlatform().backgroundService) return null;
@@ -30,12 +24,12 @@ export function NotificationBanner(): ReactNode {
         <Button
           variant="text"
           label={t('alerts.backgroundService.dismiss')}
-          onPress={() => updateNotificationPreferences({ isBackgroundServiceEnabled: false })}
+          onPress={() => useNotificationStore.setState({ isBackgroundServiceEnabled: false })}
         />
         <Button
           variant="outlined"
           label={t('alerts.enable')}
-          onPress={() => updateNotificationPreferences({ isBackgroundServiceEnabled: true })}
+          onPress={() => useNotificationStore.setState({ isBackgroundServiceEnabled: true })}
         />
       </Row>
     </Card>

@@ -4,6 +4,7 @@ import { CardList } from '../../../components/common/Card';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
 import { Section } from '../../../components/common/Section';
+import { SwitchRow } from '../../../components/common/SwitchRow';
 import { LANGUAGE_OPTIONS } from '../../../constants/languages';
 import { useUpdateOwnProfile } from '../../../hooks/members';
 import { useDictationStatus } from '../../../hooks/useDictation';
@@ -14,7 +15,6 @@ import { useNotificationStatusStore } from '../../../store/notificationStore';
 import { usePreferencesStore, type ThemePreference } from '../../../store/preferencesStore';
 import { buildOptions } from '../../../utils/options';
 import { SelectRow } from './SelectRow';
-import { ToggleRow } from './ToggleRow';
 
 const THEMES: ThemePreference[] = ['automatic', 'light', 'dark'];
 
@@ -58,7 +58,7 @@ export function PreferencesSection(): ReactNode {
           subtitle={permission && t(`settings.notifications.permissions.${permission}`)}
           onPress={() => navigation.navigate('NotificationSettings')}
         />
-        <ToggleRow
+        <SwitchRow
           icon="microphone-outline"
           label={t('settings.dictation.title')}
           description={t(`settings.dictation.${dictationStatus}`)}
