@@ -8,7 +8,7 @@ export function formatExclusionReasons(reasons: ExclusionReason[]): string {
   return joinDetails(...reasons.map(reason => i18n.t(`replacements.exclusionReasons.${reason}`)));
 }
 
-/** `24 h dans les 30 derniers jours`. The API hides the hours of another station's members. */
+/** `24 h en 30 jours`. The API hides the hours of another station's members. */
 export function formatRecentHours({ recentHours }: Pick<Candidate, 'recentHours'>): string {
   return recentHours === null
     ? i18n.t('replacements.exclusionReasons.other_station')

@@ -9,7 +9,7 @@ export const replacements: typeof french = {
   fillsSlot: '{{filledByName}} fills the slot',
   today: { day: 'today', evening: 'tonight' },
   tomorrow: { day: 'tomorrow', evening: 'tomorrow night' },
-  recentHours: '{{hours}} in the last 30 days',
+  recentHours: '{{hours}} in 30 days',
   exclusionReasons: {
     inactive: 'Inactive member',
     other_station: 'Other station',
@@ -170,7 +170,6 @@ export const replacements: typeof french = {
       declined: 'Declined',
       withdrawn: 'Withdrawn',
     },
-    recentHours: '{{hours}} in 30 days',
     receivedAt: 'Received: {{time}}',
     answeredAt: 'Answered: {{time}}',
     withoutOffer: 'Members without an offer',

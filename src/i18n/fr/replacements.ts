@@ -7,7 +7,7 @@ export const replacements = {
   fillsSlot: '{{filledByName}} occupe le poste',
   today: { day: 'aujourd’hui', evening: 'ce soir' },
   tomorrow: { day: 'demain', evening: 'demain soir' },
-  recentHours: '{{hours}} dans les 30 derniers jours',
+  recentHours: '{{hours}} en 30 jours',
   exclusionReasons: {
     inactive: 'Membre inactif',
     other_station: 'Autre caserne',
@@ -168,7 +168,6 @@ export const replacements = {
       declined: 'Refusée',
       withdrawn: 'Retirée',
     },
-    recentHours: '{{hours}} en 30 jours',
     receivedAt: 'Reçue\u00a0: {{time}}',
     answeredAt: 'Réponse\u00a0: {{time}}',
     withoutOffer: 'Membres sans offre',

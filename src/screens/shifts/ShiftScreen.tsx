@@ -9,6 +9,9 @@ import { Screen } from '../../layout/Screen';
 import { useRouteParams } from '../../navigation/hooks';
 import type { Shift } from '../../services/shifts';
 import { canManageStation } from '../../utils/permissions';
+import { ShiftReplacements } from '../replacements/components/ShiftReplacements';
+import { ShiftRequestButtons } from '../replacements/components/ShiftRequestButtons';
+import { useRequestTargets } from '../replacements/useRequestTargets';
 import { CandidateSection } from './components/CandidateSection';
 import { CrewList } from './components/CrewList';
 import { PublishButton } from './components/PublishButton';
@@ -21,6 +24,7 @@ function ShiftDetail({ shift }: { shift: Shift }): ReactNode {
   const isManager = canManageStation(useMembership().member, shift.stationId);
   const { status, filledCount, slotCount } = shift;
   const isCancelled = status === 'cancelled';
+  const requestTargets = useRequestTargets(shift);
 
   return (
     <Screen
@@ -32,7 +36,11 @@ function ShiftDetail({ shift }: { shift: Shift }): ReactNode {
           {isManager && !isCancelled && <ShiftMenu shift={shift} />}
         </>
       }
-      footer={status === 'planned' && isManager && <PublishButton shift={shift} />}
+      footer={
+        status === 'planned'
+          ? isManager && <PublishButton shift={shift} />
+          : requestTargets.length > 0 && <ShiftRequestButtons targets={requestTargets} />
+      }
     >
       <ShiftHeading shift={shift} />
       {status === 'planned' && <Notice tone="info" message={t('shifts.draftNotice')} />}
@@ -44,6 +52,7 @@ function ShiftDetail({ shift }: { shift: Shift }): ReactNode {
       >
         <CrewList shift={shift} />
       </Section>
+      <ShiftReplacements shiftId={shift.id} />
       <CandidateSection shift={shift} />
     </Screen>
   );

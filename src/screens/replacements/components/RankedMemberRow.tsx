@@ -6,7 +6,7 @@ import type { Candidate } from '../../../services/eligibility';
 import type { ReplacementOffer } from '../../../services/replacements';
 import { toCalendarDate } from '../../../utils/calendarDate';
 import { formatDateTime, formatTime } from '../../../utils/dateFormat';
-import { formatHours } from '../../../utils/numberFormat';
+import { formatRecentHours } from '../../../utils/eligibilityFormat';
 import { joinDetails } from '../../../utils/text';
 
 const OFFER_APPEARANCES = {
@@ -26,14 +26,9 @@ function getOfferState(offer: ReplacementOffer): keyof typeof OFFER_APPEARANCES 
 /** A ranking position with its figures and, for an offer, what became of it. */
 export function RankedMemberRow({ member }: { member: Candidate | ReplacementOffer }): ReactNode {
   const { t } = useTranslation();
-  const { position, displayName, recentHours, rank } = member;
+  const { position, displayName, rank } = member;
   const title = `${position}. ${displayName}`;
-  const figures = joinDetails(
-    recentHours === null
-      ? t('replacements.exclusionReasons.other_station')
-      : t('replacements.timeline.recentHours', { hours: formatHours(recentHours) }),
-    rank,
-  );
+  const figures = joinDetails(formatRecentHours(member), rank);
   if (!('sentAt' in member)) return <ListRow title={title} subtitle={figures} />;
 
   const { sentAt, receivedAt, answeredAt } = member;

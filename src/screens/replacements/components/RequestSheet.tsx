@@ -4,15 +4,8 @@ import { Notice } from '../../../components/common/Notice';
 import { Sheet } from '../../../components/common/Sheet';
 import { QueryView } from '../../../components/QueryView';
 import { useShiftReplacements } from '../../../hooks/replacements';
-import type { Period } from '../requestForm';
+import type { RequestTarget } from '../useRequestTargets';
 import { RequestForm } from './RequestForm';
-
-/** Give `assignment` to request a replacement, or `slotId` to offer a vacant slot. */
-export interface RequestTarget {
-  shiftId: string;
-  assignment?: Period & { id: string };
-  slotId?: string;
-}
 
 export function RequestSheet({
   shiftId,

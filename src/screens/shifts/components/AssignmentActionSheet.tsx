@@ -11,12 +11,14 @@ import { confirmAction } from '../../../store/confirmationStore';
 interface AssignmentActionSheetProps {
   shift: Shift;
   assignment: Assignment;
+  onRequestReplacement(): void;
   onClose(): void;
 }
 
 export function AssignmentActionSheet({
   shift,
   assignment,
+  onRequestReplacement,
   onClose,
 }: AssignmentActionSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -46,6 +48,12 @@ export function AssignmentActionSheet({
           label: t('shifts.crew.viewProfile'),
           onPress: () => navigation.navigate('Member', { memberId }),
         },
+        shift.status === 'confirmed' &&
+          status === 'assigned' && {
+            icon: 'swap-horizontal',
+            label: t('replacements.form.assignment.title'),
+            onPress: onRequestReplacement,
+          },
         hasStarted &&
           status !== 'worked' && {
             icon: 'account-check-outline',

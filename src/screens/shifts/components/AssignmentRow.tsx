@@ -12,6 +12,7 @@ import { formatTimeRange } from '../../../utils/dateFormat';
 import { formatHours } from '../../../utils/numberFormat';
 import { canManageStation } from '../../../utils/permissions';
 import { joinDetails } from '../../../utils/text';
+import { RequestSheet } from '../../replacements/components/RequestSheet';
 import { AssignmentActionSheet } from './AssignmentActionSheet';
 
 function getBadge(
@@ -45,6 +46,7 @@ export function AssignmentRow({
   const { member } = useMembership();
   const getSkillName = useSkillNameLookup();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isRequesting, setIsRequesting] = useState(false);
   const { memberId, displayName, skill, rank, start, end, overrideReason } = assignment;
   const isPartial = start !== shift.start || end !== shift.end;
   const badge = getBadge(assignment, memberId === member.id);
@@ -72,7 +74,15 @@ export function AssignmentRow({
         <AssignmentActionSheet
           shift={shift}
           assignment={assignment}
+          onRequestReplacement={() => setIsRequesting(true)}
           onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+      {isRequesting && (
+        <RequestSheet
+          shiftId={shift.id}
+          assignment={assignment}
+          onClose={() => setIsRequesting(false)}
         />
       )}
     </>

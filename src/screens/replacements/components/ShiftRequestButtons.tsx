@@ -3,10 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { useShiftReplacements } from '../../../hooks/replacements';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { RequestSheet, type RequestTarget } from './RequestSheet';
+import type { RequestTarget } from '../useRequestTargets';
+import { RequestSheet } from './RequestSheet';
 
 /** Starts a request for an assignment or a vacant slot, or opens the one that is active. */
-export function RequestButton(target: RequestTarget): ReactNode {
+function TargetButton({
+  target,
+  isPrimary,
+}: {
+  target: RequestTarget;
+  isPrimary: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
@@ -31,6 +38,7 @@ export function RequestButton(target: RequestTarget): ReactNode {
       ) : (
         <Button
           size="large"
+          variant={isPrimary ? 'filled' : 'outlined'}
           icon={assignment ? 'swap-horizontal' : 'send-outline'}
           label={t(`replacements.form.${assignment ? 'assignment' : 'slot'}.title`)}
           onPress={() => setIsOpen(true)}
@@ -39,4 +47,14 @@ export function RequestButton(target: RequestTarget): ReactNode {
       {isOpen && <RequestSheet {...target} onClose={() => setIsOpen(false)} />}
     </>
   );
+}
+
+export function ShiftRequestButtons({ targets }: { targets: RequestTarget[] }): ReactNode {
+  return targets.map((target, index) => (
+    <TargetButton
+      key={target.assignment ? 'assignment' : 'slot'}
+      target={target}
+      isPrimary={index === 0}
+    />
+  ));
 }
