@@ -8,6 +8,10 @@ import {
 import { formatDate, formatDateTime, formatDay, formatTime, formatWeekday } from './dateFormat';
 import { capitalizeFirstLetter, joinDetails } from './text';
 
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 /** `lundi, mardi et jeudi` */
 export function joinWithAnd(items: string[]): string {
   if (items.length < 2) return items.join('');
@@ -33,7 +37,7 @@ export function formatWeeklyRanges([first, ...others]: [LocalRange, ...LocalRang
     others.length === 6
       ? i18n.t('availability.format.everyDay')
       : joinWithAnd([first, ...others].map(({ start }) => formatWeekday(start)));
-  return capitalizeFirstLetter(`${days}, ${formatHoursOfDay(first)}`);
+  return capitalizeFirstLetter(`${days}, ${preventLineBreaks(formatHoursOfDay(first))}`);
 }
 
 /** `Vendredi 15 janvier, de 18 h à 6 h` */

@@ -1,5 +1,6 @@
 import { i18n } from '../../i18n';
 import type { ShiftTemplate } from '../../services/shiftTemplates';
+import { preventLineBreaks } from '../../utils/availabilityFormat';
 import { buildRange, isSameRange, type LocalRange } from '../../utils/availabilityRanges';
 import { toCalendarDate } from '../../utils/calendarDate';
 import { formatTimeRange } from '../../utils/dateFormat';
@@ -34,7 +35,7 @@ export function listBlocks(templates: ShiftTemplate[], stationIds: string[]): Bl
     .sort((a, b) => a.startTime.localeCompare(b.startTime) || a.name.length - b.name.length)
     .map(({ name, startTime, endTime }) => ({
       key: `${startTime}-${endTime}`,
-      label: `${name}, ${formatTimeRange(startTime, endTime).replace(/ /g, '\u00a0')}`,
+      label: `${name}, ${preventLineBreaks(formatTimeRange(startTime, endTime))}`,
       startTime,
       endTime,
     }))

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DateTile } from '../../../components/common/DateTile';
+import { Icon } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
 import { VirtualList } from '../../../components/common/VirtualList';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
@@ -28,17 +29,15 @@ export function TeamGrid({ dates, blocks, rows }: TeamGridProps): ReactNode {
 
   function renderTotal(block: Block, range: LocalRange): ReactNode {
     const count = rows.filter(row => row.getStatus(range) === 'available').length;
+    const color = count > 0 ? 'success' : 'error';
+    const label = joinDetails(formatRange(range), t('availability.team.availableCount', { count }));
     return (
-      <View key={block.key} style={styles.total}>
+      <View key={block.key} accessible role="img" aria-label={label} style={styles.total}>
         {blocks.length > 1 && <Text variant="caption">{formatTime(block.startTime)}</Text>}
-        <Text
-          variant="caption"
-          color={count > 0 ? 'success' : 'error'}
-          maxFontSizeMultiplier={1.2}
-          style={styles.count}
-        >
-          {t('availability.team.availableCount', { count })}
-        </Text>
+        <View style={styles.count}>
+          <Icon name={count > 0 ? 'check' : 'alert-outline'} size={14} color={color} />
+          <Text variant="label" color={color} maxFontSizeMultiplier={1.2}>{count}</Text>
+        </View>
       </View>
     );
   }
@@ -99,7 +98,7 @@ export function TeamGrid({ dates, blocks, rows }: TeamGridProps): ReactNode {
 const styles = StyleSheet.create({
   header: { paddingBottom: 6 },
   total: { flex: 1, alignItems: 'center' },
-  count: { textAlign: 'center' },
+  count: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   cell: { flex: 1 },
   tile: { minHeight: 32, borderRadius: 8 },
 });

@@ -1,0 +1,184 @@
+import { screen } from '@testing-library/react-native';
+import { createRefusal } from '../../../dev/fakes/recordStore';
+import { buildAvailability } from '../../../dev/fixtures/availability';
+import { buildMember } from '../../../dev/fixtures/personnel';
+import { buildStaffedShift, DAY_TEMPLATE } from '../../../dev/fixtures/shifts';
+import { setIsOnline } from '../../../dev/testing/connection';
+import { advanceTime, createTestDevice } from '../../../dev/testing/renderApp';
+
+const NIGHT_TEMPLATE = { ...DAY_TEMPLATE, id: 'template-2', name: 'Nuit', startTime: '18:00', endTime: '06:00' };
+const FRIDAY_NIGHT = /^Vendredi 15 janvier, de 18\sh à 6\sh ·/;
+const WEEKLY_FRIDAY_NIGHT = buildAvailability({
+  id: 'weekly-1',
+  start: '2027-01-01T18:00:00-05:00',
+  end: '2027-01-02T06:00:00-05:00',
+  weeklyRepeat: true,
+});
+
+async function openAvailability(entries = [], path = '/availability') {
+  const device = createTestDevice();
+  const { api, user } = device;
+  api.seed('/shift-templates', [DAY_TEMPLATE, NIGHT_TEMPLATE]);
+  api.seed('/shifts', [buildStaffedShift()]);
+  api.seed('/availability', entries);
+  await device.renderApp(path);
+  return {
+    ...device,
+    listSavedBodies: () => api.listRequests('put', '/availability/{id}').map(({ body }) => body),
+    press: async (name, role = 'button') => {
+      await user.press(await screen.findByRole(role, { name }));
+      await advanceTime(10);
+    },
+  };
+}
+
+async function readCellStatus(label = FRIDAY_NIGHT) {
+  const { props } = await screen.findByLabelText(label);
+  return props.accessibilityLabel.split(' · ').slice(1).join(' · ');
+}
+
+test('taps cycle a block through available, unavailable and no entry', async () => {
+  const { press } = await openAvailability();
+
+  for (const expected of ['Disponible', 'Non disponible', 'Non indiqué']) {
+    await press(FRIDAY_NIGHT);
+    expect(await readCellStatus()).toBe(expected);
+  }
+});
+
+test('a tap without a network shows at once, labelled as pending', async () => {
+  const device = await openAvailability();
+  await screen.findByLabelText(FRIDAY_NIGHT);
+  await setIsOnline(device, false);
+  await device.press(FRIDAY_NIGHT);
+
+  expect(await readCellStatus()).toBe('Disponible · À envoyer');
+  expect(screen.getByRole('button', { name: '1 en attente' })).toBeOnTheScreen();
+});
+
+test('a refused tap is rolled back', async () => {
+  const { api, press } = await openAvailability();
+  api.handle('put', '/availability/{id}', () => Promise.reject(createRefusal(403, 'not_permitted')));
+  await press(FRIDAY_NIGHT);
+
+  expect(await readCellStatus()).toBe('Non indiqué');
+  expect(screen.getByText(/Action non autorisée/)).toBeOnTheScreen();
+});
+
+test('a block shows the member’s own shift', async () => {
+  await openAvailability();
+
+  expect(await screen.findByText('Mon quart')).toBeOnTheScreen();
+});
+
+test('a tap on a weekly block makes an exception, and a second tap removes it', async () => {
+  const { press } = await openAvailability([WEEKLY_FRIDAY_NIGHT]);
+
+  for (const expected of ['Non disponible', 'Disponible · chaque semaine']) {
+    await press(FRIDAY_NIGHT);
+    expect(await readCellStatus()).toBe(expected);
+  }
+});
+
+test('a weekly repeat stops after its end date', async () => {
+  await openAvailability([{ ...WEEKLY_FRIDAY_NIGHT, repeatUntil: '2027-01-14' }]);
+
+  expect(await readCellStatus()).toBe('Non indiqué');
+});
+
+test('a block that a custom range only partly covers says so', async () => {
+  await openAvailability([buildAvailability({ end: '2027-01-15T22:00:00-05:00' })]);
+
+  expect(await readCellStatus()).toBe('En partie');
+});
+
+test('a tap on a block inside a vacation opens the vacation', async () => {
+  const vacation = buildAvailability({ end: '2027-01-25T00:00:00-05:00', available: false });
+  const { press } = await openAvailability([vacation]);
+  await press(FRIDAY_NIGHT);
+
+  expect(screen.getByLabelText('Date de fin')).toHaveDisplayValue('2027-01-25');
+});
+
+test('a custom range whose end time is earlier ends on the next day', async () => {
+  const { user, press, listSavedBodies } = await openAvailability();
+  await press(/Autre plage horaire/);
+  await user.paste(screen.getByLabelText('Début'), '22:30');
+  await user.paste(screen.getByLabelText('Fin'), '02:00');
+  await press('Enregistrer');
+
+  expect(listSavedBodies()).toMatchObject([{ start: '2027-01-12T22:30', end: '2027-01-13T02:00' }]);
+});
+
+test('a custom range that ends before it starts shows an error', async () => {
+  const { user, press } = await openAvailability();
+  await press(/Autre plage horaire/);
+  await user.paste(screen.getByLabelText('Date de fin'), '2027-01-10');
+  await press('Enregistrer');
+
+  expect(screen.getByText('La fin doit venir après le début')).toBeOnTheScreen();
+});
+
+test('filling the week marks every block that has not ended', async () => {
+  const { press, listSavedBodies } = await openAvailability();
+  await press(/Remplir la semaine/);
+  await press('Disponible toute la semaine');
+
+  expect(listSavedBodies()).toHaveLength(10);
+  expect(listSavedBodies()[0]).toMatchObject({ start: '2027-01-12T06:00', available: true });
+});
+
+test('undo restores the week as it was before it was filled', async () => {
+  const { press } = await openAvailability([buildAvailability()]);
+  await press(/Remplir la semaine/);
+  await press('Non disponible toute la semaine');
+  await press('Annuler');
+
+  expect(await readCellStatus()).toBe('Disponible');
+  expect(screen.queryByText('Non')).toBeNull();
+});
+
+test('copying the previous week repeats its blocks', async () => {
+  const { press } = await openAvailability([buildAvailability()]);
+  await press('Semaine suivante');
+  await press(/Remplir la semaine/);
+  await press('Copier la semaine précédente');
+
+  expect(await readCellStatus(/^Vendredi 22 janvier, de 18/)).toBe('Disponible');
+});
+
+test('a repeat on two weekdays is listed as one', async () => {
+  const { press } = await openAvailability([], '/availability/weekly');
+  await press('Ajouter une première répétition');
+  await press('Lundi', 'checkbox');
+  await press('Mardi', 'checkbox');
+  await press('Enregistrer');
+
+  expect(screen.getByText('Lundi et mardi, de 18 h à 6 h')).toBeOnTheScreen();
+});
+
+test('changing the weekday of a repeat removes the previous one', async () => {
+  const { press } = await openAvailability([WEEKLY_FRIDAY_NIGHT], '/availability/weekly');
+  await press(/Vendredi, de 18/);
+  await press('Vendredi', 'checkbox');
+  await press('Samedi', 'checkbox');
+  await press('Enregistrer');
+
+  expect(screen.getByText('Samedi, de 18 h à 6 h')).toBeOnTheScreen();
+  expect(screen.queryByText(/Vendredi/)).toBeNull();
+});
+
+test('the team grid counts a full-time member without an entry as available', async () => {
+  const { api, renderApp } = createTestDevice({ role: 'officer' });
+  const members = [buildMember(), buildMember({ id: 'member-2', employment: 'full_time' })];
+  api.seed('/availability/grid', members.map(member => ({ member, available: [], unavailable: [] })));
+  await renderApp('/availability/team');
+
+  expect(await screen.findAllByLabelText(/· 1 disponible$/)).toHaveLength(7);
+});
+
+test('a firefighter cannot open the team grid', async () => {
+  await createTestDevice().renderApp('/availability/team');
+
+  expect(await screen.findByText('Accès non autorisé')).toBeOnTheScreen();
+});
