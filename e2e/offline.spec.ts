@@ -7,11 +7,19 @@ function getMondayCell(page) {
   return page.getByRole('button', { name: /^Lundi 15 janvier/ });
 }
 
-test('the calendar opens after a reload without a network, although it was never opened', async ({ department, openApp }) => {
+test('the calendar opens after a reload without a network, although it was never opened', async ({
+  department,
+  openApp,
+}) => {
   const { admin, stationId } = department;
   const date = department.createdAt.slice(0, 10);
   const requiredSkills = [{ skill: null, count: 3 }];
-  await admin.api.post('/shifts', { stationId, start: `${date}T08:00`, end: `${date}T20:00`, requiredSkills });
+  await admin.api.post('/shifts', {
+    stationId,
+    start: `${date}T08:00`,
+    end: `${date}T20:00`,
+    requiredSkills,
+  });
   const page = await openApp(await department.addMember({ displayName: 'Léa Tremblay' }));
   await waitUntilStored(page, 'availability');
 
@@ -22,7 +30,10 @@ test('the calendar opens after a reload without a network, although it was never
   await expect(page.getByRole('status').filter({ hasText: /données d/ })).toBeVisible();
 });
 
-test('availability, an inspection and a training record entered offline all reach a second device', async ({ department, openApp }) => {
+test('availability, an inspection and a training record entered offline all reach a second device', async ({
+  department,
+  openApp,
+}) => {
   const { admin, stationId } = department;
   const officer = await department.addMember({ displayName: 'Marc Gagnon', role: 'officer' });
   const asset = await admin.api.post('/assets', { stationId, kind: 'equipment', name: 'Scie 1' });
@@ -77,7 +88,10 @@ test('two tabs share one queue and send its write once', async ({ department, op
   expect(answeredMethods.filter(method => method === 'PUT')).toHaveLength(1);
 });
 
-test('a sign-out without a network revokes the session once the network returns', async ({ department, openApp }) => {
+test('a sign-out without a network revokes the session once the network returns', async ({
+  department,
+  openApp,
+}) => {
   const { admin } = department;
   const countBrowserSessions = async () =>
     (await admin.api.get('/sessions')).items.filter(session => !session.isCurrent).length;

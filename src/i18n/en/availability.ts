@@ -77,7 +77,7 @@ export const availability: typeof french = {
     open: 'Team',
     block: 'Time block',
     availableCount_one: '{{count}} available',
- availableCount_other: '{{count}} available',
+    availableCount_other: '{{count}} available',
     fullTime: 'Full-time',
     emptyTitle: 'No members',
     emptyMessage: 'Members assigned to this station will appear here.',

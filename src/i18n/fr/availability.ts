@@ -81,7 +81,7 @@ export const availability = {
     open: 'Équipe',
     block: 'Plage horaire',
     availableCount_one: '{{count}} disponible',
- availableCount_other: '{{count}} disponibles',
+    availableCount_other: '{{count}} disponibles',
     fullTime: 'Temps plein',
     emptyTitle: 'Aucun membre',
     emptyMessage: 'Les membres affectés à cette caserne apparaîtront ici.',

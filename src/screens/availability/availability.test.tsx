@@ -6,7 +6,13 @@ import { buildStaffedShift, DAY_TEMPLATE } from '../../../dev/fixtures/shifts';
 import { setIsOnline } from '../../../dev/testing/connection';
 import { advanceTime, createTestDevice } from '../../../dev/testing/renderApp';
 
-const NIGHT_TEMPLATE = { ...DAY_TEMPLATE, id: 'template-2', name: 'Nuit', startTime: '18:00', endTime: '06:00' };
+const NIGHT_TEMPLATE = {
+  ...DAY_TEMPLATE,
+  id: 'template-2',
+  name: 'Nuit',
+  startTime: '18:00',
+  endTime: '06:00',
+};
 const FRIDAY_NIGHT = /^Vendredi 15 janvier, de 18\sh à 6\sh ·/;
 const WEEKLY_FRIDAY_NIGHT = buildAvailability({
   id: 'weekly-1',
@@ -58,7 +64,9 @@ test('a tap without a network shows at once, labelled as pending', async () => {
 
 test('a refused tap is rolled back', async () => {
   const { api, press } = await openAvailability();
-  api.handle('put', '/availability/{id}', () => Promise.reject(createRefusal(403, 'not_permitted')));
+  api.handle('put', '/availability/{id}', () =>
+    Promise.reject(createRefusal(403, 'not_permitted')),
+  );
   await press(FRIDAY_NIGHT);
 
   expect(await readCellStatus()).toBe('Non indiqué');
@@ -171,7 +179,10 @@ test('changing the weekday of a repeat removes the previous one', async () => {
 test('the team grid counts a full-time member without an entry as available', async () => {
   const { api, renderApp } = createTestDevice({ role: 'officer' });
   const members = [buildMember(), buildMember({ id: 'member-2', employment: 'full_time' })];
-  api.seed('/availability/grid', members.map(member => ({ member, available: [], unavailable: [] })));
+  api.seed(
+    '/availability/grid',
+    members.map(member => ({ member, available: [], unavailable: [] })),
+  );
   await renderApp('/availability/team');
 
   expect(await screen.findAllByLabelText(/· 1 disponible$/)).toHaveLength(7);

@@ -62,6 +62,17 @@ test('data older than 30 days is not restored', async () => {
   expect(await screen.findByText('Connexion Internet requise')).toBeOnTheScreen();
 });
 
+test('data that the server has since refused does not reappear offline', async () => {
+  const device = await openCachedMemberList();
+  device.api.handle('get', '/members', () => Promise.reject(createRefusal(403, 'not_permitted')));
+  await device.restartApp();
+  await screen.findByText('Accès non autorisé');
+  await setIsOnline(device, false);
+  await device.restartApp();
+
+  expect(await screen.findByText('Connexion Internet requise')).toBeOnTheScreen();
+});
+
 test('the banner reports an unreachable server until it answers again', async () => {
   const { api, restartApp } = await openCachedMemberList();
   api.isReachable = false;

@@ -40,11 +40,11 @@ async function openSyncScreen({ isOnline = true } = {}) {
     listWrites,
     listSentIds: () => listWrites().map(({ path }) => path.id),
     handleWrites: handler => api.handle('put', '/availability/{id}', handler),
-    restartApp: () => {
+    restartApp: (path = '/sync') => {
       screen.unmount();
       // The locks of a process end with it.
       platform.tabs = createFakeOfflineServices().tabs;
-      return renderApp('/sync');
+      return renderApp(path);
     },
     signInAs: async account => {
       api.handle('post', '/auth/verify', () => ({
@@ -108,6 +108,20 @@ test('a write is still retried after half an hour of server errors', async () =>
   await advanceTime(MINUTE_MS);
 
   expect(applyWrite).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['returning to the app', ({ platform }) => act(() => platform.setIsFocused(true))],
+  ['the retry button', ({ user }) => user.press(screen.getByRole('button', { name: 'Réessayer' }))],
+])('%s skips the retry delay', async (_trigger, triggerRetry) => {
+  const device = await openSyncScreen();
+  device.handleWrites(() => Promise.reject(createRefusal(500, 'internal_error')));
+  await enqueue('night');
+  await advanceTime();
+  await triggerRetry(device);
+  await advanceTime();
+
+  expect(device.listSentIds()).toEqual(['night', 'night']);
 });
 
 test('a write in flight when the app closes is sent after the restart', async () => {
@@ -213,6 +227,15 @@ describe('a refused write', () => {
 });
 
 describe('when the session ends', () => {
+  test('signing out warns about pending writes', async () => {
+    const { user, restartApp } = await openSyncScreen({ isOnline: false });
+    await enqueue('first', 'second');
+    await restartApp('/settings');
+    await user.press(await screen.findByRole('button', { name: 'Déconnexion' }));
+
+    expect(await screen.findByText(/2 saisies n’ont pas encore été envoyées/)).toBeOnTheScreen();
+  });
+
   test('a write that got a 401 is sent after the next sign-in', async () => {
     const { api, account, handleWrites, signInAs } = await openSyncScreen();
     const refuseSession = () => Promise.reject(createRefusal(401, 'unauthenticated'));

@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { getPlatform } from '../../platform';
 import { useConnectionStore, type ConnectionState } from '../../store/connectionStore';
+import { isTemporaryError } from '../apiError';
 import { sendRequest } from '../httpClient';
 import { queryClient } from '../queryClient';
 import { sendPendingRevocation } from '../session';
@@ -21,7 +22,11 @@ function handleConnectionChange(current: ConnectionState, previous: ConnectionSt
   }
   if (current.isServerReachable && !previous.isServerReachable) {
     sendPendingRevocation().catch(getPlatform().reportError);
-    void queryClient.invalidateQueries({}, { cancelRefetch: false });
+    // Refetching every query would loop if one request kept failing while the others succeeded.
+    void queryClient.invalidateQueries(
+      { predicate: ({ state }) => isTemporaryError(state.error) },
+      { cancelRefetch: false },
+    );
   }
 }
 

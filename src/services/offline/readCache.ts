@@ -1,6 +1,8 @@
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
+import type { QueryCacheNotifyEvent } from '@tanstack/react-query';
 import { version } from '../../../package.json';
 import { getPlatform } from '../../platform';
+import { hasErrorCode } from '../apiError';
 import { queryClient } from '../queryClient';
 import { getOwnerKey } from './owner';
 import { readStoredItems, removeStoredItems } from './storedItems';
@@ -31,11 +33,22 @@ function createPersister(owner: string): Persister {
   });
 }
 
+/** A record that was deleted, or that the member may no longer read, must not reappear offline. */
+function deleteRefusedQuery(event: QueryCacheNotifyEvent): void {
+  if (event.type !== 'updated' || event.action.type !== 'error') return;
+  const { error } = event.action;
+  if (!hasErrorCode(error, 'not_found') && !hasErrorCode(error, 'not_permitted')) return;
+  persister
+    ?.removeQueries({ queryKey: event.query.queryKey, exact: true })
+    .catch(getPlatform().reportError);
+}
+
 /** Empties the queries in memory, then stores and restores them under `owner`. */
 export function openReadCache(owner: string | undefined): void {
   persister = owner === undefined ? undefined : createPersister(owner);
   const defaults = queryClient.getDefaultOptions();
   queryClient.clear();
+  queryClient.getQueryCache().subscribe(deleteRefusedQuery);
   queryClient.setDefaultOptions({
     ...defaults,
     queries: { ...defaults.queries, persister: persister?.persisterFn },

@@ -36,7 +36,9 @@ export function TeamGrid({ dates, blocks, rows }: TeamGridProps): ReactNode {
         {blocks.length > 1 && <Text variant="caption">{formatTime(block.startTime)}</Text>}
         <View style={styles.count}>
           <Icon name={count > 0 ? 'check' : 'alert-outline'} size={14} color={color} />
-          <Text variant="label" color={color} maxFontSizeMultiplier={1.2}>{count}</Text>
+          <Text variant="label" color={color} maxFontSizeMultiplier={1.2}>
+            {count}
+          </Text>
         </View>
       </View>
     );
