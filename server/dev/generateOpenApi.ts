@@ -23,15 +23,14 @@ function describeRequestBody({ body, maxUploadBytes }: Route): ZodRequestBody | 
   return body && { required: true, content: { 'application/json': { schema: body } } };
 }
 
-function describeResponse({ response }: Route): ResponseConfig {
+function describeResponse({ response, hasFileFormats }: Route): ResponseConfig {
+  const fileContent = { 'application/octet-stream': { schema: binarySchema } };
   if (response === noContentSchema) return { description: 'No content' };
-  if (response === fileResponseSchema) {
-    return {
-      description: 'File',
-      content: { 'application/octet-stream': { schema: binarySchema } },
-    };
-  }
-  return { description: 'Success', content: { 'application/json': { schema: response } } };
+  if (response === fileResponseSchema) return { description: 'File', content: fileContent };
+  return {
+    description: 'Success',
+    content: { 'application/json': { schema: response }, ...(hasFileFormats && fileContent) },
+  };
 }
 
 function describeRoute(route: Route): RouteConfig {

@@ -6,7 +6,8 @@ const TOPICS_BY_KIND: Record<ReportKind, string[]> = {
   hours: ['members', 'shifts', 'training'],
   maintenance: ['assets', 'inspections'],
   training: ['members', 'training'],
-  prevention: ['buildings', 'waterPoints', 'inspections'],
+  ppe: ['members', 'ppe'],
+  prevention: ['buildings', 'waterPoints', 'inspections', 'deficiencies'],
 };
 
 export function useReport(kind: ReportKind, query: ReportQuery): UseQueryResult<Report> {

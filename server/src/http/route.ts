@@ -31,6 +31,8 @@ interface RouteContract<Params, Query, Body, Result> {
   status?: 201 | 202 | 204;
   /** Fields that this schema does not declare are removed from the response. */
   response: z.ZodType<Result>;
+  /** Documents that the handler may return a `FileResponse` instead of `response`. */
+  hasFileFormats?: true;
 }
 
 interface RouteInput<Params, Query, Body> {
@@ -47,7 +49,10 @@ interface RouteDefinition<Context, Params, Query, Body, Result> extends RouteCon
   Body,
   Result
 > {
-  handle(context: Context, input: RouteInput<Params, Query, Body>): Promise<NoInfer<Result>>;
+  handle(
+    context: Context,
+    input: RouteInput<Params, Query, Body>,
+  ): Promise<NoInfer<Result> | FileResponse>;
 }
 
 export interface Route extends RouteContract<unknown, unknown, unknown, unknown> {

@@ -6,7 +6,7 @@ import type { Dependencies } from '../context.ts';
 import { authenticateSession } from '../modules/auth/authentication.ts';
 import { formatInstant } from '../time/zonedTime.ts';
 import { ApiError } from './errors.ts';
-import { fileResponseSchema, type FileResponse, type Route } from './route.ts';
+import type { FileResponse, Route } from './route.ts';
 
 const MAX_JSON_BODY_SIZE = '1mb';
 
@@ -16,6 +16,10 @@ function serializeJson(body: unknown, timeZone: string): string {
     const original = this[key];
     return original instanceof Date ? formatInstant(original, timeZone) : value;
   });
+}
+
+function isFileResponse(result: unknown): result is FileResponse {
+  return result instanceof Object && 'createContent' in result;
 }
 
 async function sendFile(response: Response, file: FileResponse): Promise<void> {
@@ -41,7 +45,7 @@ function createRouteHandler(dependencies: Dependencies, route: Route): RequestHa
   return async (request, response) => {
     const { result, timeZone = 'UTC' } = await route.execute(dependencies, request, response);
     response.status(route.status ?? 200).set('Cache-Control', 'no-store');
-    if (route.response === fileResponseSchema) await sendFile(response, result as FileResponse);
+    if (isFileResponse(result)) await sendFile(response, result);
     else if (result === undefined) response.end();
     else response.type('json').send(serializeJson(route.response.parse(result), timeZone));
   };

@@ -13,14 +13,18 @@ import {
 import { PDF_COLORS, ROW_TABLE_LAYOUT } from './document.ts';
 
 const CELL_PADDING = 10;
-const FIRST_COLUMN_WEIGHT = 2.4;
-const TEXT_COLUMN_WEIGHT = 1.6;
+const CHARACTER_COUNTS = { minimum: 12, status: 15, maximum: 36 };
 
 /** Fixed widths, since pdfmake lets one long word push an automatic column off the page. */
-function calculateWidths(columns: Column[], tableWidth: number): number[] {
-  const weights = columns.map(({ type }, index) => {
-    if (index === 0) return FIRST_COLUMN_WEIGHT;
-    return type === 'text' || type === 'status' ? TEXT_COLUMN_WEIGHT : 1.15;
+function calculateWidths({ columns, rows }: Table, tableWidth: number): number[] {
+  const weights = columns.map(({ key, type }) => {
+    if (type === 'status') return CHARACTER_COUNTS.status;
+    const texts = type === 'text' ? rows.map(row => String(row[key])) : [];
+    const maxLength = texts.reduce(
+      (max, text) => Math.max(max, text.length),
+      CHARACTER_COUNTS.minimum,
+    );
+    return Math.min(maxLength, CHARACTER_COUNTS.maximum);
   });
   const unitWidth = (tableWidth - CELL_PADDING * columns.length) / sumBy(weights, weight => weight);
   return weights.map(weight => weight * unitWidth);
@@ -55,7 +59,7 @@ export function buildTableContent(table: Table, language: Language, width: numbe
     table: {
       headerRows: 1,
       keepWithHeaderRows: 1,
-      widths: calculateWidths(columns, width),
+      widths: calculateWidths(table, width),
       body: [
         buildRow(columns, labels, language, true),
         ...rows.map(row => buildRow(columns, row, language)),

@@ -2,6 +2,7 @@ import type { reports as french } from '../fr/reports';
 
 export const reports: typeof french = {
   title: 'Reports',
+  memberHoursTitle: 'Hours',
   kindLabel: 'Report type',
   kinds: {
     compliance: 'Compliance',

@@ -1,5 +1,6 @@
 export const reports = {
   title: 'Rapports',
+  memberHoursTitle: 'Heures',
   kindLabel: 'Type de rapport',
   kinds: {
     compliance: 'Conformité',

@@ -34,12 +34,12 @@ export const training = {
   },
   renewals: {
     expired: 'Expirées',
-    within: 'D’ici {{days}} jours',
+    within: 'D’ici {{days}}\u00a0jours',
     emptyTitle: 'Rien à renouveler',
     emptyMessage: 'Les certifications apparaissent ici 60 jours avant leur expiration.',
   },
   alerts: {
-    expiring: '{{name}} : à renouveler d’ici {{days}} jours',
+    expiring: '{{name}} : à renouveler d’ici {{days}}\u00a0jours',
     expired: '{{name}} : certification expirée',
     expiringSkill: 'La compétence « {{skill}} » sera ensuite suspendue.',
     expiredSkill: 'La compétence « {{skill}} » est suspendue jusqu’au renouvellement.',

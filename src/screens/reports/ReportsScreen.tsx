@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { QueryView } from '../../components/QueryView';
 import { ListSkeleton } from '../../components/skeletons/ListSkeleton';
 import { StationFilter } from '../../components/StationFilter';
@@ -12,14 +11,13 @@ import { useStationFilter } from '../../hooks/useStationFilter';
 import { getLanguage } from '../../i18n';
 import { Screen } from '../../layout/Screen';
 import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
-import type { ReportKind } from '../../services/reports';
-import { buildOptions } from '../../utils/options';
 import { ExportButtons } from './components/ExportButtons';
+import { KindPicker } from './components/KindPicker';
 import { PeriodPicker } from './components/PeriodPicker';
 import { ReportView } from './components/ReportView';
 import { getPresetPeriod } from './periods';
 
-const ALL_KINDS = ['compliance', 'hours', 'maintenance', 'training', 'prevention'] as const;
+const ALL_KINDS = ['compliance', 'hours', 'maintenance', 'training', 'ppe', 'prevention'] as const;
 const PREVENTION_KINDS = ['prevention'] as const;
 
 export default function ReportsScreen(): ReactNode {
@@ -44,10 +42,9 @@ export default function ReportsScreen(): ReactNode {
       toolbar={
         <View style={styles.toolbar}>
           {kinds.length > 1 && (
-            <SegmentedControl<ReportKind>
-              label={t('reports.kindLabel')}
-              options={buildOptions(kinds, value => t(`reports.kinds.${value}`))}
-              value={kind}
+            <KindPicker
+              kinds={kinds}
+              kind={kind}
               onChange={value => navigation.setParams({ kind: value })}
             />
           )}

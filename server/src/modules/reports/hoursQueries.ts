@@ -1,7 +1,7 @@
-import { sql, type Kysely } from 'kysely';
+import { sql, type Kysely, type RawBuilder } from 'kysely';
 import { isAnyOf } from '../../db/expressions.ts';
 import { isInMemberScope, type MemberScope } from '../../db/memberScope.ts';
-import type { DB } from '../../db/schema.generated.ts';
+import type { DB, ShiftType } from '../../db/schema.generated.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
 import type { TimeRange } from '../../time/duration.ts';
 
@@ -14,22 +14,59 @@ export interface AssignmentTotals {
 }
 
 /** The totals of one member, or of one bucket. */
-export type AssignmentGroup = AssignmentTotals & {
+type AssignmentGroup = AssignmentTotals & {
   memberId: string | null;
   bucketIndex: number | null;
 };
 
-export interface HoursMember {
+interface HoursMember {
   id: string;
   displayName: string;
   rank: string | null;
   trainingHours: number;
 }
 
-/** `scope.stationId` selects the shifts of that station, whoever worked them. */
+interface ReportedAssignment extends TimeRange {
+  id: string;
+  shiftId: string;
+  stationName: string;
+  type: ShiftType;
+  status: 'worked' | 'absent';
+  workedMinutes: number;
+}
+
+/** For assignments, `stationId` selects the shifts of that station, whoever worked them. */
+type HoursScope = MemberScope & { memberId?: string };
+
+function buildAssignmentSource(
+  { actor, stationId, memberId }: HoursScope,
+  period: TimeRange,
+): RawBuilder<unknown> {
+  return sql`assignments JOIN shifts ON shifts.id = shift_id
+    WHERE assignments.status IN ('worked', 'absent')
+      AND assignments.start >= ${period.start} AND assignments.start < ${period.end}
+      AND shifts."end" > ${period.start} AND shifts.start < ${period.end}
+      AND ${stationId ? sql`station_id = ${stationId}` : sql`true`}
+      AND ${memberId ? sql`member_id = ${memberId}` : sql`true`}
+      AND member_id IN (SELECT id FROM members WHERE ${isInMemberScope({ actor })})`;
+}
+
+export async function selectMemberAssignments(
+  db: Kysely<DB>,
+  scope: HoursScope,
+  period: TimeRange,
+): Promise<ReportedAssignment[]> {
+  const { rows } = await sql<ReportedAssignment>`
+    SELECT assignments.*, type, (SELECT name FROM stations WHERE id = station_id) AS station_name
+    FROM ${buildAssignmentSource(scope, period)}
+    ORDER BY assignments.start
+  `.execute(db);
+  return rows;
+}
+
 export async function selectAssignmentGroups(
   db: Kysely<DB>,
-  { actor, stationId }: MemberScope,
+  scope: HoursScope,
   period: TimeRange,
   bucketStarts: Date[],
 ): Promise<AssignmentGroup[]> {
@@ -41,12 +78,7 @@ export async function selectAssignmentGroups(
       count(*) FILTER (WHERE assignments.status = 'worked') AS worked_count,
       count(*) FILTER (WHERE assignments.status = 'worked' AND type = 'on_call') AS on_call_count,
       count(*) FILTER (WHERE assignments.status = 'absent') AS absent_count
-    FROM assignments JOIN shifts ON shifts.id = shift_id
-    WHERE assignments.status IN ('worked', 'absent')
-      AND assignments.start >= ${period.start} AND assignments.start < ${period.end}
-      AND shifts."end" > ${period.start} AND shifts.start < ${period.end}
-      AND ${stationId ? sql`station_id = ${stationId}` : sql`true`}
-      AND member_id IN (SELECT id FROM members WHERE ${isInMemberScope({ actor })})
+    FROM ${buildAssignmentSource(scope, period)}
     GROUP BY GROUPING SETS (member_id, bucket_index)
   `.execute(db);
   return rows;
@@ -55,7 +87,7 @@ export async function selectAssignmentGroups(
 /** The members of `scope` who are active or trained in the period, and those of `assignedIds`. */
 export function selectHoursMembers(
   db: Kysely<DB>,
-  scope: MemberScope,
+  scope: HoursScope,
   { from, to }: { from: CalendarDate; to: CalendarDate },
   assignedIds: string[],
 ): Promise<HoursMember[]> {
@@ -81,6 +113,7 @@ export function selectHoursMembers(
       ((active OR hours > 0) AND ${isInMemberScope(scope)}) OR ${isAnyOf('members.id', assignedIds)}
     )`,
     )
+    .where(eb => eb.and({ 'members.id': scope.memberId }))
     .orderBy('searchText')
     .execute();
 }

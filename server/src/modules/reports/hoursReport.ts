@@ -10,6 +10,7 @@ import {
   type AssignmentTotals,
 } from './hoursQueries.ts';
 import { listMemberColumns } from './memberColumns.ts';
+import { buildMemberHoursTable } from './memberHoursTable.ts';
 import { formatCount, type ReportRequest, type Translate } from './request.ts';
 import type { ReportContent, ReportFigure } from './schemas.ts';
 
@@ -86,12 +87,13 @@ function listFigures(totals: HoursCells, { language, translate }: ReportRequest)
 }
 
 export async function buildHoursReport(
-  { db, actor, department }: MemberContext,
+  context: MemberContext,
   request: ReportRequest,
 ): Promise<ReportContent> {
-  const { from, to, stationId, translate } = request;
+  const { from, to, stationId, memberId, translate } = request;
+  const { db, actor, department } = context;
   const { timeZone, weekStartDay } = department;
-  const scope = { actor, stationId };
+  const scope = { actor, stationId, memberId };
   const { buckets, unitName } = dividePeriod(request, weekStartDay);
   const bucketStarts = buckets.map(bucket => resolveInstant(`${bucket.from}T00:00`, timeZone));
   const groups = await selectAssignmentGroups(
@@ -109,6 +111,7 @@ export async function buildHoursReport(
   const groupsByMember = groupBy(groups, group => group.memberId);
   const groupsByBucket = groupBy(groups, group => group.bucketIndex);
   const totals = summarizeGroups(groups.filter(group => group.memberId !== null));
+  const rowQuery = new URLSearchParams({ from, to, ...(stationId && { stationId }) }).toString();
 
   return {
     title: translate('Heures et présence', 'Hours and attendance'),
@@ -132,8 +135,9 @@ export async function buildHoursReport(
       ...member,
       ...summarizeGroups(groupsByMember.get(member.id)),
       memberId: member.id,
-      path: `/members/${member.id}`,
+      path: `/reports/hours/${member.id}?${rowQuery}`,
     })),
     totals: { ...totals, trainingHours: sumBy(members, member => member.trainingHours) },
+    ...(memberId && (await buildMemberHoursTable(context, memberId, request))),
   };
 }

@@ -1,26 +1,15 @@
 import type { MemberContext } from '../../context.ts';
-import { countBy, groupBy, sumBy } from '../../tables/aggregates.ts';
-import type { Column, ColumnStatus } from '../../tables/table.ts';
-import type { Asset } from '../assets/schemas.ts';
+import { countBy, sumBy } from '../../tables/aggregates.ts';
+import type { Column } from '../../tables/table.ts';
 import { findAssets } from '../assets/service.ts';
-import type { Station } from '../stations/schemas.ts';
 import { listStations } from '../stations/service.ts';
 import {
   selectInspectionCountsByTarget,
   selectMaintenanceTotalsByAsset,
 } from './equipmentQueries.ts';
-import { formatCount, formatFraction, type ReportRequest, type Translate } from './request.ts';
-import type { ReportChart, ReportContent } from './schemas.ts';
-
-function listDueStatuses(translate: Translate): ColumnStatus[] {
-  return [
-    { value: 'overdue', tone: 'error', label: translate('En retard', 'Overdue') },
-    { value: 'due_soon', tone: 'warning', label: translate('Bientôt dû', 'Due soon') },
-    { value: 'unscheduled', tone: 'neutral', label: translate('À planifier', 'To schedule') },
-    { value: 'current', tone: 'success', label: translate('À jour', 'Up to date') },
-    { value: 'archived', tone: 'neutral', label: translate('Archivé', 'Archived') },
-  ];
-}
+import { formatCount, type ReportRequest, type Translate } from './request.ts';
+import type { ReportContent } from './schemas.ts';
+import { buildDueStatusChart, listDueStatuses } from './statuses.ts';
 
 function listColumns(translate: Translate): Column[] {
   return [
@@ -56,38 +45,6 @@ function listColumns(translate: Translate): Column[] {
   ];
 }
 
-function buildChart(assets: Asset[], stations: Station[], request: ReportRequest): ReportChart {
-  const { translate } = request;
-  const assetsByStation = groupBy(
-    assets.filter(asset => asset.dueStatus !== 'unscheduled'),
-    asset => asset.stationId,
-  );
-  return {
-    title: translate('Entretien à jour par caserne', 'Maintenance up to date by station'),
-    type: 'number',
-    series: [
-      { label: translate('À jour', 'Up to date'), color: 'info' },
-      { label: translate('Bientôt dû', 'Due soon'), color: 'infoSecondary' },
-      { label: translate('En retard', 'Overdue'), color: 'error' },
-    ],
-    bars: stations.flatMap(station => {
-      const scheduled = assetsByStation.get(station.id);
-      if (!scheduled) return [];
-      const countStatus = (status: Asset['dueStatus']): number =>
-        countBy(scheduled, asset => asset.dueStatus === status);
-      return {
-        label: station.name,
-        values: [countStatus('current'), countStatus('due_soon'), countStatus('overdue')],
-        valueText: formatFraction(
-          scheduled.length - countStatus('overdue'),
-          scheduled.length,
-          request,
-        ),
-      };
-    }),
-  };
-}
-
 /** Counts and costs cover the period. Statuses and due dates are today's. */
 export async function buildMaintenanceReport(
   context: MemberContext,
@@ -108,7 +65,7 @@ export async function buildMaintenanceReport(
     name: asset.name,
     stationName: stations.find(station => station.id === asset.stationId)?.name ?? null,
     ...(asset.archived
-      ? { status: null, dueStatus: 'archived', nextDue: null }
+      ? { status: null, dueStatus: 'withdrawn', nextDue: null }
       : { status: asset.status, dueStatus: asset.dueStatus, nextDue: asset.nextDue }),
     inspectionCount: inspectionCounts.get(asset.id) ?? 0,
     ...(maintenanceTotals.get(asset.id) ?? { maintenanceCount: 0, cost: 0 }),
@@ -120,6 +77,12 @@ export async function buildMaintenanceReport(
     maintenanceCount: sumBy(rows, row => row.maintenanceCount),
     cost: sumBy(rows, row => row.cost),
   };
+  const chartGroups = stations.map(station => ({
+    label: station.name,
+    dueStatuses: assets
+      .filter(asset => asset.stationId === station.id && asset.dueStatus !== 'unscheduled')
+      .map(asset => asset.dueStatus),
+  }));
   const today = translate('Aujourd’hui', 'Today');
 
   return {
@@ -153,7 +116,11 @@ export async function buildMaintenanceReport(
         }),
       },
     ],
-    chart: buildChart(assets, stations, request),
+    chart: buildDueStatusChart(
+      translate('Entretien à jour par caserne', 'Maintenance up to date by station'),
+      chartGroups,
+      request,
+    ),
     columns: listColumns(translate),
     highlightedKey: 'dueStatus',
     sort: { key: 'dueStatus', isDescending: false },

@@ -1,22 +1,26 @@
 import type { MemberContext } from '../../context.ts';
 import { calculateRate, countBy, sumBy } from '../../tables/aggregates.ts';
 import type { Column } from '../../tables/table.ts';
+import { formatWaterPointName } from '../waterPoints/messages.ts';
 import { selectPreventionSites, type PreventionSite } from './preventionQueries.ts';
 import { formatFraction, type ReportRequest, type Translate } from './request.ts';
 import type { ReportChart, ReportContent, ReportFigure } from './schemas.ts';
 
 const RISK_LEVELS = ['very_high', 'high', 'medium', 'low'] as const;
 
-function getCategoryLabels(translate: Translate): Record<PreventionSite['category'], string> {
+function getCategoryLabels({
+  language,
+  translate,
+}: ReportRequest): Record<PreventionSite['category'], string> {
   return {
     very_high: translate('Risque très élevé', 'Very high risk'),
     high: translate('Risque élevé', 'High risk'),
     medium: translate('Risque moyen', 'Medium risk'),
     low: translate('Risque faible', 'Low risk'),
-    dry_hydrant: translate('Borne sèche', 'Dry hydrant'),
-    hydrant: translate('Borne d’incendie', 'Hydrant'),
-    pond: translate('Étang', 'Pond'),
-    tank: translate('Réservoir', 'Tank'),
+    dry_hydrant: formatWaterPointName({ kind: 'dry_hydrant', number: '' }, language),
+    hydrant: formatWaterPointName({ kind: 'hydrant', number: '' }, language),
+    pond: formatWaterPointName({ kind: 'pond', number: '' }, language),
+    tank: formatWaterPointName({ kind: 'tank', number: '' }, language),
   };
 }
 
@@ -67,7 +71,7 @@ function listColumns(translate: Translate): Column[] {
 
 function buildChart(sites: PreventionSite[], request: ReportRequest): ReportChart {
   const { translate } = request;
-  const labels = getCategoryLabels(translate);
+  const labels = getCategoryLabels(request);
   const groups = [
     ...RISK_LEVELS.map(level => ({
       label: labels[level],
@@ -98,7 +102,7 @@ export async function buildPreventionReport(
   request: ReportRequest,
 ): Promise<ReportContent> {
   const { translate } = request;
-  const labels = getCategoryLabels(translate);
+  const labels = getCategoryLabels(request);
   const sites = await selectPreventionSites(db, request);
   const totals = {
     ...countProgress(sites.filter(site => !site.waterStatus)),

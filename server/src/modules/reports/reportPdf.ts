@@ -44,8 +44,7 @@ function buildBarSegments({ series }: ReportChart, widths: number[]): CanvasRect
 
 function buildChart(chart: ReportChart, language: Language): Content[] {
   const bars = chart.bars.map(bar => ({ ...bar, total: sumBy(bar.values, value => value) }));
-  const maximum = Math.max(0, ...bars.map(bar => bar.total));
-  if (maximum === 0) return [];
+  const maximum = Math.max(...bars.map(bar => bar.total));
 
   const legend = chart.series.flatMap(({ label, color }) => [
     { text: '    ● ', color: PDF_COLORS[color] },
@@ -87,7 +86,7 @@ export function buildReportDocument(
     orientation: 'landscape',
     content: [
       buildFigures(report.figures, language),
-      ...buildChart(report.chart, language),
+      ...(report.chart ? buildChart(report.chart, language) : []),
       { stack: [buildTableContent(report, language, CONTENT_WIDTH)], marginTop: 14 },
     ],
   });

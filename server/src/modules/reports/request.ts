@@ -9,6 +9,7 @@ export interface ReportRequest {
   from: CalendarDate;
   to: CalendarDate;
   stationId?: string;
+  memberId?: string;
   itemId?: string;
   language: Language;
   translate: Translate;

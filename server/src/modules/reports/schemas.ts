@@ -3,7 +3,7 @@ import { calendarDateSchema, idSchema, languageSchema } from '../../http/schemas
 import { cellValueSchema, columnSchema, valueTypeSchema } from '../../tables/table.ts';
 
 const reportKindSchema = z
-  .enum(['compliance', 'hours', 'maintenance', 'training', 'prevention'])
+  .enum(['compliance', 'hours', 'maintenance', 'training', 'ppe', 'prevention'])
   .meta({ id: 'ReportKind' });
 
 const figureSchema = z.object({
@@ -38,7 +38,7 @@ const rowSchema = z
 const reportContentSchema = z.object({
   title: z.string(),
   figures: z.array(figureSchema),
-  chart: chartSchema,
+  chart: chartSchema.optional().describe('Omitted when every value is zero'),
   columns: z.array(columnSchema),
   highlightedKey: z.string().describe('The column that summarizes a row'),
   sort: z.object({ key: z.string(), isDescending: z.boolean() }),
@@ -62,6 +62,7 @@ export const reportQuerySchema = z.object({
   from: calendarDateSchema.optional().describe('Defaults to the first day of the month of `to`'),
   to: calendarDateSchema.optional().describe('Defaults to today'),
   stationId: idSchema.optional(),
+  memberId: idSchema.optional().describe("Makes the hours report one member's assignments"),
   itemId: idSchema.optional().describe("Makes the ppe report one item's full history"),
   format: z.enum(['json', 'pdf', 'xlsx']).optional(),
   language: languageSchema.optional().describe("Defaults to the member's language"),

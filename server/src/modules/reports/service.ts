@@ -8,6 +8,7 @@ import { getStation, listStations } from '../stations/service.ts';
 import { buildComplianceReport } from './complianceReport.ts';
 import { buildHoursReport } from './hoursReport.ts';
 import { buildMaintenanceReport } from './maintenanceReport.ts';
+import { buildPpeReport } from './ppeReport.ts';
 import { buildPreventionReport } from './preventionReport.ts';
 import { createTranslate, type ReportRequest } from './request.ts';
 import type { Report, ReportContent, ReportKind, ReportQuery } from './schemas.ts';
@@ -24,6 +25,7 @@ const REPORT_BUILDERS: Record<
   hours: buildHoursReport,
   maintenance: buildMaintenanceReport,
   training: buildTrainingReport,
+  ppe: buildPpeReport,
   prevention: buildPreventionReport,
 };
 
@@ -45,7 +47,7 @@ async function describeScope(
 ): Promise<string> {
   const { actor } = context;
   const isRestricted =
-    actor.role === 'officer' && ['compliance', 'hours', 'training'].includes(kind);
+    actor.role === 'officer' && ['compliance', 'hours', 'training', 'ppe'].includes(kind);
   if (stationId) {
     const station = await getStation(context, stationId);
     if (isRestricted) assertCanManageStation(actor, stationId);
@@ -82,6 +84,7 @@ export async function getReport(
   const report = { kind, from, to, scopeName, ...(await REPORT_BUILDERS[kind](context, request)) };
   return {
     ...report,
+    chart: report.chart?.bars.some(bar => bar.values.some(Boolean)) ? report.chart : undefined,
     rows: sortReportRows(report),
     fileName: buildFileName(report.title, report.from, report.to),
   };

@@ -10,7 +10,6 @@ import { formatReportValue } from '../formatReportValue';
 import { buildTableColumns } from './reportColumns';
 
 function ReportSummary({ report: { figures, chart } }: { report: Report }): ReactNode {
-  const hasChartData = chart.bars.some(bar => bar.values.some(value => value > 0));
   return (
     <>
       <KeyFigures
@@ -19,9 +18,7 @@ function ReportSummary({ report: { figures, chart } }: { report: Report }): Reac
           value: formatReportValue(figure.type, figure.value),
         }))}
       />
-      {hasChartData && (
-        <BarChart {...chart} formatValue={value => formatReportValue(chart.type, value)} />
-      )}
+      {chart && <BarChart {...chart} formatValue={value => formatReportValue(chart.type, value)} />}
     </>
   );
 }

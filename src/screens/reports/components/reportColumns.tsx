@@ -16,15 +16,17 @@ const TONE_ICONS: Record<Tone, IconName> = {
   info: 'information-outline',
 };
 
-const COLUMN_FLEX: Record<ReportColumn['type'], number> = {
-  text: 1.5,
-  status: 1.5,
-  date: 1.2,
-  number: 1,
-  hours: 1,
-  percentage: 1,
-  currency: 1.1,
-};
+const CHARACTER_COUNTS = { minimum: 11, date: 12, status: 16, maximum: 24 };
+
+function estimateCharacterCount({ key, type }: ReportColumn, rows: ReportRow[]): number {
+  if (type === 'status' || type === 'date') return CHARACTER_COUNTS[type];
+  if (type !== 'text') return CHARACTER_COUNTS.minimum;
+  const maxLength = rows.reduce(
+    (max, row) => Math.max(max, String(row[key]).length),
+    CHARACTER_COUNTS.minimum,
+  );
+  return Math.min(maxLength, CHARACTER_COUNTS.maximum);
+}
 
 interface ReportCellProps {
   column: ReportColumn;
@@ -49,14 +51,14 @@ function ReportCell({ column, value, isStrong }: ReportCellProps): ReactNode {
 }
 
 export function buildTableColumns(
-  { columns, highlightedKey }: Report,
+  { columns, rows, highlightedKey }: Report,
   totalRow: ReportRow,
 ): TableColumn<ReportRow>[] {
   return columns.map((column, index) => ({
     key: column.key,
     label: column.label,
     isNumeric: !['text', 'status', 'date'].includes(column.type),
-    flex: index === 0 ? 2 : COLUMN_FLEX[column.type],
+    flex: estimateCharacterCount(column, rows),
     // The server lists statuses from the most urgent to the least.
     getSortValue: row => {
       const value = row[column.key] ?? null;

@@ -9,6 +9,8 @@ import { useAppNavigation } from '../../../navigation/hooks';
 import type { Certification } from '../../../services/certifications';
 import { formatDate, formatDayAndMonth } from '../../../utils/dateFormat';
 
+const MAX_DAYS_WITHOUT_YEAR = 90;
+
 export function CertificationBadge({ certification }: { certification: Certification }): ReactNode {
   const { t } = useTranslation();
   const { status, daysRemaining } = certification;
@@ -29,15 +31,19 @@ export function CertificationRow({ certification, hidesMember }: CertificationRo
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { member: viewer } = useMembership();
-  const { id, name, memberId, memberName, status, expiresOn } = certification;
+  const { id, name, memberId, memberName, status, expiresOn, daysRemaining } = certification;
   const showsMember = !hidesMember && memberId !== viewer.id;
 
   function describeExpiry(): string {
     if (expiresOn === null) return t('training.certifications.noExpiry');
-    if (status === 'expired')
-      return t('training.certifications.expiredOn', { date: formatDate(expiresOn) });
-    const date = status === 'expiring' ? formatDayAndMonth(expiresOn) : formatDate(expiresOn);
-    return t('training.certifications.expiresOn', { date });
+    const isNear = Math.abs(daysRemaining ?? 0) <= MAX_DAYS_WITHOUT_YEAR;
+    const date = isNear ? formatDayAndMonth(expiresOn) : formatDate(expiresOn);
+    return t(
+      status === 'expired'
+        ? 'training.certifications.expiredOn'
+        : 'training.certifications.expiresOn',
+      { date },
+    );
   }
 
   return (
