@@ -1,7 +1,9 @@
 import { createEmail } from './support/apiClient.ts';
 import { expect, test } from './support/fixtures.ts';
 
-test('a new department lists only its administrator', async ({ openApp }) => {
+test('a new department has no widget data, and only its administrator as personnel', async ({
+  openApp,
+}) => {
   const page = await openApp({ email: createEmail() });
   await page.getByRole('button', { name: 'Créer un service' }).click();
   await page.getByLabel('Nom du service').fill('SSI du Lac');
@@ -9,6 +11,10 @@ test('a new department lists only its administrator', async ({ openApp }) => {
   await page.getByLabel('Votre nom').fill('Hélène Bergeron');
   await page.getByRole('button', { name: 'Créer le service' }).click();
 
+  await expect(page.getByText('Premiers pas')).toBeVisible();
+  await expect(
+    page.getByText(/^Aucune? (quart|remplacement|entretien|certification) /),
+  ).toHaveCount(4);
   await page.getByRole('link', { name: 'Plus' }).click();
   await page.getByRole('button', { name: 'Personnel' }).click();
   await expect(page.getByRole('button', { name: /Caserne du Village/ })).toHaveText([

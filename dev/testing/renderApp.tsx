@@ -7,6 +7,7 @@ import { useSessionStore } from '../../src/store/sessionStore';
 import { useConfirmationStore } from '../../src/store/confirmationStore';
 import { setPlatform } from '../../src/platform';
 import { createFakePlatform } from '../fakes';
+import { buildDashboard } from '../fixtures/dashboard';
 import { buildMember, DEPARTMENT, RANKS, SKILLS, STATIONS } from '../fixtures/personnel';
 
 /** Lets pending promises, and the timers due within `milliseconds`, run. */
@@ -37,6 +38,7 @@ export function createTestDevice({
 
   api.handle('post', '/auth/refresh', () => ({ accessToken: 'access', refreshToken: 'refresh' }));
   api.handle('get', '/me', () => ({ ...account }));
+  api.handle('get', '/dashboard', () => buildDashboard());
   api.seed('/stations', STATIONS);
   api.seed('/ranks', RANKS);
   api.seed('/skills', SKILLS);

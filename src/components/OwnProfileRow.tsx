@@ -10,7 +10,7 @@ export function OwnProfileRow(): ReactNode {
   const { member } = useMembership();
   return (
     <ListRow
-      leading={<Avatar name={member.displayName} />}
+      leading={<Avatar name={member.displayName} photoKey={member.photoKey} />}
       title={member.displayName}
       onPress={() => navigationRef.navigate('Member', { memberId: member.id })}
       subtitle={member.rank ?? t(`members.roles.${member.role}`)}

@@ -16,9 +16,9 @@ import {
   type OwnProfileChanges,
 } from '../services/members';
 import { fetchAllPages } from '../services/pagination';
-import { FORM_MUTATION } from '../services/queryClient';
+import { FORM_MUTATION, queryClient } from '../services/queryClient';
 import type { Mutation, QueryDefinition } from './queryTypes';
-import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import { usePagedQuery, type PagedQuery, type PagedQueryDefinition } from './usePagedQuery';
 
 export const activeMembersQuery: QueryDefinition<Member[]> = {
   queryKey: ['members', 'active'],
@@ -30,18 +30,27 @@ export function useActiveMembers(): UseQueryResult<Member[]> {
   return useQuery(activeMembersQuery);
 }
 
-export function useMembers(query: MemberQuery): PagedQuery<Member> {
-  return usePagedQuery({
+export function createMemberListQuery(query: MemberQuery): PagedQueryDefinition<Member> {
+  return {
     queryKey: ['members', 'list', query],
     fetchPage: cursor => listMembers({ ...query, cursor }),
     meta: { topics: ['ranks'] },
-  });
+  };
 }
 
+export function useMembers(query: MemberQuery): PagedQuery<Member> {
+  return usePagedQuery(createMemberListQuery(query));
+}
+
+/** Starts from the list of active members, so that a profile never opened still opens offline. */
 export function useMember(id: string): UseQueryResult<Member> {
+  const list = queryClient.getQueryState<Member[]>(activeMembersQuery.queryKey);
   return useQuery({
     queryKey: ['members', id],
     queryFn: () => getMember(id),
+    initialData: () => list?.data?.find(member => member.id === id),
+    initialDataUpdatedAt: list?.dataUpdatedAt,
+    staleTime: 0,
     meta: { topics: ['ranks'] },
   });
 }

@@ -4,7 +4,7 @@ export const administration: typeof french = {
   title: 'Administration',
   name: 'Name',
   archived: 'Archived',
-  sections: { organization: 'Organization', templates: 'Templates' },
+  sections: { organization: 'Organization', templates: 'Templates and map' },
   department: {
     title: 'Department and rules',
     description: 'Name, time zone, maximum hours',
@@ -47,6 +47,9 @@ export const administration: typeof french = {
     edit: 'Edit skill',
     archivedHint: 'It is no longer offered. Members and shifts that have it keep it.',
   },
+  shiftTemplates: { title: 'Shift templates', description: 'Times and slots to fill' },
+  checklists: { title: 'Checklists', description: 'Items to check at each inspection' },
+  streetMap: { title: 'Street map', description: 'Road network shown under the water points' },
   timeZones: {
     'America/St_Johns': 'Newfoundland (St. John’s)',
     'America/Goose_Bay': 'Labrador (Goose Bay)',

@@ -2,7 +2,7 @@ export const administration = {
   title: 'Administration',
   name: 'Nom',
   archived: 'Archivée',
-  sections: { organization: 'Organisation', templates: 'Modèles' },
+  sections: { organization: 'Organisation', templates: 'Modèles et carte' },
   department: {
     title: 'Service et règles',
     description: 'Nom, fuseau horaire, heures maximales',
@@ -44,6 +44,15 @@ export const administration = {
     add: 'Ajouter une compétence',
     edit: 'Modifier la compétence',
     archivedHint: 'Elle n’est plus proposée. Les membres et les quarts qui l’ont la conservent.',
+  },
+  shiftTemplates: { title: 'Modèles de quart', description: 'Heures et postes à combler' },
+  checklists: {
+    title: 'Listes de vérification',
+    description: 'Points à vérifier à chaque inspection',
+  },
+  streetMap: {
+    title: 'Carte des rues',
+    description: 'Réseau routier affiché sous les points d’eau',
   },
   timeZones: {
     'America/St_Johns': 'Terre-Neuve (St. John’s)',

@@ -1,1 +1,33 @@
-export const dashboard = {};
+export const dashboard = {
+  greeting: 'Bonjour, {{name}}',
+  customize: 'Personnaliser l’accueil',
+  seeAllWithCount: 'Tout voir ({{totalCount}})',
+  widgets: {
+    upcomingShifts: 'Mes prochains quarts',
+    openReplacements: 'Remplacements en cours',
+    dueMaintenance: 'Entretiens à faire',
+    expiringCertifications: 'Certifications à renouveler',
+    hoursThisMonth: 'Mes heures du mois',
+    compliance: 'Conformité',
+    dueBuildings: 'Bâtiments à inspecter',
+    buildingDeficiencies: 'Anomalies à corriger',
+    unusableWaterPoints: 'Points d’eau à surveiller',
+  },
+  empty: {
+    upcomingShifts: 'Aucun quart à venir.',
+    openReplacements: 'Aucun remplacement en cours.',
+    dueMaintenance: 'Aucun entretien dû d’ici 14 jours.',
+    expiringCertifications: 'Aucune certification n’expire d’ici 60 jours.',
+    dueBuildings: 'Aucun bâtiment à inspecter.',
+    buildingDeficiencies: 'Aucune anomalie à corriger.',
+    unusableWaterPoints: 'Aucun point d’eau restreint ou hors service.',
+  },
+  setup: {
+    title: 'Premiers pas',
+    progress: '{{doneCount}} sur {{stepCount}}',
+    done: 'Fait',
+    hasMembers: { title: 'Inviter votre équipe', description: 'Grade, caserne et compétences' },
+    hasTemplate: { title: 'Créer un modèle de quart', description: 'Heures et postes à combler' },
+    hasShift: { title: 'Planifier un premier quart', description: 'Puis y affecter vos membres' },
+  },
+};

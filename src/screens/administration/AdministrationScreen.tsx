@@ -16,6 +16,14 @@ const SECTIONS = [
       { name: 'skills', icon: 'star-circle-outline', route: 'Skills' },
     ],
   },
+  {
+    name: 'templates',
+    links: [
+      { name: 'shiftTemplates', icon: 'clock-edit-outline', route: 'ShiftTemplates' },
+      { name: 'checklists', icon: 'format-list-checks', route: 'Checklists' },
+      { name: 'streetMap', icon: 'map-outline', route: 'StreetMap' },
+    ],
+  },
 ] as const;
 
 export default function AdministrationScreen(): ReactNode {

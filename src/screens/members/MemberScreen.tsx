@@ -10,6 +10,7 @@ import { AccessNotice } from './components/AccessNotice';
 import { MemberActions } from './components/MemberActions';
 import { MemberCard } from './components/MemberCard';
 import { MemberDetails } from './components/MemberDetails';
+import { MemberRecords } from './components/MemberRecords';
 
 export default function MemberScreen(): ReactNode {
   const { t } = useTranslation();
@@ -23,8 +24,13 @@ export default function MemberScreen(): ReactNode {
         <Screen title={title} headerActions={<MemberActions member={member} />}>
           {viewer.role === 'admin' && <AccessNotice member={member} />}
           <TwoColumns
-            first={<MemberCard member={member} />}
-            second={<MemberDetails member={member} />}
+            first={
+              <>
+                <MemberCard member={member} />
+                <MemberDetails member={member} />
+              </>
+            }
+            second={<MemberRecords member={member} />}
           />
         </Screen>
       )}

@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { createRefusal } from '../../../dev/fakes/recordStore';
+import { buildMember } from '../../../dev/fixtures/personnel';
 import { createTestDevice } from '../../../dev/testing/renderApp';
 
 async function openInvitationForm() {
@@ -55,4 +57,63 @@ test('a list that failed to load can be retried', async () => {
   api.isReachable = true;
   await user.press(retryButton);
   expect(await screen.findByText('Léa Tremblay')).toBeOnTheScreen();
+});
+
+describe('profile', () => {
+  async function openProfile(role, fields = {}) {
+    const device = createTestDevice({ role });
+    const colleague = buildMember({ id: 'member-2', displayName: 'Noah Bouchard', ...fields });
+    device.api.seed('/members', [device.member, colleague]);
+    device.api.handle('get', '/members/{id}/hours', () => new Promise(() => {}));
+    await device.renderApp('/members/member-2');
+    await screen.findByText('Noah Bouchard');
+    return device;
+  }
+
+  test("hides a colleague's private records from a firefighter", async () => {
+    await openProfile('firefighter');
+    expect(screen.queryByText('Certifications')).toBeNull();
+  });
+
+  test("shows a member's private records to their officer", async () => {
+    await openProfile('officer');
+    expect(screen.getByText('Certifications')).toBeOnTheScreen();
+  });
+
+  test('calls the number without its extension', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+    const { user } = await openProfile('firefighter', { phone: '(819) 555-0142 poste 3' });
+    await user.press(screen.getByRole('button', { name: 'Appeler' }));
+    expect(openUrl).toHaveBeenCalledWith('tel:8195550142');
+  });
+
+  test('deactivates a member once confirmed', async () => {
+    const { api, user } = await openProfile('admin');
+    await user.press(screen.getByRole('button', { name: 'Autres actions' }));
+    await user.press(screen.getByRole('button', { name: 'Désactiver' }));
+    await screen.findByText('Désactiver Noah Bouchard?');
+    await user.press(screen.getByRole('button', { name: 'Désactiver' }));
+    await waitFor(() =>
+      expect(api.listRequests('post', '/members/{id}/deactivate')).toMatchObject([
+        { path: { id: 'member-2' } },
+      ]),
+    );
+  });
+
+  test('resends a pending invitation', async () => {
+    const { user } = await openProfile('admin', {
+      authSubject: null,
+      invitedAt: '2027-01-10T09:00:00-05:00',
+    });
+    await user.press(screen.getByRole('button', { name: 'Renvoyer' }));
+    expect(await screen.findByText('Invitation envoyée à Noah Bouchard')).toBeOnTheScreen();
+  });
+
+  test('shows an edit after it is saved', async () => {
+    const { user } = await openProfile('admin');
+    await user.press(screen.getByRole('button', { name: 'Modifier' }));
+    await user.paste(await screen.findByLabelText('Nom complet'), 'Noé Bouchard');
+    await user.press(screen.getByRole('button', { name: 'Enregistrer' }));
+    expect(await screen.findByText('Noé Bouchard')).toBeOnTheScreen();
+  });
 });

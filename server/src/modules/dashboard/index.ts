@@ -1,3 +1,4 @@
 import type { Module } from '../module.ts';
+import { dashboardRoutes } from './routes.ts';
 
-export const dashboardModule: Module = { routes: [] };
+export const dashboardModule: Module = { routes: dashboardRoutes };

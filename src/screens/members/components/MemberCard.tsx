@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../../components/common/Avatar';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { Row } from '../../../components/common/Row';
@@ -12,6 +11,7 @@ import { useMembership } from '../../../hooks/useMembership';
 import { callPhoneNumber, textPhoneNumber } from '../../../services/contactLinks';
 import type { Member } from '../../../services/members';
 import { joinDetails } from '../../../utils/text';
+import { ProfilePhoto } from '../../memberDocuments/components/ProfilePhoto';
 
 export function MemberCard({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function MemberCard({ member }: { member: Member }): ReactNode {
   return (
     <Card>
       <View style={styles.identity}>
-        <Avatar name={member.displayName} size={72} />
+        <ProfilePhoto member={member} />
         <View style={styles.names}>
           <Text variant="figure">{member.displayName}</Text>
           <Text variant="secondary">

@@ -19,7 +19,7 @@ export function MemberRow({ member, onPress }: { member: Member; onPress?(): voi
   );
   return (
     <ListRow
-      leading={<Avatar name={member.displayName} />}
+      leading={<Avatar name={member.displayName} photoKey={member.photoKey} />}
       title={member.displayName}
       subtitle={joinDetails(
         member.rank ?? t(`members.roles.${member.role}`),

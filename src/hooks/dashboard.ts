@@ -1,0 +1,38 @@
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { getDashboard, saveWidgets, type Dashboard, type WidgetName } from '../services/dashboard';
+import type { Mutation, QueryDefinition } from './queryTypes';
+import { useStationFilter } from './useStationFilter';
+
+const WIDGET_TOPICS = [
+  'assets',
+  'buildings',
+  'certifications',
+  'deficiencies',
+  'members',
+  'replacements',
+  'shifts',
+  'training',
+  'waterPoints',
+];
+
+export function createDashboardQuery(stationId: string | undefined): QueryDefinition<Dashboard> {
+  return {
+    queryKey: ['dashboard', { stationId }],
+    queryFn: () => getDashboard(stationId),
+    meta: { topics: WIDGET_TOPICS },
+  };
+}
+
+export function useDashboard(): UseQueryResult<Dashboard> {
+  const { stationId } = useStationFilter();
+  return useQuery({ ...createDashboardQuery(stationId), placeholderData: keepPreviousData });
+}
+
+export function useSaveWidgets(): Mutation<WidgetName[], void> {
+  return useMutation({ mutationFn: saveWidgets });
+}
