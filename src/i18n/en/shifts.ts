@@ -44,7 +44,7 @@ export const shifts: typeof french = {
     previous: { month: 'Previous month', week: 'Previous week' },
     next: { month: 'Next month', week: 'Next week' },
     today: 'Today',
-    filter: 'Show only',
+    allShifts: 'All shifts',
     filters: { mine: 'My shifts', understaffed: 'Understaffed', cancelled: 'Cancelled' },
     earlierDays: 'Show the start of the week',
     details: 'Shift details',

@@ -43,7 +43,7 @@ export const shifts = {
     previous: { month: 'Mois précédent', week: 'Semaine précédente' },
     next: { month: 'Mois suivant', week: 'Semaine suivante' },
     today: 'Aujourd’hui',
-    filter: 'Afficher seulement',
+    allShifts: 'Tous les quarts',
     filters: { mine: 'Mes quarts', understaffed: 'À combler', cancelled: 'Annulés' },
     earlierDays: 'Voir le début de la semaine',
     details: 'Détails du quart',

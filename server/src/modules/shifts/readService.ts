@@ -13,7 +13,8 @@ import type {
   Slot,
   UpcomingShifts,
 } from './schemas.ts';
-import { countShifts, selectStaffedShifts, type StaffedShiftRecord } from './summaryQueries.ts';
+import { findStaffedShifts, type StaffedShift } from './staffingService.ts';
+import { countShifts } from './summaryQueries.ts';
 
 const UPCOMING_SHIFT_LIMIT = 5;
 
@@ -27,7 +28,7 @@ function countSlotsBySkill(slots: Slot[]): RequiredSkill[] {
   return [...counts].map(([skill, count]) => ({ skill, count }));
 }
 
-function toShiftSummary({ slots, ...shift }: StaffedShiftRecord, actor: Actor): ShiftSummary {
+function toShiftSummary({ slots, ...shift }: StaffedShift, actor: Actor): ShiftSummary {
   const vacantSlots = slots.filter(slot => !slot.isFilled);
   return {
     ...shift,
@@ -40,19 +41,20 @@ function toShiftSummary({ slots, ...shift }: StaffedShiftRecord, actor: Actor): 
 }
 
 export async function listShifts(
-  { db, actor, department }: MemberContext,
+  context: MemberContext,
   { from, to, stationId, memberId, ...page }: ShiftListQuery,
 ): Promise<Page<ShiftSummary>> {
+  const { actor, department } = context;
   const startsWithin = resolveDateRange(from, to, department.timeZone);
   const filter = { stationId, memberId, startsWithin, includesDrafts: canViewDrafts(actor) };
-  const { items, nextCursor } = await selectStaffedShifts(db, filter, page);
+  const { items, nextCursor } = await findStaffedShifts(context, filter, page);
   return { items: items.map(shift => toShiftSummary(shift, actor)), nextCursor };
 }
 
 export async function getShiftDetail(context: MemberContext, id: string): Promise<Shift> {
-  const { db, actor } = context;
+  const { actor } = context;
   const filter = { id, includesDrafts: canViewDrafts(actor) };
-  const { items } = await selectStaffedShifts(db, filter, { limit: 1 });
+  const { items } = await findStaffedShifts(context, filter, { limit: 1 });
   const shift = requireFound(items[0], 'shift', id);
   return {
     ...toShiftSummary(shift, actor),
@@ -64,11 +66,12 @@ export async function getShiftDetail(context: MemberContext, id: string): Promis
 
 /** The member's next published shifts at any station, including one in progress. */
 export async function getUpcomingShifts(
-  { db, actor, now }: MemberContext,
+  context: MemberContext,
   memberId: string,
 ): Promise<UpcomingShifts> {
+  const { db, actor, now } = context;
   const filter = { memberId, endsAfter: now, includesDrafts: false };
-  const { items, nextCursor } = await selectStaffedShifts(db, filter, {
+  const { items, nextCursor } = await findStaffedShifts(context, filter, {
     limit: UPCOMING_SHIFT_LIMIT,
   });
   return {

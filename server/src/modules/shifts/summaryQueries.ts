@@ -1,14 +1,22 @@
 import { sql, type Kysely, type SelectQueryBuilder } from 'kysely';
+import { isAnyOf } from '../../db/expressions.ts';
 import { selectPage, type Page, type PageQuery } from '../../db/pagination.ts';
 import type { DB } from '../../db/schema.generated.ts';
 import { addMilliseconds, type TimeRange } from '../../time/duration.ts';
 import type { ShiftRecord } from './queries.ts';
-import type { ShiftSummary, Slot } from './schemas.ts';
 import { MAX_ELAPSED_SHIFT_MS } from './shiftTimes.ts';
 
-export type StaffedShiftRecord = ShiftRecord & Pick<ShiftSummary, 'crew'> & { slots: Slot[] };
+/** A slot with one of its active assignments. The last three fields are null for an empty slot. */
+export interface SlotStaffingRow {
+  shiftId: string;
+  slotId: string;
+  skill: string | null;
+  memberId: string | null;
+  displayName: string | null;
+  assignedMs: number | null;
+}
 
-interface ShiftFilter {
+export interface ShiftFilter {
   includesDrafts: boolean;
   id?: string;
   stationId?: string;
@@ -16,27 +24,6 @@ interface ShiftFilter {
   startsWithin?: TimeRange;
   endsAfter?: Date;
 }
-
-/** A slot's active assignments never overlap, so it is filled when their durations add up. */
-const slotsExpression = sql<Slot[]>`to_json(ARRAY(
-  SELECT json_build_object('id', slots.id, 'skill', slots.skill, 'is_filled', (
-    SELECT coalesce(sum(assignments."end" - assignments.start) = shifts."end" - shifts.start, false)
-    FROM assignments
-    WHERE assignments.shift_id = slots.shift_id AND assignments.slot_id = slots.id
-      AND assignments.status IN ('assigned', 'worked')
-  ))
-  FROM slots WHERE slots.shift_id = shifts.id AND NOT slots.archived ORDER BY slots.position
-))`;
-
-const crewExpression = sql<ShiftSummary['crew']>`to_json(ARRAY(
-  SELECT json_build_object(
-    'member_id', member_id,
-    'display_name', (SELECT display_name FROM members WHERE members.id = member_id)
-  )
-  FROM assignments JOIN slots ON slots.shift_id = shifts.id AND slots.id = assignments.slot_id
-  WHERE assignments.shift_id = shifts.id AND assignments.status IN ('assigned', 'worked')
-  GROUP BY member_id ORDER BY min(slots.position)
-))`;
 
 function buildShiftQuery(
   db: Kysely<DB>,
@@ -59,19 +46,19 @@ function buildShiftQuery(
       .selectFrom('assignments')
       .where('memberId', '=', memberId)
       .where('status', 'in', ['assigned', 'worked']);
-    query = query.where('id', 'in', assignments.select('shiftId'));
+    // With IN and a small limit, PostgreSQL would probe every shift in start order instead.
+    query = query.where(sql<boolean>`id = ANY(ARRAY${assignments.select('shiftId')})`);
   }
   return query;
 }
 
-export function selectStaffedShifts(
+export function selectShiftPage(
   db: Kysely<DB>,
   filter: ShiftFilter,
   page: PageQuery,
-): Promise<Page<StaffedShiftRecord>> {
+): Promise<Page<ShiftRecord>> {
   const query = buildShiftQuery(db, filter)
     .selectAll()
-    .select([slotsExpression.as('slots'), crewExpression.as('crew')])
     .orderBy('start')
     .orderBy(sql`(SELECT name FROM stations WHERE stations.id = station_id)`)
     .orderBy('id');
@@ -83,4 +70,29 @@ export async function countShifts(db: Kysely<DB>, filter: ShiftFilter): Promise<
     .select(eb => eb.fn.countAll<number>().as('count'))
     .executeTakeFirstOrThrow();
   return count;
+}
+
+export function selectSlotStaffing(db: Kysely<DB>, shiftIds: string[]): Promise<SlotStaffingRow[]> {
+  return db
+    .selectFrom('slots')
+    .leftJoin('assignments', join =>
+      join
+        .onRef('assignments.slotId', '=', 'slots.id')
+        // Redundant, but lets PostgreSQL read the assignments in one index scan.
+        .on(isAnyOf('assignments.shiftId', shiftIds))
+        .on('assignments.status', 'in', ['assigned', 'worked']),
+    )
+    .leftJoin('members', 'members.id', 'assignments.memberId')
+    .select([
+      'slots.shiftId',
+      'slots.id as slotId',
+      'slots.skill',
+      'assignments.memberId',
+      'members.displayName',
+      sql<number | null>`extract(epoch FROM "end" - start) * 1000`.as('assignedMs'),
+    ])
+    .where(isAnyOf('slots.shiftId', shiftIds))
+    .where('slots.archived', '=', false)
+    .orderBy('slots.position')
+    .execute();
 }

@@ -1,24 +1,27 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/common/Chip';
 import { IconButton } from '../../../components/common/IconButton';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
+import { SelectSheet } from '../../../components/common/SelectSheet';
 import { StatusBadge } from '../../../components/common/StatusBadge';
-import { FilterButton } from '../../../components/FilterButton';
 import { StationFilter } from '../../../components/StationFilter';
-import { CALENDAR_VIEWS } from '../../../utils/calendarPeriod';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { CALENDAR_VIEWS, isInPeriod } from '../../../utils/calendarPeriod';
 import { buildOptions } from '../../../utils/options';
-import { SHIFT_FILTERS, type CalendarState, type ShiftFilter } from '../useCalendarState';
+import { SHIFT_FILTERS, type CalendarState } from '../useCalendarState';
 
-export function PeriodButtons({
-  calendar: { view, changePeriod },
-}: {
-  calendar: CalendarState;
-}): ReactNode {
+export function PeriodButtons({ calendar }: { calendar: CalendarState }): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useLayoutSize() === 'compact';
+  const { view, today, period, changePeriod, selectDate } = calendar;
+  const todayAction = { label: t('shifts.calendar.today'), onPress: (): void => selectDate(today) };
   return (
-    <View style={styles.periodButtons}>
+    <View style={[styles.row, isCompact && styles.flush]}>
+      {isCompact && !isInPeriod(today, period) && (
+        <IconButton icon="calendar-today-outline" {...todayAction} />
+      )}
       <IconButton
         icon="chevron-left"
         label={t(`shifts.calendar.previous.${view}`)}
@@ -29,17 +32,9 @@ export function PeriodButtons({
         label={t(`shifts.calendar.next.${view}`)}
         onPress={() => changePeriod(1)}
       />
+      {!isCompact && <Chip {...todayAction} />}
     </View>
   );
-}
-
-export function TodayChip({
-  calendar: { today, selectDate },
-}: {
-  calendar: CalendarState;
-}): ReactNode {
-  const { t } = useTranslation();
-  return <Chip label={t('shifts.calendar.today')} onPress={() => selectDate(today)} />;
 }
 
 export function VacancyBadge({ count }: { count: number }): ReactNode {
@@ -50,39 +45,59 @@ export function VacancyBadge({ count }: { count: number }): ReactNode {
   );
 }
 
+function ShiftFilterButton({
+  calendar: { filter, setFilter },
+}: {
+  calendar: CalendarState;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const options = buildOptions(SHIFT_FILTERS, value => t(`shifts.calendar.filters.${value}`));
+  return (
+    <>
+      <IconButton
+        icon="filter-variant"
+        label={t('common.filters')}
+        count={filter ? 1 : 0}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <SelectSheet
+          title={t('common.filters')}
+          options={[{ value: '' as const, label: t('shifts.calendar.allShifts') }, ...options]}
+          value={filter ?? ''}
+          onSelect={value => setFilter(value || undefined)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
 export function CalendarToolbar({ calendar }: { calendar: CalendarState }): ReactNode {
   const { t } = useTranslation();
-  const filterOptions = buildOptions(SHIFT_FILTERS, filter =>
-    t(`shifts.calendar.filters.${filter}`),
-  );
+  const isCompact = useLayoutSize() === 'compact';
   return (
-    <View style={styles.toolbar}>
+    <View style={[styles.row, styles.toolbar, isCompact && styles.flushRight]}>
       <SegmentedControl
         label={t('shifts.calendar.view')}
         options={buildOptions(CALENDAR_VIEWS, view => t(`shifts.calendar.views.${view}`))}
         value={calendar.view}
         onChange={calendar.setView}
       />
-      <View style={styles.filters}>
+      <View style={[styles.row, styles.filters]}>
         {calendar.filter !== 'mine' && <StationFilter />}
-        <FilterButton<{ filter?: ShiftFilter }>
-          groups={[{ name: 'filter', label: t('shifts.calendar.filter'), options: filterOptions }]}
-          filters={{ filter: calendar.filter }}
-          onChange={({ filter }) => calendar.setFilter(filter)}
-        />
+        <ShiftFilterButton calendar={calendar} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  periodButtons: { flexDirection: 'row' },
-  toolbar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 6,
-  },
-  filters: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  toolbar: { flexWrap: 'wrap', justifyContent: 'space-between', gap: 4 },
+  filters: { flexShrink: 1 },
+  // Cancels the icon buttons' padding, so that each row fits 360 dp.
+  flush: { marginHorizontal: -14 },
+  flushRight: { marginRight: -14 },
 });

@@ -48,7 +48,7 @@ export const CompactDayCell = memo(function CompactDayCell({
           ]}
         >
           <Text
-            variant={day.isInPeriod ? 'secondaryStrong' : 'secondary'}
+            variant={day.isInPeriod && day.shifts.length > 0 ? 'secondaryStrong' : 'secondary'}
             color={getNumberColor(day, hasOwnShift)}
             maxFontSizeMultiplier={1.3}
             style={styles.numberText}
@@ -58,7 +58,7 @@ export const CompactDayCell = memo(function CompactDayCell({
         </View>
         <View style={styles.marks}>
           {vacancyCount > 0 && <VacancyMark count={vacancyCount} />}
-          {day.sessions.length > 0 && <Icon name="school-outline" size={14} />}
+          {day.sessions.length > 0 && <Icon name="school-outline" size={13} />}
           {day.availability?.isAvailable && <AvailabilityMark />}
         </View>
       </Touchable>

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
 import { TONE_COLORS } from '../../../constants/colors';
 import { RADIUS } from '../../../constants/dimensions';
@@ -22,7 +21,8 @@ export function VacancyMark({ count }: { count: number }): ReactNode {
 }
 
 export function AvailabilityMark(): ReactNode {
-  return <Icon name="check" size={14} color="success" />;
+  const { colors } = useAppTheme();
+  return <View style={[styles.availability, { backgroundColor: colors.success }]} />;
 }
 
 /** The top of a wide cell: the day of the month, and the member's availability. */
@@ -42,6 +42,7 @@ export function DayHeading({ day }: { day: CalendarDay }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  availability: { width: 6, height: 6, marginHorizontal: 2, borderRadius: 3 },
   vacancy: { paddingHorizontal: 4, borderRadius: 6 },
   vacancyText: { fontSize: 12, lineHeight: 15 },
   heading: {

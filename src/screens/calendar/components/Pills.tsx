@@ -11,7 +11,12 @@ import type { ShiftSummary } from '../../../services/shifts';
 import type { TrainingSession } from '../../../services/trainingSessions';
 import { formatDay, formatTime, formatTimeRange } from '../../../utils/dateFormat';
 import { joinDetails } from '../../../utils/text';
-import { formatStaffing, getShiftIcon, getShiftTone } from '../../shifts/shiftAppearance';
+import {
+  countVacancies,
+  formatStaffing,
+  getShiftIcon,
+  getShiftTone,
+} from '../../shifts/shiftAppearance';
 import { useStationLabel } from '../useStationLabel';
 
 interface ShiftPillProps {
@@ -46,7 +51,7 @@ export function ShiftPill({ shift, onPress, children }: ShiftPillProps): ReactNo
         </Text>
         <Text
           variant="caption"
-          color={foreground}
+          color={shift.isMine && countVacancies(shift) > 0 ? 'warning' : foreground}
         >{`${shift.filledCount}/${shift.slotCount}`}</Text>
       </View>
       {children}

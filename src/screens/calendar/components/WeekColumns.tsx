@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { Text } from '../../../components/common/Text';
 import { TONE_COLORS } from '../../../constants/colors';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import type { ShiftSummary } from '../../../services/shifts';
 import type { CalendarDate } from '../../../utils/calendarDate';
 import { formatTimeRange } from '../../../utils/dateFormat';
@@ -24,18 +25,22 @@ import { WeekdayHeader } from './WeekdayHeader';
 function Roster({ shift }: { shift: ShiftSummary }): ReactNode {
   const { t } = useTranslation();
   const getSlotName = useSlotNameLookup();
+  const isExpanded = useLayoutSize() === 'expanded';
+  const variant = isExpanded ? 'secondary' : 'caption';
   const vacancyCount = countVacancies(shift);
   const missingSkills = shift.missingSkills.map(({ skill }) => getSlotName(skill)).join(', ');
   return (
     <View style={styles.roster}>
-      <Text variant="secondaryStrong">{formatTimeRange(shift.start, shift.end)}</Text>
+      <Text variant={isExpanded ? 'bodyStrong' : 'label'}>
+        {formatTimeRange(shift.start, shift.end)}
+      </Text>
       {shift.crew.map(({ memberId, displayName }) => (
-        <Text key={memberId} variant="caption" color="onSurface">
+        <Text key={memberId} variant={variant} color="onSurface">
           {displayName}
         </Text>
       ))}
       {vacancyCount > 0 && (
-        <Text variant="caption" color={TONE_COLORS[getVacancyTone(vacancyCount)].foreground}>
+        <Text variant={variant} color={TONE_COLORS[getVacancyTone(vacancyCount)].foreground}>
           {t('shifts.missingSkill', { skill: missingSkills })}
         </Text>
       )}
@@ -90,7 +95,7 @@ export function WeekColumns({
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
   columns: { flexDirection: 'row' },
-  column: { flex: 1, gap: 6, minHeight: 360 },
-  roster: { gap: 5, minHeight: 128, paddingHorizontal: 2, paddingBottom: 8 },
+  column: { flex: 1, gap: 6, minHeight: 560 },
+  roster: { gap: 5, minHeight: 168, paddingHorizontal: 2, paddingBottom: 8 },
   availability: { paddingHorizontal: 6 },
 });

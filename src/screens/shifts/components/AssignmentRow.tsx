@@ -49,6 +49,7 @@ export function AssignmentRow({
   const [isRequesting, setIsRequesting] = useState(false);
   const { memberId, displayName, skill, rank, start, end, overrideReason } = assignment;
   const isPartial = start !== shift.start || end !== shift.end;
+  const skillName = skill && getSkillName(skill);
   const badge = getBadge(assignment, memberId === member.id);
 
   function handlePress(): void {
@@ -63,8 +64,9 @@ export function AssignmentRow({
         title={displayName}
         subtitle={joinDetails(
           isPartial && formatTimeRange(start, end),
-          skill && getSkillName(skill),
-          rank,
+          skillName,
+          // "Pompier I" already says "Pompier".
+          rank && !skillName?.startsWith(rank) && rank,
           overrideReason,
         )}
         trailing={badge && <StatusBadge {...badge} />}
