@@ -9,6 +9,7 @@ import { Screen } from '../../layout/Screen';
 import { useRouteParams } from '../../navigation/hooks';
 import type { Shift } from '../../services/shifts';
 import { canManageStation } from '../../utils/permissions';
+import { joinDetails } from '../../utils/text';
 import { ShiftReplacements } from '../replacements/components/ShiftReplacements';
 import { ShiftRequestButtons } from '../replacements/components/ShiftRequestButtons';
 import { useRequestTargets } from '../replacements/useRequestTargets';
@@ -28,7 +29,7 @@ function ShiftDetail({ shift }: { shift: Shift }): ReactNode {
 
   return (
     <Screen
-      title={shift.name ?? t('shifts.title')}
+      title={joinDetails(t('shifts.title'), shift.name)}
       width="narrow"
       headerActions={
         <>

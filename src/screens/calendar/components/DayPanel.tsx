@@ -4,14 +4,26 @@ import { Section } from '../../../components/common/Section';
 import { QueryView } from '../../../components/QueryView';
 import { useShift } from '../../../hooks/shifts';
 import { useAppNavigation, useRouteParams } from '../../../navigation/hooks';
-import type { ShiftSummary } from '../../../services/shifts';
+import type { Shift, ShiftSummary } from '../../../services/shifts';
 import { formatTimeRange } from '../../../utils/dateFormat';
 import { joinDetails } from '../../../utils/text';
+import { ShiftRequestButtons } from '../../replacements/components/ShiftRequestButtons';
+import { useRequestTargets } from '../../replacements/useRequestTargets';
 import { CandidateSection } from '../../shifts/components/CandidateSection';
 import { CrewList } from '../../shifts/components/CrewList';
 import { countVacancies } from '../../shifts/shiftAppearance';
 import type { CalendarDay } from '../calendarDay';
 import { DaySection } from './DaySection';
+
+function StaffingActions({ shift }: { shift: Shift }): ReactNode {
+  const requestTargets = useRequestTargets(shift);
+  return (
+    <>
+      <ShiftRequestButtons targets={requestTargets} />
+      <CandidateSection shift={shift} />
+    </>
+  );
+}
 
 function CrewPreview({ shift: { id, start, end } }: { shift: ShiftSummary }): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +40,7 @@ function CrewPreview({ shift: { id, start, end } }: { shift: ShiftSummary }): Re
       >
         <QueryView query={shiftQuery}>{shift => <CrewList shift={shift} />}</QueryView>
       </Section>
-      {shiftQuery.data && <CandidateSection shift={shiftQuery.data} />}
+      {shiftQuery.data && <StaffingActions shift={shiftQuery.data} />}
     </>
   );
 }
