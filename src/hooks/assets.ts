@@ -16,58 +16,41 @@ import {
 import { FORM_MUTATION } from '../services/queryClient';
 import { filterAssets } from '../utils/assetFilter';
 import type { Mutation, QueryDefinition } from './queryTypes';
+import { useListedRecord, type RecordQuery } from './useListedRecord';
 import { useMembership } from './useMembership';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
+const ASSET_META = { topics: ['inspections', 'deficiencies'] };
+
+/** The assets that are kept on the device. */
 export function createStationAssetsQuery(stationIds: string[]): QueryDefinition<Asset[]> {
   return {
     queryKey: ['assets', 'stations', stationIds],
     queryFn: () => listStationAssets(stationIds),
+    meta: ASSET_META,
   };
-}
-
-/** Reads the device's copy of the assets of the member's stations, which the prefetch refreshes. */
-function useStoredAssets<Data>(
-  enabled: boolean,
-  select: (assets: Asset[]) => Data,
-): UseQueryResult<Data> {
-  const { stationIds } = useMembership().member;
-  return useQuery({
-    ...createStationAssetsQuery(stationIds),
-    staleTime: 'static',
-    enabled,
-    select,
-  });
 }
 
 /** Searches the device's copy while the server is unreachable. */
 export function useAssets(query: AssetQuery): PagedQuery<Asset> | UseQueryResult<Asset[]> {
+  const { stationIds } = useMembership().member;
   const serverQuery = usePagedQuery({
     queryKey: ['assets', 'list', query],
     fetchPage: cursor => listAssets({ ...query, cursor }),
-    meta: { topics: ['inspections', 'deficiencies'] },
+    meta: ASSET_META,
   });
   const isUnavailable = serverQuery.data === undefined && isTemporaryError(serverQuery.error);
-  const storedQuery = useStoredAssets(isUnavailable, assets => filterAssets(assets, query));
+  const storedQuery = useQuery({
+    ...createStationAssetsQuery(stationIds),
+    enabled: isUnavailable,
+    select: assets => filterAssets(assets, query),
+  });
   return isUnavailable && storedQuery.data ? storedQuery : serverQuery;
 }
 
-export function useAsset(id: string): UseQueryResult<Asset> {
-  return useQuery({
-    queryKey: ['assets', id],
-    queryFn: () => getAsset(id),
-    meta: { topics: ['inspections', 'deficiencies'] },
-  });
-}
-
-/** Like `useAsset`, but an asset that was never opened comes from the device's copy. */
-export function useAssetWithFallback(
-  id: string,
-): Pick<UseQueryResult<Asset>, 'data' | 'error' | 'refetch'> {
-  const { data, error, refetch, isSuccess, dataUpdatedAt } = useAsset(id);
-  const stored = useStoredAssets(!isSuccess, assets => assets.find(asset => asset.id === id));
-  const usesStoredCopy = !isSuccess && stored.data && stored.dataUpdatedAt > dataUpdatedAt;
-  return { data: usesStoredCopy ? stored.data : data, error, refetch };
+export function useAsset(id: string): RecordQuery<Asset> {
+  const { stationIds } = useMembership().member;
+  return useListedRecord(id, getAsset, createStationAssetsQuery(stationIds));
 }
 
 export function useAssetEvents(assetId: string): UseQueryResult<AssetEvent[]> {

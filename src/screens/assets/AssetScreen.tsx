@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { TwoColumns } from '../../components/common/TwoColumns';
-import { useAssetWithFallback } from '../../hooks/assets';
+import { useAsset } from '../../hooks/assets';
 import { usePendingInspections } from '../../hooks/inspections';
 import { useStationNameLookup } from '../../hooks/stations';
 import { useMembership } from '../../hooks/useMembership';
@@ -92,7 +92,7 @@ function AssetView({ asset }: { asset: Asset }): ReactNode {
 
 export default function AssetScreen(): ReactNode {
   const { t } = useTranslation();
-  const assetQuery = useAssetWithFallback(useRouteParams<'Asset'>().assetId);
+  const assetQuery = useAsset(useRouteParams<'Asset'>().assetId);
   return (
     <QueryScreen title={t('assets.title')} query={assetQuery}>
       {asset => <AssetView key={asset.id} asset={asset} />}

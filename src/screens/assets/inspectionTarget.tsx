@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { QueryState } from '../../components/QueryView';
 import { ASSET_CATEGORIES, ASSET_KINDS } from '../../constants/assets';
-import { useAssetWithFallback } from '../../hooks/assets';
+import { useAsset } from '../../hooks/assets';
 import { useMembership } from '../../hooks/useMembership';
 import { i18n } from '../../i18n';
 import { buildOptions } from '../../utils/options';
@@ -16,7 +16,7 @@ const detailsSchema = z.object({ odometerKm: odometerField });
 
 function useAssetTarget(id: string): QueryState<InspectionTarget> {
   const membership = useMembership();
-  const { data: asset, ...query } = useAssetWithFallback(id);
+  const { data: asset, ...query } = useAsset(id);
   return {
     ...query,
     data: asset && {

@@ -22,6 +22,7 @@ export function DeficiencySummary({ deficiency, onLeave }: DeficiencySummaryProp
   const navigation = useAppNavigation();
   const { inspectionId, description, severity, codeReference, photoKeys, resolverName } =
     deficiency;
+  const badgeShowsSeverity = deficiency.status === 'open' && !deficiency.overdue;
 
   function openInspection(): void {
     onLeave();
@@ -35,7 +36,7 @@ export function DeficiencySummary({ deficiency, onLeave }: DeficiencySummaryProp
         {description ? <Text>{description}</Text> : null}
         <Text variant="secondary">
           {joinDetails(
-            t(`inspections.severities.${severity}`),
+            !badgeShowsSeverity && t(`inspections.severities.${severity}`),
             codeReference,
             describeDeficiencyProgress(deficiency),
             resolverName,

@@ -54,9 +54,9 @@ function parseReading(text: string, grammar: Grammar): string | undefined {
     .join(' ')
     .replace(grammar.groupSeparator, '$1')
     .replace(...grammar.decimalWord);
-  // "Two thousand" must not be read as 2 with the unit "thousand".
-  if (/\b(vingt|mille|hundred|thousand)|\d cent/.test(digits)) return undefined;
-  return /^(-?\d+(?:[.,]\d+)?)(?: ?[a-z%°]\D*)?$/.exec(digits)?.[1];
+  const [, value, unit] = /^(-?\d+(?:[.,]\d+)?) ?([a-z%°]\D*)?$/.exec(digits) ?? [];
+  // After a spelled-out number, the rest may not be a unit: "two thousand", "one moment".
+  return unit && !/^-?\d/.test(text) ? undefined : value;
 }
 
 export function parseVoiceCommand(phrase: string, language: Language): VoiceCommand | undefined {
