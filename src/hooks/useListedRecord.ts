@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { isTemporaryError } from '../services/apiError';
 import type { QueryDefinition } from './queryTypes';
+import { useIsOnline } from './useIsOnline';
 
 export interface RecordQuery<Item> {
   data: Item | undefined;
@@ -15,12 +16,13 @@ export function useListedRecord<Item extends { id: string }>(
   listQuery: QueryDefinition<Item[]>,
 ): RecordQuery<Item> {
   const [topic] = listQuery.queryKey;
-  const list = useQuery(listQuery);
+  const isOnline = useIsOnline();
   const detail = useQuery({
     queryKey: [topic, id],
     queryFn: () => getRecord(id),
     meta: listQuery.meta,
   });
+  const list = useQuery({ ...listQuery, enabled: !isOnline || detail.isError });
   const listedRecord = list.data?.find(item => item.id === id);
   const isListNewer = list.dataUpdatedAt > detail.dataUpdatedAt;
   const isAwaitingList = list.isPending && isTemporaryError(detail.error);

@@ -1,4 +1,6 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import type { Schemas } from '../services/apiTypes';
 import { FORM_MUTATION } from '../services/queryClient';
 import {
   createFlowTest,
@@ -17,6 +19,7 @@ import {
 } from '../services/waterPoints';
 import type { Mutation, QueryDefinition } from './queryTypes';
 import { useListedRecord, type RecordQuery } from './useListedRecord';
+import { usePendingWrites, type PendingWrite } from './writeQueue';
 
 /** The whole list: the map clusters it, and it must be searchable offline. */
 export function createWaterPointsQuery(archived?: 'true'): QueryDefinition<WaterPoint[]> {
@@ -26,12 +29,32 @@ export function createWaterPointsQuery(archived?: 'true'): QueryDefinition<Water
   };
 }
 
+/** A point that failed offline must not still read "usable" on the inspector's device. */
+function applyPendingFailure(
+  point: WaterPoint,
+  writes: PendingWrite<Schemas['InspectionInput']>[],
+): WaterPoint {
+  const failures = writes.filter(
+    ({ body }) => body.targetId === point.id && body.result === 'fail',
+  );
+  if (failures.length === 0 || point.status === 'out_of_service') return point;
+  const isRestricted = failures.every(({ body }) => body.details?.failureStatus === 'restricted');
+  return { ...point, status: isRestricted ? 'restricted' : 'out_of_service' };
+}
+
 export function useWaterPoints(archived?: 'true'): UseQueryResult<WaterPoint[]> {
-  return useQuery(createWaterPointsQuery(archived));
+  const pendingWrites = usePendingWrites('put', '/inspections/{id}');
+  const select = useCallback(
+    (points: WaterPoint[]) => points.map(point => applyPendingFailure(point, pendingWrites)),
+    [pendingWrites],
+  );
+  return useQuery({ ...createWaterPointsQuery(archived), select });
 }
 
 export function useWaterPoint(id: string): RecordQuery<WaterPoint> {
-  return useListedRecord(id, getWaterPoint, createWaterPointsQuery());
+  const pendingWrites = usePendingWrites('put', '/inspections/{id}');
+  const { data, ...query } = useListedRecord(id, getWaterPoint, createWaterPointsQuery());
+  return { ...query, data: data && applyPendingFailure(data, pendingWrites) };
 }
 
 export function useCreateWaterPoint(): Mutation<NewWaterPoint, WaterPoint> {

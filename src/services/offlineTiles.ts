@@ -1,6 +1,6 @@
 import { getPlatform } from '../platform';
 import type { Coordinates } from '../utils/coordinates';
-import { getTileKey, getVisibleBounds, listTilesInBounds, type Tile } from '../utils/mercator';
+import { getTileAt, getTileKey, type Tile } from '../utils/mercator';
 import {
   deleteOutdatedTiles,
   downloadStreetTile,
@@ -9,20 +9,24 @@ import {
 } from './mapTiles';
 
 const MAX_TILE_COUNT = 4000;
-/** At each level, the area around a point that is kept on the device. */
-const SURROUNDINGS = { width: 400, height: 400 };
+const NEIGHBOR_OFFSETS = [-1, 0, 1];
+
+function deduplicateTiles(tiles: Tile[]): Tile[] {
+  return [...new Map(tiles.map(tile => [getTileKey(tile), tile])).values()];
+}
+
+function listNeighborhood({ z, x, y }: Tile): Tile[] {
+  return NEIGHBOR_OFFSETS.flatMap(dx => NEIGHBOR_OFFSETS.map(dy => ({ z, x: x + dx, y: y + dy })));
+}
 
 /** Whole levels, from the lowest up to the last one that fits in MAX_TILE_COUNT. */
-export function listTilesAround(points: Coordinates[]): Tile[] {
+function listTilesAround(points: Coordinates[]): Tile[] {
   const tiles: Tile[] = [];
-  for (let zoom = STREET_ZOOMS.minZoom; zoom <= STREET_ZOOMS.maxNativeZoom; zoom += 1) {
-    const levelTiles = new Map<string, Tile>();
-    for (const { lat, lng } of points) {
-      const bounds = getVisibleBounds({ lat, lng, zoom }, SURROUNDINGS);
-      for (const tile of listTilesInBounds(bounds, zoom)) levelTiles.set(getTileKey(tile), tile);
-    }
-    if (tiles.length + levelTiles.size > MAX_TILE_COUNT) break;
-    tiles.push(...levelTiles.values());
+  for (let z = STREET_ZOOMS.minZoom; z <= STREET_ZOOMS.maxNativeZoom; z += 1) {
+    const occupiedTiles = deduplicateTiles(points.map(point => getTileAt(point, z)));
+    const levelTiles = deduplicateTiles(occupiedTiles.flatMap(listNeighborhood));
+    if (tiles.length + levelTiles.length > MAX_TILE_COUNT) break;
+    tiles.push(...levelTiles);
   }
   return tiles;
 }

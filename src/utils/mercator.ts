@@ -66,14 +66,17 @@ export function getVisibleBounds(camera: MapCamera, { width, height }: MapSize):
   return { west: northWest.lng, south: southEast.lat, east: southEast.lng, north: northWest.lat };
 }
 
+export function getTileAt(coordinates: Coordinates, z: number): Tile {
+  const { x, y } = projectToPixel(coordinates, z);
+  return { z, x: Math.floor(x / TILE_SIZE), y: Math.floor(y / TILE_SIZE) };
+}
+
 export function listTilesInBounds({ west, south, east, north }: Bounds, z: number): Tile[] {
-  const first = projectToPixel({ lat: north, lng: west }, z);
-  const last = projectToPixel({ lat: south, lng: east }, z);
+  const first = getTileAt({ lat: north, lng: west }, z);
+  const last = getTileAt({ lat: south, lng: east }, z);
   const tiles: Tile[] = [];
-  for (let x = Math.floor(first.x / TILE_SIZE); x <= last.x / TILE_SIZE; x += 1) {
-    for (let y = Math.floor(first.y / TILE_SIZE); y <= last.y / TILE_SIZE; y += 1) {
-      tiles.push({ z, x, y });
-    }
+  for (let x = first.x; x <= last.x; x += 1) {
+    for (let y = first.y; y <= last.y; y += 1) tiles.push({ z, x, y });
   }
   return tiles;
 }

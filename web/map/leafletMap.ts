@@ -61,8 +61,10 @@ export function createLeafletMap(container: HTMLElement, handlers: MapHandlers):
 
   function moveCamera({ cameraRequest }: MapScene): void {
     const request = JSON.stringify(cameraRequest);
-    if (request !== appliedCameraRequest) map.setView(cameraRequest, cameraRequest.zoom);
+    if (request === appliedCameraRequest) return;
     appliedCameraRequest = request;
+    // During a zoom animation, Leaflet ignores another zoom and throws if the map is removed.
+    map.setView(cameraRequest, cameraRequest.zoom, { animate: false });
   }
 
   function addLayerOnce(id: string, createLayer: () => Layer): void {

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { readPdfPages } from '../../../test/exportReaders.ts';
 import { createTestDepartment, expectSuccess } from '../../../test/testDepartment.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { runInDepartment } from '../../db/departmentScope.ts';
@@ -115,6 +116,12 @@ test('a re-inspection closes the deficiencies found corrected', async () => {
 });
 
 describe('notice', () => {
+  test('gives the owner each deficiency with its reference and deadline', async () => {
+    const { id } = await addDeficientBuilding({ ownerName: 'Denise Ménard' });
+    const [text] = await readPdfPages(await expectSuccess(admin.get(`/buildings/${id}/notice`)));
+    expect(text).toMatch(/Denise Ménard.*Sortie bloquée Art\. 15 8 janvier 2027 7 février 2027/);
+  });
+
   test('is refused when no deficiency is open', async () => {
     const { id } = await addBuilding();
     expect((await admin.get(`/buildings/${id}/notice`)).body.code).toBe('no_open_deficiency');

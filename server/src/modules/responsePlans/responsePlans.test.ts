@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { drawFloorPlanPdf } from '../../../dev/demo/floorPlan.ts';
+import { readPdfPages } from '../../../test/exportReaders.ts';
 import { createTestDepartment, expectSuccess } from '../../../test/testDepartment.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 
@@ -72,6 +73,13 @@ test("a firefighter can read a plan's file", async () => {
   const { files } = await addPlan({ fileKeys: [key] });
   const firefighter = await department.addMember();
   expect((await firefighter.get(`/media/${files[0].key}`)).status).toBe(200);
+});
+
+test('the printable plan has its sections and its nearest water', async () => {
+  await addWaterPoint({ number: '101', lat: 60.002, flowLpm: 3900 });
+  const { id } = await addPlan({ hazards: 'Ammoniac' });
+  const [text] = await readPdfPages(await expectSuccess(admin.get(`/plans/${id}/pdf`)));
+  expect(text).toMatch(/Matières dangereuses Ammoniac.*Borne d’incendie 101 222 m 3 900 L\/min/);
 });
 
 test('an edit replaces the linked buildings', async () => {
