@@ -8,6 +8,8 @@ import { useStationFilter } from './useStationFilter';
 /** Leaves the network and the JavaScript thread to the first screen. */
 const START_DELAY_MS = 2000;
 const REFRESH_INTERVAL_MS = 30 * 60_000;
+/** Limits the runs that returning to the app starts. */
+const MIN_INTERVAL_MS = 15 * 60_000;
 
 /** Keeps on the device what the member needs offline, including screens that they never opened. */
 export function useWorkingSetPrefetch(): void {
@@ -20,7 +22,7 @@ export function useWorkingSetPrefetch(): void {
     let lastRunAt = -Infinity;
 
     function prefetchIfDue(): void {
-      if (!focusManager.isFocused() || Date.now() - lastRunAt < REFRESH_INTERVAL_MS / 2) return;
+      if (!focusManager.isFocused() || Date.now() - lastRunAt < MIN_INTERVAL_MS) return;
       lastRunAt = Date.now();
       import('./workingSet')
         .then(({ prefetchWorkingSet }) => prefetchWorkingSet(today, stationId))

@@ -17,8 +17,8 @@ export const sync: typeof french = {
     pendingCount: '{{count}} pending',
   },
   status: {
-    offline: 'Your entries are kept on this device. They will be sent when the connection returns.',
-    sending: 'Your entries are kept on this device until the server has received them.',
+    offline: 'Your entries will be sent when the connection returns.',
+    sending: 'Your entries stay here until they are received.',
   },
   sendAgain: 'Send again',
   pending: 'Pending',

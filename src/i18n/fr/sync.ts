@@ -15,10 +15,8 @@ export const sync = {
     pendingCount: '{{count}} en attente',
   },
   status: {
-    offline:
-      'Vos saisies sont conservées sur cet appareil. Elles partiront dès le retour de la connexion.',
-    sending:
-      'Vos saisies sont conservées sur cet appareil jusqu’à ce que le serveur les ait reçues.',
+    offline: 'Vos saisies partiront dès le retour de la connexion.',
+    sending: 'Vos saisies restent ici jusqu’à leur réception.',
   },
   sendAgain: 'Renvoyer',
   pending: 'En attente',

@@ -1,13 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import type { OfflineServices } from '../offline';
+import { keyValueStorage } from './keyValueStorage';
 
 // NetInfo's reachability check calls Google. The app's own requests show whether its server answers.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const offlineServices: OfflineServices = {
-  keyValueStorage: AsyncStorage,
+  keyValueStorage,
   tabs: {
     runExclusive: (_lockName, task) => task(),
     postMessage: () => {},

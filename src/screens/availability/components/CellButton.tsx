@@ -13,6 +13,7 @@ import { StatusTile } from './StatusTile';
 interface CellButtonProps {
   cell: Cell;
   status: CellStatus;
+  showsLabel: boolean;
   disabled: boolean;
   onPress(): void;
 }
@@ -22,7 +23,13 @@ function getIconOverride(status: CellStatus, isWeekly: boolean): IconName | unde
   return isWeekly && status === 'available' ? 'repeat' : undefined;
 }
 
-export function CellButton({ cell, status, disabled, onPress }: CellButtonProps): ReactNode {
+export function CellButton({
+  cell,
+  status,
+  showsLabel,
+  disabled,
+  onPress,
+}: CellButtonProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { occurrences, range } = cell;
@@ -45,7 +52,7 @@ export function CellButton({ cell, status, disabled, onPress }: CellButtonProps)
       <StatusTile
         status={status}
         icon={getIconOverride(status, isWeekly)}
-        label={status !== 'unset' ? t(`availability.cell.${status}`) : undefined}
+        label={showsLabel && status !== 'unset' ? t(`availability.cell.${status}`) : undefined}
         style={[styles.tile, status === 'unset' && [styles.unset, { borderColor: colors.outline }]]}
       />
       {isPending && (

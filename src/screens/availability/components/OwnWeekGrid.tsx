@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { getWeekShiftDates } from '../../../hooks/availability';
 import { useShifts } from '../../../hooks/shifts';
 import { useDepartmentNow } from '../../../hooks/useDepartmentTime';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useMembership } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { showErrorToast } from '../../../services/toast';
@@ -28,6 +29,7 @@ interface OwnWeekGridProps {
 export function OwnWeekGrid({ blocks, cells, onEditEntry }: OwnWeekGridProps): ReactNode {
   const navigation = useAppNavigation();
   const { member } = useMembership();
+  const isCompact = useLayoutSize() === 'compact';
   const now = useDepartmentNow();
   const { weekStart } = useSelectedWeek();
   const { data: shifts = [] } = useShifts({ ...getWeekShiftDates(weekStart), memberId: member.id });
@@ -46,6 +48,7 @@ export function OwnWeekGrid({ blocks, cells, onEditEntry }: OwnWeekGridProps): R
         key={cell.block.key}
         cell={cell}
         status={shift ? 'assigned' : cell.coverage}
+        showsLabel={!isCompact || blocks.length <= 2}
         disabled={cell.range.end <= now}
         onPress={() =>
           shift ? navigation.navigate('Shift', { shiftId: shift.id }) : editCell(cell)
