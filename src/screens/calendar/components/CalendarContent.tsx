@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
   stack: { gap: 16 },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   grid: { flex: 1 },
-  panel: { width: 350 },
+  panel: { width: 364 },
 });

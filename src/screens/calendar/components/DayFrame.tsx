@@ -44,6 +44,7 @@ export function DayFrame({ day, onSelect, style, children }: DayFrameProps): Rea
 
 const styles = StyleSheet.create({
   frame: {
+    flexGrow: 1,
     alignSelf: 'stretch',
     gap: 3,
     padding: 5,

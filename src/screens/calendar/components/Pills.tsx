@@ -27,10 +27,17 @@ interface ShiftPillProps {
   children?: ReactNode;
 }
 
+/** `C12` for "Caserne 12", and `Village` for "Caserne du Village". */
+function abbreviateStationName(name: string): string {
+  const number = /\d+/.exec(name)?.[0];
+  return number ? `${name.charAt(0)}${number}` : name.slice(name.lastIndexOf(' ') + 1);
+}
+
 export function ShiftPill({ shift, onPress, children }: ShiftPillProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const stationLabel = useStationLabel(shift.stationId);
+  const name = stationLabel ? abbreviateStationName(stationLabel) : shift.name;
   const { foreground, background } = TONE_COLORS[getShiftTone(shift)];
   const style = [
     styles.pill,
@@ -47,7 +54,7 @@ export function ShiftPill({ shift, onPress, children }: ShiftPillProps): ReactNo
           numberOfLines={1}
           style={[styles.name, shift.status === 'cancelled' && styles.cancelled]}
         >
-          {shift.isMine ? t('shifts.you') : (stationLabel ?? shift.name ?? formatTime(shift.start))}
+          {shift.isMine ? t('shifts.you') : (name ?? formatTime(shift.start))}
         </Text>
         <Text
           variant="caption"

@@ -41,7 +41,9 @@ function Roster({ shift }: { shift: ShiftSummary }): ReactNode {
       ))}
       {vacancyCount > 0 && (
         <Text variant={variant} color={TONE_COLORS[getVacancyTone(vacancyCount)].foreground}>
-          {t('shifts.missingSkill', { skill: missingSkills })}
+          {isExpanded
+            ? t('shifts.missingSkill', { skill: missingSkills })
+            : t('shifts.vacancyCount', { count: vacancyCount })}
         </Text>
       )}
     </View>

@@ -9,7 +9,6 @@ import { useMembership } from '../../../hooks/useMembership';
 import type { Shift, Slot } from '../../../services/shifts';
 import { formatHours } from '../../../utils/numberFormat';
 import { canManageStation } from '../../../utils/permissions';
-import { joinDetails } from '../../../utils/text';
 import { countVacancies } from '../shiftAppearance';
 import { useAssignMember } from '../useAssignMember';
 import { useSlotNameLookup } from '../useSlotNameLookup';
@@ -32,16 +31,13 @@ function SlotCandidates({ shift, slot }: { shift: Shift; slot: Slot }): ReactNod
   const candidatesQuery = useSlotCandidates(slot.id);
   const assignMember = useAssignMember({ shiftId: shift.id, slotId: slot.id });
   const [isExplaining, setIsExplaining] = useState(false);
-  const title =
-    shift.missingSkills.length > 1
-      ? joinDetails(t('shifts.candidates.eligibleGroup'), getSlotName(slot.skill))
-      : t('shifts.candidates.title');
 
   return (
     <Section
-      title={title}
+      title={t('shifts.candidates.title')}
       action={{ label: t('shifts.candidates.why'), onPress: () => setIsExplaining(true) }}
     >
+      {shift.missingSkills.length > 1 && <Text variant="secondary">{getSlotName(slot.skill)}</Text>}
       <QueryView query={candidatesQuery}>
         {evaluation => <CandidateList {...evaluation} onAssign={assignMember} />}
       </QueryView>
