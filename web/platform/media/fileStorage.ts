@@ -42,7 +42,11 @@ export const fileStorage: FileStorage = {
   },
   moveFile: async (sourcePath, destinationPath) => {
     await writeBlob(destinationPath, await readBlob(sourcePath));
-    await deleteBlob(sourcePath);
+    await del(sourcePath, store);
+    // A view may be displaying the file, so its object URL stays valid.
+    const url = objectUrlsByPath.get(sourcePath);
+    if (url) objectUrlsByPath.set(destinationPath, url);
+    objectUrlsByPath.delete(sourcePath);
   },
   deletePath: async path => {
     const storedPaths = await keys<string>(store);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/common/ListRow';
 import { StatusBadge } from '../../../components/common/StatusBadge';
 import { useToday } from '../../../hooks/useDepartmentTime';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { PpeItem } from '../../../services/ppe';
 import { joinDetails } from '../../../utils/text';
@@ -19,11 +20,13 @@ export function PpeItemRow({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { detail, ...badge } = getItemStatus(item, useToday());
+  const isCompact = useLayoutSize() === 'compact';
+  const identification = joinDetails(item.serial, item.size);
   return (
     <ListRow
       leading={<PpeTypeTile type={item.type} tone={badge.tone} />}
       title={t(`ppe.types.${item.type}`)}
-      subtitle={joinDetails(showsSerial && item.serial, detail)}
+      subtitle={showsSerial ? [identification, detail].join(isCompact ? '\n' : ' · ') : detail}
       trailing={<StatusBadge {...badge} />}
       onPress={() => navigation.navigate('PpeItem', { itemId: item.id })}
     />

@@ -7,11 +7,13 @@ import { Sheet } from '../../../components/common/Sheet';
 import { StatusBadge } from '../../../components/common/StatusBadge';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryList } from '../../../components/QueryList';
+import { StationFilter } from '../../../components/StationFilter';
 import { usePpeItems } from '../../../hooks/ppe';
 import { useStationNameLookup } from '../../../hooks/stations';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useToday } from '../../../hooks/useDepartmentTime';
 import { useMembership } from '../../../hooks/useMembership';
+import { useStationFilter } from '../../../hooks/useStationFilter';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { PpeItem, PpeType } from '../../../services/ppe';
 import { joinDetails } from '../../../utils/text';
@@ -34,7 +36,8 @@ export function ReserveSheet({ memberId, type, onClose }: ReserveSheetProps): Re
   const getStationName = useStationNameLookup();
   const [search, setSearch] = useState('');
   const [selectedItem, setSelectedItem] = useState<PpeItem>();
-  const items = usePpeItems({ view: 'reserve', type, search: useDebouncedValue(search) });
+  const { stationId } = useStationFilter();
+  const items = usePpeItems({ view: 'reserve', type, stationId, search: useDebouncedValue(search) });
 
   function addItem(): void {
     onClose();
@@ -70,7 +73,7 @@ export function ReserveSheet({ memberId, type, onClose }: ReserveSheetProps): Re
       footer={<Button variant="outlined" icon="plus" label={t('ppe.add')} onPress={addItem} />}
       onClose={onClose}
     >
-      <SearchBar value={search} placeholder={t('ppe.fields.serial')} onChange={setSearch} />
+      <SearchBar value={search} placeholder={t('common.search')} onChange={setSearch}><StationFilter /></SearchBar>
       <QueryList
         query={items}
         isFiltered={search !== ''}
