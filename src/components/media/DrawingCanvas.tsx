@@ -45,8 +45,8 @@ export function DrawingCanvas({
     .runOnJS(true)
     .minDistance(0)
     .onBegin(({ x, y }) => {
-      const point = formatPoint(x, y);
-      const stroke = { path: `M${point}L${point}`, color, width: PEN_WIDTH / scale };
+      // A canvas skips a segment of length zero, so a tap would leave no dot.
+      const stroke = { path: `M${formatPoint(x, y)}h0.1`, color, width: PEN_WIDTH / scale };
       setStrokes(current => [...current, stroke]);
     })
     .onUpdate(({ x, y }) => setStrokes(current => extendLastStroke(current, formatPoint(x, y))));

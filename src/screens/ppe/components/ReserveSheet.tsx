@@ -37,7 +37,12 @@ export function ReserveSheet({ memberId, type, onClose }: ReserveSheetProps): Re
   const [search, setSearch] = useState('');
   const [selectedItem, setSelectedItem] = useState<PpeItem>();
   const { stationId } = useStationFilter();
-  const items = usePpeItems({ view: 'reserve', type, stationId, search: useDebouncedValue(search) });
+  const items = usePpeItems({
+    view: 'reserve',
+    type,
+    stationId,
+    search: useDebouncedValue(search),
+  });
 
   function addItem(): void {
     onClose();
@@ -73,7 +78,9 @@ export function ReserveSheet({ memberId, type, onClose }: ReserveSheetProps): Re
       footer={<Button variant="outlined" icon="plus" label={t('ppe.add')} onPress={addItem} />}
       onClose={onClose}
     >
-      <SearchBar value={search} placeholder={t('common.search')} onChange={setSearch}><StationFilter /></SearchBar>
+      <SearchBar value={search} placeholder={t('common.search')} onChange={setSearch}>
+        <StationFilter />
+      </SearchBar>
       <QueryList
         query={items}
         isFiltered={search !== ''}
