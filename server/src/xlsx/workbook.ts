@@ -37,7 +37,7 @@ function buildCell(
     return { ...style, type: Number, value, format: NUMBER_FORMATS[type] };
   // A date-only string is parsed as UTC, which is also how the library converts it.
   if (type === 'date')
-    return { ...style, type: Date, value: new Date(value), format: 'yyyy-mm-dd' };
+    return { ...style, type: Date, value: new Date(value), format: 'yyyy-mm-dd', align: 'left' };
   return { ...style, type: String, value };
 }
 
@@ -85,6 +85,7 @@ export function buildSummarySheet(
 ): Worksheet {
   return {
     sheet: name,
+    orientation: 'landscape',
     columns: [{ width: 30 }, { width: MAX_COLUMN_WIDTH }],
     data: entries.map(({ label, type, value }) => [
       buildCell('text', label, BOLD),
@@ -94,5 +95,5 @@ export function buildSummarySheet(
 }
 
 export function writeWorkbook(sheets: Worksheet[]): Promise<Buffer> {
-  return writeExcelFile(sheets).toBuffer();
+  return writeExcelFile(sheets, { fontFamily: 'Calibri', fontSize: 11 }).toBuffer();
 }

@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: 6,
     minHeight: TOUCH_TARGET.standard,
     paddingHorizontal: 16,
     paddingVertical: 6,

@@ -80,7 +80,7 @@ export function SortButton<Row>({ columns, sort, onChange }: SortControlProps<Ro
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', gap: 12, paddingHorizontal: 16 },
+  header: { flexDirection: 'row', gap: 6, paddingHorizontal: 16 },
   cell: { flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: TOUCH_TARGET.standard },
   numericCell: { justifyContent: 'flex-end' },
   label: { flexShrink: 1 },

@@ -10,7 +10,6 @@ import { useSkillNameLookup } from '../../../hooks/skills';
 import { useMembership } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { Course } from '../../../services/courses';
-import { joinDetails } from '../../../utils/text';
 import { useTrainingActions } from '../useTrainingActions';
 
 function CourseRow({ course }: { course: Course }): ReactNode {
@@ -24,6 +23,9 @@ function CourseRow({ course }: { course: Course }): ReactNode {
     ...ranks.filter(rank => scopeRankIds.includes(rank.id)).map(rank => rank.name),
     ...scopeSkills.map(getSkillName),
   ];
+  const validity = validityMonths
+    ? t('training.courses.validity', { count: validityMonths })
+    : t('training.certifications.noExpiry');
   const isScoped = scopeRankIds.length + scopeSkills.length > 0;
   const scope = isScoped
     ? t('training.courses.scope', { names: scopeNames.join(', ') || t('common.none') })
@@ -33,12 +35,7 @@ function CourseRow({ course }: { course: Course }): ReactNode {
     <ListRow
       leading={<IconTile icon="book-open-variant-outline" />}
       title={course.name}
-      subtitle={joinDetails(
-        validityMonths
-          ? t('training.courses.validity', { count: validityMonths })
-          : t('training.certifications.noExpiry'),
-        course.mandatory && scope,
-      )}
+      subtitle={course.mandatory ? `${validity}\n${scope}` : validity}
       onPress={
         isAdministrator
           ? () => navigation.navigate('EditCourse', { courseId: course.id })
