@@ -20,6 +20,7 @@ async function openCalendar({ shifts = [buildShift()], path = '/calendar', ...op
   }
   api.seed('/shifts', shifts);
   api.seed('/shift-templates', [DAY_TEMPLATE]);
+  api.handle('get', '/shifts/{id}/replacements', () => ({ requests: [], vacancies: [] }));
   api.handle('get', '/slots/{id}/candidates', () => ({ eligible: [], excluded: [] }));
   api.handle('post', '/shifts', ({ body }) => storeShift(body.date, 1));
   api.handle('patch', '/shifts/{id}', ({ body }) =>

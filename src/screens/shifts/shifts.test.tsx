@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createRefusal } from '../../../dev/fakes/recordStore';
-import { buildShift, buildStaffedShift, DAY_TEMPLATE } from '../../../dev/fixtures/shifts';
+import {
+  buildShift,
+  buildStaffedShift,
+  DAY_TEMPLATE,
+  MONTH_HOURS,
+} from '../../../dev/fixtures/shifts';
 import { advanceTime, createTestDevice } from '../../../dev/testing/renderApp';
 
 const CANDIDATES = {
@@ -15,6 +20,7 @@ async function openScreen(path, shift = buildShift(), member = {}) {
   const { api, user, renderApp } = createTestDevice({ role: 'officer', member });
   api.seed('/shifts', [shift]);
   api.seed('/shift-templates', [DAY_TEMPLATE]);
+  api.handle('get', '/shifts/{id}/replacements', () => ({ requests: [], vacancies: [] }));
   api.handle('get', '/slots/{id}/candidates', () => CANDIDATES);
   api.handle('post', '/assignments', () => ({ displayName: 'Noah Bouchard', warnings: [] }));
   api.handle('patch', '/assignments/{id}', () => shift.assignments[0]);
@@ -168,4 +174,17 @@ describe('templates', () => {
 
     expect(await screen.findByText('Aucun modèle de quart')).toBeOnTheScreen();
   });
+});
+
+test("a member's profile shows their attendance rate", async () => {
+  const { api, renderApp } = createTestDevice();
+  api.handle('get', '/members/{id}/hours', () => ({
+    week: MONTH_HOURS,
+    month: MONTH_HOURS,
+    year: MONTH_HOURS,
+  }));
+
+  await renderApp('/members/member-1');
+
+  expect(await screen.findByText(/^80\s%$/)).toBeOnTheScreen();
 });
