@@ -1,3 +1,5 @@
+import { addDays } from '../server/src/time/calendarDate.ts';
+import { toCalendarDate } from '../server/src/time/zonedTime.ts';
 import { expect, test } from './support/fixtures.ts';
 
 let asset;
@@ -31,6 +33,18 @@ async function recordFailureWithPhoto(page) {
   await page.getByRole('button', { name: 'Photo 1 sur 1' }).waitFor();
   await clickButtons(page, ['Enregistrer sans terminer']);
 }
+
+test('an asset 80 days into a 90-day interval is due soon on the dashboard', async ({
+  department,
+  openApp,
+}) => {
+  await department.admin.api.patch(`/assets/${asset.id}`, {
+    lastMaintenance: addDays(toCalendarDate(new Date(), department.timeZone), -80),
+    maintenanceIntervalDays: 90,
+  });
+  const page = await openApp(department.admin);
+  await expect(page.getByRole('button', { name: /Autopompe 201.*Bientôt dû/ })).toBeVisible();
+});
 
 test('a failed inspection takes the asset out of service, and a colleague sees its photo', async ({
   department,

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ASSET, DEFICIENCY, DUE_SOON_SCHEDULE } from '../../../dev/fixtures/assets';
+import { buildDashboard } from '../../../dev/fixtures/dashboard';
 import { createAssetDevice } from '../../../dev/testing/assetDevice';
 import { setIsOnline } from '../../../dev/testing/connection';
 import { advanceTime } from '../../../dev/testing/renderApp';
@@ -20,6 +21,16 @@ beforeEach(() => {
 });
 
 const findAssetScreen = () => screen.findByText('No de série : SP-2019');
+
+test('the dashboard lists maintenance that is due soon', async () => {
+  const items = [{ ...DUE_SOON_SCHEDULE, assetName: ASSET.name, stationId: ASSET.stationId }];
+  const dueMaintenance = { totalCount: 1, overdueCount: 0, items };
+  device.api.handle('get', '/dashboard', () => buildDashboard({ data: { dueMaintenance } }));
+  await device.renderApp('/');
+  expect(await screen.findByRole('button', { name: /Autopompe 201/ })).toHaveTextContent(
+    /dans 10\sjours.*Bientôt dû/,
+  );
+});
 
 test('a first vehicle is added from the empty list', async () => {
   device.api.seed('/assets', []);

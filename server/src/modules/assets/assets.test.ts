@@ -93,7 +93,8 @@ test('an asset 80 days into a 90-day interval is listed as due soon before any d
     lastMaintenance: '2026-10-21',
     maintenanceIntervalDays: 90,
   });
-  expect((await admin.get(`/due-maintenance?stationId=${stationId}`)).body).toMatchObject({
+  const { data } = await expectSuccess(admin.get(`/dashboard?stationId=${stationId}`));
+  expect(data.dueMaintenance).toMatchObject({
     totalCount: 1,
     overdueCount: 0,
     items: [{ nextDue: '2027-01-19', dueStatus: 'due_soon' }],

@@ -1,11 +1,8 @@
-import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../db/pagination.ts';
 import { defineRoute, noContentSchema, type Route } from '../../http/route.ts';
-import { idParamsSchema, idSchema } from '../../http/schemas.ts';
+import { idParamsSchema } from '../../http/schemas.ts';
 import { ALL_ROLES, OFFICER_ROLES } from '../auth/permissions.ts';
-import { getDueMaintenanceSummary } from './dueService.ts';
 import {
-  dueMaintenanceSummarySchema,
   maintenanceRecordSchema,
   maintenanceScheduleSchema,
   newMaintenanceRecordSchema,
@@ -19,15 +16,6 @@ import {
 import { createSchedule, deleteSchedule, updateSchedule } from './scheduleService.ts';
 
 export const maintenanceRoutes: Route[] = [
-  defineRoute({
-    operationId: 'getDueMaintenanceSummary',
-    method: 'get',
-    path: '/due-maintenance',
-    roles: ALL_ROLES,
-    query: z.object({ stationId: idSchema.optional() }),
-    response: dueMaintenanceSummarySchema,
-    handle: (context, { query }) => getDueMaintenanceSummary(context, query),
-  }),
   defineRoute({
     operationId: 'createMaintenanceSchedule',
     method: 'post',
