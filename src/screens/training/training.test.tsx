@@ -25,6 +25,8 @@ function createTrainingDevice(role, options = {}) {
     buildMember({ id: 'member-2', displayName: 'Noah Bouchard' }),
     buildMember({ id: 'member-3', displayName: 'Jade Poulin', stationIds: ['station-2'] }),
   ]);
+  // The profile's hours section stays in its loading state.
+  api.handle('get', '/members/{id}/hours', () => new Promise(() => {}));
   api.handle('get', '/training-compliance', () => ({
     memberCount: 4,
     compliantCount: 3,
@@ -57,7 +59,7 @@ test("an expiring certification opens from the administrator's dashboard", async
   const expiringCertifications = { totalCount: 1, items: [EXPIRING_CERTIFICATION] };
   api.handle('get', '/dashboard', () => buildDashboard({ data: { expiringCertifications } }));
   await renderApp('/');
-  await pressControl(/Premier répondant.*29 jours/);
+  await pressControl('29 jours');
   expect(await screen.findByRole('button', { name: 'Renouveler' })).toBeOnTheScreen();
 });
 
