@@ -19,7 +19,7 @@ function StaffingActions({ shift }: { shift: Shift }): ReactNode {
   const requestTargets = useRequestTargets(shift);
   return (
     <>
-      <ShiftRequestButtons targets={requestTargets} />
+      <ShiftRequestButtons isSecondary targets={requestTargets} />
       <CandidateSection shift={shift} />
     </>
   );

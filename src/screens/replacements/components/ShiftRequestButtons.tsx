@@ -49,12 +49,18 @@ function TargetButton({
   );
 }
 
-export function ShiftRequestButtons({ targets }: { targets: RequestTarget[] }): ReactNode {
+interface ShiftRequestButtonsProps {
+  targets: RequestTarget[];
+  /** Outlines every button, on a screen that has another main action. */
+  isSecondary?: boolean;
+}
+
+export function ShiftRequestButtons({ targets, isSecondary }: ShiftRequestButtonsProps): ReactNode {
   return targets.map((target, index) => (
     <TargetButton
       key={target.assignment ? 'assignment' : 'slot'}
       target={target}
-      isPrimary={index === 0}
+      isPrimary={index === 0 && !isSecondary}
     />
   ));
 }
