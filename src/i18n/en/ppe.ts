@@ -117,6 +117,7 @@ export const ppe: typeof french = {
     retirementDate: 'Retirement date',
     initialAdvancedInspection: 'Earlier advanced inspection',
     replacementCost: 'Replacement cost',
+    lastAdvancedInspection: 'Last advanced inspection',
     wearer: 'Member',
     reserve: 'Reserve',
     items: 'Items',

@@ -116,6 +116,7 @@ export const ppe = {
     retirementDate: 'Date de retrait',
     initialAdvancedInspection: 'Inspection avancée antérieure',
     replacementCost: 'Coût de remplacement',
+    lastAdvancedInspection: 'Dernière inspection avancée',
     wearer: 'Membre',
     reserve: 'Réserve',
     items: 'Articles',

@@ -10,6 +10,7 @@ import {
   resolveDownloadPath,
   resolveUploadPath,
 } from '../media/filePaths';
+import { createMetadataQuery, type MediaFile } from '../media/mediaFiles';
 import { queryClient } from '../queryClient';
 import type { QueuedFile } from './queueEntry';
 
@@ -26,7 +27,7 @@ export async function uploadQueuedFile({ key, name, contentType }: QueuedFile): 
   const body = await fileStorage.createUploadBody(path, contentType);
   body.append('key', key);
   body.append('fileName', name);
-  await sendAuthenticatedRequest({
+  const uploaded = await sendAuthenticatedRequest<MediaFile>({
     method: 'post',
     url: '/media',
     headers: { 'Content-Type': 'multipart/form-data' },
@@ -35,6 +36,7 @@ export async function uploadQueuedFile({ key, name, contentType }: QueuedFile): 
     onUploadProgress: ({ progress = 0 }) =>
       useUploadProgressStore.setState({ key, fraction: progress }),
   }).finally(() => useUploadProgressStore.setState({ key: null }));
+  queryClient.setQueryData(createMetadataQuery(key).queryKey, uploaded);
 }
 
 /** Called once the file has been uploaded or discarded. Its copy then serves as a download. */

@@ -3,8 +3,10 @@ import type { PDFDocumentLoadingTask, PDFPageProxy } from 'pdfjs-dist';
 import { ZoomView } from '../../../src/components/media/ZoomView';
 import type { PdfViewProps } from '../../../src/platform/media';
 
-/** Sharp at the greatest zoom on a phone, and within the canvas limits of mobile browsers. */
-const CANVAS_MAX_SIDE = 2800;
+/** Within the canvas limits of mobile browsers. */
+const CANVAS_MAX_SIDE = 4000;
+/** A pinch redraws the page at each step rather than at each pixel. */
+const CANVAS_WIDTH_STEP = 400;
 const PAGES_STYLE: CSSProperties = { display: 'grid', gap: 12, paddingInline: 12 };
 
 /** Mobile browsers have no embedded PDF viewer, so PDF.js draws the pages. */
@@ -26,8 +28,18 @@ async function loadPages(task: PDFDocumentLoadingTask): Promise<PDFPageProxy[]> 
 function PdfPage({ page, onError }: { page: PDFPageProxy; onError(): void }): ReactNode {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const [isVisible, setIsVisible] = useState(false);
+  const [pixelWidth, setPixelWidth] = useState(CANVAS_WIDTH_STEP);
   const { width, height } = page.getViewport({ scale: 1 });
-  const scale = CANVAS_MAX_SIDE / Math.max(width, height);
+  const scale = Math.min(pixelWidth / width, CANVAS_MAX_SIDE / Math.max(width, height));
+
+  useEffect(() => {
+    const observer = new ResizeObserver(([entry]) => {
+      const displayedWidth = (entry?.contentRect.width || 1) * window.devicePixelRatio;
+      setPixelWidth(Math.ceil(displayedWidth / CANVAS_WIDTH_STEP) * CANVAS_WIDTH_STEP);
+    });
+    if (canvasRef.current) observer.observe(canvasRef.current);
+    return () => observer.disconnect();
+  }, []);
 
   useEffect(() => {
     const observer = new IntersectionObserver(entries =>

@@ -70,6 +70,13 @@ export function ItemDetails({ item }: { item: PpeItem }): ReactNode {
             date={item.retirementDate}
             status={item.retirementStatus}
           />
+          {item.lastAdvancedInspection !== null && (
+            <DetailRow
+              icon="clipboard-check-outline"
+              label={t('ppe.fields.lastAdvancedInspection')}
+              value={formatDate(item.lastAdvancedInspection)}
+            />
+          )}
           {product !== '' && (
             <DetailRow icon="tag-outline" label={t('ppe.fields.product')} value={product} />
           )}
