@@ -1,10 +1,8 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildAlert } from '../../../dev/fixtures/alerts';
 import { createNotificationDevice } from '../../../dev/testing/notificationDevice';
 import { advanceTime } from '../../../dev/testing/renderApp';
-import { ThemeProvider } from '../../components/ThemeProvider';
 import { PALETTES } from '../../constants/colors';
-import { NotificationBanner } from '../alerts/components/NotificationBanner';
 
 async function openScreen(path, options = {}) {
   const device = createNotificationDevice(options);
@@ -89,11 +87,10 @@ describe('notification settings', () => {
     ['Activer', 1],
     ['Non merci', 0],
   ])('answering "%s" to the proposal starts the service %i times', async (answer, startCount) => {
-    const { platform, pressText } = await openScreen('/more');
-    screen.unmount();
+    const { platform, user, connectApp } = createNotificationDevice();
     platform.backgroundService = { start: jest.fn(), stop: jest.fn() };
-    render(<NotificationBanner />, { wrapper: ThemeProvider });
-    await pressText(answer);
+    await connectApp('/');
+    await user.press(await screen.findByText(answer));
     expect(platform.backgroundService.start).toHaveBeenCalledTimes(startCount);
     expect(screen.queryByText(answer)).not.toBeOnTheScreen();
   });
@@ -105,8 +102,9 @@ describe('alert centre', () => {
     buildAlert({ id: 'alert-2', title: 'Deuxième', path: '/members/member-2' }),
   ];
 
-  test('the header counts the unread alerts', async () => {
-    await openScreen('/alerts', { alerts });
+  test('the dashboard’s bell leads to the unread alerts', async () => {
+    const { user } = await openScreen('/', { alerts });
+    await user.press(await screen.findByRole('button', { name: 'Alertes (2)' }));
     expect(await screen.findByText('2 non lues')).toBeOnTheScreen();
   });
 
