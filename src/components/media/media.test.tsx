@@ -219,6 +219,10 @@ describe('export', () => {
 });
 
 describe('profile', () => {
+  beforeEach(() => {
+    api.handle('get', '/members/{id}/hours', () => Promise.reject(createRefusal(404, 'not_found')));
+  });
+
   test('an attached PDF opens from the documents', async () => {
     await renderApp('/members/member-1');
     await pressButton(/Ajouter un premier document/);
