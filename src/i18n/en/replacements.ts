@@ -15,6 +15,7 @@ export const replacements: typeof french = {
     other_station: 'Other station',
     missing_skill: 'Missing skill',
     expired_certification: 'Expired certification',
+    on_leave: 'On leave',
     unavailable: 'Not available',
     overlap: 'Already on duty',
     weekly_limit: 'Would exceed the weekly maximum',

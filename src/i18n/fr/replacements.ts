@@ -13,6 +13,7 @@ export const replacements = {
     other_station: 'Autre caserne',
     missing_skill: 'Compétence manquante',
     expired_certification: 'Certification expirée',
+    on_leave: 'En congé',
     unavailable: 'Non disponible',
     overlap: 'Déjà en service',
     weekly_limit: 'Dépasserait le maximum hebdomadaire',

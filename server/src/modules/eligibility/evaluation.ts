@@ -51,7 +51,8 @@ export function evaluateMember(
   if (stationId !== null && !member.stationIds.includes(stationId)) reasons.push('other_station');
   if (skill !== null && !member.skills.includes(skill)) reasons.push('missing_skill');
   else if (isSkillSuspended(member, opening, timeZone)) reasons.push('expired_certification');
-  if (!isAvailable(member, opening)) reasons.push('unavailable');
+  if (member.leaves.some(leave => rangesOverlap(leave, opening))) reasons.push('on_leave');
+  else if (!isAvailable(member, opening)) reasons.push('unavailable');
   if (member.assignments.some(other => rangesOverlap(other, opening))) reasons.push('overlap');
   if (load.addedMinutes > 0 && getTotalMinutes(load) > maxWeeklyHours * 60) {
     reasons.push('weekly_limit');

@@ -7,6 +7,7 @@ export const exclusionReasonSchema = z
     'other_station',
     'missing_skill',
     'expired_certification',
+    'on_leave',
     'unavailable',
     'overlap',
     'weekly_limit',

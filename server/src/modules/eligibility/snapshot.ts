@@ -6,13 +6,19 @@ import { resolveAvailability, type ResolvedAvailability } from '../availability/
 import { listSkillExpiries, type SkillExpiry } from '../certifications/suspensionService.ts';
 import type { Member, MemberFilter } from '../members/schemas.ts';
 import { findMembers } from '../members/service.ts';
-import { selectRanking, selectScheduledAssignments, type ScheduledAssignment } from './queries.ts';
+import {
+  selectApprovedLeaves,
+  selectRanking,
+  selectScheduledAssignments,
+  type ScheduledAssignment,
+} from './queries.ts';
 
 const RANKING_WINDOW_MS = 30 * DAY_MS;
 
 export interface MemberSnapshot extends Member, ResolvedAvailability {
   recentMinutes: number;
   skillExpiries: SkillExpiry[];
+  leaves: TimeRange[];
   /** A caller that plans assignments adds them here, so that later evaluations count them. */
   assignments: ScheduledAssignment[];
 }
@@ -36,7 +42,7 @@ function listWeeks(period: TimeRange, { timeZone, weekStartDay }: Department): T
   return weeks;
 }
 
-/** Loads the members that match `filter`, for any opening inside `period`, in five queries. */
+/** Loads the members that match `filter`, for any opening inside `period`, in six queries. */
 export async function loadEligibilitySnapshot(
   context: DepartmentContext,
   period: TimeRange,
@@ -57,11 +63,16 @@ export async function loadEligibilitySnapshot(
       available,
       unavailable,
       skillExpiries: [],
+      leaves: [],
       assignments: [],
     });
   }
   for (const expiry of await listSkillExpiries(context, ids)) {
     membersById.get(expiry.memberId)?.skillExpiries.push(expiry);
+  }
+  const firstDate = toCalendarDate(period.start, department.timeZone);
+  for (const { memberId, startsOn, endsOn } of await selectApprovedLeaves(db, ids, firstDate)) {
+    membersById.get(memberId)?.leaves.push(resolveDateRange(startsOn, endsOn, department.timeZone));
   }
   for (const assignment of await selectScheduledAssignments(db, ids, wholeWeeks)) {
     membersById.get(assignment.memberId)?.assignments.push(assignment);
