@@ -7,7 +7,7 @@ import { getVisibleBounds, type MapCamera, type MapSize } from '../../utils/merc
 import { formatWaterPointName } from '../../utils/waterPointFormat';
 import { buildClusterSvg, buildPointSvg, MARKER_SIZE, type StatusCounts } from './markerSvg';
 
-const MAX_CLUSTER_ZOOM = 16;
+const MAX_CLUSTER_ZOOM = 15;
 /** Fewer points than this, such as those nearest to a building, are never clustered. */
 const MIN_CLUSTERED_POINT_COUNT = 6;
 /** Markers beyond the edges are already drawn when a pan reveals them. */

@@ -45,7 +45,7 @@ export const prevention: typeof french = {
     address: 'Address',
     municipality: 'Municipality',
     coordinates: 'Coordinates',
-    coordinatesHint: 'Latitude, then longitude. Example: 46.3301, -74.9302',
+    coordinatesHint: 'Latitude, then longitude.\nExample: 46.3301, -74.9302',
     name: 'Establishment name',
     use: 'Use',
     riskLevel: 'Risk level',

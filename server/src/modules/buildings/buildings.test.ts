@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { readPdfPages } from '../../../test/exportReaders.ts';
 import { createTestDepartment, expectSuccess } from '../../../test/testDepartment.ts';
+import { createImage, uploadFile } from '../../../test/testMedia.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { runInDepartment } from '../../db/departmentScope.ts';
 import { getDueBuildings, getOpenBuildingDeficiencies } from './dashboardService.ts';
@@ -120,6 +121,15 @@ describe('notice', () => {
     const { id } = await addDeficientBuilding({ ownerName: 'Denise Ménard' });
     const [text] = await readPdfPages(await expectSuccess(admin.get(`/buildings/${id}/notice`)));
     expect(text).toMatch(/Denise Ménard.*Sortie bloquée Art\. 15 8 janvier 2027 7 février 2027/);
+  });
+
+  test("includes a deficiency's photo", async () => {
+    const photo = await createImage().jpeg().toBuffer();
+    const { key } = await expectSuccess(uploadFile(server, admin, photo));
+    const building = await addBuilding();
+    await postVisit(building, { result: 'deficiency', photoKeys: [key] });
+    const pdf = await expectSuccess(admin.get(`/buildings/${building.id}/notice`));
+    expect(pdf.includes('/Subtype /Image')).toBe(true);
   });
 
   test('is refused when no deficiency is open', async () => {
