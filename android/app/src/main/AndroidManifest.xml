@@ -67,6 +67,12 @@
         android:value="Keeps a connection to the fire department's own server, which sends urgent shift replacement offers without a third-party push service." />
     </service>
 
+    <!-- The barcode scanner's ML Kit library would upload usage metrics through this service. -->
+    <service
+      android:name="com.google.android.datatransport.runtime.backends.TransportBackendDiscovery"
+      tools:ignore="MissingClass"
+      tools:node="remove" />
+
     <!-- Asks Google Play services to install the photo picker before Android 11. -->
     <service
       android:name="com.google.android.gms.metadata.ModuleDependencies"
