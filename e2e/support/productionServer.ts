@@ -28,27 +28,11 @@ async function findFreePort() {
   return port;
 }
 
-/** Runs the production build, as `npm start` does, on its own database, port and SMTP server. */
-export async function startProductionServer() {
-  const databaseName = await createTemporaryDatabase();
-  const database = await connectDatabase(getDatabaseUrl(databaseName), silentLogger);
-  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'tocsin-media-'));
-  const mail = await startMailServer();
-  const port = await findFreePort();
+async function startServerProcess(environment, port) {
   const url = `http://localhost:${port}`;
-
   const serverProcess = spawn(process.execPath, [ENTRY_POINT], {
     stdio: ['ignore', 'pipe', 'inherit'],
-    env: {
-      ...process.env,
-      DATABASE_URL: database.url,
-      SMTP_URL: mail.url,
-      MAIL_FROM: 'tocsin@tocsin.test',
-      PUBLIC_URL: url,
-      AUTH_SECRET: randomUUID(),
-      MEDIA_DIRECTORY: mediaDirectory,
-      PORT: String(port),
-    },
+    env: { ...process.env, ...environment, PORT: String(port) },
   });
   const exit = once(serverProcess, 'exit');
   createInterface(serverProcess.stdout).on('line', line => {
@@ -59,11 +43,44 @@ export async function startProductionServer() {
     timeout: 60_000,
   });
 
+  function stopProcess(signal = 'SIGTERM') {
+    serverProcess.kill(signal);
+    return exit;
+  }
+  return { url, pid: serverProcess.pid, stop: stopProcess };
+}
+
+/** Runs the production build, as `npm start` does, on its own database, port and SMTP server. */
+export async function startProductionServer() {
+  const databaseName = await createTemporaryDatabase();
+  const database = await connectDatabase(getDatabaseUrl(databaseName), silentLogger);
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'tocsin-media-'));
+  const mail = await startMailServer();
+  const authSecret = randomUUID();
+  const publicPort = await findFreePort();
+  const environment = {
+    DATABASE_URL: database.url,
+    SMTP_URL: mail.url,
+    MAIL_FROM: 'tocsin@tocsin.test',
+    PUBLIC_URL: `http://localhost:${publicPort}`,
+    AUTH_SECRET: authSecret,
+    MEDIA_DIRECTORY: mediaDirectory,
+  };
+  const processes = [];
+
+  /** Starts one more process on the same database. */
+  async function startProcess(port?) {
+    const serverProcess = await startServerProcess(environment, port ?? (await findFreePort()));
+    processes.push(serverProcess);
+    return serverProcess;
+  }
+
   async function stopServer() {
-    serverProcess.kill('SIGTERM');
-    await exit;
+    await Promise.all(processes.map(serverProcess => serverProcess.stop()));
     await Promise.all([mail.stop(), database.pool.end(), rm(mediaDirectory, { recursive: true })]);
     await dropDatabase(databaseName);
   }
-  return { url, mail, database, mediaDirectory, stop: stopServer };
+
+  const { url, pid } = await startProcess(publicPort);
+  return { url, pid, authSecret, mail, database, mediaDirectory, startProcess, stop: stopServer };
 }
