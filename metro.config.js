@@ -9,6 +9,15 @@ function createDirectoryPattern(directory) {
   return new RegExp(`^${prefix.replace(/\W/g, '\\$&')}`);
 }
 
+/**
+ * Debug builds request one bundle per `import()`. Expo's runtime replaces the loader of those bundles
+ * with one that throws unless Expo CLI is the server, so Metro serves a single bundle instead.
+ */
+function disableLazyBundling(url) {
+  return url.replace('lazy=true', 'lazy=false');
+}
+
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   resolver: { blockList: EXCLUDED_DIRECTORIES.map(createDirectoryPattern) },
+  server: { rewriteRequestUrl: disableLazyBundling },
 });
