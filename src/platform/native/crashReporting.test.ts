@@ -14,6 +14,10 @@ test('Sentry does not start without a DSN', () => {
   expect(loadSentryOptions('')).toBeUndefined();
 });
 
+test('the native SDKs, whose reports cannot be redacted, do not start', () => {
+  expect(loadSentryOptions(DSN).enableNative).toBe(false);
+});
+
 test('a report keeps the error, its stack and the opaque id', () => {
   const frame = { function: 'saveShift', lineno: 1, colno: 42 };
   const frames = [{ ...frame, filename: 'app:///main.jsbundle' }];

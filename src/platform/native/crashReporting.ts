@@ -1,5 +1,6 @@
 import { captureException, init, setUser } from '@sentry/react-native';
 import { sentryDsn } from '../../../app.json';
+import { version } from '../../../package.json';
 import type { CrashReportingServices } from '../crashReporting';
 import { SENTRY_PRIVACY_OPTIONS } from '../sentryOptions';
 
@@ -8,8 +9,10 @@ if (sentryDsn) {
   init({
     ...SENTRY_PRIVACY_OPTIONS,
     dsn: sentryDsn,
+    release: version,
+    // The native SDKs describe the device, and their reports do not pass through beforeSend.
+    enableNative: false,
     enableAutoSessionTracking: false,
-    enableAppHangTracking: false,
   });
 }
 
