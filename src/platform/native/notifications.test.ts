@@ -147,6 +147,12 @@ if (isAndroid) {
     ]);
   });
 
+  test('a button opens the app', async () => {
+    await notifications.displayNotification(OFFER);
+    const [[category]] = native.setNotificationCategories.mock.lastCall;
+    expect(category.actions).toMatchObject([{ foreground: true }]);
+  });
+
   test('the background service is unavailable', () => {
     expect(backgroundService).toBeNull();
   });

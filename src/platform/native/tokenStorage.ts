@@ -14,7 +14,7 @@ export const keychainTokenStorage: TokenStorage = {
     return credentials ? credentials.password : undefined;
   },
   writeRefreshToken: async token => {
-    // Notification actions need the token while the phone is locked.
+    // A token refresh can complete after the phone has locked.
     const accessible = ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
     await setGenericPassword('refreshToken', token, { service, accessible });
   },

@@ -28,7 +28,9 @@ export async function prepareNotification({
   await notifee.createChannel({ id: channel.id, name: channel.name, importance, sound: 'default' });
   const buttons = actions?.map(action => ({ id: action.id, title: action.label }));
   if (buttons) {
-    await notifee.setNotificationCategories([{ id: IOS_ACTIONS_CATEGORY_ID, actions: buttons }]);
+    // React Native starts with the app's scene, which a background launch may not connect.
+    const iosActions = buttons.map(button => ({ ...button, foreground: true }));
+    await notifee.setNotificationCategories([{ id: IOS_ACTIONS_CATEGORY_ID, actions: iosActions }]);
   }
   return {
     id,
