@@ -18,7 +18,11 @@ const MODES = {
     icon: 'calendar-blank-outline',
     pattern: 'YYYY-MM-DD',
     formatValue: formatDate,
-    parseValue: (value: string) => dayjs(value || undefined).hour(12),
+    // Equal between renders, because Android's dialog resets its selection when the date changes.
+    parseValue: (value: string) =>
+      dayjs(value || undefined)
+        .startOf('day')
+        .hour(12),
   },
   time: {
     icon: 'clock-outline',
@@ -61,6 +65,7 @@ export function DateTimeInput({ mode, value, label, onChange }: DateTimeInputPro
         is24Hour
         isDarkModeEnabled={theme.dark}
         themeVariant={theme.dark ? 'dark' : 'light'}
+        modalPropsIOS={{ supportedOrientations: ['portrait', 'landscape'] }}
         confirmTextIOS={t('common.done')}
         cancelTextIOS={t('common.cancel')}
         onConfirm={confirmValue}

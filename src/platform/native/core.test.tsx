@@ -58,6 +58,14 @@ describe('date and time input', () => {
     expect(getPickerProps()).toMatchObject({ isVisible: true, date: new Date(2027, 0, 15, 12) });
   });
 
+  test('an empty date gives the picker the same value on every render', async () => {
+    await openPicker('date', '');
+    const initialDate = getPickerProps().date;
+    act(() => jest.advanceTimersByTime(1000));
+    screen.rerender(<DateTimeInput mode="date" value="" label="Début" onChange={jest.fn()} />);
+    expect(getPickerProps().date).toEqual(initialDate);
+  });
+
   test.each([
     ['date', '2027-03-14'],
     ['time', '23:45'],
