@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmDiscard } from '../../hooks/useDiscardGuard';
 import type { Form } from '../../hooks/useForm';
+import { waitForModalDismissal } from '../../platform/modalDismissal';
 import { Sheet } from '../common/Sheet';
 import { SubmitButton } from './SubmitButton';
 
@@ -26,7 +27,11 @@ export function FormSheet<Values>({
   const { t } = useTranslation();
 
   async function requestClose(): Promise<void> {
-    if (!form.dirty || (await confirmDiscard())) onClose();
+    if (form.dirty) {
+      if (!(await confirmDiscard())) return;
+      await waitForModalDismissal('sheet');
+    }
+    onClose();
   }
 
   return (

@@ -33,6 +33,14 @@ interface ExportDialogProps {
 export function ExportDialog({ fileName, state, onRetry, onClose }: ExportDialogProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  if (state.status === 'ready' && state.file.contentType === CONTENT_TYPES.pdf) {
+    return (
+      <ViewerFrame title={fileName} onClose={onClose}>
+        <FileContent file={state.file} />
+      </ViewerFrame>
+    );
+  }
+
   const isBusy = state.status === 'preparing' || state.status === 'downloading';
   const size = state.status === 'downloading' ? formatFileSize(state.loaded) : '';
   return (
@@ -58,14 +66,7 @@ export function ExportDialog({ fileName, state, onRetry, onClose }: ExportDialog
           <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />
         </>
       )}
-      {state.status === 'ready' &&
-        (state.file.contentType === CONTENT_TYPES.pdf ? (
-          <ViewerFrame title={fileName} onClose={onClose}>
-            <FileContent file={state.file} />
-          </ViewerFrame>
-        ) : (
-          <FileActions file={state.file} />
-        ))}
+      {state.status === 'ready' && <FileActions file={state.file} />}
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
 import { pickFiles } from './filePicker';
@@ -17,6 +18,12 @@ jest.mock('@react-native-documents/picker', () => ({
 }));
 
 const ASSET = { uri: 'file:///cache/1.jpg', type: 'image/jpeg', fileSize: 900 };
+
+async function pickFromLibrary(maxCount) {
+  const result = pickFiles('library', maxCount);
+  await jest.runAllTimersAsync();
+  return result;
+}
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -44,13 +51,21 @@ test('a device without a camera is reported as unavailable', async () => {
 
 test('the photo library opens without a permission request', async () => {
   launchImageLibrary.mockResolvedValue({ assets: [ASSET, ASSET] });
-  expect(await pickFiles('library', 2)).toHaveLength(2);
+  expect(await pickFromLibrary(2)).toHaveLength(2);
   expect(request).not.toHaveBeenCalled();
+});
+
+test('only iOS waits for the photo picker to close before returning its photos', async () => {
+  launchImageLibrary.mockResolvedValue({ assets: [ASSET] });
+  const onResult = jest.fn();
+  void pickFiles('library', 1).then(onResult);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(onResult).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
 });
 
 test('a cancelled photo picker returns no file', async () => {
   launchImageLibrary.mockResolvedValue({ didCancel: true });
-  expect(await pickFiles('library', 1)).toEqual([]);
+  expect(await pickFromLibrary(1)).toEqual([]);
 });
 
 test('a document is returned as a local copy with its name', async () => {

@@ -14,6 +14,7 @@ import {
 } from 'react-native-image-picker';
 import { CONTENT_TYPES, PHOTO_LIMITS } from '../../../constants/media';
 import type { FileSource, PickedFile, PickerResult } from '../../media';
+import { waitForModalDismissal } from '../../modalDismissal';
 import { requestCameraAccess } from '../cameraAccess';
 
 const PHOTO_OPTIONS: OptionsCommon = {
@@ -48,6 +49,13 @@ async function takePhoto(): Promise<PickerResult> {
   return access === 'granted' ? convertResponse(await launchCamera(PHOTO_OPTIONS)) : access;
 }
 
+async function pickPhotos(maxCount: number): Promise<PickerResult> {
+  const response = await launchImageLibrary({ ...PHOTO_OPTIONS, selectionLimit: maxCount });
+  // On iOS the response can arrive while the picker is still closing.
+  await waitForModalDismissal('photoPicker');
+  return convertResponse(response);
+}
+
 /** Android gives a `content://` URI, which may stand for a file in a cloud drive. */
 async function copyDocument({ uri, name, size }: DocumentPickerResponse): Promise<PickedFile> {
   const fileName = 'document.pdf';
@@ -67,11 +75,7 @@ async function copyDocument({ uri, name, size }: DocumentPickerResponse): Promis
 /** The system's photo and document pickers need no permission. */
 export async function pickFiles(source: FileSource, maxCount: number): Promise<PickerResult> {
   if (source === 'camera') return takePhoto();
-  if (source === 'library') {
-    return convertResponse(
-      await launchImageLibrary({ ...PHOTO_OPTIONS, selectionLimit: maxCount }),
-    );
-  }
+  if (source === 'library') return pickPhotos(maxCount);
   const options = { type: types.pdf, allowMultiSelection: maxCount > 1 };
   const documents: DocumentPickerResponse[] = await pick(options).catch(ignoreCancellation);
   return Promise.all(documents.slice(0, maxCount).map(copyDocument));

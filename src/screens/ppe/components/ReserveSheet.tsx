@@ -71,6 +71,12 @@ export function ReserveSheet({ memberId, type, onClose }: ReserveSheetProps): Re
     );
   }
 
+  if (selectedItem) {
+    return (
+      <EventSheet type="issued" items={[selectedItem]} memberId={memberId} onClose={onClose} />
+    );
+  }
+
   return (
     <Sheet
       title={joinDetails(t(`ppe.types.${type}`), t('ppe.views.reserve'))}
@@ -93,9 +99,6 @@ export function ReserveSheet({ memberId, type, onClose }: ReserveSheetProps): Re
         }
         renderRow={renderItem}
       />
-      {selectedItem && (
-        <EventSheet type="issued" items={[selectedItem]} memberId={memberId} onClose={onClose} />
-      )}
     </Sheet>
   );
 }

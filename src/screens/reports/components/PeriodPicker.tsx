@@ -34,7 +34,7 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactNode
         label={formatReportPeriod(period)}
         onPress={() => setOpenSheet('presets')}
       />
-      {openSheet && (
+      {openSheet === 'presets' && (
         <Sheet title={t('reports.period.title')} onClose={() => setOpenSheet(undefined)}>
           <CardList>
             {PERIOD_PRESETS.map(preset => (
@@ -57,14 +57,14 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactNode
               onPress={() => setOpenSheet('custom')}
             />
           </CardList>
-          {openSheet === 'custom' && (
-            <CustomPeriodSheet
-              period={period}
-              onSelect={selectPeriod}
-              onClose={() => setOpenSheet('presets')}
-            />
-          )}
         </Sheet>
+      )}
+      {openSheet === 'custom' && (
+        <CustomPeriodSheet
+          period={period}
+          onSelect={selectPeriod}
+          onClose={() => setOpenSheet('presets')}
+        />
       )}
     </>
   );
