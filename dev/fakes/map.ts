@@ -36,6 +36,5 @@ export function createFakeMapServices(): FakeMapServices {
   return {
     MapView,
     tileStorage: createFakeTileStorage(),
-    pickRoadFile: async () => new FormData(),
   };
 }

@@ -47,6 +47,7 @@ export function createFakeMediaServices(): FakeMediaServices {
     hasCamera: true,
     pickerResults,
     pickFiles: async source => pickerResults[source],
+    pickUploadFile: async () => new FormData(),
     exportDrawing: async ({ strokes }) => `file:///drawing/${strokes.length}-strokes.jpg`,
     savedFiles,
     saveFile: async file => savedFiles.push(file) > 0,

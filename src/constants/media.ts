@@ -4,6 +4,7 @@ export const MAX_FILE_BYTES = 25 * 1024 * 1024;
 export const PHOTO_LIMITS = { maxSide: 2048, quality: 0.8 } as const;
 
 export const CONTENT_TYPES = {
+  csv: 'text/csv',
   jpeg: 'image/jpeg',
   pdf: 'application/pdf',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',

@@ -22,7 +22,7 @@ export function useStreetMap(): UseQueryResult<StreetMap | null> {
 export function useImportRoadFile(): Mutation<void, StreetMap | undefined> {
   return useMutation({
     mutationFn: async () => {
-      const body = await getPlatform().pickRoadFile();
+      const body = await getPlatform().pickUploadFile(['.geojson', '.json']);
       return body && uploadRoadFile(body);
     },
     meta: FORM_MUTATION,

@@ -62,6 +62,4 @@ export type MessageFromMapPage =
 export interface MapServices {
   MapView: ComponentType<MapViewProps>;
   tileStorage: TileStorage;
-  /** Resolves to a multipart body with `fileName` and `file`, or to undefined when cancelled. */
-  pickRoadFile(): Promise<FormData | undefined>;
 }

@@ -85,6 +85,8 @@ export interface MediaServices {
   dictation: Dictation;
   hasCamera: boolean;
   pickFiles(source: FileSource, maxCount: number): Promise<PickerResult>;
+  /** Resolves to a multipart body with `fileName` and `file`, or to undefined when cancelled. */
+  pickUploadFile(extensions: string[]): Promise<FormData | undefined>;
   /** Renders `drawing`, which `view` displays, and resolves to the URI of a JPEG file. */
   exportDrawing(drawing: Drawing, view: View): Promise<string>;
   /** Saves a copy outside the app. Resolves to false when the user cancels. */

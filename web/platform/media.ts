@@ -1,6 +1,6 @@
 import type { LocalFile, MediaServices } from '../../src/platform/media';
 import { dictation } from './media/dictation';
-import { pickFiles } from './media/filePicker';
+import { pickFiles, pickUploadFile } from './media/filePicker';
 import { fileStorage } from './media/fileStorage';
 import { PdfView } from './media/PdfView';
 import { exportDrawing } from './media/photoCanvas';
@@ -20,6 +20,7 @@ export const mediaServices: MediaServices = {
   // Desktop browsers do not implement the attribute that opens the camera.
   hasCamera: 'capture' in HTMLInputElement.prototype,
   pickFiles,
+  pickUploadFile,
   exportDrawing,
   saveFile,
   shareFile: null,

@@ -28,11 +28,7 @@ function isExpressClientError(error: unknown): error is Error & { status: number
 function convertError(error: unknown): ApiError | undefined {
   if (error instanceof ApiError) return error;
   if (error instanceof pg.DatabaseError) return convertDatabaseError(error);
-  if (error instanceof MulterError) {
-    return error.code === 'LIMIT_FILE_SIZE'
-      ? new ApiError(413, 'payload_too_large', error.message)
-      : new ApiError(400, 'invalid_request', error.message);
-  }
+  if (error instanceof MulterError) return new ApiError(400, 'invalid_request', error.message);
   if (isExpressClientError(error)) {
     const code = error.status === 413 ? 'payload_too_large' : 'invalid_request';
     return new ApiError(error.status, code, error.message);

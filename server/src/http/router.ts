@@ -1,7 +1,12 @@
 import { pipeline } from 'node:stream/promises';
 import cookieParser from 'cookie-parser';
-import express, { type RequestHandler, type Response, type Router } from 'express';
-import multer from 'multer';
+import express, {
+  type ErrorRequestHandler,
+  type RequestHandler,
+  type Response,
+  type Router,
+} from 'express';
+import multer, { MulterError } from 'multer';
 import type { Dependencies } from '../context.ts';
 import { authenticateSession } from '../modules/auth/authentication.ts';
 import { formatInstant } from '../time/zonedTime.ts';
@@ -32,13 +37,27 @@ async function sendFile(response: Response, file: FileResponse): Promise<void> {
 }
 
 /** Authenticates first, so that an anonymous upload is never buffered. */
-function createUploadHandlers(dependencies: Dependencies, fileSize: number): RequestHandler[] {
+function createUploadHandlers(
+  dependencies: Dependencies,
+  fileSize: number,
+): (RequestHandler | ErrorRequestHandler)[] {
   const requireSession: RequestHandler = async (request, _response, next) => {
     await authenticateSession(dependencies, request);
     next();
   };
+  const reportSizeLimit: ErrorRequestHandler = (error: unknown, _request, _response, next) => {
+    if (!(error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE')) return next(error);
+    const maxMegabytes = fileSize / 1024 / 1024;
+    throw new ApiError(413, 'payload_too_large', `file exceeds ${maxMegabytes} MB`, {
+      maxMegabytes,
+    });
+  };
   const limits = { fileSize, files: 1, fields: 20 };
-  return [requireSession, multer({ limits, defParamCharset: 'utf8' }).single('file')];
+  return [
+    requireSession,
+    multer({ limits, defParamCharset: 'utf8' }).single('file'),
+    reportSizeLimit,
+  ];
 }
 
 function createRouteHandler(dependencies: Dependencies, route: Route): RequestHandler {

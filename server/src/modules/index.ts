@@ -12,6 +12,7 @@ import { dashboardModule } from './dashboard/index.ts';
 import { createDepartmentsModule } from './departments/index.ts';
 import { eligibilityModule } from './eligibility/index.ts';
 import { healthModule } from './health/index.ts';
+import { importsModule } from './imports/index.ts';
 import { inspectionsModule } from './inspections/index.ts';
 import { labelsModule } from './labels/index.ts';
 import { liveModule } from './live/index.ts';
@@ -62,6 +63,7 @@ const areaModules: Module[] = [
   waterPointsModule,
   responsePlansModule,
   tilesModule,
+  importsModule,
   reportsModule,
   dashboardModule,
 ];

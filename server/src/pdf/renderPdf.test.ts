@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { readPdfPages } from '../../test/exportReaders.ts';
-import { createConcurrencyLimit } from './concurrencyLimit.ts';
+import { createConcurrencyLimit } from '../process/concurrencyLimit.ts';
 import { renderPdf } from './renderPdf.ts';
 
 describe('renderPdf', () => {

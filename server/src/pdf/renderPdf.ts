@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 import path from 'node:path';
-import { createConcurrencyLimit } from './concurrencyLimit.ts';
+import { createConcurrencyLimit } from '../process/concurrencyLimit.ts';
 import type { PdfDocument, RenderResult } from './document.ts';
 
 const MAX_PROCESS_COUNT = 2;

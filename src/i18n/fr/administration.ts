@@ -50,6 +50,7 @@ export const administration = {
     title: 'Listes de vérification',
     description: 'Points à vérifier à chaque inspection',
   },
+  imports: { title: 'Importer et exporter', description: 'Vos listes en Excel ou en CSV' },
   streetMap: {
     title: 'Carte des rues',
     description: 'Réseau routier affiché sous les points d’eau',

@@ -6,6 +6,7 @@ import { availability } from './availability';
 import { common } from './common';
 import { dashboard } from './dashboard';
 import { departments } from './departments';
+import { imports } from './imports';
 import { inspections } from './inspections';
 import { labels } from './labels';
 import { media } from './media';
@@ -29,6 +30,7 @@ export const fr = {
   common,
   dashboard,
   departments,
+  imports,
   inspections,
   labels,
   media,

@@ -4,6 +4,7 @@ import { alertRoutes, type AlertRouteParams } from './alerts';
 import { assetRoutes, type AssetRouteParams } from './assets';
 import { availabilityRoutes, type AvailabilityRouteParams } from './availability';
 import { dashboardRoutes, type DashboardRouteParams } from './dashboard';
+import { importRoutes, type ImportRouteParams } from './imports';
 import { inspectionRoutes, type InspectionRouteParams } from './inspections';
 import { labelRoutes, type LabelRouteParams } from './labels';
 import { memberRoutes, type MemberRouteParams } from './members';
@@ -32,6 +33,7 @@ export type RouteParams = DashboardRouteParams &
   WaterPointRouteParams &
   ReportRouteParams &
   AdministrationRouteParams &
+  ImportRouteParams &
   SettingsRouteParams &
   AlertRouteParams &
   SyncRouteParams &
@@ -53,6 +55,7 @@ export const routes: RouteTable<RouteParams> = {
   ...waterPointRoutes,
   ...reportRoutes,
   ...administrationRoutes,
+  ...importRoutes,
   ...settingsRoutes,
   ...alertRoutes,
   ...syncRoutes,

@@ -14,6 +14,7 @@ const SECTIONS = [
       { name: 'stations', icon: 'fire-station', route: 'Stations' },
       { name: 'ranks', icon: 'chevron-triple-up', route: 'Ranks' },
       { name: 'skills', icon: 'star-circle-outline', route: 'Skills' },
+      { name: 'imports', icon: 'table-arrow-up', route: 'Imports' },
     ],
   },
   {

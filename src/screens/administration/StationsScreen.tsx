@@ -7,6 +7,7 @@ import { QueryView } from '../../components/QueryView';
 import { useStations } from '../../hooks/stations';
 import { Screen } from '../../layout/Screen';
 import type { Station } from '../../services/stations';
+import { ImportButton } from '../imports/components/ImportButton';
 import { ArchivedBadge } from './components/ArchivedBadge';
 import { StationSheet } from './components/StationSheet';
 
@@ -19,6 +20,7 @@ export default function StationsScreen(): ReactNode {
     <Screen
       title={t('administration.stations.title')}
       width="narrow"
+      headerActions={<ImportButton entityType="station" />}
       addAction={{ label: t('administration.stations.add'), onPress: () => setEditedStation({}) }}
     >
       <QueryView query={stationsQuery}>

@@ -12,6 +12,7 @@ import { useStationFilter } from '../../hooks/useStationFilter';
 import { Screen } from '../../layout/Screen';
 import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
 import { OFFICER_ROLES } from '../../utils/permissions';
+import { useImportAction } from '../imports/useImportAction';
 import { ScanButton } from '../labels/components/ScanButton';
 import { AssetRow } from './components/AssetRow';
 import { AssetToolbar, type AssetFilters } from './components/AssetToolbar';
@@ -19,6 +20,7 @@ import { applyPendingFailure } from './pendingFailure';
 
 export default function AssetsScreen(): ReactNode {
   const { t } = useTranslation();
+  const importAction = useImportAction('asset');
   const navigation = useAppNavigation();
   const isOfficer = OFFICER_ROLES.includes(useMembership().member.role);
   const { stationId } = useStationFilter();
@@ -51,6 +53,7 @@ export default function AssetsScreen(): ReactNode {
                 label: t('inspections.checklists.title'),
                 onPress: () => navigation.navigate('Checklists', { targetType: 'asset' }),
               },
+              importAction ?? false,
             ]}
           />
         </>
@@ -80,6 +83,7 @@ export default function AssetsScreen(): ReactNode {
             title={t('assets.emptyTitle')}
             message={t(isOfficer ? 'assets.emptyMessage' : 'assets.emptyReaderMessage')}
             action={isOfficer ? { label: t('assets.addFirst'), onPress: openNewAsset } : undefined}
+            secondaryAction={importAction}
           />
         }
       />

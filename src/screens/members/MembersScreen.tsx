@@ -8,6 +8,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useMembership } from '../../hooks/useMembership';
 import { Screen } from '../../layout/Screen';
 import { useAppNavigation } from '../../navigation/hooks';
+import { ImportButton } from '../imports/components/ImportButton';
 import { MemberFilterButton, type MemberFilters } from './components/MemberFilterButton';
 import { MemberRow } from './components/MemberRow';
 
@@ -29,6 +30,7 @@ export default function MembersScreen(): ReactNode {
   return (
     <Screen
       title={t('members.title')}
+      headerActions={<ImportButton entityType="member" />}
       addAction={inviteAction}
       containsList
       toolbar={

@@ -9,6 +9,7 @@ import { Screen } from '../../layout/Screen';
 import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
 import { buildOptions } from '../../utils/options';
 import { canEditPrevention } from '../../utils/preventionPermissions';
+import { useImportAction } from '../imports/useImportAction';
 import { PlansTab } from '../responsePlans/components/PlansTab';
 import { WaterPointsTab } from '../waterPoints/components/WaterPointsTab';
 import { BuildingsTab } from './components/BuildingsTab';
@@ -36,6 +37,8 @@ export default function PreventionScreen(): ReactNode {
   const tab = PREVENTION_TABS.find(name => name === params?.tab) ?? 'buildings';
   const { Content, addRoute, addLabelKey } = TABS[tab];
   const canEdit = canEditPrevention(member);
+  const entityType = tab === 'water-points' ? 'water_point' : 'building';
+  const importAction = useImportAction(entityType);
 
   return (
     <Screen
@@ -54,11 +57,9 @@ export default function PreventionScreen(): ReactNode {
             canEdit && {
               icon: 'format-list-checks',
               label: t('inspections.checklists.title'),
-              onPress: () =>
-                navigation.navigate('Checklists', {
-                  targetType: tab === 'water-points' ? 'water_point' : 'building',
-                }),
+              onPress: () => navigation.navigate('Checklists', { targetType: entityType }),
             },
+            importAction ?? false,
             member.role === 'admin' && {
               icon: 'road-variant',
               label: t('waterPoints.streetMap.title'),

@@ -10,6 +10,7 @@ import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
 import type { TrainingTab } from '../../navigation/routes/training';
 import { buildOptions } from '../../utils/options';
 import { OFFICER_ROLES } from '../../utils/permissions';
+import { ImportButton } from '../imports/components/ImportButton';
 import { CourseList } from './components/CourseList';
 import { RenewalList } from './components/RenewalList';
 import { SessionList } from './components/SessionList';
@@ -55,7 +56,12 @@ export default function TrainingScreen(): ReactNode {
       title={t('training.title')}
       width="full"
       containsList
-      headerActions={hasStationFilter && <StationFilter />}
+      headerActions={
+        <>
+          {tab === 'renewals' && <ImportButton entityType="certification" />}
+          {hasStationFilter && <StationFilter />}
+        </>
+      }
       addAction={addAction}
       toolbar={
         <SegmentedControl<TrainingTab>

@@ -6,13 +6,14 @@ import { downloadFile } from './downloads';
 import { resolveDownloadPath } from './filePaths';
 
 const EXPORT_TIMEOUT_MS = 120_000;
+const EXTENSIONS = ['pdf', 'xlsx', 'csv'] as const;
 
 /** A file that the server generates for a GET request. */
 export interface ExportRequest {
   /** Relative to the API's root. */
   url: string;
   params?: object;
-  /** Ends in `.pdf` or `.xlsx`. */
+  /** Ends in one of EXTENSIONS. */
   fileName: string;
 }
 
@@ -21,7 +22,7 @@ export async function downloadExport(
   { url, params, fileName }: ExportRequest,
   onProgress: (progress: { loaded: number; total?: number }) => void,
 ): Promise<LocalFile> {
-  const extension = fileName.endsWith('.xlsx') ? 'xlsx' : 'pdf';
+  const extension = EXTENSIONS.find(name => fileName.endsWith(`.${name}`)) ?? 'pdf';
   await getPlatform().fileStorage.deletePath(resolveDownloadPath('exports'));
   const { uri } = await downloadFile({
     url,

@@ -20,3 +20,12 @@ export async function pickFiles(source: FileSource, maxCount: number): Promise<P
   });
   return Promise.all(files.slice(0, maxCount).map(prepareFile));
 }
+
+export async function pickUploadFile(extensions: string[]): Promise<FormData | undefined> {
+  const [file] = await openFileDialog({ accept: extensions.join() });
+  if (!file) return undefined;
+  const body = new FormData();
+  body.append('fileName', file.name);
+  body.append('file', file);
+  return body;
+}

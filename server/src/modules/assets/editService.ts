@@ -6,13 +6,12 @@ import { assertCanManageStation } from '../auth/permissions.ts';
 import { resolveDeficiencies } from '../inspections/deficiencyService.ts';
 import { attachMedia } from '../media/attachmentService.ts';
 import { assetAlertKinds } from './alertKinds.ts';
+import { FIRST_SCHEDULE_NAMES } from './messages.ts';
 import { insertAsset, updateAssetRow } from './queries.ts';
 import { createSchedule, updateSchedule } from './scheduleService.ts';
 import type { Asset, AssetChanges, NewAsset } from './schemas.ts';
 import { getAsset, lockManagedAsset } from './service.ts';
 import { recordAssetEvent, setAssetStatus } from './statusService.ts';
-
-const FIRST_SCHEDULE_NAMES = { fr: 'Entretien préventif', en: 'Preventive maintenance' };
 
 /** The asset's own maintenance fields edit its earliest-due schedule, or create its first one. */
 async function saveFirstSchedule(

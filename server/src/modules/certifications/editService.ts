@@ -1,6 +1,6 @@
 import type { DepartmentContext, MemberContext } from '../../context.ts';
 import { ApiError, assertPermitted } from '../../http/errors.ts';
-import { addMonths, type CalendarDate } from '../../time/calendarDate.ts';
+import type { CalendarDate } from '../../time/calendarDate.ts';
 import { getToday } from '../../time/today.ts';
 import { canManageMember } from '../auth/permissions.ts';
 import { attachMedia } from '../media/attachmentService.ts';
@@ -16,12 +16,9 @@ import {
   upsertRecordCertifications,
   type CertifiedCourse,
 } from './editQueries.ts';
+import { getDefaultExpiry, resolveCertification } from './rules.ts';
 import type { CertificationChanges, CertificationDetail, NewCertification } from './schemas.ts';
 import { getCertification } from './service.ts';
-
-function getDefaultExpiry(issuedOn: CalendarDate, course?: CertifiedCourse): CalendarDate | null {
-  return course?.validityMonths ? addMonths(issuedOn, course.validityMonths) : null;
-}
 
 async function assertCanCertify(context: MemberContext, memberId: string): Promise<void> {
   assertPermitted(
@@ -42,32 +39,11 @@ function assertNotIssuedByRecord({ id, trainingRecordId }: CertificationDetail):
 
 async function buildCertificationRow(
   context: MemberContext,
-  { memberId, name, issuedOn, expiresOn, documentKey }: NewCertification,
+  input: NewCertification,
 ): Promise<NewCertification & { courseId: string | null }> {
-  await assertCanCertify(context, memberId);
-  if (issuedOn > getToday(context)) {
-    throw new ApiError(
-      400,
-      'certification_issued_in_future',
-      `issuedOn ${issuedOn} is after today`,
-    );
-  }
-  if (expiresOn && expiresOn < issuedOn) {
-    throw new ApiError(
-      400,
-      'certification_expires_before_issue',
-      `expiresOn ${expiresOn} is before issuedOn ${issuedOn}`,
-    );
-  }
-  const course = await selectCourseByName(context.db, name);
-  return {
-    memberId,
-    issuedOn,
-    documentKey,
-    courseId: course?.id ?? null,
-    name: course?.name ?? name,
-    expiresOn: expiresOn ?? getDefaultExpiry(issuedOn, course),
-  };
+  await assertCanCertify(context, input.memberId);
+  const course = await selectCourseByName(context.db, input.name);
+  return resolveCertification(input, course, getToday(context));
 }
 
 async function propagateChanges(context: DepartmentContext, memberIds: string[]): Promise<void> {

@@ -1,19 +1,17 @@
 import type { MemberContext } from '../../context.ts';
-import type { PpeEventType, PpeStatus } from '../../db/schema.generated.ts';
 import { assertCurrentVersion } from '../../http/errors.ts';
 import { getToday } from '../../time/today.ts';
 import { assertCanManageStation } from '../auth/permissions.ts';
 import { applyPpeEvent, refreshPpeItem } from './eventService.ts';
 import { insertItem, updateItemRow } from './queries.ts';
-import { assertPlausibleDate, getLatestRetirementDate, resolveServiceDates } from './rules.ts';
+import {
+  assertPlausibleDate,
+  EVENT_TYPES_BY_STATUS,
+  getLatestRetirementDate,
+  resolveServiceDates,
+} from './rules.ts';
 import type { NewPpeItem, PpeItem, PpeItemChanges } from './schemas.ts';
 import { lockManagedPpeItem } from './service.ts';
-
-const EVENT_TYPES_BY_STATUS: Record<PpeStatus, PpeEventType> = {
-  in_service: 'repaired',
-  repair: 'sent_to_repair',
-  retired: 'retired',
-};
 
 /** A new status or wearer goes through an event, so that it is checked and enters the history. */
 async function completeSave(

@@ -1,4 +1,4 @@
-import type { PpeType } from '../../db/schema.generated.ts';
+import type { PpeEventType, PpeStatus, PpeType } from '../../db/schema.generated.ts';
 import { ApiError } from '../../http/errors.ts';
 import { addDays, addMonths, type CalendarDate } from '../../time/calendarDate.ts';
 import { ppeTypeSchema, type PpeDueStatus, type PpeItem } from './schemas.ts';
@@ -7,6 +7,12 @@ const SERVICE_LIFE_MONTH_COUNT = 120;
 /** Leaves time to order a replacement. */
 const RETIREMENT_WARNING_DAY_COUNT = 180;
 export const CARE_WARNING_DAY_COUNT = 30;
+
+export const EVENT_TYPES_BY_STATUS: Record<PpeStatus, PpeEventType> = {
+  in_service: 'repaired',
+  repair: 'sent_to_repair',
+  retired: 'retired',
+};
 
 export type StoredPpeItem = Omit<
   PpeItem,

@@ -80,3 +80,13 @@ export async function pickFiles(source: FileSource, maxCount: number): Promise<P
   const documents: DocumentPickerResponse[] = await pick(options).catch(ignoreCancellation);
   return Promise.all(documents.slice(0, maxCount).map(copyDocument));
 }
+
+/** Any file can be picked: Android reports no consistent media type for CSV, GeoJSON or KML. */
+export async function pickUploadFile(): Promise<FormData | undefined> {
+  const [document] = await pick().catch(ignoreCancellation);
+  if (!document) return undefined;
+  const body = new FormData();
+  if (document.name) body.append('fileName', document.name);
+  body.append('file', { uri: document.uri, name: 'upload', type: 'application/octet-stream' });
+  return body;
+}

@@ -13,6 +13,8 @@ import { Screen } from '../../../layout/Screen';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { PpeQuery, PpeType } from '../../../services/ppe';
 import { buildOptions } from '../../../utils/options';
+import { ImportButton } from '../../imports/components/ImportButton';
+import { useImportAction } from '../../imports/useImportAction';
 import { ScanButton } from '../../labels/components/ScanButton';
 import { ItemList, SetList } from './InventoryLists';
 import { ViewChips, type InventoryView } from './ViewChips';
@@ -20,6 +22,7 @@ import { ViewChips, type InventoryView } from './ViewChips';
 /** The department's PPE, for officers and administrators. */
 export function Inventory(): ReactNode {
   const { t } = useTranslation();
+  const importAction = useImportAction('ppe');
   const navigation = useAppNavigation();
   const stationOptions = useStationOptions();
   const { stationId, setStationId } = useStationFilter();
@@ -38,6 +41,7 @@ export function Inventory(): ReactNode {
       title={t(`ppe.empty.${emptyKey}.title`)}
       message={t(`ppe.empty.${emptyKey}.message`)}
       action={isFirstUse ? { label: t('ppe.addFirst'), icon: 'plus', onPress: addItem } : undefined}
+      secondaryAction={isFirstUse ? importAction : undefined}
     />
   );
 
@@ -67,6 +71,7 @@ export function Inventory(): ReactNode {
             label={t('ppe.retirements.title')}
             onPress={() => navigation.navigate('PpeRetirements')}
           />
+          <ImportButton entityType="ppe" />
           <ScanButton />
         </>
       }

@@ -7,6 +7,7 @@ import { useMembership } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { BuildingQuery } from '../../../services/buildings';
 import { canEditPrevention } from '../../../utils/preventionPermissions';
+import { useImportAction } from '../../imports/useImportAction';
 import { BuildingRow } from './BuildingRow';
 
 interface BuildingListProps {
@@ -16,6 +17,7 @@ interface BuildingListProps {
 
 export function BuildingList({ filters, showsDueOnly }: BuildingListProps): ReactNode {
   const { t } = useTranslation();
+  const importAction = useImportAction('building');
   const navigation = useAppNavigation();
   const canEdit = canEditPrevention(useMembership().member);
   const query = useBuildings({ ...filters, due: showsDueOnly ? 'true' : undefined });
@@ -42,6 +44,7 @@ export function BuildingList({ filters, showsDueOnly }: BuildingListProps): Reac
             title={t('prevention.buildings.emptyTitle')}
             message={t('prevention.buildings.emptyMessage')}
             action={canEdit ? addAction : undefined}
+            secondaryAction={importAction}
           />
         )
       }

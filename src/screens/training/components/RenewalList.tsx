@@ -4,11 +4,13 @@ import { EmptyState } from '../../../components/EmptyState';
 import { QueryList } from '../../../components/QueryList';
 import { useCertifications } from '../../../hooks/certifications';
 import { useStationFilter } from '../../../hooks/useStationFilter';
+import { useImportAction } from '../../imports/useImportAction';
 import { useTrainingActions } from '../useTrainingActions';
 import { CertificationRow } from './CertificationRow';
 
 export function RenewalList(): ReactNode {
   const { t } = useTranslation();
+  const importAction = useImportAction('certification');
   const { stationId } = useStationFilter();
   const certifications = useCertifications({ stationId, needsRenewal: 'true' });
   const { addCertification } = useTrainingActions();
@@ -21,7 +23,8 @@ export function RenewalList(): ReactNode {
           icon="certificate-outline"
           title={t('training.renewals.emptyTitle')}
           message={t('training.renewals.emptyMessage')}
-          secondaryAction={addCertification}
+          action={addCertification}
+          secondaryAction={importAction}
         />
       }
       getGroupTitle={({ alertThresholdDays: days }) =>

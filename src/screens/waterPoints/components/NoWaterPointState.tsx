@@ -4,9 +4,11 @@ import { EmptyState } from '../../../components/EmptyState';
 import { useMembership } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { canEditPrevention } from '../../../utils/preventionPermissions';
+import { useImportAction } from '../../imports/useImportAction';
 
 export function NoWaterPointState(): ReactNode {
   const { t } = useTranslation();
+  const importAction = useImportAction('water_point');
   const navigation = useAppNavigation();
   const canEdit = canEditPrevention(useMembership().member);
   const addAction = {
@@ -19,6 +21,7 @@ export function NoWaterPointState(): ReactNode {
       title={t('waterPoints.emptyTitle')}
       message={t('waterPoints.emptyMessage')}
       action={canEdit ? addAction : undefined}
+      secondaryAction={importAction}
     />
   );
 }

@@ -1,0 +1,1 @@
+export const FIRST_SCHEDULE_NAMES = { fr: 'Entretien préventif', en: 'Preventive maintenance' };

@@ -1,0 +1,71 @@
+import type { Labels } from '../entities/definition.ts';
+import type { Answers } from '../schemas.ts';
+import { buildKey } from './text.ts';
+
+export type UnitKey = 'flowUnit' | 'volumeUnit';
+
+interface Unit<Value = string> {
+  value: Value;
+  labels: Labels;
+  /** Converts to litres per minute, or to litres. */
+  factor: number;
+  /** Matches a header that names this unit. "gpm" and "gallons" alone name none. */
+  headerPattern: RegExp;
+}
+
+const US_GALLON = { factor: 3.785411784, headerPattern: /\bus(gpm|gal)?\b/ };
+const IMPERIAL_GALLON = {
+  factor: 4.54609,
+  headerPattern: /\b(imp|imperial|imperiaux|igpm|gipm)\b/,
+};
+
+export const UNITS: { [Key in UnitKey]: Unit<Answers[Key]>[] } = {
+  flowUnit: [
+    {
+      value: 'lpm',
+      labels: { fr: 'Litres par minute', en: 'Litres per minute' },
+      factor: 1,
+      headerPattern: /lpm\b|\b(l|litres?) ?(par |per )?min/,
+    },
+    {
+      value: 'lps',
+      labels: { fr: 'Litres par seconde', en: 'Litres per second' },
+      factor: 60,
+      headerPattern: /lps\b|\bl s(ec)?\b/,
+    },
+    {
+      value: 'us_gpm',
+      labels: { fr: 'Gallons US par minute', en: 'US gallons per minute' },
+      ...US_GALLON,
+    },
+    {
+      value: 'imperial_gpm',
+      labels: { fr: 'Gallons impériaux par minute', en: 'Imperial gallons per minute' },
+      ...IMPERIAL_GALLON,
+    },
+  ],
+  volumeUnit: [
+    {
+      value: 'litre',
+      labels: { fr: 'Litres', en: 'Litres' },
+      factor: 1,
+      headerPattern: /\bl$|lit(re|er)s?$/,
+    },
+    {
+      value: 'cubic_metre',
+      labels: { fr: 'Mètres cubes', en: 'Cubic metres' },
+      factor: 1000,
+      headerPattern: /\bm3$/,
+    },
+    { value: 'us_gallon', labels: { fr: 'Gallons US', en: 'US gallons' }, ...US_GALLON },
+    {
+      value: 'imperial_gallon',
+      labels: { fr: 'Gallons impériaux', en: 'Imperial gallons' },
+      ...IMPERIAL_GALLON,
+    },
+  ],
+};
+
+export function findHeaderUnit(unitKey: UnitKey, header: string): Unit | undefined {
+  return UNITS[unitKey].find(({ headerPattern }) => headerPattern.test(buildKey(header)));
+}

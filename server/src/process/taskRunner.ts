@@ -1,0 +1,72 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import { ApiError } from '../http/errors.ts';
+import { createConcurrencyLimit } from './concurrencyLimit.ts';
+import type { Task, TaskHandlers, TaskReply } from './serveTasks.ts';
+
+const TASK_TIMEOUT_MS = 60_000;
+const IDLE_TIMEOUT_MS = 30_000;
+const MAX_HEAP_MEGABYTES = 1536;
+
+/** The child process was ended by a signal, as it is when a task exceeds its time or memory. */
+export class TaskKilledError extends Error {}
+
+type TaskRunner<Handlers extends TaskHandlers> = <Name extends keyof Handlers & string>(
+  name: Name,
+  input: Parameters<Handlers[Name]>[0],
+) => Promise<Awaited<ReturnType<Handlers[Name]>>>;
+
+function startProcess(entryUrl: URL): ChildProcess {
+  const child = fork(entryUrl, {
+    serialization: 'advanced',
+    execArgv: [...process.execArgv, `--max-old-space-size=${MAX_HEAP_MEGABYTES}`],
+  });
+  // It does not delay a shutdown, and exits by itself when the channel closes.
+  child.unref();
+  child.channel?.unref();
+  return child;
+}
+
+function sendTask(child: ChildProcess, task: Task): Promise<TaskReply> {
+  return new Promise<TaskReply>((resolve, reject) => {
+    child.on('message', resolve);
+    child.on('error', reject);
+    child.on('exit', (code, signal) => {
+      const message = `The child process exited with ${signal ?? code} during task ${task.name}`;
+      reject(signal ? new TaskKilledError(message) : new Error(message));
+    });
+    child.send(task);
+  }).finally(() => {
+    for (const event of ['message', 'error', 'exit']) child.removeAllListeners(event);
+  });
+}
+
+/**
+ * Runs tasks one at a time in a child process whose entry point calls `serveTasks`.
+ * The process outlives a task, because tasks come in bursts and it is slow to start.
+ */
+export function createTaskRunner<Handlers extends TaskHandlers>(
+  entryUrl: URL,
+): TaskRunner<Handlers> {
+  const runExclusively = createConcurrencyLimit(1);
+  let child: ChildProcess | undefined;
+  let killTimer: NodeJS.Timeout | undefined;
+
+  function scheduleKill(delayMs: number): void {
+    clearTimeout(killTimer);
+    killTimer = setTimeout(() => child?.kill('SIGKILL'), delayMs).unref();
+  }
+
+  function runTask(task: Task): Promise<TaskReply> {
+    if (!child?.connected || child.killed) child = startProcess(entryUrl);
+    scheduleKill(TASK_TIMEOUT_MS);
+    return sendTask(child, task).finally(() => scheduleKill(IDLE_TIMEOUT_MS));
+  }
+
+  return async <Result>(name: string, input: unknown): Promise<Result> => {
+    const reply = await runExclusively(() => runTask({ name, input }));
+    if ('result' in reply) return reply.result as Result;
+    if ('error' in reply) throw reply.error;
+    const { status, code, message, parameters } = reply.refusal;
+    throw new ApiError(status, code, message, parameters);
+  };
+}
