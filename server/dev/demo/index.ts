@@ -10,6 +10,7 @@ import { seedAvailability } from './availability.ts';
 import { seedBuildings } from './buildings.ts';
 import { switchActor, type DemoDepartment } from './demoDepartment.ts';
 import { DEMO_EMAILS, seedPersonnel } from './personnel.ts';
+import { seedPlanning } from './planning.ts';
 import { seedPpe } from './ppe.ts';
 import { seedReplacements } from './replacements.ts';
 import { seedShifts } from './shifts.ts';
@@ -20,6 +21,7 @@ import { seedWaterPoints } from './waterPoints.ts';
 const AREA_SEEDS: ((demo: DemoDepartment) => Promise<void>)[] = [
   seedAvailability,
   seedShifts,
+  seedPlanning,
   seedTraining,
   seedReplacements,
   seedAssets,

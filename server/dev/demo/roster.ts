@@ -14,7 +14,7 @@ export interface DemoShift {
   /** Days after today. */
   dayOffset: number;
   isNight: boolean;
-  row: Omit<ShiftRecord, 'departmentId' | 'version'>;
+  row: Omit<ShiftRecord, 'departmentId' | 'version' | 'blockId' | 'teamId' | 'planningRunId'>;
   slots: DemoSlot[];
 }
 

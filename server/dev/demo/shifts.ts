@@ -1,21 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import type { MemberContext } from '../../src/context.ts';
 import { resolveAvailability } from '../../src/modules/availability/service.ts';
+import { createRotation } from '../../src/modules/rotations/service.ts';
 import {
   getPublishedStatus,
   scheduleCompletion,
 } from '../../src/modules/shifts/completionService.ts';
-import { resolveShiftRange } from '../../src/modules/shifts/shiftTimes.ts';
+import { getTemplateTimes, resolveShiftRange } from '../../src/modules/shifts/shiftTimes.ts';
+import { listSlotSkills } from '../../src/modules/shifts/slotService.ts';
 import type { ShiftTemplate } from '../../src/modules/shiftTemplates/schemas.ts';
 import { createShiftTemplate } from '../../src/modules/shiftTemplates/service.ts';
 import { addDays, getWeekday } from '../../src/time/calendarDate.ts';
 import { getToday } from '../../src/time/today.ts';
-import { addWallClockMinutes, resolveDateRange } from '../../src/time/zonedTime.ts';
+import { resolveDateRange } from '../../src/time/zonedTime.ts';
 import { pickItem, type DemoDepartment } from './demoDepartment.ts';
 import { buildRoster, type DemoShift } from './roster.ts';
 
 const FIRST_DAY_OFFSET = -35;
-const LAST_DAY_OFFSET = 21;
+export const LAST_DAY_OFFSET = 21;
+/** From this day, teams take the on-call duty of the first and third stations. */
+export const FIRST_TEAM_DAY_OFFSET = 11;
 const DURATION_HOURS = 12;
 
 const DAY = { name: 'Jour', startTime: '06:00' };
@@ -39,18 +43,28 @@ function buildShift(context: MemberContext, template: ShiftTemplate, dayOffset: 
   const { stationId, name, type, startTime } = template;
   const id = randomUUID();
   const date = addDays(getToday(context), dayOffset);
-  const start = `${date}T${startTime}`;
-  const end = addWallClockMinutes(start, DURATION_HOURS * 60);
-  const range = resolveShiftRange({ start, end }, context.department.timeZone);
+  const range = resolveShiftRange(getTemplateTimes(template, date), context.department.timeZone);
   const status = getPublishedStatus(range.end, context.now);
   return {
     date,
     dayOffset,
     isNight: startTime === NIGHT.startTime,
-    row: { ...range, id, stationId, name, type, status, templateId: template.id },
-    slots: template.requiredSkills
-      .flatMap(({ skill, count }) => Array.from({ length: count }, () => skill))
-      .map((skill, position) => ({ id: randomUUID(), shiftId: id, skill, position })),
+    row: {
+      ...range,
+      id,
+      stationId,
+      name,
+      type,
+      status,
+      templateId: template.id,
+      templateDate: date,
+    },
+    slots: listSlotSkills(template.requiredSkills).map((skill, position) => ({
+      id: randomUUID(),
+      shiftId: id,
+      skill,
+      position,
+    })),
   };
 }
 
@@ -67,7 +81,16 @@ async function buildShifts({ context, stations }: DemoDepartment): Promise<DemoS
         { skill: 'firefighter_1', count: stationIndex === 0 ? 2 : 1 },
       ],
     });
-    for (let dayOffset = FIRST_DAY_OFFSET; dayOffset <= LAST_DAY_OFFSET; dayOffset += 1) {
+    const passesToTeams = fields.type === 'on_call' && stationIndex !== 1;
+    if (!passesToTeams) {
+      await createRotation(context, {
+        pattern: 'weekly',
+        templateIds: [template.id],
+        weekdays: [...weekdays],
+      });
+    }
+    const lastDayOffset = passesToTeams ? FIRST_TEAM_DAY_OFFSET - 1 : LAST_DAY_OFFSET;
+    for (let dayOffset = FIRST_DAY_OFFSET; dayOffset <= lastDayOffset; dayOffset += 1) {
       const shift = buildShift(context, template, dayOffset);
       if (weekdays.includes(getWeekday(shift.date))) shifts.push(shift);
     }

@@ -21,15 +21,18 @@ import { memberDocumentsModule } from './memberDocuments/index.ts';
 import { membersModule } from './members/index.ts';
 import type { Module } from './module.ts';
 import { offboardingModule } from './offboarding/index.ts';
+import { planningModule } from './planning/index.ts';
 import { ppeModule } from './ppe/index.ts';
 import { ranksModule } from './ranks/index.ts';
 import { replacementsModule } from './replacements/index.ts';
 import { reportsModule } from './reports/index.ts';
 import { responsePlansModule } from './responsePlans/index.ts';
+import { rotationsModule } from './rotations/index.ts';
 import { shiftTemplatesModule } from './shiftTemplates/index.ts';
 import { shiftsModule } from './shifts/index.ts';
 import { skillsModule } from './skills/index.ts';
 import { stationsModule } from './stations/index.ts';
+import { teamsModule } from './teams/index.ts';
 import { tilesModule } from './tiles/index.ts';
 import { trainingModule } from './training/index.ts';
 import { waterPointsModule } from './waterPoints/index.ts';
@@ -49,6 +52,9 @@ const areaModules: Module[] = [
   shiftTemplatesModule,
   shiftsModule,
   assignmentsModule,
+  teamsModule,
+  rotationsModule,
+  planningModule,
   availabilityModule,
   eligibilityModule,
   replacementsModule,

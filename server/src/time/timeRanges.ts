@@ -1,12 +1,17 @@
 import type { TimeRange } from './duration.ts';
 
 export function rangesOverlap(first: TimeRange, second: TimeRange): boolean {
-  return first.start < second.end && second.start < first.end;
+  return (
+    first.start.getTime() < second.end.getTime() && second.start.getTime() < first.end.getTime()
+  );
 }
 
 /** True when one of `ranges`, which must be merged, contains all of `target`. */
 export function isRangeCovered(target: TimeRange, ranges: TimeRange[]): boolean {
-  return ranges.some(({ start, end }) => start <= target.start && target.end <= end);
+  return ranges.some(
+    ({ start, end }) =>
+      start.getTime() <= target.start.getTime() && target.end.getTime() <= end.getTime(),
+  );
 }
 
 /** The part of `range` inside `bounds`, which it must overlap. */
@@ -26,6 +31,14 @@ export function mergeRanges(ranges: TimeRange[]): TimeRange[] {
     else if (end > previous.end) previous.end = end;
   }
   return merged;
+}
+
+/** The shortest range that contains all of `ranges`, which must not be empty. */
+export function getEnclosingRange(ranges: TimeRange[]): TimeRange {
+  return {
+    start: new Date(Math.min(...ranges.map(({ start }) => start.getTime()))),
+    end: new Date(Math.max(...ranges.map(({ end }) => end.getTime()))),
+  };
 }
 
 function subtractRange(range: TimeRange, removed: TimeRange): TimeRange[] {

@@ -1,5 +1,6 @@
 import { assetAlertKinds } from '../assets/alertKinds.ts';
 import { certificationAlertKinds } from '../certifications/alertKinds.ts';
+import { planningAlertKinds } from '../planning/alertKinds.ts';
 import { ppeAlertKinds } from '../ppe/alertKinds.ts';
 import { replacementAlertKinds } from '../replacements/alertKinds.ts';
 import { shiftAlertKinds } from '../shifts/alertKinds.ts';
@@ -9,6 +10,7 @@ import type { AlertKind } from './alertKind.ts';
 const alertKinds: AlertKind[] = [
   ...assetAlertKinds,
   ...certificationAlertKinds,
+  ...planningAlertKinds,
   ...ppeAlertKinds,
   ...replacementAlertKinds,
   ...shiftAlertKinds,

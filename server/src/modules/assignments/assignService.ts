@@ -1,6 +1,7 @@
 import type { MemberContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
-import { checkEligibility, listVacantRanges } from '../eligibility/service.ts';
+import { getEnclosingRange } from '../../time/timeRanges.ts';
+import { checkEligibility } from '../eligibility/service.ts';
 import type { Member } from '../members/schemas.ts';
 import { getMember, lockMembers } from '../members/service.ts';
 import { handleSlotAssigned } from '../replacements/lifecycleService.ts';
@@ -8,9 +9,10 @@ import { SHIFT_ASSIGNED } from '../shifts/alertKinds.ts';
 import { alertCrew } from '../shifts/alertService.ts';
 import { lockShiftForEdit } from '../shifts/permissions.ts';
 import type { Shift, Slot } from '../shifts/schemas.ts';
+import { listFirstVacancyParts } from './blockService.ts';
 import { getVisibleAssignment } from './readService.ts';
 import type { CreatedAssignment, NewAssignment } from './schemas.ts';
-import { createAssignment, isActiveAssignment } from './service.ts';
+import { createAssignment } from './service.ts';
 
 function findVacantSlot(
   shift: Shift,
@@ -40,24 +42,23 @@ export async function assignMember(
   if (!member.active) throw new ApiError(409, 'member_inactive', `Member ${memberId} is inactive`);
 
   const slot = findVacantSlot(shift, member, input);
-  const activeAssignments = shift.assignments.filter(isActiveAssignment);
-  const range = slot && listVacantRanges(shift, slot.id, activeAssignments)[0];
-  if (!slot || !range) {
+  const parts = slot ? await listFirstVacancyParts(context, shift, slot.id) : [];
+  const ownPart = parts.find(part => part.shiftId === shiftId);
+  if (!slot || !ownPart) {
     throw new ApiError(409, 'slot_filled', `Shift ${shiftId} has no matching vacant slot`);
   }
 
+  const range = getEnclosingRange(parts);
   const opening = { ...range, stationId: shift.stationId, type: shift.type, skill: slot.skill };
   const { reasons: warnings } = await checkEligibility(context, memberId, opening);
   const status = shift.status === 'completed' ? 'worked' : 'assigned';
-  const assignment = await createAssignment(context, {
-    ...range,
-    shiftId,
-    slotId: slot.id,
-    memberId,
-    status,
-  });
+  const assignment = await createAssignment(context, { ...ownPart, memberId, status });
+  const linkedAssignments = [];
+  for (const part of parts.filter(other => other !== ownPart)) {
+    linkedAssignments.push(await createAssignment(context, { ...part, memberId, status }));
+  }
 
-  await handleSlotAssigned(context, assignment);
+  await handleSlotAssigned(context, assignment, ...linkedAssignments);
   await alertCrew(context, SHIFT_ASSIGNED, { ...shift, ...range }, [assignment]);
   return { ...(await getVisibleAssignment(context, shift, assignment.id)), warnings };
 }

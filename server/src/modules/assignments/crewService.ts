@@ -4,7 +4,7 @@ import { ApiError } from '../../http/errors.ts';
 import type { TimeRange } from '../../time/duration.ts';
 import { lockMembers } from '../members/service.ts';
 import { handleAssignmentsCancelled } from '../replacements/lifecycleService.ts';
-import { lockShift } from '../shifts/service.ts';
+import { lockShifts } from '../shifts/service.ts';
 import {
   selectFutureAssignments,
   selectOverlappingMember,
@@ -82,7 +82,7 @@ export async function vacateFutureAssignments(
 ): Promise<number> {
   const { db, now } = context;
   const shiftIds = (await selectFutureAssignments(db, memberId, now)).map(({ shiftId }) => shiftId);
-  for (const shiftId of shiftIds.sort()) await lockShift(context, shiftId);
+  await lockShifts(context, shiftIds);
   await lockMembers(context, [memberId]);
 
   const assignments = await selectFutureAssignments(db, memberId, now);

@@ -1,5 +1,6 @@
 import type { MemberContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
+import { getEnclosingRange } from '../../time/timeRanges.ts';
 import { lockMembers } from '../members/service.ts';
 import {
   handleAssignmentsCancelled,
@@ -9,6 +10,7 @@ import { SHIFT_UNASSIGNED } from '../shifts/alertKinds.ts';
 import { alertCrew } from '../shifts/alertService.ts';
 import { lockShiftForEdit } from '../shifts/permissions.ts';
 import type { Shift } from '../shifts/schemas.ts';
+import { listLinkedAssignments } from './blockService.ts';
 import { cancelAssignments } from './crewService.ts';
 import { updateAssignmentRow, type AssignmentRecord } from './queries.ts';
 import { getVisibleAssignment } from './readService.ts';
@@ -63,8 +65,9 @@ export async function updateAssignment(
   }
 
   if (changes.status === 'cancelled') {
-    await cancelAssignments(context, [assignment]);
-    await alertCrew(context, SHIFT_UNASSIGNED, shift, [assignment]);
+    const linked = await listLinkedAssignments(context, shift, assignment);
+    await cancelAssignments(context, linked);
+    await alertCrew(context, SHIFT_UNASSIGNED, { ...shift, ...getEnclosingRange(linked) }, linked);
   } else {
     await recordAttendance(context, shift, assignment, changes);
   }

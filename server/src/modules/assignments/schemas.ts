@@ -23,6 +23,10 @@ export const assignmentSchema = z
     start: instantSchema,
     end: instantSchema,
     isReplacement: z.boolean(),
+    blockRange: z
+      .object({ start: instantSchema, end: instantSchema })
+      .optional()
+      .describe('In an on-call block, the range that the member holds without interruption'),
     hoursWorked: z.number().nullish().describe('Private. Null while the status is assigned'),
     overrideHours: z.number().nullish().describe('Private'),
     overrideReason: z.string().nullish().describe('Private'),

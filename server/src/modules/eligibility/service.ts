@@ -1,8 +1,8 @@
 import type { DepartmentContext, MemberContext } from '../../context.ts';
 import { requireFound } from '../../http/errors.ts';
 import type { TimeRange } from '../../time/duration.ts';
-import { subtractRanges } from '../../time/timeRanges.ts';
-import { listActiveAssignments } from '../assignments/service.ts';
+import { getEnclosingRange, subtractRanges } from '../../time/timeRanges.ts';
+import { listFirstVacancyParts } from '../assignments/blockService.ts';
 import { assertCanManageStation } from '../auth/permissions.ts';
 import { getShift, getSlot, type ShiftRecord } from '../shifts/service.ts';
 import {
@@ -55,8 +55,8 @@ export async function findSlotCandidates(
   const { shiftId, skill } = await getSlot(context, slotId);
   const shift = await getShift(context, shiftId);
   assertCanManageStation(context.actor, shift.stationId);
-  const assignments = await listActiveAssignments(context, shiftId);
-  const { start, end } = listVacantRanges(shift, slotId, assignments)[0] ?? shift;
+  const parts = await listFirstVacancyParts(context, shift, slotId);
+  const { start, end } = parts.length > 0 ? getEnclosingRange(parts) : shift;
   const stationId = allStations ? null : shift.stationId;
   const opening = { start, end, skill, stationId, type: shift.type };
   return redactEvaluation(context.actor, await findCandidates(context, opening));

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Language } from '../../db/schema.generated.ts';
-import { formatDay, formatTime } from '../../time/formatting.ts';
+import { formatDay, formatEndTime, formatTime } from '../../time/formatting.ts';
 import { defineAlertKind, type AlertKind, type AlertText } from '../alerts/alertKind.ts';
 
 /** `start` and `end` are local date-times. The request's reason is never a parameter. */
@@ -23,7 +23,7 @@ function defineReplacementAlertKind(
 ): ReplacementAlertKind {
   function renderText(parameters: AlertParameters, language: Language): AlertText {
     const { stationName, start, end, filledByName } = parameters;
-    const times = [start, end].map(time => formatTime(time, language));
+    const times = [formatTime(start, language), formatEndTime(start, end, language)];
     const period = `${formatDay(start, language)}, ${times.join(RANGE_SEPARATORS[language])}`;
     return {
       title: titles[language],

@@ -1,5 +1,6 @@
 import type { MemberContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
+import { getEnclosingRange, mergeRanges } from '../../time/timeRanges.ts';
 import { listActiveAssignments } from '../assignments/service.ts';
 import { evaluateCandidates } from '../eligibility/evaluation.ts';
 import { listVacantRanges } from '../eligibility/service.ts';
@@ -7,26 +8,42 @@ import { loadEligibilitySnapshot } from '../eligibility/snapshot.ts';
 import { getShift, getSlot, lockShift, type ShiftRecord } from '../shifts/service.ts';
 import { takeRequest } from './fillService.ts';
 import { insertRequest, selectRequests, type RequestRecord } from './queries.ts';
-import { getRequest, isActiveRequest } from './requestService.ts';
+import { getRequest } from './requestService.ts';
 import type { Replacement, ShiftReplacements } from './schemas.ts';
 import { findReplacements, getReplacement } from './service.ts';
 import { selectShiftSlots } from './slotQueries.ts';
-import { assertConfirmedShift, assertFutureStart } from './targetService.ts';
+import {
+  assertConfirmedShift,
+  assertFutureStart,
+  findActiveRequest,
+  findStartingTarget,
+  listTargetParts,
+  type TargetPart,
+} from './targetService.ts';
 
-type Vacancy = Omit<ShiftReplacements['vacancies'][number], 'isClaimable'>;
+interface Vacancy extends Omit<ShiftReplacements['vacancies'][number], 'isClaimable'> {
+  parts: TargetPart[];
+  request: RequestRecord | undefined;
+}
 
 /** Per slot: the range that an officer offered, or else the first vacancy that has not ended. */
 async function listVacancies(context: MemberContext, shift: ShiftRecord): Promise<Vacancy[]> {
   const { db, now } = context;
   const assignments = await listActiveAssignments(context, shift.id);
-  const requests = await selectRequests(db, { shiftId: shift.id, active: true });
-  return (await selectShiftSlots(db, shift.id)).flatMap(({ id: slotId, skill }) => {
-    const range = [
-      ...requests.filter(request => request.slotId === slotId && !request.assignmentId),
-      ...listVacantRanges(shift, slotId, assignments),
-    ].find(({ end }) => end > now);
-    return range ? [{ slotId, skill, start: range.start, end: range.end }] : [];
-  });
+  const vacancies: Vacancy[] = [];
+  for (const { id: slotId, skill } of await selectShiftSlots(db, shift.id)) {
+    if (listVacantRanges(shift, slotId, assignments).length === 0) continue;
+    const parts = await listTargetParts(context, shift, {
+      shiftId: shift.id,
+      slotId,
+      assignmentId: null,
+    });
+    const request = await findActiveRequest(context, parts);
+    const range = request ?? mergeRanges(parts).find(({ end }) => end > now);
+    if (range)
+      vacancies.push({ slotId, skill, start: range.start, end: range.end, parts, request });
+  }
+  return vacancies;
 }
 
 async function evaluateVacancies(
@@ -36,7 +53,8 @@ async function evaluateVacancies(
   const vacancies = shift.status === 'confirmed' ? await listVacancies(context, shift) : [];
   if (vacancies.length === 0) return [];
   const { stationId, type } = shift;
-  const snapshot = await loadEligibilitySnapshot(context, shift, { ids: [context.actor.id] });
+  const period = getEnclosingRange(vacancies);
+  const snapshot = await loadEligibilitySnapshot(context, period, { ids: [context.actor.id] });
   return vacancies.map(vacancy => {
     const { eligible } = evaluateCandidates(snapshot, { ...vacancy, stationId, type });
     return { ...vacancy, isClaimable: vacancy.start > context.now && eligible.length > 0 };
@@ -56,10 +74,15 @@ export async function getShiftReplacements(
 
 async function createClaimRequest(
   context: MemberContext,
-  shiftId: string,
-  { slotId, start, end }: Vacancy,
+  { parts, start, end }: Vacancy,
 ): Promise<RequestRecord> {
-  const row = { shiftId, slotId, start, end, deadline: start, requesterId: context.actor.id };
+  const row = {
+    ...findStartingTarget(parts, start),
+    start,
+    end,
+    deadline: start,
+    requesterId: context.actor.id,
+  };
   const { id } = await insertRequest(context.db, row);
   return getRequest(context, id);
 }
@@ -69,10 +92,10 @@ export async function claimSlot(context: MemberContext, slotId: string): Promise
   const { shiftId } = await getSlot(context, slotId);
   const shift = await lockShift(context, shiftId);
   assertConfirmedShift(shift);
-  const slotRequests = await selectRequests(context.db, { shiftId, slotIds: [slotId] });
   const vacancy = (await listVacancies(context, shift)).find(other => other.slotId === slotId);
 
   if (!vacancy) {
+    const slotRequests = await selectRequests(context.db, { shiftId, slotIds: [slotId] });
     const assignments = await listActiveAssignments(context, shiftId);
     const ownAssignment = assignments.find(({ memberId }) => memberId === context.actor.id);
     const ownClaim = slotRequests.find(other => other.fillingAssignmentId === ownAssignment?.id);
@@ -81,9 +104,7 @@ export async function claimSlot(context: MemberContext, slotId: string): Promise
   }
 
   assertFutureStart(vacancy.start, context.now);
-  const request =
-    slotRequests.find(other => isActiveRequest(other) && !other.assignmentId) ??
-    (await createClaimRequest(context, shiftId, vacancy));
+  const request = vacancy.request ?? (await createClaimRequest(context, vacancy));
   await takeRequest(context, request, 'claimed');
   return getReplacement(context, request.id);
 }

@@ -2,7 +2,7 @@ import type { DepartmentContext, MemberContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import type { TimeRange } from '../../time/duration.ts';
-import { isRangeCovered } from '../../time/timeRanges.ts';
+import { isRangeCovered, mergeRanges } from '../../time/timeRanges.ts';
 import { resolveInstant } from '../../time/zonedTime.ts';
 import { getAssignment } from '../assignments/service.ts';
 import { assertCanManageStation, canManageStation } from '../auth/permissions.ts';
@@ -13,14 +13,16 @@ import { alertMembers, alertRequesterAndOfficers } from './alertService.ts';
 import { insertEvent } from './eventQueries.ts';
 import { ADVANCE_REQUEST_JOB } from './jobTypes.ts';
 import { advanceRequest } from './matchingService.ts';
-import { insertRequest, selectRequests, type RequestRecord } from './queries.ts';
+import { insertRequest, type RequestRecord } from './queries.ts';
 import { getRequest, toOpening } from './requestService.ts';
 import type { NewReplacement, Replacement } from './schemas.ts';
 import { getReplacement } from './service.ts';
 import {
   assertConfirmedShift,
   assertFutureStart,
-  listTargetRanges,
+  findActiveRequest,
+  findStartingTarget,
+  listTargetParts,
   type RequestTarget,
 } from './targetService.ts';
 import { getDefaultDeadline } from './timing.ts';
@@ -44,7 +46,7 @@ function resolvePeriod(
   input: NewReplacement,
   targetRanges: TimeRange[],
 ): TimeRange & { isPartial: boolean; deadline: Date } {
-  const [wholeRange] = targetRanges;
+  const wholeRange = targetRanges.find(range => range.end > now);
   if (!wholeRange) {
     throw new ApiError(409, 'nothing_to_replace', 'The assignment is inactive or the slot filled');
   }
@@ -91,13 +93,15 @@ export async function createReplacement(
   if (!isOwnAssignment) assertCanManageStation(actor, shift.stationId);
   assertConfirmedShift(shift);
 
-  const slotRequests = await selectRequests(db, { active: true, slotIds: [target.slotId] });
-  const existing = slotRequests.find(({ assignmentId }) => assignmentId === target.assignmentId);
+  const parts = await listTargetParts(context, shift, target);
+  const existing = await findActiveRequest(context, [target, ...parts]);
   if (existing) return getReplacement(context, existing.id);
 
+  const period = resolvePeriod(context, input, mergeRanges(parts));
   const { id } = await insertRequest(db, {
-    ...target,
-    ...resolvePeriod(context, input, await listTargetRanges(context, shift, target)),
+    ...findStartingTarget(parts, period.start),
+    ...period,
+    requesterId: target.requesterId,
     reason: input.reason,
     preferredMemberId: input.preferredMemberId,
     awaitingApproval:

@@ -74,6 +74,7 @@ export async function getReplacementDetail(
     ...toReplacement(actor, request),
     ...(await explainOwnPosition(context, request, offers, evaluation)),
     nextBatchAt: hasNextBatch ? nextBatchAt : null,
+    teamName: request.teamName,
     crewNames: await listCrewNames(context, request),
     timeline: events.map(event => toTimelineEvent(actor, request, event, offers)),
   };

@@ -1,5 +1,6 @@
 import type { DepartmentContext, MemberContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
+import { clipRange, rangesOverlap } from '../../time/timeRanges.ts';
 import { splitAssignment } from '../assignments/segmentService.ts';
 import {
   createAssignment,
@@ -9,16 +10,18 @@ import {
 } from '../assignments/service.ts';
 import { checkEligibility } from '../eligibility/service.ts';
 import { lockMembers } from '../members/service.ts';
+import { getShift } from '../shifts/service.ts';
 import { FILLED_ALERT } from './alertKinds.ts';
 import { alertRequesterAndOfficers } from './alertService.ts';
 import { enqueueRematch } from './jobTypes.ts';
 import { updateOfferAnswer } from './offerQueries.ts';
 import type { RequestRecord } from './queries.ts';
 import { closeRequest, getRequest, toOpening } from './requestService.ts';
+import { listTargetParts, type TargetPart } from './targetService.ts';
 
 async function createFillingAssignment(
   context: DepartmentContext,
-  { assignmentId, shiftId, slotId, start, end }: RequestRecord,
+  { assignmentId, shiftId, slotId, start, end }: TargetPart,
   memberId: string,
 ): Promise<AssignmentRecord> {
   if (!assignmentId) return createAssignment(context, { shiftId, slotId, memberId, start, end });
@@ -34,8 +37,16 @@ export async function fillRequest(
   memberId: string,
   outcome: 'accepted' | 'claimed' | 'assigned',
 ): Promise<RequestRecord> {
-  const assignment = await createFillingAssignment(context, request, memberId);
-  await closeRequest(context, request.id, outcome, assignment);
+  const parts = await listTargetParts(context, await getShift(context, request.shiftId), request);
+  const assignments = [];
+  for (const part of parts.filter(other => rangesOverlap(other, request))) {
+    const requestedPart = { ...part, ...clipRange(part, request) };
+    assignments.push(await createFillingAssignment(context, requestedPart, memberId));
+  }
+  if (assignments.length === 0) {
+    throw new ApiError(409, 'nothing_to_replace', `The target of request ${request.id} changed`);
+  }
+  await closeRequest(context, request.id, outcome, assignments[0]);
   const filledRequest = await getRequest(context, request.id);
   await alertRequesterAndOfficers(context, FILLED_ALERT, filledRequest, context.actor.id);
   await enqueueRematch(context);

@@ -46,11 +46,14 @@ export function handleAssignmentsCancelled(
 
 export async function handleSlotAssigned(
   context: DepartmentContext,
-  assignment: AssignmentRecord,
+  ...assignments: AssignmentRecord[]
 ): Promise<void> {
-  const requests = await selectRequests(context.db, { active: true, slotIds: [assignment.slotId] });
-  for (const { id } of requests.filter(request => rangesOverlap(request, assignment))) {
-    await closeRequest(context, id, 'assigned', assignment);
+  const slotIds = assignments.map(({ slotId }) => slotId);
+  for (const request of await selectRequests(context.db, { active: true, slotIds })) {
+    const assignment = assignments.find(
+      other => other.slotId === request.slotId && rangesOverlap(request, other),
+    );
+    if (assignment) await closeRequest(context, request.id, 'assigned', assignment);
   }
 }
 

@@ -16,12 +16,14 @@ import type {
   ReplacementStatus,
   ShiftType,
 } from '../../db/schema.generated.ts';
+import { isInBlockOf } from '../../db/shiftBlocks.ts';
 
 export const ACTIVE_STATUSES: ReplacementStatus[] = ['open', 'offered'];
 
 export interface RequestRecord extends Selectable<ReplacementRequests> {
   stationId: string;
   stationName: string;
+  teamName: string | null;
   shiftType: ShiftType;
   skill: string | null;
   requesterName: string;
@@ -35,6 +37,7 @@ export interface RequestFilter {
   id?: string;
   active?: boolean;
   status?: ReplacementStatus;
+  /** Also keeps the requests of the other segments of its on-call block. */
   shiftId?: string;
   slotIds?: string[];
   assignmentIds?: string[];
@@ -63,7 +66,7 @@ function buildFilteredQuery(db: Kysely<DB>, filter: RequestFilter): RequestQuery
     query = query.where('replacementRequests.status', active ? 'in' : 'not in', ACTIVE_STATUSES);
   }
   if (status) query = query.where('replacementRequests.status', '=', status);
-  if (shiftId) query = query.where('shiftId', '=', shiftId);
+  if (shiftId) query = query.where(isInBlockOf('shiftId', [shiftId]));
   if (slotIds) query = query.where(isAnyOf('slotId', slotIds));
   if (assignmentIds) query = query.where(isAnyOf('assignmentId', assignmentIds));
   if (recipientId) query = query.where(hasUnansweredOffer(recipientId));
@@ -86,6 +89,7 @@ function buildRecordQuery(db: Kysely<DB>, filter: RequestFilter): RequestQuery<R
       'shifts.stationId',
       'shifts.type as shiftType',
       sql<string>`(SELECT name FROM stations WHERE id = shifts.station_id)`.as('stationName'),
+      sql<string | null>`(SELECT name FROM teams WHERE id = shifts.team_id)`.as('teamName'),
       sql<string | null>`(SELECT skill FROM slots WHERE id = slot_id)`.as('skill'),
       sql<string>`(SELECT display_name FROM members WHERE id = requester_id)`.as('requesterName'),
       sql<string | null>`(SELECT display_name FROM members WHERE id = filled_by)`.as(

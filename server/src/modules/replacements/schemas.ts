@@ -87,6 +87,7 @@ const eventSchema = z
 export const replacementDetailSchema = z
   .object({
     ...replacementSchema.shape,
+    teamName: z.string().nullable(),
     crewNames: z.array(z.string()),
     nextBatchAt: instantSchema
       .nullable()

@@ -47,6 +47,14 @@ export async function updateTemplateRow(
   await db.updateTable('shiftTemplates').set(row).where('id', '=', id).execute();
 }
 
+export async function isTemplateInRotation(db: Kysely<DB>, id: string): Promise<boolean> {
+  const query = db
+    .selectFrom('rotationTemplates')
+    .select('rotationId')
+    .where('templateId', '=', id);
+  return (await query.executeTakeFirst()) !== undefined;
+}
+
 export async function deleteTemplateRow(db: Kysely<DB>, id: string): Promise<void> {
   await db.deleteFrom('shiftTemplates').where('id', '=', id).execute();
 }

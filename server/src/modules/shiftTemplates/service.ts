@@ -1,9 +1,10 @@
 import type { DepartmentContext, MemberContext } from '../../context.ts';
-import { requireFound } from '../../http/errors.ts';
+import { ApiError, requireFound } from '../../http/errors.ts';
 import { assertCanManageStation } from '../auth/permissions.ts';
 import {
   deleteTemplateRow,
   insertTemplate,
+  isTemplateInRotation,
   replaceTemplateSkills,
   selectTemplates,
   updateTemplateRow,
@@ -36,6 +37,12 @@ export async function createShiftTemplate(
   return getShiftTemplate(context, id);
 }
 
+async function assertNotInRotation({ db }: DepartmentContext, id: string): Promise<void> {
+  if (await isTemplateInRotation(db, id)) {
+    throw new ApiError(409, 'template_in_use', `Shift template ${id} belongs to a rotation`);
+  }
+}
+
 /** Shifts already created from the template do not change. */
 export async function updateShiftTemplate(
   context: MemberContext,
@@ -44,7 +51,10 @@ export async function updateShiftTemplate(
 ): Promise<ShiftTemplate> {
   const template = await getShiftTemplate(context, id);
   assertCanManageStation(context.actor, template.stationId);
-  if (fields.stationId) assertCanManageStation(context.actor, fields.stationId);
+  if (fields.stationId && fields.stationId !== template.stationId) {
+    assertCanManageStation(context.actor, fields.stationId);
+    await assertNotInRotation(context, id);
+  }
 
   const durationMinutes = Math.round((durationHours ?? template.durationHours) * 60);
   await updateTemplateRow(context.db, id, { ...fields, durationMinutes });
@@ -55,5 +65,6 @@ export async function updateShiftTemplate(
 export async function deleteShiftTemplate(context: MemberContext, id: string): Promise<void> {
   const template = await getShiftTemplate(context, id);
   assertCanManageStation(context.actor, template.stationId);
+  await assertNotInRotation(context, id);
   await deleteTemplateRow(context.db, id);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Language } from '../../db/schema.generated.ts';
-import { formatDay, formatTime } from '../../time/formatting.ts';
+import { formatDay, formatEndTime, formatTime } from '../../time/formatting.ts';
 import { defineAlertKind, type AlertKind } from '../alerts/alertKind.ts';
 
 /** `start` and `end` are wall-clock times. */
@@ -17,11 +17,11 @@ function defineShiftAlertKind(name: string, titles: Record<Language, string>): S
     text: {
       fr: ({ stationName, start, end }) => ({
         title: titles.fr,
-        body: `Le ${formatDay(start, 'fr')}, de ${formatTime(start, 'fr')} à ${formatTime(end, 'fr')} · ${stationName}`,
+        body: `Le ${formatDay(start, 'fr')}, de ${formatTime(start, 'fr')} à ${formatEndTime(start, end, 'fr')} · ${stationName}`,
       }),
       en: ({ stationName, start, end }) => ({
         title: titles.en,
-        body: `${formatDay(start, 'en')}, ${formatTime(start, 'en')} to ${formatTime(end, 'en')} · ${stationName}`,
+        body: `${formatDay(start, 'en')}, ${formatTime(start, 'en')} to ${formatEndTime(start, end, 'en')} · ${stationName}`,
       }),
     },
   });

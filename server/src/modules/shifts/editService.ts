@@ -1,5 +1,6 @@
 import type { MemberContext } from '../../context.ts';
-import { assertCurrentVersion } from '../../http/errors.ts';
+import { ApiError, assertCurrentVersion } from '../../http/errors.ts';
+import { getEnclosingRange } from '../../time/timeRanges.ts';
 import {
   cancelCrew,
   markCrewAsAssigned,
@@ -15,7 +16,7 @@ import { updateShiftRow } from './editQueries.ts';
 import { lockShiftForEdit } from './permissions.ts';
 import { getShiftDetail } from './readService.ts';
 import type { Shift, ShiftChanges } from './schemas.ts';
-import type { ShiftRecord } from './service.ts';
+import { lockShifts, type ShiftRecord } from './service.ts';
 import { resolveChangedRange } from './shiftTimes.ts';
 import { saveSlots } from './slotService.ts';
 
@@ -34,6 +35,10 @@ async function applyMove(
   previous: Shift,
   updated: ShiftRecord,
 ): Promise<void> {
+  if (updated.blockId) {
+    const detail = `The times, station and type of block ${updated.blockId} cannot change`;
+    throw new ApiError(409, 'block_not_movable', detail);
+  }
   await moveCrew(context, previous, updated);
   await handleShiftMoved(context, updated.id);
   if (previous.status !== 'planned') await alertCrew(context, SHIFT_MOVED, updated, previous.crew);
@@ -46,8 +51,6 @@ async function applyStatusChange(
 ): Promise<void> {
   if (updated.status === 'completed') await markCrewAsWorked(context, [updated.id]);
   if (previous.status === 'completed') await markCrewAsAssigned(context, updated.id);
-  if (previous.status === 'planned')
-    await alertCrew(context, SHIFT_ASSIGNED, updated, previous.crew);
 }
 
 async function editShift(
@@ -74,7 +77,16 @@ async function cancelShift(context: MemberContext, shift: Shift): Promise<void> 
   await updateShiftRow(context.db, shift.id, { status: 'cancelled' });
   await cancelCrew(context, shift.id);
   await handleShiftCancelled(context, shift.id);
-  await alertCrew(context, SHIFT_CANCELLED, shift, shift.crew);
+}
+
+/** `shift`, and the other segments of its block that have the same status. */
+async function listLinkedShifts(context: MemberContext, shift: Shift): Promise<Shift[]> {
+  if (!shift.block) return [shift];
+  const segments = [];
+  for (const { id, status } of await lockShifts(context, [shift.id])) {
+    if (status === shift.status) segments.push(await getShiftDetail(context, id));
+  }
+  return segments;
 }
 
 export async function updateShift(
@@ -84,7 +96,18 @@ export async function updateShift(
 ): Promise<Shift> {
   const shift = await lockShiftForEdit(context, id);
   assertCurrentVersion(shift.version, changes.version);
-  if (changes.status === 'cancelled') await cancelShift(context, shift);
-  else await editShift(context, shift, changes);
-  return getShiftDetail(context, id);
+  const segments = await listLinkedShifts(context, shift);
+  for (const segment of segments) {
+    if (changes.status === 'cancelled') await cancelShift(context, segment);
+    else await editShift(context, segment, changes);
+  }
+
+  const updated = await getShiftDetail(context, id);
+  const crew = segments.flatMap(segment => segment.crew);
+  if (updated.status === 'cancelled') {
+    await alertCrew(context, SHIFT_CANCELLED, { ...shift, ...getEnclosingRange(segments) }, crew);
+  } else if (shift.status === 'planned') {
+    await alertCrew(context, SHIFT_ASSIGNED, { ...updated, ...updated.block }, crew);
+  }
+  return updated;
 }

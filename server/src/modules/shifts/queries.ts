@@ -1,5 +1,6 @@
 import type { Kysely, Selectable } from 'kysely';
 import type { DB, Shifts, Slots } from '../../db/schema.generated.ts';
+import { isInBlockOf } from '../../db/shiftBlocks.ts';
 
 export type ShiftRecord = Selectable<Shifts>;
 export type SlotRecord = Selectable<Slots>;
@@ -8,13 +9,14 @@ export function selectShift(db: Kysely<DB>, id: string): Promise<ShiftRecord | u
   return db.selectFrom('shifts').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-export function lockShiftRow(db: Kysely<DB>, id: string): Promise<ShiftRecord | undefined> {
+export function lockShiftRows(db: Kysely<DB>, ids: string[]): Promise<ShiftRecord[]> {
   return db
     .selectFrom('shifts')
     .selectAll()
-    .where('id', '=', id)
+    .where(isInBlockOf('id', ids))
+    .orderBy('id')
     .forNoKeyUpdate()
-    .executeTakeFirst();
+    .execute();
 }
 
 export function selectSlot(db: Kysely<DB>, id: string): Promise<SlotRecord | undefined> {

@@ -3,6 +3,7 @@ import type { Page } from '../../db/pagination.ts';
 import { requireFound } from '../../http/errors.ts';
 import { convertMinutesToHours, getElapsedMinutes } from '../../time/duration.ts';
 import { resolveDateRange } from '../../time/zonedTime.ts';
+import { addBlockRanges } from '../assignments/blockService.ts';
 import { listVisibleAssignments } from '../assignments/readService.ts';
 import { OFFICER_ROLES } from '../auth/permissions.ts';
 import type {
@@ -60,11 +61,11 @@ export async function getShiftDetail(context: MemberContext, id: string): Promis
     ...toShiftSummary(shift, actor),
     durationHours: convertMinutesToHours(getElapsedMinutes(shift)),
     slots: shift.slots,
-    assignments: await listVisibleAssignments(context, shift),
+    assignments: await addBlockRanges(context, shift, await listVisibleAssignments(context, shift)),
   };
 }
 
-/** The member's next published shifts at any station, including one in progress. */
+/** The member's next published shifts at any station, including one in progress. A block counts once. */
 export async function getUpcomingShifts(
   context: MemberContext,
   memberId: string,

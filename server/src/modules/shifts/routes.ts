@@ -3,10 +3,11 @@ import { defineRoute, type Route } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { ALL_ROLES, OFFICER_ROLES } from '../auth/permissions.ts';
 import { getMember } from '../members/service.ts';
-import { createShift } from './createService.ts';
+import { createOnCallBlock, createShift } from './createService.ts';
 import { updateShift } from './editService.ts';
 import { getShiftDetail, getUpcomingShifts, listShifts } from './readService.ts';
 import {
+  newOnCallBlockSchema,
   newShiftSchema,
   shiftChangesSchema,
   shiftListQuerySchema,
@@ -34,6 +35,16 @@ export const shiftRoutes: Route[] = [
     status: 201,
     response: shiftSchema,
     handle: (context, { body }) => createShift(context, body),
+  }),
+  defineRoute({
+    operationId: 'createOnCallBlock',
+    method: 'post',
+    path: '/on-call-blocks',
+    roles: OFFICER_ROLES,
+    body: newOnCallBlockSchema,
+    status: 201,
+    response: shiftSchema,
+    handle: (context, { body }) => createOnCallBlock(context, body),
   }),
   defineRoute({
     operationId: 'getShift',

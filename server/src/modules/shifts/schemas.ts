@@ -34,10 +34,15 @@ export const shiftSummarySchema = z
     stationId: idSchema,
     templateId: idSchema.nullable(),
     name: z.string().nullable(),
+    teamName: z.string().nullable(),
     type: shiftTypeSchema,
     status: shiftStatusSchema,
     start: instantSchema,
     end: instantSchema,
+    block: z
+      .object({ start: instantSchema, end: instantSchema })
+      .nullable()
+      .describe('The multi-day on-call duty of which the shift is a segment'),
     version: versionSchema,
     requiredSkills: requiredSkillsSchema,
     missingSkills: requiredSkillsSchema.describe('The vacant slots, by skill'),
@@ -82,6 +87,10 @@ export const newShiftSchema = z
   .union([customShiftSchema, templateShiftSchema])
   .meta({ id: 'NewShift' });
 
+export const newOnCallBlockSchema = customShiftSchema
+  .omit({ type: true })
+  .meta({ id: 'NewOnCallBlock' });
+
 export const shiftChangesSchema = customShiftSchema
   .extend({
     date: calendarDateSchema.describe('Moves the shift to this date, at the same wall-clock times'),
@@ -107,5 +116,6 @@ export type UpcomingShifts = z.infer<typeof upcomingShiftsSchema>;
 export type CustomShift = z.infer<typeof customShiftSchema>;
 export type TemplateShift = z.infer<typeof templateShiftSchema>;
 export type NewShift = z.infer<typeof newShiftSchema>;
+export type NewOnCallBlock = z.infer<typeof newOnCallBlockSchema>;
 export type ShiftChanges = z.infer<typeof shiftChangesSchema>;
 export type ShiftListQuery = z.infer<typeof shiftListQuerySchema>;

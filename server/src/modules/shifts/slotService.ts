@@ -5,6 +5,11 @@ import { handleSlotsRemoved } from '../replacements/lifecycleService.ts';
 import { updateSlotsAsArchived, upsertSlots } from './editQueries.ts';
 import type { RequiredSkill, Shift } from './schemas.ts';
 
+/** One skill per slot, in position order. */
+export function listSlotSkills(requiredSkills: RequiredSkill[]): (string | null)[] {
+  return requiredSkills.flatMap(({ skill, count }) => Array.from({ length: count }, () => skill));
+}
+
 /** Expands `requiredSkills` into slots. Existing slots are reused, and only empty ones are removed. */
 export async function saveSlots(
   context: DepartmentContext,
@@ -16,12 +21,9 @@ export async function saveSlots(
     ...slots.filter(({ id }) => staffedIds.has(id)),
     ...slots.filter(({ id }) => !staffedIds.has(id)),
   ]);
-  const skills = requiredSkills.flatMap(({ skill, count }) =>
-    Array.from({ length: count }, () => skill),
-  );
 
   const rows = [];
-  for (const [position, skill] of skills.entries()) {
+  for (const [position, skill] of listSlotSkills(requiredSkills).entries()) {
     const existing = [...unusedSlots].find(slot => slot.skill === skill);
     if (existing) unusedSlots.delete(existing);
     rows.push({ id: existing?.id, shiftId, position, skill });

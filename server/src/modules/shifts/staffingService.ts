@@ -7,13 +7,18 @@ import {
   selectShiftPage,
   selectSlotStaffing,
   type ShiftFilter,
+  type ShiftRow,
   type SlotStaffingRow,
 } from './summaryQueries.ts';
 
-export type StaffedShift = ShiftRecord & Pick<ShiftSummary, 'crew'> & { slots: Slot[] };
+export type StaffedShift = ShiftRecord &
+  Pick<ShiftSummary, 'crew' | 'teamName' | 'block'> & { slots: Slot[] };
 
 /** A slot's active assignments never overlap, so it is filled when their durations add up. */
-function addStaffing(shift: ShiftRecord, rows: SlotStaffingRow[]): StaffedShift {
+function addStaffing(
+  { blockStart, blockEnd, ...shift }: ShiftRow,
+  rows: SlotStaffingRow[],
+): StaffedShift {
   const shiftMs = shift.end.getTime() - shift.start.getTime();
   const assignedMsBySlot = new Map<string, number>();
   const slots = new Map<string, Slot>();
@@ -24,7 +29,8 @@ function addStaffing(shift: ShiftRecord, rows: SlotStaffingRow[]): StaffedShift 
     slots.set(id, { id, skill, isFilled: totalMs === shiftMs });
     if (memberId && displayName) crew.set(memberId, { memberId, displayName });
   }
-  return { ...shift, slots: [...slots.values()], crew: [...crew.values()] };
+  const block = blockStart && blockEnd && { start: blockStart, end: blockEnd };
+  return { ...shift, block, slots: [...slots.values()], crew: [...crew.values()] };
 }
 
 export async function findStaffedShifts(

@@ -1,10 +1,17 @@
-import { sql, type Kysely, type SelectQueryBuilder } from 'kysely';
+import { sql, type Kysely, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { isAnyOf } from '../../db/expressions.ts';
 import { selectPage, type Page, type PageQuery } from '../../db/pagination.ts';
 import type { DB } from '../../db/schema.generated.ts';
 import { addMilliseconds, type TimeRange } from '../../time/duration.ts';
 import type { ShiftRecord } from './queries.ts';
 import { MAX_ELAPSED_SHIFT_MS } from './shiftTimes.ts';
+
+/** The block's bounds are null for a shift outside any block. */
+export interface ShiftRow extends ShiftRecord {
+  teamName: string | null;
+  blockStart: Date | null;
+  blockEnd: Date | null;
+}
 
 /** A slot with one of its active assignments. The last three fields are null for an empty slot. */
 export interface SlotStaffingRow {
@@ -23,6 +30,22 @@ export interface ShiftFilter {
   memberId?: string;
   startsWithin?: TimeRange;
   endsAfter?: Date;
+}
+
+function aggregateBlock(aggregate: RawBuilder<unknown>): RawBuilder<Date | null> {
+  return sql`CASE WHEN block_id IS NOT NULL THEN (
+    SELECT ${aggregate} FROM shifts AS segment
+    WHERE segment.block_id = shifts.block_id AND segment.status <> 'cancelled'
+  ) END`;
+}
+
+/** True when the member also holds the block's previous segment, and it ends after `endsAfter`. */
+function continuesOwnSegment(memberId: string, endsAfter: Date): RawBuilder<boolean> {
+  return sql`(block_id IS NOT NULL AND start > ${endsAfter} AND EXISTS (
+    SELECT FROM shifts AS previous JOIN assignments ON shift_id = previous.id
+    WHERE previous.block_id = shifts.block_id AND assignments."end" = shifts.start
+      AND member_id = ${memberId} AND assignments.status = 'assigned'
+  ))`;
 }
 
 function buildShiftQuery(
@@ -49,6 +72,8 @@ function buildShiftQuery(
     // With IN and a small limit, PostgreSQL would probe every shift in start order instead.
     query = query.where(sql<boolean>`id = ANY(ARRAY${assignments.select('shiftId')})`);
   }
+  if (memberId && endsAfter)
+    query = query.where(eb => eb.not(continuesOwnSegment(memberId, endsAfter)));
   return query;
 }
 
@@ -56,9 +81,14 @@ export function selectShiftPage(
   db: Kysely<DB>,
   filter: ShiftFilter,
   page: PageQuery,
-): Promise<Page<ShiftRecord>> {
+): Promise<Page<ShiftRow>> {
   const query = buildShiftQuery(db, filter)
     .selectAll()
+    .select([
+      sql<string | null>`(SELECT name FROM teams WHERE teams.id = team_id)`.as('teamName'),
+      aggregateBlock(sql`min(start)`).as('blockStart'),
+      aggregateBlock(sql`max("end")`).as('blockEnd'),
+    ])
     .orderBy('start')
     .orderBy(sql`(SELECT name FROM stations WHERE stations.id = station_id)`)
     .orderBy('id');
