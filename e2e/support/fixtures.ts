@@ -6,6 +6,14 @@ export { expect };
 
 export const DESKTOP = { viewport: { width: 1440, height: 900 } };
 
+export async function signIn(page, server, email) {
+  await page.getByLabel('Courriel').fill(email);
+  await page.getByRole('button', { name: 'Recevoir un code' }).click();
+  const codeInput = page.getByLabel('Code à six chiffres');
+  await codeInput.fill(await server.mail.takeSignInCode(email));
+  await expect(codeInput).toBeHidden();
+}
+
 export const test = base.extend({
   server: [
     // Playwright requires the destructuring pattern, even when it is empty.
@@ -58,11 +66,7 @@ export const test = base.extend({
       const page = await context.newPage();
       page.on('pageerror', error => pageErrors.push(error));
       await page.goto(path);
-      await page.getByLabel('Courriel').fill(email);
-      await page.getByRole('button', { name: 'Recevoir un code' }).click();
-      const codeInput = page.getByLabel('Code à six chiffres');
-      await codeInput.fill(await server.mail.takeSignInCode(email));
-      await expect(codeInput).toBeHidden();
+      await signIn(page, server, email);
       return page;
     });
     await Promise.all(contexts.map(context => context.close()));

@@ -1,0 +1,55 @@
+const FONT_SIZES = [12, 13, 14, 16, 18, 21, 26, 34];
+const PHONE = { width: 360, height: 800 };
+const TABLET = { width: 820, height: 1180 };
+const DESKTOP = { width: 1440, height: 900 };
+
+/** Every API request except those that keep the session open. */
+const DATA_REQUEST = /\/api\/(?!auth\/|me$|health\/)/;
+
+async function switchToEnglish({ page, openPath }) {
+  await openPath('/settings');
+  await page.getByRole('button', { name: /Langue/ }).click();
+  await page.getByRole('radio', { name: 'English' }).click();
+}
+
+/** Approximates a phone's 200% font scale, which the navigation bar and the title do not follow. */
+function doubleTextSize({ page }) {
+  const rules = FONT_SIZES.map(
+    fontSize =>
+      `main [style*="font-size: ${fontSize}px"]:not(h1, [aria-hidden] *) {
+        font-size: ${2 * fontSize}px !important;
+        line-height: 1.3 !important;
+      }`,
+  );
+  return page.addStyleTag({ content: rules.join('\n') });
+}
+
+async function disconnect({ page, openPath, paths }) {
+  for (const path of paths) await openPath(path);
+  await page.context().setOffline(true);
+}
+
+export const VARIANTS = {
+  'phone-light': { viewport: PHONE },
+  'phone-dark': { viewport: PHONE, colorScheme: 'dark' },
+  'tablet-light': { viewport: TABLET },
+  'tablet-dark': { viewport: TABLET, colorScheme: 'dark' },
+  'desktop-light': { viewport: DESKTOP },
+  'desktop-dark': { viewport: DESKTOP, colorScheme: 'dark' },
+  'large-text': { viewport: PHONE, afterSignIn: doubleTextSize },
+  loading: {
+    viewport: PHONE,
+    isLoading: true,
+    beforeSignIn: page => page.route(DATA_REQUEST, () => {}),
+  },
+  error: {
+    viewport: PHONE,
+    beforeSignIn: page =>
+      page.route(DATA_REQUEST, route =>
+        route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+      ),
+  },
+  offline: { viewport: PHONE, afterSignIn: disconnect },
+  empty: { viewport: PHONE, isEmpty: true },
+  english: { viewport: PHONE, afterSignIn: switchToEnglish },
+};

@@ -1,0 +1,51 @@
+import { createRequire } from 'node:module';
+
+// Playwright compiles the app's files to CommonJS.
+const { routes } = createRequire(import.meta.url)('../../src/navigation/routes/index.ts');
+
+/** Matches `:name`, with or without a pattern in parentheses. */
+const PATH_PARAMETER = /:(\w+)(\([^)]*\))?/g;
+
+/** Replaces a route's own path, or adds another view of the route. */
+const ADMIN_PATHS = {
+  CalendarWeek: 'calendar?view=week',
+  EditHours: 'shifts/:workedShiftId/hours/:assignmentId',
+  TrainingRenewals: 'training?tab=renewals',
+  TrainingSessions: 'training?tab=sessions',
+  TrainingCourses: 'training?tab=courses',
+  PreventionWaterPoints: 'prevention?tab=water-points',
+  PreventionPlans: 'prevention?tab=plans',
+  NotFound: 'unknown-page',
+};
+
+/** The routes that show a firefighter something other than what an administrator sees. */
+const FIREFIGHTER_ROUTE_NAMES = [
+  'Home',
+  'Calendar',
+  'Shift',
+  'Replacements',
+  'Replacement',
+  'Availability',
+  'Training',
+  'Ppe',
+  'Administration',
+];
+
+const pathsByName = {
+  ...Object.fromEntries(Object.entries(routes).map(([name, { path }]) => [name, path])),
+  ...ADMIN_PATHS,
+};
+
+/** Every route of the app. It is built from the route table, so a new route is included at once. */
+export const DEMO_ROUTES = [
+  ...Object.entries(pathsByName).map(([name, path]) => ({ name, path, role: 'admin' })),
+  ...FIREFIGHTER_ROUTE_NAMES.map(name => ({ name, path: routes[name].path, role: 'firefighter' })),
+];
+
+export function listParameterNames(path) {
+  return [...path.matchAll(PATH_PARAMETER)].map(([, name]) => name);
+}
+
+export function resolvePath(path, parameters) {
+  return `/${path.replace(PATH_PARAMETER, (_match, name) => parameters[name])}`;
+}
