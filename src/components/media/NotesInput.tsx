@@ -50,6 +50,8 @@ export function NotesInput({
         {...inputProps}
         aria-label={label}
         multiline
+        // iOS moves a field above the keyboard only if the field itself does not scroll.
+        scrollEnabled={false}
         numberOfLines={isOneLine ? 1 : undefined}
         maxLength={MAX_NOTES_LENGTH}
         value={value}
