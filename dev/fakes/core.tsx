@@ -32,5 +32,6 @@ export function createFakeCoreServices(): FakeCoreServices {
     tokenStorage: createFakeTokenStorage(),
     httpAdapter: api.adapter,
     DateTimeInput: FakeDateTimeInput,
+    copyText: null,
   };
 }

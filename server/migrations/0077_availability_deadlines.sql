@@ -5,6 +5,9 @@ CREATE TABLE availability_deadlines (
   -- The period to answer for: local dates, both included.
   starts_on date NOT NULL,
   ends_on date NOT NULL CHECK (ends_on >= starts_on),
+  -- The same period as instants, because SQL cannot convert local dates.
+  period_start timestamptz NOT NULL,
+  period_end timestamptz NOT NULL,
   due_on date NOT NULL CHECK (due_on <= starts_on),
   created_at timestamptz NOT NULL DEFAULT current_instant(),
   UNIQUE (department_id, id),

@@ -3,7 +3,7 @@ import { listSlotCandidates, type CandidateEvaluation } from '../services/eligib
 
 /** The live topics whose changes can alter who is eligible. */
 export const ELIGIBILITY_META = {
-  topics: ['shifts', 'availability', 'members', 'certifications', 'departments'],
+  topics: ['shifts', 'availability', 'leaves', 'members', 'certifications', 'departments'],
 };
 
 export function useSlotCandidates(

@@ -23,6 +23,8 @@ export interface CoreServices {
   tokenStorage: TokenStorage | null;
   httpAdapter: AxiosAdapter | 'xhr';
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  /** Null on phones, where the share sheet offers to copy. */
+  copyText: ((text: string) => Promise<void>) | null;
   /** Extra content below the sign-in form. */
   SignInFooter?: ComponentType;
 }

@@ -2,8 +2,8 @@ import { Linking } from 'react-native';
 import { i18n } from '../i18n';
 import { showToast } from './toast';
 
-/** A tablet may have no app for calls, texts or email. */
-function openLink(url: string): void {
+/** A tablet may have no app for calls, texts, email or calendars. */
+export function openLink(url: string): void {
   Linking.openURL(url).catch(() =>
     showToast({ tone: 'error', message: i18n.t('common.noAppForLink') }),
   );

@@ -10,4 +10,5 @@ export const coreServices: CoreServices = {
   tokenStorage: null,
   httpAdapter: 'xhr',
   DateTimeInput,
+  copyText: text => navigator.clipboard.writeText(text),
 };

@@ -7,13 +7,16 @@ import { createDepartment } from '../../src/modules/departments/service.ts';
 import { departmentInitializers } from '../../src/modules/index.ts';
 import { seedAssets } from './assets.ts';
 import { seedAvailability } from './availability.ts';
+import { seedAvailabilityDeadlines } from './availabilityDeadlines.ts';
 import { seedBuildings } from './buildings.ts';
 import { switchActor, type DemoDepartment } from './demoDepartment.ts';
+import { seedLeaves } from './leaves.ts';
 import { DEMO_EMAILS, seedPersonnel } from './personnel.ts';
 import { seedPlanning } from './planning.ts';
 import { seedPpe } from './ppe.ts';
 import { seedReplacements } from './replacements.ts';
 import { seedShifts } from './shifts.ts';
+import { seedSwaps } from './swaps.ts';
 import { TEST_LOGINS } from './testLogins.ts';
 import { seedTraining } from './training.ts';
 import { seedWaterPoints } from './waterPoints.ts';
@@ -24,6 +27,9 @@ const AREA_SEEDS: ((demo: DemoDepartment) => Promise<void>)[] = [
   seedPlanning,
   seedTraining,
   seedReplacements,
+  seedLeaves,
+  seedSwaps,
+  seedAvailabilityDeadlines,
   seedAssets,
   seedPpe,
   seedWaterPoints,

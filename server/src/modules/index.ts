@@ -5,7 +5,9 @@ import { assetsModule } from './assets/index.ts';
 import { assignmentsModule } from './assignments/index.ts';
 import { authModule } from './auth/index.ts';
 import { availabilityModule } from './availability/index.ts';
+import { availabilityDeadlinesModule } from './availabilityDeadlines/index.ts';
 import { buildingsModule } from './buildings/index.ts';
+import { calendarFeedsModule } from './calendarFeeds/index.ts';
 import { certificationsModule } from './certifications/index.ts';
 import { createDailyCheckModule } from './dailyCheck/index.ts';
 import { dashboardModule } from './dashboard/index.ts';
@@ -15,6 +17,7 @@ import { healthModule } from './health/index.ts';
 import { importsModule } from './imports/index.ts';
 import { inspectionsModule } from './inspections/index.ts';
 import { labelsModule } from './labels/index.ts';
+import { leavesModule } from './leaves/index.ts';
 import { liveModule } from './live/index.ts';
 import { mediaModule } from './media/index.ts';
 import { memberDocumentsModule } from './memberDocuments/index.ts';
@@ -24,6 +27,7 @@ import { offboardingModule } from './offboarding/index.ts';
 import { planningModule } from './planning/index.ts';
 import { ppeModule } from './ppe/index.ts';
 import { ranksModule } from './ranks/index.ts';
+import { readinessModule } from './readiness/index.ts';
 import { replacementsModule } from './replacements/index.ts';
 import { reportsModule } from './reports/index.ts';
 import { responsePlansModule } from './responsePlans/index.ts';
@@ -32,6 +36,7 @@ import { shiftTemplatesModule } from './shiftTemplates/index.ts';
 import { shiftsModule } from './shifts/index.ts';
 import { skillsModule } from './skills/index.ts';
 import { stationsModule } from './stations/index.ts';
+import { swapsModule } from './swaps/index.ts';
 import { teamsModule } from './teams/index.ts';
 import { tilesModule } from './tiles/index.ts';
 import { trainingModule } from './training/index.ts';
@@ -56,8 +61,12 @@ const areaModules: Module[] = [
   rotationsModule,
   planningModule,
   availabilityModule,
+  availabilityDeadlinesModule,
   eligibilityModule,
   replacementsModule,
+  swapsModule,
+  leavesModule,
+  calendarFeedsModule,
   offboardingModule,
   inspectionsModule,
   assetsModule,
@@ -71,6 +80,7 @@ const areaModules: Module[] = [
   tilesModule,
   importsModule,
   reportsModule,
+  readinessModule,
   dashboardModule,
 ];
 

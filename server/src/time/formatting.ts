@@ -23,6 +23,12 @@ export const formatDate = createDateFormatter({ dateStyle: 'long' });
 /** `vendredi 15 janvier`, `Friday, January 15`. */
 export const formatDay = createDateFormatter({ weekday: 'long', day: 'numeric', month: 'long' });
 
+/** `vendredi 15 janvier au lundi 18 janvier`, or one day when `from` is `to`. */
+export function formatDateRange(from: CalendarDate, to: CalendarDate, language: Language): string {
+  const dates = from === to ? [from] : [from, to];
+  return dates.map(date => formatDay(date, language)).join(language === 'fr' ? ' au ' : ' to ');
+}
+
 /** `janvier 2027`, `January 2027`. */
 export const formatMonth = createDateFormatter({ month: 'long', year: 'numeric' });
 

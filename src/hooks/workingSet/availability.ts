@@ -1,5 +1,6 @@
 import { addDays, getWeekStart } from '../../utils/calendarDate';
 import { getWeekShiftDates, ownAvailabilityQuery } from '../availability';
+import { deadlinesQuery } from '../availabilityDeadlines';
 import { buildShiftsQuery } from '../shifts';
 import { shiftTemplatesQuery } from '../shiftTemplates';
 import { prefetchQuery, type WorkingSetScope } from './prefetch';
@@ -17,4 +18,5 @@ export async function prefetchAvailability({
     const weekStart = getWeekStart(addDays(today, week * 7), department.weekStartDay);
     await prefetchQuery(buildShiftsQuery({ ...getWeekShiftDates(weekStart), memberId: member.id }));
   }
+  await prefetchQuery(deadlinesQuery);
 }

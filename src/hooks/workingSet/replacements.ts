@@ -1,4 +1,6 @@
+import { buildLeavesQuery } from '../leaves';
 import { buildReplacementQuery, buildReplacementsQuery } from '../replacements';
+import { buildPendingSwapsQuery } from '../swaps';
 import { prefetchPagedQuery, prefetchQuery, type WorkingSetScope } from './prefetch';
 
 const MAX_DETAIL_COUNT = 10;
@@ -11,4 +13,6 @@ export async function prefetchReplacements({ member, stationId }: WorkingSetScop
   for (const { id } of ownRequests.slice(0, MAX_DETAIL_COUNT)) {
     await prefetchQuery(buildReplacementQuery(id));
   }
+  await prefetchQuery(buildPendingSwapsQuery(stationId));
+  await prefetchPagedQuery(buildLeavesQuery({ active: 'true', stationId }));
 }

@@ -19,7 +19,7 @@ export const administration: typeof french = {
     onCallCounts: 'Count on-call duty',
     onCallCountsHint: 'Its hours add to the week’s total.',
     approval: 'Approve replacements',
-    approvalHint: 'Offers go out after an officer agrees.',
+    approvalHint: 'Offers and swaps wait for an officer to agree.',
     inspections: 'Inspections by firefighters',
     inspectionsHint: 'For their station’s equipment and their own PPE.',
   },

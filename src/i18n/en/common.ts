@@ -14,6 +14,8 @@ export const common: typeof french = {
   edit: 'Edit',
   filters: 'Filters',
   resetFilters: 'Reset',
+  firstDay: 'First day',
+  lastDay: 'Last day',
   loading: 'Loading',
   moreActions: 'More actions',
   moveUp: 'Move {{name}} up',
@@ -72,6 +74,7 @@ export const common: typeof french = {
     maximum: 'The maximum is {{maximum}}.',
     tooLong: 'At most {{maximum}} characters.',
     invalid: 'This value is not valid.',
+    period: 'Choose a date within a year after the first day.',
     summary: 'Correct the marked fields.',
   },
   errors: {

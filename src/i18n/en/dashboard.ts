@@ -7,6 +7,7 @@ export const dashboard: typeof french = {
   widgets: {
     upcomingShifts: 'My upcoming shifts',
     openReplacements: 'Open replacements',
+    readiness: 'Station readiness',
     dueMaintenance: 'Maintenance due',
     expiringCertifications: 'Certifications to renew',
     hoursThisMonth: 'My hours this month',
@@ -18,6 +19,7 @@ export const dashboard: typeof french = {
   empty: {
     upcomingShifts: 'No upcoming shifts.',
     openReplacements: 'No open replacements.',
+    readiness: 'Nothing to report within 14 days.',
     dueMaintenance: 'No maintenance due within 14 days.',
     expiringCertifications: 'No certification expires within 60 days.',
     dueBuildings: 'No buildings to inspect.',

@@ -3,20 +3,25 @@ import { alerts } from './alerts';
 import { assets } from './assets';
 import { auth } from './auth';
 import { availability } from './availability';
+import { availabilityDeadlines } from './availabilityDeadlines';
+import { calendarFeed } from './calendarFeed';
 import { common } from './common';
 import { dashboard } from './dashboard';
 import { departments } from './departments';
 import { imports } from './imports';
 import { inspections } from './inspections';
 import { labels } from './labels';
+import { leaves } from './leaves';
 import { media } from './media';
 import { members } from './members';
 import { ppe } from './ppe';
 import { prevention } from './prevention';
+import { readiness } from './readiness';
 import { replacements } from './replacements';
 import { reports } from './reports';
 import { settings } from './settings';
 import { shifts } from './shifts';
+import { swaps } from './swaps';
 import { sync } from './sync';
 import { training } from './training';
 import { waterPoints } from './waterPoints';
@@ -27,20 +32,25 @@ export const en = {
   assets,
   auth,
   availability,
+  availabilityDeadlines,
+  calendarFeed,
   common,
   dashboard,
   departments,
   imports,
   inspections,
   labels,
+  leaves,
   media,
   members,
   ppe,
   prevention,
+  readiness,
   replacements,
   reports,
   settings,
   shifts,
+  swaps,
   sync,
   training,
   waterPoints,

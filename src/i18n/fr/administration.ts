@@ -17,7 +17,7 @@ export const administration = {
     onCallCounts: 'Compter la garde externe',
     onCallCountsHint: 'Ses heures s’ajoutent au total de la semaine.',
     approval: 'Approuver les remplacements',
-    approvalHint: 'Les offres partent après l’accord d’un officier.',
+    approvalHint: 'Les offres et les échanges attendent l’accord d’un officier.',
     inspections: 'Inspections par les pompiers',
     inspectionsHint: 'Pour le matériel de leur caserne et leurs propres EPI.',
   },

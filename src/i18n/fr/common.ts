@@ -12,6 +12,8 @@ export const common = {
   edit: 'Modifier',
   filters: 'Filtres',
   resetFilters: 'Réinitialiser',
+  firstDay: 'Premier jour',
+  lastDay: 'Dernier jour',
   loading: 'Chargement',
   moreActions: 'Autres actions',
   moveUp: 'Monter {{name}}',
@@ -70,6 +72,7 @@ export const common = {
     maximum: 'Le maximum est {{maximum}}.',
     tooLong: 'Maximum de {{maximum}} caractères.',
     invalid: 'Cette valeur n’est pas valide.',
+    period: 'Choisissez une date à moins d’un an après le premier jour.',
     summary: 'Corrigez les champs signalés.',
   },
   errors: {

@@ -5,6 +5,7 @@ export const dashboard = {
   widgets: {
     upcomingShifts: 'Mes prochains quarts',
     openReplacements: 'Remplacements en cours',
+    readiness: 'État de préparation',
     dueMaintenance: 'Entretiens à faire',
     expiringCertifications: 'Certifications à renouveler',
     hoursThisMonth: 'Mes heures du mois',
@@ -16,6 +17,7 @@ export const dashboard = {
   empty: {
     upcomingShifts: 'Aucun quart à venir.',
     openReplacements: 'Aucun remplacement en cours.',
+    readiness: 'Rien à signaler d’ici 14 jours.',
     dueMaintenance: 'Aucun entretien dû d’ici 14 jours.',
     expiringCertifications: 'Aucune certification n’expire d’ici 60 jours.',
     dueBuildings: 'Aucun bâtiment à inspecter.',

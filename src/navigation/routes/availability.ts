@@ -6,6 +6,8 @@ export type AvailabilityRouteParams = {
   Availability: { date?: string } | undefined;
   WeeklyAvailability: undefined;
   TeamAvailability: { date?: string } | undefined;
+  AvailabilityDeadlines: undefined;
+  AvailabilityDeadline: { deadlineId: string };
 };
 
 export const availabilityRoutes: RouteTable<AvailabilityRouteParams> = {
@@ -25,6 +27,16 @@ export const availabilityRoutes: RouteTable<AvailabilityRouteParams> = {
   TeamAvailability: {
     path: 'availability/team',
     component: lazy(() => import('../../screens/availability/TeamAvailabilityScreen')),
+    roles: OFFICER_ROLES,
+  },
+  AvailabilityDeadlines: {
+    path: 'availability/deadlines',
+    component: lazy(() => import('../../screens/availabilityDeadlines/DeadlinesScreen')),
+    roles: OFFICER_ROLES,
+  },
+  AvailabilityDeadline: {
+    path: 'availability/deadlines/:deadlineId',
+    component: lazy(() => import('../../screens/availabilityDeadlines/DeadlineScreen')),
     roles: OFFICER_ROLES,
   },
 };

@@ -7,14 +7,17 @@ import { dashboardRoutes, type DashboardRouteParams } from './dashboard';
 import { importRoutes, type ImportRouteParams } from './imports';
 import { inspectionRoutes, type InspectionRouteParams } from './inspections';
 import { labelRoutes, type LabelRouteParams } from './labels';
+import { leaveRoutes, type LeaveRouteParams } from './leaves';
 import { memberRoutes, type MemberRouteParams } from './members';
 import { ppeRoutes, type PpeRouteParams } from './ppe';
 import { preventionRoutes, type PreventionRouteParams } from './prevention';
+import { readinessRoutes, type ReadinessRouteParams } from './readiness';
 import { replacementRoutes, type ReplacementRouteParams } from './replacements';
 import { reportRoutes, type ReportRouteParams } from './reports';
 import { settingsRoutes, type SettingsRouteParams } from './settings';
 import { shellRoutes, type ShellRouteParams } from './shell';
 import { shiftRoutes, type ShiftRouteParams } from './shifts';
+import { swapRoutes, type SwapRouteParams } from './swaps';
 import { syncRoutes, type SyncRouteParams } from './sync';
 import { trainingRoutes, type TrainingRouteParams } from './training';
 import { waterPointRoutes, type WaterPointRouteParams } from './waterPoints';
@@ -22,7 +25,9 @@ import { waterPointRoutes, type WaterPointRouteParams } from './waterPoints';
 export type RouteParams = DashboardRouteParams &
   ShiftRouteParams &
   ReplacementRouteParams &
+  SwapRouteParams &
   AvailabilityRouteParams &
+  LeaveRouteParams &
   MemberRouteParams &
   TrainingRouteParams &
   AssetRouteParams &
@@ -32,6 +37,7 @@ export type RouteParams = DashboardRouteParams &
   PreventionRouteParams &
   WaterPointRouteParams &
   ReportRouteParams &
+  ReadinessRouteParams &
   AdministrationRouteParams &
   ImportRouteParams &
   SettingsRouteParams &
@@ -44,7 +50,9 @@ export const routes: RouteTable<RouteParams> = {
   ...dashboardRoutes,
   ...shiftRoutes,
   ...replacementRoutes,
+  ...swapRoutes,
   ...availabilityRoutes,
+  ...leaveRoutes,
   ...memberRoutes,
   ...trainingRoutes,
   ...assetRoutes,
@@ -54,6 +62,7 @@ export const routes: RouteTable<RouteParams> = {
   ...preventionRoutes,
   ...waterPointRoutes,
   ...reportRoutes,
+  ...readinessRoutes,
   ...administrationRoutes,
   ...importRoutes,
   ...settingsRoutes,

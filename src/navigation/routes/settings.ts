@@ -1,7 +1,11 @@
 import { lazy } from 'react';
 import type { RouteTable } from '../routeDefinition';
 
-export type SettingsRouteParams = { Settings: undefined; NotificationSettings: undefined };
+export type SettingsRouteParams = {
+  Settings: undefined;
+  NotificationSettings: undefined;
+  CalendarFeed: undefined;
+};
 
 export const settingsRoutes: RouteTable<SettingsRouteParams> = {
   Settings: {
@@ -12,5 +16,9 @@ export const settingsRoutes: RouteTable<SettingsRouteParams> = {
   NotificationSettings: {
     path: 'settings/notifications',
     component: lazy(() => import('../../screens/settings/NotificationSettingsScreen')),
+  },
+  CalendarFeed: {
+    path: 'settings/calendar',
+    component: lazy(() => import('../../screens/calendarFeed/CalendarFeedScreen')),
   },
 };

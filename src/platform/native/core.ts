@@ -16,4 +16,5 @@ export const coreServices: CoreServices = {
   tokenStorage: keychainTokenStorage,
   httpAdapter: 'xhr',
   DateTimeInput,
+  copyText: null,
 };

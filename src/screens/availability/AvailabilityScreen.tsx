@@ -9,6 +9,7 @@ import { useMembership } from '../../hooks/useMembership';
 import { Screen } from '../../layout/Screen';
 import { useAppNavigation } from '../../navigation/hooks';
 import { OFFICER_ROLES } from '../../utils/permissions';
+import { DeadlineNotices } from '../availabilityDeadlines/components/DeadlineNotices';
 import { listBlocks } from './blocks';
 import { OwnWeek } from './components/OwnWeek';
 import { WeekSelector } from './components/WeekSelector';
@@ -37,6 +38,7 @@ export default function AvailabilityScreen(): ReactNode {
         )
       }
     >
+      <DeadlineNotices />
       <QueryView query={templatesQuery} skeleton={skeleton}>
         {templates => (
           <QueryView query={entriesQuery} skeleton={skeleton}>

@@ -7,6 +7,7 @@ import { QueryView } from '../../components/QueryView';
 import { useManagedStationOptions, useStations } from '../../hooks/stations';
 import { useStationFilter } from '../../hooks/useStationFilter';
 import { Screen } from '../../layout/Screen';
+import { DeadlineSummary } from '../availabilityDeadlines/components/DeadlineSummary';
 import { StationAvailability } from './components/StationAvailability';
 import { WeekSelector } from './components/WeekSelector';
 
@@ -25,7 +26,12 @@ export default function TeamAvailabilityScreen(): ReactNode {
       subtitle={stationOptions.length === 1 ? station?.label : undefined}
       width="full"
       containsList
-      toolbar={<WeekSelector />}
+      toolbar={
+        <>
+          {station && <DeadlineSummary stationId={station.value} />}
+          <WeekSelector />
+        </>
+      }
       headerActions={
         station &&
         stationOptions.length > 1 && (

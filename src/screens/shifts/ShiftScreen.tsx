@@ -13,6 +13,7 @@ import { joinDetails } from '../../utils/text';
 import { ShiftReplacements } from '../replacements/components/ShiftReplacements';
 import { ShiftRequestButtons } from '../replacements/components/ShiftRequestButtons';
 import { useRequestTargets } from '../replacements/useRequestTargets';
+import { ShiftSwaps } from '../swaps/components/ShiftSwaps';
 import { CandidateSection } from './components/CandidateSection';
 import { CrewList } from './components/CrewList';
 import { PublishButton } from './components/PublishButton';
@@ -53,6 +54,7 @@ function ShiftDetail({ shift }: { shift: Shift }): ReactNode {
       >
         <CrewList shift={shift} />
       </Section>
+      <ShiftSwaps shift={shift} />
       <ShiftReplacements shiftId={shift.id} />
       <CandidateSection shift={shift} />
     </Screen>

@@ -1,19 +1,25 @@
 import { assetAlertKinds } from '../assets/alertKinds.ts';
+import { deadlineAlertKinds } from '../availabilityDeadlines/alertKinds.ts';
 import { certificationAlertKinds } from '../certifications/alertKinds.ts';
+import { leaveAlertKinds } from '../leaves/alertKinds.ts';
 import { planningAlertKinds } from '../planning/alertKinds.ts';
 import { ppeAlertKinds } from '../ppe/alertKinds.ts';
 import { replacementAlertKinds } from '../replacements/alertKinds.ts';
 import { shiftAlertKinds } from '../shifts/alertKinds.ts';
+import { swapAlertKinds } from '../swaps/alertKinds.ts';
 import { waterPointAlertKinds } from '../waterPoints/alertKinds.ts';
 import type { AlertKind } from './alertKind.ts';
 
 const alertKinds: AlertKind[] = [
   ...assetAlertKinds,
   ...certificationAlertKinds,
+  ...deadlineAlertKinds,
+  ...leaveAlertKinds,
   ...planningAlertKinds,
   ...ppeAlertKinds,
   ...replacementAlertKinds,
   ...shiftAlertKinds,
+  ...swapAlertKinds,
   ...waterPointAlertKinds,
 ];
 

@@ -7,6 +7,7 @@ import {
   openBuildingDeficienciesSchema,
 } from '../buildings/dashboardService.ts';
 import { expiringCertificationsSchema } from '../certifications/schemas.ts';
+import { readinessSummarySchema } from '../readiness/schemas.ts';
 import { replacementSummarySchema } from '../replacements/schemas.ts';
 import { upcomingShiftsSchema } from '../shifts/schemas.ts';
 import { complianceSummarySchema } from '../training/complianceSchemas.ts';
@@ -15,6 +16,7 @@ import { unusableWaterPointsSchema } from '../waterPoints/dashboardService.ts';
 const widgetDataSchema = z.object({
   upcomingShifts: upcomingShiftsSchema,
   openReplacements: replacementSummarySchema,
+  readiness: readinessSummarySchema,
   dueMaintenance: dueMaintenanceSummarySchema,
   expiringCertifications: expiringCertificationsSchema,
   hoursThisMonth: hoursTotalsSchema,

@@ -5,6 +5,7 @@ import { getMonthHours } from '../assignments/hoursService.ts';
 import { ALL_ROLES, OFFICER_ROLES, PREVENTION_ROLES } from '../auth/permissions.ts';
 import { getDueBuildings, getOpenBuildingDeficiencies } from '../buildings/dashboardService.ts';
 import { getExpiringCertifications } from '../certifications/service.ts';
+import { summarizeReadiness } from '../readiness/service.ts';
 import { summarizeOpenReplacements } from '../replacements/service.ts';
 import { getUpcomingShifts } from '../shifts/readService.ts';
 import { getComplianceSummary } from '../training/complianceService.ts';
@@ -22,6 +23,7 @@ export const WIDGETS: { [Name in WidgetName]: Widget<WidgetData[Name]> } = {
     loadData: context => getUpcomingShifts(context, context.actor.id),
   },
   openReplacements: { roles: ALL_ROLES, loadData: summarizeOpenReplacements },
+  readiness: { roles: OFFICER_ROLES, loadData: summarizeReadiness },
   dueMaintenance: { roles: ALL_ROLES, loadData: getDueMaintenanceSummary },
   expiringCertifications: { roles: ALL_ROLES, loadData: getExpiringCertifications },
   hoursThisMonth: {
@@ -38,12 +40,14 @@ export const DEFAULT_WIDGETS: Record<MemberRole, WidgetName[]> = {
   firefighter: ['upcomingShifts', 'expiringCertifications', 'hoursThisMonth'],
   officer: [
     'upcomingShifts',
+    'readiness',
     'openReplacements',
     'dueMaintenance',
     'expiringCertifications',
     'hoursThisMonth',
   ],
   admin: [
+    'readiness',
     'openReplacements',
     'dueMaintenance',
     'expiringCertifications',

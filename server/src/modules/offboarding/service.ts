@@ -1,5 +1,6 @@
 import type { MemberContext } from '../../context.ts';
 import { vacateFutureAssignments } from '../assignments/crewService.ts';
+import { revokeFeed } from '../calendarFeeds/service.ts';
 import { setMemberActive, unlinkAccount } from '../members/editService.ts';
 import type { Member } from '../members/schemas.ts';
 import { handleMemberDeactivated } from '../replacements/lifecycleService.ts';
@@ -8,6 +9,7 @@ export async function deactivateMember(context: MemberContext, id: string): Prom
   await vacateFutureAssignments(context, id);
   const member = await setMemberActive(context, id, false);
   await handleMemberDeactivated(context, id);
+  await revokeFeed(context, id);
   return member;
 }
 

@@ -35,6 +35,7 @@ export interface RequestRecord extends Selectable<ReplacementRequests> {
 
 export interface RequestFilter {
   id?: string;
+  ids?: string[];
   active?: boolean;
   status?: ReplacementStatus;
   /** Also keeps the requests of the other segments of its on-call block. */
@@ -62,6 +63,7 @@ function buildFilteredQuery(db: Kysely<DB>, filter: RequestFilter): RequestQuery
     .selectFrom('replacementRequests')
     .innerJoin('shifts', 'shifts.id', 'replacementRequests.shiftId');
   if (id) query = query.where('replacementRequests.id', '=', id);
+  if (filter.ids) query = query.where(isAnyOf('replacementRequests.id', filter.ids));
   if (active !== undefined) {
     query = query.where('replacementRequests.status', active ? 'in' : 'not in', ACTIVE_STATUSES);
   }

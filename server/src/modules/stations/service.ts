@@ -1,5 +1,6 @@
-import type { DepartmentContext } from '../../context.ts';
+import type { DepartmentContext, MemberContext } from '../../context.ts';
 import { ApiError, requireFound } from '../../http/errors.ts';
+import { canManageStation } from '../auth/permissions.ts';
 import { insertStation, selectStation, selectStations, updateStationRow } from './queries.ts';
 import type { NewStation, Station, StationChanges } from './schemas.ts';
 
@@ -9,6 +10,13 @@ const nameCollator = new Intl.Collator('fr-CA', { numeric: true });
 export async function listStations({ db }: DepartmentContext): Promise<Station[]> {
   const stations = await selectStations(db);
   return stations.sort((first, second) => nameCollator.compare(first.name, second.name));
+}
+
+/** The active stations that the actor manages, in name order. */
+export async function listManagedStationIds(context: MemberContext): Promise<string[]> {
+  return (await listStations(context))
+    .filter(({ id, archived }) => !archived && canManageStation(context.actor, id))
+    .map(({ id }) => id);
 }
 
 export async function getStation({ db }: DepartmentContext, id: string): Promise<Station> {

@@ -3,6 +3,7 @@ import type { WidgetData, WidgetName } from '../../../services/dashboard';
 import { DueMaintenanceRow } from '../../assets/components/DueMaintenanceRow';
 import { BuildingRow } from '../../prevention/components/BuildingRow';
 import { OpenDeficiencyRow } from '../../prevention/components/OpenDeficiencyRow';
+import { IssueRow } from '../../readiness/components/IssueRow';
 import { ReplacementRow } from '../../replacements/components/ReplacementRow';
 import { OwnHoursCard } from '../../shifts/components/HoursSummary';
 import { ShiftRow } from '../../shifts/components/ShiftRow';
@@ -28,6 +29,15 @@ const RENDERERS: { [Name in WidgetName]: (data: WidgetData[Name]) => ReactNode }
       summary={summary}
       renderRow={replacement => <ReplacementRow replacement={replacement} />}
       onSeeAll={({ navigate }) => navigate('Replacements')}
+    />
+  ),
+  readiness: summary => (
+    <ListWidget
+      name="readiness"
+      icon="shield-check-outline"
+      summary={summary}
+      renderRow={issue => <IssueRow issue={issue} showsStation />}
+      onSeeAll={({ navigate }) => navigate('Readiness')}
     />
   ),
   dueMaintenance: summary => (

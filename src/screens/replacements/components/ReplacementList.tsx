@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../../navigation/hooks';
 import type { Replacement } from '../../../services/replacements';
 import { formatMonth } from '../../../utils/dateFormat';
 import { capitalizeFirstLetter } from '../../../utils/text';
+import { PendingSwaps } from '../../swaps/components/PendingSwaps';
 import { getStage, needsAnswer } from '../replacementStage';
 import { OfferSummary } from './OfferCard';
 import { ReplacementRow } from './ReplacementRow';
@@ -58,6 +59,7 @@ export function ReplacementList({ tab, query, selection }: ReplacementListProps)
       query={query}
       getGroupTitle={getGroupTitle}
       renderRow={renderRow}
+      ListHeaderComponent={tab === 'active' ? <PendingSwaps /> : null}
       emptyState={
         <EmptyState
           icon="swap-horizontal"

@@ -58,6 +58,12 @@ export function PreferencesSection(): ReactNode {
           subtitle={permission && t(`settings.notifications.permissions.${permission}`)}
           onPress={() => navigation.navigate('NotificationSettings')}
         />
+        <ListRow
+          leading={<IconTile icon="calendar-export-outline" />}
+          title={t('calendarFeed.title')}
+          subtitle={t('calendarFeed.description')}
+          onPress={() => navigation.navigate('CalendarFeed')}
+        />
         <SwitchRow
           icon="microphone-outline"
           label={t('settings.dictation.title')}

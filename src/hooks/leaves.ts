@@ -1,0 +1,42 @@
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  getLeave,
+  listLeaves,
+  requestLeave,
+  runLeaveAction,
+  type Leave,
+  type LeaveAction,
+  type LeaveDetail,
+  type LeaveQuery,
+  type NewLeave,
+} from '../services/leaves';
+import { FORM_MUTATION } from '../services/queryClient';
+import type { Mutation } from './queryTypes';
+import { usePagedQuery, type PagedQuery, type PagedQueryDefinition } from './usePagedQuery';
+
+export function buildLeavesQuery(query: LeaveQuery): PagedQueryDefinition<Leave> {
+  return {
+    queryKey: ['leaves', 'list', query],
+    fetchPage: cursor => listLeaves({ ...query, cursor }),
+  };
+}
+
+export function useLeaves(query: LeaveQuery): PagedQuery<Leave> {
+  return usePagedQuery(buildLeavesQuery(query));
+}
+
+export function useLeave(id: string): UseQueryResult<LeaveDetail> {
+  return useQuery({
+    queryKey: ['leaves', id],
+    queryFn: () => getLeave(id),
+    meta: { topics: ['shifts', 'replacements'] },
+  });
+}
+
+export function useRequestLeave(): Mutation<NewLeave, LeaveDetail> {
+  return useMutation({ mutationFn: requestLeave, meta: FORM_MUTATION });
+}
+
+export function useLeaveAction(id: string): Mutation<LeaveAction, LeaveDetail> {
+  return useMutation({ mutationFn: action => runLeaveAction(id, action) });
+}

@@ -1,0 +1,55 @@
+import type { swaps as french } from '../fr/swaps';
+
+export const swaps: typeof french = {
+  title: 'Shift swap',
+  listTitle: 'Swaps',
+  released: 'You give up',
+  acquired: 'You take over from {{name}}',
+  dutyOf: '{{name}} gives up',
+  dates: '{{first}} for {{second}}',
+  received: '{{name}} is offering you a swap',
+  propose: {
+    title: 'Propose a swap',
+    description: 'Your shift for a colleague’s',
+    options: 'Choose a shift in return',
+    optionCount_one: '{{count}} option',
+    optionCount_other: '{{count}} options',
+    search: 'Colleague or day',
+    submit: 'Send the proposal',
+    emptyTitle: 'No swap is possible',
+    emptyMessage:
+      'Each member must be eligible for the other’s shift. Add availability, or request a replacement instead.',
+  },
+  badges: { accept: 'To answer', approve: 'To approve', waiting: 'Pending' },
+  statuses: {
+    proposed: 'Proposal sent to {{name}}',
+    awaiting_approval: 'Accepted, awaiting approval',
+    completed: 'Swap completed',
+    declined: 'Declined by {{name}}',
+    refused: 'Refused by an officer',
+    withdrawn: 'Swap withdrawn',
+    expired: 'This swap is no longer possible',
+  },
+  hints: {
+    proposed: 'The schedule does not change until the swap is completed.',
+    awaiting_approval: 'The schedule changes as soon as an officer agrees.',
+    completed: 'Both members’ schedules are updated.',
+    declined: 'Each member keeps their shift.',
+    refused: 'Each member keeps their shift.',
+    withdrawn: 'Each member keeps their shift.',
+    expired: 'One of the two shifts has started or has changed.',
+  },
+  actions: {
+    accept: 'Accept',
+    decline: 'Decline',
+    withdraw: 'Withdraw the swap',
+    approve: 'Approve',
+    refuse: 'Refuse',
+  },
+  errors: {
+    shift_not_swappable: 'This shift has started, has changed or is not published yet',
+    swap_closed: 'This swap is no longer pending',
+    swap_member_not_eligible: '{{name}} is no longer eligible for this swap',
+    swap_outdated: 'One of the two shifts has changed since the proposal',
+  },
+};

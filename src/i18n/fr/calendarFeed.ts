@@ -1,0 +1,26 @@
+export const calendarFeed = {
+  title: 'Calendrier personnel',
+  description: 'Vos quarts dans votre agenda',
+  introduction:
+    'Un lien privé ajoute vos quarts publiés à Calendrier, Google Agenda ou Outlook, et les tient à jour.',
+  create: 'Créer mon lien',
+  created: 'Votre lien est prêt',
+  createdHint: 'Abonnez-vous maintenant\u00a0: il ne sera plus affiché.',
+  subscribe: 'S’abonner',
+  deviceCalendar: 'Calendrier de cet appareil',
+  deviceCalendarHint: 'iPhone, iPad, Mac ou Outlook',
+  google: 'Google Agenda',
+  googleHint: 'Android ou compte Google',
+  copy: 'Copier le lien',
+  share: 'Copier ou envoyer le lien',
+  otherHint: 'Pour tout autre calendrier',
+  copied: 'Lien copié',
+  link: 'Votre lien privé',
+  active: 'Lien actif depuis le {{date}}',
+  activeHint: 'Il ne s’affiche qu’à sa création. Si vous l’avez perdu, créez-en un nouveau.',
+  privacy:
+    'Toute personne qui a ce lien voit vos quarts. Un calendrier peut mettre plusieurs heures à afficher un changement\u00a0: fiez-vous d’abord à Tocsin.',
+  replace: { label: 'Créer un nouveau lien', title: 'Remplacer votre lien?', confirm: 'Remplacer' },
+  revoke: { label: 'Désactiver le lien', title: 'Désactiver votre lien?', confirm: 'Désactiver' },
+  revocationMessage: 'Les calendriers abonnés au lien actuel ne seront plus mis à jour.',
+};

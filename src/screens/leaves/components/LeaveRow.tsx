@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { DateTile } from '../../../components/common/DateTile';
+import { ListRow } from '../../../components/common/ListRow';
+import { useMembership } from '../../../hooks/useMembership';
+import { useAppNavigation } from '../../../navigation/hooks';
+import type { Leave } from '../../../services/leaves';
+import { joinDetails } from '../../../utils/text';
+import { formatLeaveDates, formatLeaveDuration } from '../leaveText';
+import { LeaveBadge } from './LeaveBadge';
+
+export function LeaveRow({ leave }: { leave: Leave }): ReactNode {
+  const navigation = useAppNavigation();
+  const isOwnLeave = useMembership().member.id === leave.memberId;
+  return (
+    <ListRow
+      leading={<DateTile date={leave.startsOn} />}
+      title={formatLeaveDates(leave)}
+      subtitle={joinDetails(!isOwnLeave && leave.memberName, formatLeaveDuration(leave))}
+      trailing={<LeaveBadge status={leave.status} />}
+      onPress={() => navigation.navigate('Leave', { leaveId: leave.id })}
+    />
+  );
+}
