@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { expectSuccess } from './testDepartment.ts';
 
 export const PDF_CONTENT = Buffer.from('%PDF-1.4\n%%EOF\n');
 
@@ -15,4 +16,13 @@ export async function uploadFile(server, member, content, fields = {}) {
     .auth(accessToken, { type: 'bearer' })
     .field(fields)
     .attach('file', content, 'photo.jpg');
+}
+
+/** Adds a PDF to the member's own documents, and returns its key. */
+export async function addMemberDocument(server, member, fileName) {
+  const { key } = await expectSuccess(uploadFile(server, member, PDF_CONTENT, { fileName }));
+  await expectSuccess(
+    member.post('/member-documents', { memberId: member.id, title: fileName, documentKey: key }),
+  );
+  return key;
 }

@@ -8,6 +8,7 @@ export const CONTENT_TYPES = {
   jpeg: 'image/jpeg',
   pdf: 'application/pdf',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  zip: 'application/zip',
 };
 
 /** Drawn into the photo, so they do not follow the theme. */

@@ -1,5 +1,6 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
+  anonymizeMember,
   createMember,
   deactivateMember,
   getMember,
@@ -28,6 +29,11 @@ export const activeMembersQuery: QueryDefinition<Member[]> = {
 /** Every active member, for pickers. */
 export function useActiveMembers(): UseQueryResult<Member[]> {
   return useQuery(activeMembersQuery);
+}
+
+/** Former members too. */
+export function useAllMembers(): UseQueryResult<Member[]> {
+  return useQuery({ queryKey: ['members', 'all'], queryFn: () => fetchAllPages(listMembers) });
 }
 
 export function createMemberListQuery(query: MemberQuery): PagedQueryDefinition<Member> {
@@ -85,4 +91,8 @@ export function useDeactivateMember(): Mutation<string, Member> {
 
 export function useReactivateMember(): Mutation<string, Member> {
   return useMutation({ mutationFn: reactivateMember });
+}
+
+export function useAnonymizeMember(): Mutation<string, Member> {
+  return useMutation({ mutationFn: anonymizeMember });
 }

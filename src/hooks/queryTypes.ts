@@ -1,4 +1,4 @@
-import type { UseMutationResult } from '@tanstack/react-query';
+import type { QueryMeta, UseMutationResult } from '@tanstack/react-query';
 
 export type Mutation<Input, Result = unknown> = UseMutationResult<Result, Error, Input>;
 
@@ -7,5 +7,5 @@ export interface QueryDefinition<Data> {
   /** Starts with the live topic that outdates the query. */
   queryKey: readonly [string, ...unknown[]];
   queryFn(): Promise<Data>;
-  meta?: { topics: string[] };
+  meta?: QueryMeta;
 }

@@ -3,7 +3,7 @@ import { getReport, type Report, type ReportKind, type ReportQuery } from '../se
 
 const TOPICS_BY_KIND: Record<ReportKind, string[]> = {
   compliance: ['members', 'training', 'certifications'],
-  hours: ['members', 'shifts', 'training'],
+  hours: ['members', 'shifts', 'training', 'activities'],
   maintenance: ['assets', 'inspections'],
   training: ['members', 'training'],
   ppe: ['members', 'ppe'],

@@ -43,3 +43,7 @@ export function deactivateMember(id: string): Promise<Member> {
 export function reactivateMember(id: string): Promise<Member> {
   return callApi('post', '/members/{id}/reactivate', { path: { id } });
 }
+
+export function anonymizeMember(id: string): Promise<Member> {
+  return callApi('post', '/members/{id}/anonymize', { path: { id } });
+}

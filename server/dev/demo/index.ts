@@ -11,6 +11,7 @@ import { seedAvailabilityDeadlines } from './availabilityDeadlines.ts';
 import { seedBuildings } from './buildings.ts';
 import { switchActor, type DemoDepartment } from './demoDepartment.ts';
 import { seedLeaves } from './leaves.ts';
+import { seedPayroll } from './payroll.ts';
 import { DEMO_EMAILS, seedPersonnel } from './personnel.ts';
 import { seedPlanning } from './planning.ts';
 import { seedPpe } from './ppe.ts';
@@ -34,6 +35,7 @@ const AREA_SEEDS: ((demo: DemoDepartment) => Promise<void>)[] = [
   seedPpe,
   seedWaterPoints,
   seedBuildings,
+  seedPayroll,
 ];
 
 /** Creates the fictional department of Val-des-Pins, unless the database already has a department. */

@@ -12,7 +12,7 @@ export interface FileResponse {
   /** Set for a download; omitted for inline content. */
   fileName?: string;
   cacheControl?: string;
-  createContent(): Promise<Buffer | Readable>;
+  createContent(dependencies: Dependencies): Promise<Buffer | Readable>;
 }
 
 export const fileResponseSchema = z.custom<FileResponse>();

@@ -27,8 +27,12 @@ function isFileResponse(result: unknown): result is FileResponse {
   return result instanceof Object && 'createContent' in result;
 }
 
-async function sendFile(response: Response, file: FileResponse): Promise<void> {
-  const content = await file.createContent();
+async function sendFile(
+  dependencies: Dependencies,
+  response: Response,
+  file: FileResponse,
+): Promise<void> {
+  const content = await file.createContent(dependencies);
   if (file.fileName) response.attachment(file.fileName);
   if (file.cacheControl) response.set('Cache-Control', file.cacheControl);
   response.type(file.contentType);
@@ -64,7 +68,7 @@ function createRouteHandler(dependencies: Dependencies, route: Route): RequestHa
   return async (request, response) => {
     const { result, timeZone = 'UTC' } = await route.execute(dependencies, request, response);
     response.status(route.status ?? 200).set('Cache-Control', 'no-store');
-    if (isFileResponse(result)) await sendFile(response, result);
+    if (isFileResponse(result)) await sendFile(dependencies, response, result);
     else if (result === undefined) response.end();
     else response.type('json').send(serializeJson(route.response.parse(result), timeZone));
   };

@@ -1,8 +1,11 @@
 import type { Route } from '../http/route.ts';
 import type { JobHandler } from '../jobs/job.ts';
+import { activitiesModule } from './activities/index.ts';
 import { alertsModule } from './alerts/index.ts';
+import { anonymizationModule } from './anonymization/index.ts';
 import { assetsModule } from './assets/index.ts';
 import { assignmentsModule } from './assignments/index.ts';
+import { auditLogModule } from './auditLog/index.ts';
 import { authModule } from './auth/index.ts';
 import { availabilityModule } from './availability/index.ts';
 import { availabilityDeadlinesModule } from './availabilityDeadlines/index.ts';
@@ -11,6 +14,7 @@ import { calendarFeedsModule } from './calendarFeeds/index.ts';
 import { certificationsModule } from './certifications/index.ts';
 import { createDailyCheckModule } from './dailyCheck/index.ts';
 import { dashboardModule } from './dashboard/index.ts';
+import { dataExportsModule } from './dataExports/index.ts';
 import { createDepartmentsModule } from './departments/index.ts';
 import { eligibilityModule } from './eligibility/index.ts';
 import { healthModule } from './health/index.ts';
@@ -39,6 +43,7 @@ import { stationsModule } from './stations/index.ts';
 import { swapsModule } from './swaps/index.ts';
 import { teamsModule } from './teams/index.ts';
 import { tilesModule } from './tiles/index.ts';
+import { timesheetsModule } from './timesheets/index.ts';
 import { trainingModule } from './training/index.ts';
 import { waterPointsModule } from './waterPoints/index.ts';
 
@@ -79,6 +84,11 @@ const areaModules: Module[] = [
   responsePlansModule,
   tilesModule,
   importsModule,
+  activitiesModule,
+  timesheetsModule,
+  auditLogModule,
+  dataExportsModule,
+  anonymizationModule,
   reportsModule,
   readinessModule,
   dashboardModule,

@@ -50,6 +50,7 @@ export const administration: typeof french = {
   shiftTemplates: { title: 'Shift templates', description: 'Times and slots to fill' },
   checklists: { title: 'Checklists', description: 'Items to check at each inspection' },
   imports: { title: 'Import and export', description: 'Your lists as Excel or CSV' },
+  pay: { title: 'Pay and activities', description: 'Period, pay codes, minimums' },
   streetMap: { title: 'Street map', description: 'Road network shown under the water points' },
   timeZones: {
     'America/St_Johns': 'Newfoundland (St. John’s)',

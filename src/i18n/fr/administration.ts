@@ -51,6 +51,7 @@ export const administration = {
     description: 'Points à vérifier à chaque inspection',
   },
   imports: { title: 'Importer et exporter', description: 'Vos listes en Excel ou en CSV' },
+  pay: { title: 'Paie et activités', description: 'Période, codes de paie, minimums' },
   streetMap: {
     title: 'Carte des rues',
     description: 'Réseau routier affiché sous les points d’eau',

@@ -1,3 +1,4 @@
+import { activities } from './activities';
 import { administration } from './administration';
 import { alerts } from './alerts';
 import { assets } from './assets';
@@ -16,6 +17,7 @@ import { media } from './media';
 import { members } from './members';
 import { ppe } from './ppe';
 import { prevention } from './prevention';
+import { privacy } from './privacy';
 import { readiness } from './readiness';
 import { replacements } from './replacements';
 import { reports } from './reports';
@@ -23,10 +25,12 @@ import { settings } from './settings';
 import { shifts } from './shifts';
 import { swaps } from './swaps';
 import { sync } from './sync';
+import { timesheets } from './timesheets';
 import { training } from './training';
 import { waterPoints } from './waterPoints';
 
 export const fr = {
+  activities,
   administration,
   alerts,
   assets,
@@ -45,6 +49,7 @@ export const fr = {
   members,
   ppe,
   prevention,
+  privacy,
   readiness,
   replacements,
   reports,
@@ -52,6 +57,7 @@ export const fr = {
   shifts,
   swaps,
   sync,
+  timesheets,
   training,
   waterPoints,
 };

@@ -8,6 +8,7 @@ export type AdministrationRouteParams = {
   Stations: undefined;
   Ranks: undefined;
   Skills: undefined;
+  AuditLog: undefined;
   Departments: undefined;
   NewDepartment: undefined;
 };
@@ -41,6 +42,11 @@ export const administrationRoutes: RouteTable<AdministrationRouteParams> = {
   Skills: {
     path: 'skills',
     component: lazy(() => import('../../screens/administration/SkillsScreen')),
+    roles: ADMIN_ROLES,
+  },
+  AuditLog: {
+    path: 'administration/audit-log',
+    component: lazy(() => import('../../screens/privacy/AuditLogScreen')),
     roles: ADMIN_ROLES,
   },
   Departments: {

@@ -9,6 +9,7 @@ import { inspectionRoutes, type InspectionRouteParams } from './inspections';
 import { labelRoutes, type LabelRouteParams } from './labels';
 import { leaveRoutes, type LeaveRouteParams } from './leaves';
 import { memberRoutes, type MemberRouteParams } from './members';
+import { payrollRoutes, type PayrollRouteParams } from './payroll';
 import { ppeRoutes, type PpeRouteParams } from './ppe';
 import { preventionRoutes, type PreventionRouteParams } from './prevention';
 import { readinessRoutes, type ReadinessRouteParams } from './readiness';
@@ -30,6 +31,7 @@ export type RouteParams = DashboardRouteParams &
   LeaveRouteParams &
   MemberRouteParams &
   TrainingRouteParams &
+  PayrollRouteParams &
   AssetRouteParams &
   PpeRouteParams &
   LabelRouteParams &
@@ -55,6 +57,7 @@ export const routes: RouteTable<RouteParams> = {
   ...leaveRoutes,
   ...memberRoutes,
   ...trainingRoutes,
+  ...payrollRoutes,
   ...assetRoutes,
   ...ppeRoutes,
   ...labelRoutes,

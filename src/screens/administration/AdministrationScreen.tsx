@@ -5,6 +5,7 @@ import { DetailRow } from '../../components/common/DetailRow';
 import { Section } from '../../components/common/Section';
 import { Screen } from '../../layout/Screen';
 import { useAppNavigation } from '../../navigation/hooks';
+import { DepartmentDataSection } from '../privacy/components/DepartmentDataSection';
 
 const SECTIONS = [
   {
@@ -14,6 +15,7 @@ const SECTIONS = [
       { name: 'stations', icon: 'fire-station', route: 'Stations' },
       { name: 'ranks', icon: 'chevron-triple-up', route: 'Ranks' },
       { name: 'skills', icon: 'star-circle-outline', route: 'Skills' },
+      { name: 'pay', icon: 'clock-check-outline', route: 'PaySettings' },
       { name: 'imports', icon: 'table-arrow-up', route: 'Imports' },
     ],
   },
@@ -47,6 +49,7 @@ export default function AdministrationScreen(): ReactNode {
           </CardList>
         </Section>
       ))}
+      <DepartmentDataSection />
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ import { Screen } from '../../layout/Screen';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useQueueStore } from '../../store/queueStore';
 import { getServerUrl } from '../../store/sessionStore';
+import { DataExportRow } from '../privacy/components/DataExportRow';
 import { DeviceSessionsSection } from './components/DeviceSessionsSection';
 import { PreferencesSection } from './components/PreferencesSection';
 
@@ -49,6 +50,7 @@ export default function SettingsScreen(): ReactNode {
                   }
                   onPress={() => navigation.navigate('Sync')}
                 />
+                <DataExportRow scope="own" />
               </CardList>
             </Section>
             <DeviceSessionsSection />

@@ -1,40 +1,18 @@
 import { z } from 'zod';
 import type { TrainingSession } from '../../services/trainingSessions';
-import { addDays, parseWallClock, toCalendarDate } from '../../utils/calendarDate';
-import {
-  allowEmptyField,
-  dateField,
-  notesField,
-  requireField,
-  timeField,
-} from '../../utils/validation';
-
-export function endsNextDay({
-  startTime,
-  endTime,
-}: {
-  startTime: string;
-  endTime: string;
-}): boolean {
-  return endTime !== '' && endTime <= startTime;
-}
+import { resolveTimeRange, timeRangeFields, toTimeRangeValues } from '../../utils/timeRangeForm';
+import { allowEmptyField, notesField, requireField } from '../../utils/validation';
 
 export const sessionFormSchema = z
   .object({
     courseId: requireField(z.string()),
     stationId: allowEmptyField(z.string()),
-    date: dateField,
-    startTime: timeField,
-    endTime: timeField,
+    ...timeRangeFields,
     location: z.string().trim().max(200),
     instructor: z.string().trim().max(120),
     notes: notesField,
   })
-  .transform(({ date, startTime, endTime, ...fields }) => ({
-    ...fields,
-    start: `${date}T${startTime}`,
-    end: `${endsNextDay({ startTime, endTime }) ? addDays(date, 1) : date}T${endTime}`,
-  }));
+  .transform(resolveTimeRange);
 
 export type InitialSession = Partial<TrainingSession> & Pick<TrainingSession, 'start' | 'end'>;
 
@@ -42,9 +20,7 @@ export function toSessionFormValues(session: InitialSession): z.input<typeof ses
   return {
     courseId: session.courseId ?? '',
     stationId: session.stationId ?? '',
-    date: toCalendarDate(session.start),
-    startTime: parseWallClock(session.start).format('HH:mm'),
-    endTime: parseWallClock(session.end).format('HH:mm'),
+    ...toTimeRangeValues(session),
     location: session.location ?? '',
     instructor: session.instructor ?? '',
     notes: session.notes ?? '',

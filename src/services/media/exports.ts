@@ -6,7 +6,7 @@ import { downloadFile } from './downloads';
 import { resolveDownloadPath } from './filePaths';
 
 const EXPORT_TIMEOUT_MS = 120_000;
-const EXTENSIONS = ['pdf', 'xlsx', 'csv'] as const;
+const EXTENSIONS = ['pdf', 'xlsx', 'csv', 'zip'] as const;
 
 /** A file that the server generates for a GET request. */
 export interface ExportRequest {
@@ -15,20 +15,22 @@ export interface ExportRequest {
   params?: object;
   /** Ends in one of EXTENSIONS. */
   fileName: string;
+  timeoutMs?: number;
 }
 
 /** The device keeps the latest export only. */
 export async function downloadExport(
-  { url, params, fileName }: ExportRequest,
+  { url, params, fileName, timeoutMs = EXPORT_TIMEOUT_MS }: ExportRequest,
   onProgress: (progress: { loaded: number; total?: number }) => void,
 ): Promise<LocalFile> {
-  const extension = EXTENSIONS.find(name => fileName.endsWith(`.${name}`)) ?? 'pdf';
+  const extension = EXTENSIONS.find(candidate => fileName.endsWith(`.${candidate}`));
+  if (!extension) throw new Error(`fileName "${fileName}" has an unsupported extension`);
   await getPlatform().fileStorage.deletePath(resolveDownloadPath('exports'));
   const { uri } = await downloadFile({
     url,
     params,
     path: `exports/${createUuid()}.${extension}`,
-    timeout: EXPORT_TIMEOUT_MS,
+    timeout: timeoutMs,
     onDownloadProgress: onProgress,
   });
   return { uri, name: fileName, contentType: CONTENT_TYPES[extension] };

@@ -3,17 +3,19 @@ import { addDays, addMonths, getWeekStart, type CalendarDate } from '../../time/
 import { convertMinutesToHours } from '../../time/duration.ts';
 import { getToday } from '../../time/today.ts';
 import { resolveDateRange } from '../../time/zonedTime.ts';
+import { listActivityMinutes, sumActivityHours } from '../activities/service.ts';
 import { assertCanViewPrivateRecords } from '../auth/permissions.ts';
 import { getMember } from '../members/service.ts';
 import { selectMinuteTotals } from './readQueries.ts';
 import type { HoursTotals, MemberHours } from './schemas.ts';
 
 async function getHoursTotals(
-  { db, department }: DepartmentContext,
+  context: DepartmentContext,
   memberId: string,
   from: CalendarDate,
   to: CalendarDate,
 ): Promise<HoursTotals> {
+  const { db, department } = context;
   const period = resolveDateRange(from, to, department.timeZone);
   const { stationMinutes, onCallMinutes, workedCount, absentCount } = await selectMinuteTotals(
     db,
@@ -27,6 +29,7 @@ async function getHoursTotals(
     hoursWorked: convertMinutesToHours(stationMinutes + onCallMinutes),
     stationHours: convertMinutesToHours(stationMinutes),
     onCallHours: convertMinutesToHours(onCallMinutes),
+    ...sumActivityHours(await listActivityMinutes(context, { memberId }, period)),
     workedCount,
     absentCount,
     attendanceRate: expectedCount === 0 ? null : workedCount / expectedCount,

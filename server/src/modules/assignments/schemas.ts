@@ -5,6 +5,7 @@ import {
   idSchema,
   instantSchema,
 } from '../../http/schemas.ts';
+import { activityHoursSchema } from '../activities/schemas.ts';
 import { exclusionReasonSchema } from '../eligibility/schemas.ts';
 import { skillCodeSchema } from '../skills/schemas.ts';
 
@@ -55,8 +56,8 @@ export const assignmentChangesSchema = z
   .partial()
   .meta({ id: 'AssignmentChanges' });
 
-export const hoursTotalsSchema = z
-  .object({
+export const hoursTotalsSchema = activityHoursSchema
+  .extend({
     from: calendarDateSchema,
     to: calendarDateSchema,
     hoursWorked: z.number(),

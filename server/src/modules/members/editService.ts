@@ -24,7 +24,9 @@ async function resolveRankId(
 async function lockMemberForEdit(context: DepartmentContext, id: string): Promise<Member> {
   const administrators = await findMembers(context, { roles: ['admin'], active: true });
   await lockMembers(context, [id, ...administrators.map(member => member.id)]);
-  return getMember(context, id);
+  const member = await getMember(context, id);
+  if (member.anonymized) throw new ApiError(409, 'member_anonymized', `Member ${id} is anonymized`);
+  return member;
 }
 
 /** An administrator who has never signed in does not count: their address may be wrong. */

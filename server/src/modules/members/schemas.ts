@@ -37,6 +37,7 @@ export const memberSchema = z
     language: languageSchema,
     photoKey: idSchema.nullable(),
     active: z.boolean(),
+    anonymized: z.boolean(),
     invitedAt: instantSchema.nullable().describe('Set while an invitation is pending'),
     version: versionSchema,
   })

@@ -1,18 +1,15 @@
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { readPdfPages, readWorkbookTable } from '../../../test/exportReaders.ts';
 import { createTestDepartment, expectSuccess } from '../../../test/testDepartment.ts';
+import { downloadFile } from '../../../test/testDownloads.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { addStaffedShift } from '../../../test/testShifts.ts';
 import { addDays } from '../../time/calendarDate.ts';
 
 const server = setUpTestServer();
 
-async function downloadReport({ admin }, pathAndQuery) {
-  const response = await fetch(`${server.url}/api/reports/${pathAndQuery}`, {
-    headers: { Authorization: `Bearer ${await admin.createAccessToken()}` },
-  });
-  expect(response.status).toBe(200);
-  return Buffer.from(await response.arrayBuffer());
+function downloadReport({ admin }, pathAndQuery) {
+  return downloadFile(server, admin, `/reports/${pathAndQuery}`);
 }
 
 describe('118 shifts of 12 hours and one of 3.5 hours', () => {

@@ -3,6 +3,7 @@ import { calculateRate, groupBy, sumBy } from '../../tables/aggregates.ts';
 import type { Column } from '../../tables/table.ts';
 import { convertMinutesToHours } from '../../time/duration.ts';
 import { resolveDateRange, resolveInstant } from '../../time/zonedTime.ts';
+import { listActivityMinutes, sumActivityHours } from '../activities/service.ts';
 import { dividePeriod } from './buckets.ts';
 import {
   selectAssignmentGroups,
@@ -46,6 +47,8 @@ function listColumns(translate: Translate): Column[] {
     { key: 'absentCount', type: 'number', label: 'Absences' },
     { key: 'attendanceRate', type: 'percentage', label: translate('Présence', 'Attendance') },
     { key: 'trainingHours', type: 'hours', label: translate('Formation', 'Training') },
+    { key: 'incidentHours', type: 'hours', label: translate('Interventions', 'Incidents') },
+    { key: 'otherActivityHours', type: 'hours', label: translate('Activités', 'Activities') },
   ];
 }
 
@@ -96,19 +99,17 @@ export async function buildHoursReport(
   const scope = { actor, stationId, memberId };
   const { buckets, unitName } = dividePeriod(request, weekStartDay);
   const bucketStarts = buckets.map(bucket => resolveInstant(`${bucket.from}T00:00`, timeZone));
-  const groups = await selectAssignmentGroups(
-    db,
-    scope,
-    resolveDateRange(from, to, timeZone),
-    bucketStarts,
-  );
+  const period = resolveDateRange(from, to, timeZone);
+  const activities = await listActivityMinutes(context, scope, period);
+  const groups = await selectAssignmentGroups(db, scope, period, bucketStarts);
   const members = await selectHoursMembers(
     db,
     scope,
     request,
-    groups.flatMap(group => group.memberId ?? []),
+    [...groups, ...activities].flatMap(group => group.memberId ?? []),
   );
   const groupsByMember = groupBy(groups, group => group.memberId);
+  const activitiesByMember = groupBy(activities, activity => activity.memberId);
   const groupsByBucket = groupBy(groups, group => group.bucketIndex);
   const totals = summarizeGroups(groups.filter(group => group.memberId !== null));
   const rowQuery = new URLSearchParams({ from, to, ...(stationId && { stationId }) }).toString();
@@ -134,10 +135,15 @@ export async function buildHoursReport(
     rows: members.map(member => ({
       ...member,
       ...summarizeGroups(groupsByMember.get(member.id)),
+      ...sumActivityHours(activitiesByMember.get(member.id)),
       memberId: member.id,
       path: `/reports/hours/${member.id}?${rowQuery}`,
     })),
-    totals: { ...totals, trainingHours: sumBy(members, member => member.trainingHours) },
+    totals: {
+      ...totals,
+      ...sumActivityHours(activities),
+      trainingHours: sumBy(members, member => member.trainingHours),
+    },
     ...(memberId && (await buildMemberHoursTable(context, memberId, request))),
   };
 }

@@ -20,6 +20,9 @@ export function AccessNotice({ member }: { member: Member }): ReactNode {
     });
   }
 
+  if (member.anonymized) {
+    return <Notice tone="neutral" icon="incognito" message={t('privacy.anonymize.notice')} />;
+  }
   if (!member.active) {
     return (
       <Notice

@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../../navigation/hooks';
 import type { Member } from '../../../services/members';
 import { showToast } from '../../../services/toast';
 import { confirmAction } from '../../../store/confirmationStore';
+import { useAnonymizeAction } from '../../privacy/useAnonymizeAction';
 import { OwnPhoneSheet } from './OwnPhoneSheet';
 
 export function MemberActions({ member }: { member: Member }): ReactNode {
@@ -16,6 +17,7 @@ export function MemberActions({ member }: { member: Member }): ReactNode {
   const { member: viewer } = useMembership();
   const revokeInvitation = useRevokeInvitation();
   const deactivateMember = useDeactivateMember();
+  const anonymizeAction = useAnonymizeAction(member);
   const [isEditingPhone, setIsEditingPhone] = useState(false);
   const isAdministrator = viewer.role === 'admin';
   const isOwnProfile = viewer.id === member.id;
@@ -31,7 +33,7 @@ export function MemberActions({ member }: { member: Member }): ReactNode {
 
   return (
     <>
-      {isAdministrator && (
+      {isAdministrator && !member.anonymized && (
         <IconButton
           icon="pencil-outline"
           label={t('common.edit')}
@@ -68,6 +70,7 @@ export function MemberActions({ member }: { member: Member }): ReactNode {
               isDestructive: true,
               onPress: () => void confirmDeactivation(),
             },
+          isAdministrator && !member.active && !member.anonymized && anonymizeAction,
         ]}
       />
       {isEditingPhone && (

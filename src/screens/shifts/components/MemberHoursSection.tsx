@@ -6,6 +6,7 @@ import { Section } from '../../../components/common/Section';
 import { Text } from '../../../components/common/Text';
 import { QueryView } from '../../../components/QueryView';
 import { useMemberHours } from '../../../hooks/assignments';
+import { useAppNavigation } from '../../../navigation/hooks';
 import { formatMonthName } from '../../../utils/dateFormat';
 import { formatHours, formatPercentage } from '../../../utils/numberFormat';
 import { formatHoursBreakdown, HoursSummary } from './HoursSummary';
@@ -13,9 +14,16 @@ import { formatHoursBreakdown, HoursSummary } from './HoursSummary';
 /** For viewers who may read the member's private records. */
 export function MemberHoursSection({ memberId }: { memberId: string }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const hoursQuery = useMemberHours(memberId);
   return (
-    <Section title={t('shifts.hours.title')}>
+    <Section
+      title={t('shifts.hours.title')}
+      action={{
+        label: t('timesheets.timesheet'),
+        onPress: () => navigation.navigate('MemberTimesheet', { memberId }),
+      }}
+    >
       <QueryView query={hoursQuery}>
         {hours => (
           <CardList>
@@ -29,6 +37,17 @@ export function MemberHoursSection({ memberId }: { memberId: string }): ReactNod
                 title={t(`shifts.hours.${period}`)}
                 subtitle={formatHoursBreakdown(hours[period])}
                 trailing={<Text variant="heading">{formatHours(hours[period].hoursWorked)}</Text>}
+              />
+            ))}
+            {(['incidentHours', 'otherActivityHours'] as const).map(category => (
+              <ListRow
+                key={category}
+                title={t(`timesheets.categories.${category}`)}
+                subtitle={t('activities.yearAndMonth', {
+                  hours: formatHours(hours.month[category]),
+                  month: formatMonthName(hours.month.from),
+                })}
+                trailing={<Text variant="heading">{formatHours(hours.year[category])}</Text>}
               />
             ))}
             <ListRow

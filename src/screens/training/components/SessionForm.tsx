@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../components/common/Row';
-import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { FormSection } from '../../../components/forms/FormSection';
 import { NotesField } from '../../../components/forms/NotesField';
 import { SelectField } from '../../../components/forms/SelectField';
 import { TextField } from '../../../components/forms/TextField';
+import { TimeRangeFields } from '../../../components/forms/TimeRangeFields';
 import { useCourseOptions } from '../../../hooks/courses';
 import { useManagedStationOptions } from '../../../hooks/stations';
 import { useSaveTrainingSession } from '../../../hooks/trainingSessions';
@@ -14,12 +13,7 @@ import { useMembership } from '../../../hooks/useMembership';
 import { FormScreen } from '../../../layout/FormScreen';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { showToast } from '../../../services/toast';
-import {
-  endsNextDay,
-  sessionFormSchema,
-  toSessionFormValues,
-  type InitialSession,
-} from '../sessionForm';
+import { sessionFormSchema, toSessionFormValues, type InitialSession } from '../sessionForm';
 
 /** Edits `initial` if it has an id, and creates a session otherwise. */
 export function SessionForm({
@@ -58,16 +52,7 @@ export function SessionForm({
               : stationOptions
           }
         />
-        <DateTimeField name="date" mode="date" label={t('training.fields.date')} />
-        <Row>
-          <DateTimeField name="startTime" mode="time" label={t('training.fields.startTime')} />
-          <DateTimeField
-            name="endTime"
-            mode="time"
-            label={t('training.fields.endTime')}
-            hint={endsNextDay(form.values) ? t('training.fields.nextDay') : undefined}
-          />
-        </Row>
+        <TimeRangeFields />
       </FormSection>
       <FormSection title={t('training.sessions.details')}>
         <TextField name="location" label={t('training.fields.location')} isOptional />

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { pageQuerySchema } from '../../db/pagination.ts';
+import {
+  createTextSchema,
+  dateTimeInputSchema,
+  idSchema,
+  instantSchema,
+  notesSchema,
+  searchSchema,
+  versionSchema,
+} from '../../http/schemas.ts';
+
+export const activitySchema = z
+  .object({
+    id: idSchema,
+    stationId: idSchema,
+    typeId: idSchema,
+    typeName: z.string(),
+    isIncident: z.boolean(),
+    number: z.string(),
+    start: instantSchema,
+    end: instantSchema,
+    notes: z.string(),
+    paidHours: z.number().describe('For each attendee'),
+    isMinimumApplied: z.boolean(),
+    attendeeCount: z.int(),
+    version: versionSchema,
+  })
+  .meta({ id: 'Activity' });
+
+export const activityDetailSchema = activitySchema
+  .extend({
+    attendees: z
+      .array(z.object({ id: idSchema, displayName: z.string(), photoKey: idSchema.nullable() }))
+      .describe('Those whose hours the caller may read'),
+    isLocked: z.boolean(),
+  })
+  .meta({ id: 'ActivityDetail' });
+
+const memberIdsSchema = z.array(idSchema).max(1000);
+
+export const newActivitySchema = z
+  .object({
+    stationId: idSchema,
+    typeId: idSchema,
+    number: createTextSchema(40).optional(),
+    start: dateTimeInputSchema,
+    end: dateTimeInputSchema,
+    notes: notesSchema.optional(),
+    memberIds: memberIdsSchema.min(1),
+  })
+  .meta({ id: 'NewActivity' });
+
+export const activityChangesSchema = newActivitySchema
+  .extend({
+    memberIds: memberIdsSchema.describe('Replaces the attendees whom the caller manages'),
+    version: versionSchema,
+  })
+  .partial()
+  .meta({ id: 'ActivityChanges' });
+
+export const activityListQuerySchema = pageQuerySchema.extend({
+  stationId: idSchema.optional(),
+  search: searchSchema.optional(),
+});
+
+export const activityHoursSchema = z.object({
+  incidentHours: z.number(),
+  otherActivityHours: z.number(),
+});
+
+export type Activity = z.infer<typeof activitySchema>;
+export type ActivityDetail = z.infer<typeof activityDetailSchema>;
+export type NewActivity = z.infer<typeof newActivitySchema>;
+export type ActivityChanges = z.infer<typeof activityChangesSchema>;
+export type ActivityListQuery = z.infer<typeof activityListQuerySchema>;
+export type ActivityHours = z.infer<typeof activityHoursSchema>;
