@@ -6,6 +6,8 @@ export default defineConfig({
     globalSetup: './test/globalSetup.ts',
     // Child processes run TypeScript source too.
     env: { NODE_OPTIONS: '--import tsx' },
+    // Each file has its own database, so files can share a worker's loaded modules.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

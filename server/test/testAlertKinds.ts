@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineAlertKind } from '../src/modules/alerts/alertKind.ts';
+import { alertKinds } from '../src/modules/alerts/kindRegistry.ts';
 
 function defineTestKind(name, category) {
   return defineAlertKind({
@@ -19,6 +20,4 @@ export const TEST_ALERT_KINDS = {
   test_notice: defineTestKind('test_notice', 'equipment'),
 };
 
-export function getAlertKind(name) {
-  return TEST_ALERT_KINDS[name];
-}
+alertKinds.push(...Object.values(TEST_ALERT_KINDS));

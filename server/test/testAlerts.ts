@@ -8,7 +8,6 @@ import { publishLiveEvent } from '../src/modules/live/events.ts';
 import { TEST_ALERT_KINDS } from './testAlertKinds.ts';
 import { expectSuccess } from './testDepartment.ts';
 
-/** Alerts `members`. The test file replaces the kind registry with testAlertKinds.ts. */
 export async function raiseAlert(server, members, { kindName = 'test_offer', ...fields } = {}) {
   const kind = TEST_ALERT_KINDS[kindName];
   const alert = {

@@ -1,9 +1,7 @@
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { raiseAlert } from '../../../test/testAlerts.ts';
 import { createTestDepartment, expectSuccess } from '../../../test/testDepartment.ts';
 import { setUpTestServer, TEST_START } from '../../../test/testServer.ts';
-
-vi.mock('./kindRegistry.ts', () => import('../../../test/testAlertKinds.ts'));
 
 const server = setUpTestServer();
 let admin, member;

@@ -5,8 +5,6 @@ import { setUpTestServer } from '../../../test/testServer.ts';
 import { HOUR_MS, MINUTE_MS } from '../../time/duration.ts';
 import { createWebSocketPushGateway } from './pushGateway.ts';
 
-vi.mock('./kindRegistry.ts', () => import('../../../test/testAlertKinds.ts'));
-
 const server = setUpTestServer();
 let admin, member, gateway;
 

@@ -10,7 +10,7 @@ import { swapAlertKinds } from '../swaps/alertKinds.ts';
 import { waterPointAlertKinds } from '../waterPoints/alertKinds.ts';
 import type { AlertKind } from './alertKind.ts';
 
-const alertKinds: AlertKind[] = [
+export const alertKinds: AlertKind[] = [
   ...assetAlertKinds,
   ...certificationAlertKinds,
   ...deadlineAlertKinds,
