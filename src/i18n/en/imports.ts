@@ -137,7 +137,6 @@ export const imports: typeof french = {
     notInvitedHint: 'You can also invite each member from their profile.',
     invite_one: 'Invite {{count, number}} member',
     invite_other: 'Invite {{count, number}} members',
-    inviting: 'Sending the invitations',
     invited_one: '{{count, number}} invitation sent',
     invited_other: '{{count, number}} invitations sent',
   },

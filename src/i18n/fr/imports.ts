@@ -57,7 +57,7 @@ export const imports = {
   downloads: {
     template: {
       title: 'Modèle Excel',
-      description: 'Les colonnes à remplir, avec un guide',
+      description: 'À remplir, avec un guide',
       fileName: 'Modèle - {{tableName}}.xlsx',
     },
     xlsx: {
@@ -112,7 +112,7 @@ export const imports = {
   },
   countHints: {
     validRowCount: 'Une nouvelle fiche par ligne',
-    duplicateRowCount: 'Les fiches existantes ne changent pas',
+    duplicateRowCount: 'Ces fiches ne changent pas',
     rejectedRowCount: 'À corriger, puis à réimporter',
   },
   rowErrors: {
@@ -136,7 +136,6 @@ export const imports = {
     notInvitedHint: 'Vous pouvez aussi inviter chaque membre depuis sa fiche.',
     invite_one: 'Inviter {{count, number}} membre',
     invite_other: 'Inviter {{count, number}} membres',
-    inviting: 'Envoi des invitations',
     invited_one: '{{count, number}} invitation envoyée',
     invited_other: '{{count, number}} invitations envoyées',
   },

@@ -4,7 +4,7 @@ import { isInMemberScope } from '../../db/memberScope.ts';
 import type { DB, Imports } from '../../db/schema.generated.ts';
 import type { FieldValues } from './entities/definition.ts';
 import type { ImportResult, ImportSettings } from './schemas.ts';
-import type { InsertBatch } from './tasks/commitPlan.ts';
+import type { InsertBatch } from './tasks/insertBatches.ts';
 
 type JsonColumns = { settings: ImportSettings; result: ImportResult | null };
 export type ImportRow = Omit<Selectable<Imports>, keyof JsonColumns> & JsonColumns;
@@ -61,11 +61,13 @@ export async function lockDepartmentImports(db: Kysely<DB>): Promise<void> {
   `.execute(db);
 }
 
-export async function insertBatch(db: Kysely<DB>, { table, rowsJson }: InsertBatch): Promise<void> {
-  await db
-    .insertInto(table)
-    .values(JSON.parse(rowsJson) as Insertable<DB[keyof DB]>[])
-    .execute();
+export async function insertBatch(db: Kysely<DB>, batch: InsertBatch): Promise<void> {
+  const table = sql.table(batch.table);
+  const columns = sql.join(batch.columns.map(column => sql.ref(column)));
+  await sql`
+    INSERT INTO ${table} (${columns})
+    SELECT ${columns} FROM json_populate_recordset(NULL::${table}, ${batch.rowsJson})
+  `.execute(db);
 }
 
 export function selectBuildingRecords(db: Kysely<DB>): Promise<FieldValues[]> {

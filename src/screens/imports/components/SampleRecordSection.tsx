@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/common/Card';
-import { Row } from '../../../components/common/Row';
 import { Section } from '../../../components/common/Section';
 import { Text } from '../../../components/common/Text';
 import type { Import } from '../../../services/imports';
@@ -16,12 +15,14 @@ export function SampleRecordSection({ records }: { records: Import['sampleRecord
         <Card key={row} style={styles.card}>
           <Text variant="bodyStrong">{t('imports.rowNumber', { row })}</Text>
           {values.map(({ label, text }) => (
-            <Row key={label}>
-              <Text variant="secondary">{label}</Text>
-              <Text variant="secondaryStrong" numberOfLines={3}>
+            <View key={label} style={styles.row}>
+              <Text variant="secondary" style={styles.label}>
+                {label}
+              </Text>
+              <Text variant="secondaryStrong" numberOfLines={3} style={styles.value}>
                 {text}
               </Text>
-            </Row>
+            </View>
           ))}
         </Card>
       ))}
@@ -31,4 +32,7 @@ export function SampleRecordSection({ records }: { records: Import['sampleRecord
 
 const styles = StyleSheet.create({
   card: { gap: 6 },
+  row: { flexDirection: 'row', gap: 12 },
+  label: { flex: 2 },
+  value: { flex: 3 },
 });

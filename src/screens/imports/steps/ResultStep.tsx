@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
 import { Notice } from '../../../components/common/Notice';
+import { Text } from '../../../components/common/Text';
 import { EmptyState } from '../../../components/EmptyState';
 import { useInviteImportedMembers } from '../../../hooks/imports';
 import { useAppNavigation, type AppNavigation } from '../../../navigation/hooks';
@@ -29,18 +33,20 @@ function InvitationNotice({ importId, count }: { importId: string; count: number
   const { t } = useTranslation();
   const { mutate: inviteMembers, isPending, isSuccess } = useInviteImportedMembers();
   if (isSuccess) return <Notice tone="success" message={t('imports.result.invited', { count })} />;
-  if (isPending) return <Notice tone="info" message={t('imports.result.inviting')} />;
   return (
-    <Notice
-      tone="info"
-      icon="email-outline"
-      message={t('imports.result.notInvited')}
-      detail={t('imports.result.notInvitedHint')}
-      action={{
-        label: t('imports.result.invite', { count }),
-        onPress: () => inviteMembers(importId),
-      }}
-    />
+    <Card>
+      <View>
+        <Text variant="bodyStrong">{t('imports.result.notInvited')}</Text>
+        <Text variant="secondary">{t('imports.result.notInvitedHint')}</Text>
+      </View>
+      <Button
+        variant="outlined"
+        icon="email-outline"
+        label={t('imports.result.invite', { count })}
+        isBusy={isPending}
+        onPress={() => inviteMembers(importId)}
+      />
+    </Card>
   );
 }
 

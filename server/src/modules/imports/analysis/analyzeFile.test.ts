@@ -49,6 +49,7 @@ describe('file formats', () => {
     ],
     ['a title and empty rows', `Bornes, secteur nord, 2027\n\n${FRENCH_CSV};;\n\n`],
     ['GeoJSON', createGeoJson({ type: 'Point', coordinates: [POINT.lng, POINT.lat] })],
+    ['GeoJSON with text coordinates', createGeoJson({ coordinates: ['-75.738712', '45.500612'] })],
     ['KML', Buffer.from(KML, 'latin1')],
   ])('%s gives the same point', async (_, content) => {
     expect((await analyzePoints(content)).points).toMatchObject([POINT]);
@@ -209,6 +210,11 @@ describe('numbers', () => {
     },
   );
 
+  test("a cell may repeat its column's unit, but not name another", async () => {
+    const { points } = await analyzeColumn('Volume (L)', ['45 000 L', '45 m3']);
+    expect(points).toMatchObject([{ volumeLitres: 45_000 }]);
+  });
+
   test('a flow is converted from the chosen unit', async () => {
     const { points } = await analyzeColumn('Débit', ['1000'], { flowUnit: 'imperial_gpm' });
     expect(points[0].flowLpm).toBe(4546);
@@ -230,6 +236,12 @@ describe('refused files', () => {
   test('an archive that inflates past 50 MB is refused', async () => {
     const content = await createArchive('xl/workbook.xml', Buffer.alloc(51 * 1024 * 1024));
     await expect(analyzePoints(content)).rejects.toThrow('exceeds 50 MB');
+  });
+
+  test('a workbook with too many rows is refused before it is parsed', async () => {
+    const sheet = Buffer.from('<row><c><v>1</v></c></row>'.repeat(250_000));
+    const content = await createArchive('xl/worksheets/sheet1.xml', sheet);
+    await expect(analyzePoints(content)).rejects.toThrow('more than 200000 rows');
   });
 
   test('an archive that understates its size is refused', async () => {

@@ -73,7 +73,10 @@ export async function analyzeFile(request: AnalysisRequest): Promise<Analysis> {
       if (earlierRow) throw new CellError(null, 'repeated_row', earlierRow.rowNumber);
       newRecords.push({ rowNumber, input, tableRows: definition.buildRows(input, references) });
     }
-    if (!definition.isRepeatable?.(input)) acceptedRows.addEntry(entry);
+    if (definition.isRepeatable?.(input)) return;
+    acceptedRows.addEntry(entry);
+    // The record may have identifiers that its row lacks, and that a later row must not take.
+    if (existingRecord) acceptedRows.addEntry({ ...existingRecord, rowNumber });
   }
 
   function processRow(row: SourceRow): CellError[] {

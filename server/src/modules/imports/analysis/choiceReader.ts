@@ -25,6 +25,7 @@ export function listUnknownTexts(field: MappedField, rows: SourceRow[]): string[
 export function createChoiceReader(field: MappedField): Reader {
   const matchChoice = createChoiceMatcher(field.choices ?? []);
   const replacements = new Map(field.replacements.map(({ text, value }) => [text, value]));
+  const valuesByCellText = new Map<string, string[]>();
 
   function resolveText(text: string): string {
     const [value, otherValue] = matchChoice(text);
@@ -33,14 +34,20 @@ export function createChoiceReader(field: MappedField): Reader {
     return value;
   }
 
+  function resolveCell(cellText: string): string[] {
+    const texts = listTexts(field, cellText, matchChoice).map(
+      text => replacements.get(text) ?? text,
+    );
+    return [...new Set(texts.filter(Boolean).map(resolveText))];
+  }
+
   return {
     questions: [],
     readValues: row => {
-      const values = listTexts(field, String(getCell(field, row)), matchChoice)
-        .map(text => replacements.get(text) ?? text)
-        .filter(Boolean)
-        .map(resolveText);
-      if (field.type === 'list') return { [field.key]: [...new Set(values)] };
+      const cellText = String(getCell(field, row));
+      const values = valuesByCellText.get(cellText) ?? resolveCell(cellText);
+      valuesByCellText.set(cellText, values);
+      if (field.type === 'list') return { [field.key]: values };
       return values.length > 0 ? { [field.key]: values[0] } : {};
     },
   };

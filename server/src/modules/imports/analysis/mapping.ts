@@ -52,6 +52,7 @@ export function mapFields(
 
 /** The field's columns in `row`, joined. `Rue`, `de l'` and `Église` give `Rue de l'Église`. */
 export function getSourceCell({ columnIndexes, type }: MappedField, row: SourceRow): Cell {
+  if (columnIndexes.length === 0) return '';
   const cells = columnIndexes.map(index => row.cells[index]).filter(isFilled);
   if (cells.length <= 1) return cells[0] ?? '';
   if (type === 'list') return cells.join('; ');

@@ -75,7 +75,7 @@ describe('members', () => {
   });
 
   test("another member's email is rejected", async () => {
-    const lines = ['Nom;Courriel', `Luc Roy;${admin.email}`];
+    const lines = ['Nom;Courriel', 'Hélène Bergeron;', `Luc Roy;${admin.email}`];
     expect((await previewImport(server, admin, 'member', lines)).errors).toMatchObject([
       { column: 'Courriel', message: 'Cette valeur appartient déjà à Hélène Bergeron.' },
     ]);

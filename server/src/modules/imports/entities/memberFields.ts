@@ -12,8 +12,8 @@ export const MEMBER_FIELDS: Field[] = [
     key: 'displayName',
     type: 'text',
     labels: { fr: 'Nom', en: 'Name' },
-    aliases:
-      'nom complet, nom et prénom, prénom et nom, full name, membre, member, employé, employee',
+    aliases: `nom complet, nom et prénom, prénom et nom, nom du membre, nom du pompier, membre,
+      employé, full name, member name, employee name, member, employee`,
     parts: PERSON_NAME_PARTS,
     isRequired: true,
   },

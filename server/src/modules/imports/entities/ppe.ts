@@ -43,7 +43,7 @@ function buildRows(item: NewPpeItem, references: References): TableRows {
   const status = awaitsReturn ? 'in_service' : (item.status ?? 'in_service');
   const issuedOn = memberId ? today : undefined;
   const statusSince = status === 'in_service' ? undefined : today;
-  const event = { itemId: id, date: today };
+  const event = { itemId: id, date: today, memberId: null };
   return {
     ppeItems: [{ ...item, ...dates, id, status, statusSince, issuedOn, lastAdvancedInspection }],
     ppeEvents: [

@@ -2,6 +2,7 @@ import { kml } from '@tmcw/togeojson';
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import { z } from 'zod';
 import { assertColumnCount, assertRowCount } from '../limits.ts';
+import { parseCoordinate } from '../values/points.ts';
 import { toCell, type Sheet } from './sheet.ts';
 
 const GEOMETRY_COLUMN_NAME = 'geometry';
@@ -29,8 +30,9 @@ function listVertices(node: unknown): { x: number; y: number }[] {
   if ('coordinates' in node) return listVertices(node.coordinates);
   if ('geometries' in node) return listVertices(node.geometries);
   if (!Array.isArray(node)) return [];
-  const [x, y] = node as unknown[];
-  return typeof x === 'number' && typeof y === 'number' ? [{ x, y }] : node.flatMap(listVertices);
+  if (node[0] instanceof Object) return node.flatMap(listVertices);
+  const [x, y] = node.map(toCell).map(parseCoordinate);
+  return x === undefined || y === undefined ? [] : [{ x, y }];
 }
 
 function getMidpoint(values: number[]): number {

@@ -1,11 +1,12 @@
 import { writeCsv } from '../../../csv/writeCsv.ts';
 import type { Column } from '../../../tables/table.ts';
 import { buildSummarySheet, buildTableSheet, writeWorkbook } from '../../../xlsx/workbook.ts';
-import { analyzeFile, type AnalysisRequest } from '../analysis/analyzeFile.ts';
+import type { AnalysisRequest } from '../analysis/analyzeFile.ts';
 import type { Field, FieldValues, References } from '../entities/definition.ts';
 import { ENTITY_DEFINITIONS } from '../entities/index.ts';
 import { ERROR_REPORT_HEADERS, GUIDE_SHEET_NAME, TABLE_NAMES } from '../messages.ts';
 import type { EntityType, TableQuery } from '../schemas.ts';
+import { getAnalysis } from './analysisCache.ts';
 import { buildRecordTable } from './recordTable.ts';
 
 const GUIDE_MESSAGES = {
@@ -60,7 +61,7 @@ export async function writeTableFile({
 
 export async function writeErrorReport(request: AnalysisRequest): Promise<Buffer> {
   const { language } = request.references;
-  const { errors } = await analyzeFile(request);
+  const { errors } = await getAnalysis(request);
   const columns = Object.entries(ERROR_REPORT_HEADERS).map(([key, labels]): Column => ({
     key,
     label: labels[language],

@@ -1,9 +1,10 @@
-import { analyzeFile, type Analysis, type AnalysisRequest } from '../analysis/analyzeFile.ts';
+import type { Analysis, AnalysisRequest } from '../analysis/analyzeFile.ts';
 import { listUnknownTexts } from '../analysis/choiceReader.ts';
 import { getSourceCell, type MappedField } from '../analysis/mapping.ts';
 import { listSamples } from '../analysis/sourceTable.ts';
 import type { References } from '../entities/definition.ts';
 import type { FieldPreview, Preview } from '../schemas.ts';
+import { getAnalysis } from './analysisCache.ts';
 import { buildRecordTable } from './recordTable.ts';
 
 const MAX_ERROR_COUNT = 1000;
@@ -59,7 +60,7 @@ function listSampleRecords(
 }
 
 export async function buildPreview(request: AnalysisRequest): Promise<Preview> {
-  const analysis = await analyzeFile(request);
+  const analysis = await getAnalysis(request);
   const { rows, ...layout } = analysis.table;
   return {
     ...layout,

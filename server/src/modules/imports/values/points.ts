@@ -10,6 +10,7 @@ export interface Point {
 const MAX_TEXT_LENGTH = 200;
 /** Every MTM or UTM northing in Canada is greater. */
 const MIN_NORTHING_METRES = 4_000_000;
+const PLAIN_NUMBER = /^-?\d{1,9}([.,]\d+)?$/;
 const DECIMAL = String.raw`(\d+(?:\.\d+)?)`;
 const SEXAGESIMAL = new RegExp(
   `^(-?)${DECIMAL} ?[°º]? ?(?:(?<=\\D)${DECIMAL} ?['′’] ?)?(?:(?<=\\D)${DECIMAL} ?(?:["″”]|'') ?)?([NWO])?$`,
@@ -23,6 +24,7 @@ const PAIR_SEPARATORS = [/[;/]/, ', ', /(?<=N) /i, ' ', /,(?=-)/, ','];
 /** Decimal degrees, degrees with minutes and seconds, or metres. */
 export function parseCoordinate(cell: Cell): number | undefined {
   if (typeof cell === 'number') return cell;
+  if (PLAIN_NUMBER.test(cell)) return Number(cell.replace(',', '.'));
   if (cell.length > MAX_TEXT_LENGTH) return undefined;
   // A single separator is decimal: read as a thousands separator, it would give no valid degree.
   const text = normalizeNumberText(cell).replace(/^([^,.]*),([^,.]*)$/, '$1.$2');
