@@ -2,7 +2,7 @@ import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
-import { pickFiles } from './filePicker';
+import { pickFiles, pickUploadFile } from './filePicker';
 
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 jest.mock('react-native-image-picker', () => ({
@@ -84,4 +84,14 @@ test('a document is returned as a local copy with its name', async () => {
 test('a cancelled document picker returns no file', async () => {
   pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
   expect(await pickFiles('documents', 1)).toEqual([]);
+});
+
+test("an upload body carries the picked file's name", async () => {
+  pick.mockResolvedValue([{ uri: 'content://drive/8', name: 'Bâtiments.csv' }]);
+  expect((await pickUploadFile()).getAll('fileName')).toEqual(['Bâtiments.csv']);
+});
+
+test('a cancelled upload picker returns no body', async () => {
+  pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
+  expect(await pickUploadFile()).toBeUndefined();
 });

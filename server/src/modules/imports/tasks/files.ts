@@ -1,6 +1,5 @@
 import { writeCsv } from '../../../csv/writeCsv.ts';
 import type { Column } from '../../../tables/table.ts';
-import { buildSummarySheet, buildTableSheet, writeWorkbook } from '../../../xlsx/workbook.ts';
 import type { AnalysisRequest } from '../analysis/analyzeFile.ts';
 import type { Field, FieldValues, References } from '../entities/definition.ts';
 import { ENTITY_DEFINITIONS } from '../entities/index.ts';
@@ -46,6 +45,9 @@ export async function writeTableFile({
   const table = buildRecordTable(fields, records, references);
   if (format === 'csv') return writeCsv(table, language);
 
+  // Loaded on demand, since its library is the slowest part of the start of the process.
+  const { buildSummarySheet, buildTableSheet, writeWorkbook } =
+    await import('../../../xlsx/workbook.ts');
   const guideEntries = fields
     .filter(({ type }) => type !== 'point')
     .map(field => ({
