@@ -22,6 +22,7 @@ export const PARAMETER_QUERIES = {
   workedShiftId: `SELECT shift_id FROM ${LAST_WORKED_ASSIGNMENT}`,
   assignmentId: `SELECT id FROM ${LAST_WORKED_ASSIGNMENT}`,
   templateId: 'SELECT id FROM shift_templates ORDER BY name',
+  rotationId: "SELECT id FROM rotations WHERE pattern = 'custom'",
   replacementId: `SELECT request_id FROM replacement_offers WHERE member_id = (${FIREFIGHTER_ID}) ORDER BY sent_at DESC`,
   courseId: 'SELECT id FROM courses ORDER BY name',
   sessionId: 'SELECT id FROM training_sessions WHERE start > now() ORDER BY start',

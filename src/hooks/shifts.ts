@@ -1,11 +1,13 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { queryClient, type FORM_MUTATION } from '../services/queryClient';
+import { FORM_MUTATION, queryClient } from '../services/queryClient';
 import {
+  createOnCallBlock,
   createShift,
   getShift,
   getUpcomingShifts,
   listShifts,
   updateShift,
+  type NewOnCallBlock,
   type NewShift,
   type Shift,
   type ShiftQuery,
@@ -53,6 +55,10 @@ export function useUpcomingShifts(memberId: string): UseQueryResult<UpcomingShif
 
 export function useCreateShift(meta?: typeof FORM_MUTATION): Mutation<NewShift, Shift> {
   return useMutation({ mutationFn: createShift, meta });
+}
+
+export function useCreateOnCallBlock(): Mutation<NewOnCallBlock, Shift> {
+  return useMutation({ mutationFn: createOnCallBlock, meta: FORM_MUTATION });
 }
 
 function moveToDate(shift: ShiftSummary, date: CalendarDate): ShiftSummary {

@@ -9,6 +9,7 @@ export type Slot = Schemas['Slot'];
 export type RequiredSkill = Schemas['RequiredSkill'];
 export type UpcomingShifts = Schemas['UpcomingShifts'];
 export type NewShift = Schemas['NewShift'];
+export type NewOnCallBlock = Schemas['NewOnCallBlock'];
 export type ShiftUpdate = Schemas['ShiftChanges'] & { id: string };
 export type ShiftQuery = Omit<QueryParameters<'get', '/shifts'>, 'cursor' | 'limit'>;
 
@@ -26,6 +27,10 @@ export function getUpcomingShifts(memberId: string): Promise<UpcomingShifts> {
 
 export function createShift(body: NewShift): Promise<Shift> {
   return callApi('post', '/shifts', { body });
+}
+
+export function createOnCallBlock(body: NewOnCallBlock): Promise<Shift> {
+  return callApi('post', '/on-call-blocks', { body });
 }
 
 export function updateShift({ id, ...body }: ShiftUpdate): Promise<Shift> {

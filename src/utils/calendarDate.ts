@@ -42,3 +42,12 @@ export function getMonthRange(date: CalendarDate): { from: CalendarDate; to: Cal
 export function listDates(from: CalendarDate, dayCount: number): CalendarDate[] {
   return Array.from({ length: dayCount }, (_, index) => addDays(from, index));
 }
+
+export function isCalendarDate(text: string): boolean {
+  return /^\d{4}-\d\d-\d\d$/.test(text) && addDays(text, 0) === text;
+}
+
+/** True beyond 24 wall-clock hours, which only an on-call block lasts. */
+export function isMultiDay(start: string, end: string): boolean {
+  return parseWallClock(end).diff(parseWallClock(start), 'day', true) > 1;
+}

@@ -1,7 +1,7 @@
 // Each function takes a calendar date or a date-time in department time, and uses the current language.
 import 'dayjs/locale/fr-ca';
 import { getLanguage, i18n } from '../i18n';
-import { parseWallClock, type CalendarDate } from './calendarDate';
+import { isMultiDay, parseWallClock, toCalendarDate, type CalendarDate } from './calendarDate';
 
 function formatWithPatterns(value: string, frenchPattern: string, englishPattern: string): string {
   const date = parseWallClock(value);
@@ -53,11 +53,6 @@ export function formatTime(value: string): string {
   return minutes === '00' ? `${Number(hours)}\u00a0h` : `${Number(hours)}\u00a0h\u00a0${minutes}`;
 }
 
-/** `18 h à 6 h` */
-export function formatTimeRange(start: string, end: string): string {
-  return i18n.t('common.timeRange', { start: formatTime(start), end: formatTime(end) });
-}
-
 /** `15 janvier à 18 h` */
 export function formatDateTime(value: string): string {
   return i18n.t('common.dateAtTime', { date: formatDayAndMonth(value), time: formatTime(value) });
@@ -74,4 +69,18 @@ export function formatDateRange(from: CalendarDate, to: CalendarDate): string {
       ? formatWithPatterns(to, 'D MMMM', 'D')
       : formatWithPatterns(to, 'D MMM', 'MMM D'),
   });
+}
+
+/** `18 h à 6 h`, or `5 au 8 février` for date-times more than a day apart. */
+export function formatTimeRange(start: string, end: string): string {
+  if (start.includes('T') && isMultiDay(start, end)) {
+    return formatDateRange(toCalendarDate(start), toCalendarDate(end));
+  }
+  return i18n.t('common.timeRange', { start: formatTime(start), end: formatTime(end) });
+}
+
+/** `vendredi 18 h au lundi 6 h` */
+export function formatWeekdayTimeRange(start: string, end: string): string {
+  const [from, to] = [start, end].map(value => `${formatWeekday(value)} ${formatTime(value)}`);
+  return i18n.t('common.dateRange', { from, to });
 }

@@ -3,23 +3,23 @@ import { publishPeriod } from '../../src/modules/planning/service.ts';
 import { createRotation } from '../../src/modules/rotations/service.ts';
 import { createShiftTemplate } from '../../src/modules/shiftTemplates/service.ts';
 import { createTeam } from '../../src/modules/teams/service.ts';
-import { addDays, getWeekStart } from '../../src/time/calendarDate.ts';
+import { addDays } from '../../src/time/calendarDate.ts';
 import { getToday } from '../../src/time/today.ts';
 import type { DemoDepartment } from './demoDepartment.ts';
-import { FIRST_TEAM_DAY_OFFSET, LAST_DAY_OFFSET } from './shifts.ts';
+import { getFirstTeamDate, LAST_DAY_OFFSET } from './shifts.ts';
 
 const TEAM_NAMES = ['Équipe A', 'Équipe B', 'Équipe C'];
 const TEAM_SKILLS = ['officer', 'pump_operator', 'firefighter_1'];
-const SATURDAY = 6;
 
 /** Adds a 24-hour on-call template, and teams that each have one member per slot. */
 async function seedTeams(
   { context, members, logins }: DemoDepartment,
   stationId: string,
+  templateName: string,
 ): Promise<{ templateId: string; teamIds: string[] }> {
   const template = await createShiftTemplate(context, {
     stationId,
-    name: '24 h',
+    name: templateName,
     type: 'on_call',
     startTime: '06:00',
     durationHours: 24,
@@ -48,20 +48,20 @@ async function seedTeams(
 export async function seedPlanning(demo: DemoDepartment): Promise<void> {
   const { context, stations } = demo;
   const today = getToday(context);
-  const from = addDays(today, FIRST_TEAM_DAY_OFFSET);
+  const from = getFirstTeamDate(context);
 
-  const weekend = await seedTeams(demo, stations[0].id);
+  const weekend = await seedTeams(demo, stations[0].id, 'Fin de semaine');
   await createRotation(context, {
     pattern: 'custom',
-    anchorDate: getWeekStart(addDays(from, 6), SATURDAY),
+    anchorDate: from,
     cycleDays: 7 * TEAM_NAMES.length,
-    templates: [{ templateId: weekend.templateId, dayIndexes: [0, 1] }],
+    templates: [{ templateId: weekend.templateId, dayIndexes: [5, 6] }],
     teams: weekend.teamIds.map((teamId, index) => ({ teamId, offsetDays: 7 * index })),
   });
-  const week = await seedTeams(demo, stations[2].id);
+  const week = await seedTeams(demo, stations[2].id, 'Semaine');
   await createRotation(context, {
     pattern: 'on_call_week',
-    anchorDate: addDays(today, LAST_DAY_OFFSET - 6),
+    anchorDate: from,
     templateIds: [week.templateId],
     teamIds: week.teamIds,
   });

@@ -10,7 +10,7 @@ import { getTemplateTimes, resolveShiftRange } from '../../src/modules/shifts/sh
 import { listSlotSkills } from '../../src/modules/shifts/slotService.ts';
 import type { ShiftTemplate } from '../../src/modules/shiftTemplates/schemas.ts';
 import { createShiftTemplate } from '../../src/modules/shiftTemplates/service.ts';
-import { addDays, getWeekday } from '../../src/time/calendarDate.ts';
+import { addDays, getWeekday, getWeekStart } from '../../src/time/calendarDate.ts';
 import { getToday } from '../../src/time/today.ts';
 import { resolveDateRange } from '../../src/time/zonedTime.ts';
 import { pickItem, type DemoDepartment } from './demoDepartment.ts';
@@ -18,8 +18,6 @@ import { buildRoster, type DemoShift } from './roster.ts';
 
 const FIRST_DAY_OFFSET = -35;
 export const LAST_DAY_OFFSET = 21;
-/** From this day, teams take the on-call duty of the first and third stations. */
-export const FIRST_TEAM_DAY_OFFSET = 11;
 const DURATION_HOURS = 12;
 
 const DAY = { name: 'Jour', startTime: '06:00' };
@@ -38,6 +36,11 @@ const PATTERNS = [
   { ...DAY, stationIndex: 2, type: 'on_call', weekdays: WEEKEND },
   { ...NIGHT, stationIndex: 2, type: 'on_call', weekdays: EVERY_DAY },
 ] as const;
+
+/** From this Monday, teams take the on-call duty of the first and third stations. */
+export function getFirstTeamDate(context: MemberContext): string {
+  return getWeekStart(addDays(getToday(context), LAST_DAY_OFFSET - 6), 1);
+}
 
 function buildShift(context: MemberContext, template: ShiftTemplate, dayOffset: number): DemoShift {
   const { stationId, name, type, startTime } = template;
@@ -89,9 +92,9 @@ async function buildShifts({ context, stations }: DemoDepartment): Promise<DemoS
         weekdays: [...weekdays],
       });
     }
-    const lastDayOffset = passesToTeams ? FIRST_TEAM_DAY_OFFSET - 1 : LAST_DAY_OFFSET;
-    for (let dayOffset = FIRST_DAY_OFFSET; dayOffset <= lastDayOffset; dayOffset += 1) {
+    for (let dayOffset = FIRST_DAY_OFFSET; dayOffset <= LAST_DAY_OFFSET; dayOffset += 1) {
       const shift = buildShift(context, template, dayOffset);
+      if (passesToTeams && shift.date >= getFirstTeamDate(context)) break;
       if (weekdays.includes(getWeekday(shift.date))) shifts.push(shift);
     }
   }

@@ -48,6 +48,7 @@ export const administration: typeof french = {
     archivedHint: 'It is no longer offered. Members and shifts that have it keep it.',
   },
   shiftTemplates: { title: 'Shift templates', description: 'Times and slots to fill' },
+  rotations: { title: 'Rotations and teams', description: 'The cycles that create shifts' },
   checklists: { title: 'Checklists', description: 'Items to check at each inspection' },
   imports: { title: 'Import and export', description: 'Your lists as Excel or CSV' },
   pay: { title: 'Pay and activities', description: 'Period, pay codes, minimums' },

@@ -2,6 +2,7 @@ import type { shifts as french } from '../fr/shifts';
 
 export const shifts: typeof french = {
   title: 'Shift',
+  blockTitle: 'On-call duty',
   types: { shift: 'Station duty', on_call: 'On call' },
   own: { shift: 'My shift', on_call: 'I’m on call' },
   statuses: {
@@ -67,6 +68,9 @@ export const shifts: typeof french = {
     type: 'Type of duty',
     times: 'Times',
     date: 'Date',
+    startDate: 'Start date',
+    endDate: 'End date',
+    endDateHint: 'For several days on call, assigned and replaced as one block.',
     newDate: 'New date',
     startTime: 'Start',
     endTime: 'End',
@@ -144,12 +148,13 @@ export const shifts: typeof french = {
     emptyTitle: 'No shift templates',
     emptyMessage: 'A template keeps the times and positions of a shift that comes back often.',
     delete: 'Delete the {{name}} template',
-    deleteTitle: 'Delete the {{name}} template?',
     deleteMessage: 'Shifts already on the schedule are kept.',
   },
   errors: {
     assignment_closed: 'This member is no longer on this shift',
     assignment_overlap: 'This member already has a shift that overlaps this one',
+    block_not_movable: 'To move a multi-day duty, cancel it and create it again',
+    block_too_long: 'On-call duty lasts at most {{dayCount}} days',
     crew_overlap: '{{name}} already has a shift that overlaps these times. Nothing was changed',
     member_inactive: 'This member is inactive',
     shift_cancelled: 'This shift is cancelled',

@@ -46,6 +46,7 @@ export const administration = {
     archivedHint: 'Elle n’est plus proposée. Les membres et les quarts qui l’ont la conservent.',
   },
   shiftTemplates: { title: 'Modèles de quart', description: 'Heures et postes à combler' },
+  rotations: { title: 'Rotations et équipes', description: 'Les cycles qui créent les quarts' },
   checklists: {
     title: 'Listes de vérification',
     description: 'Points à vérifier à chaque inspection',

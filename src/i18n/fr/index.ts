@@ -15,12 +15,14 @@ import { labels } from './labels';
 import { leaves } from './leaves';
 import { media } from './media';
 import { members } from './members';
+import { planning } from './planning';
 import { ppe } from './ppe';
 import { prevention } from './prevention';
 import { privacy } from './privacy';
 import { readiness } from './readiness';
 import { replacements } from './replacements';
 import { reports } from './reports';
+import { rotations } from './rotations';
 import { settings } from './settings';
 import { shifts } from './shifts';
 import { swaps } from './swaps';
@@ -47,12 +49,14 @@ export const fr = {
   leaves,
   media,
   members,
+  planning,
   ppe,
   prevention,
   privacy,
   readiness,
   replacements,
   reports,
+  rotations,
   settings,
   shifts,
   swaps,

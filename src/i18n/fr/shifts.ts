@@ -1,5 +1,6 @@
 export const shifts = {
   title: 'Quart',
+  blockTitle: 'Garde',
   types: { shift: 'En caserne', on_call: 'Garde externe' },
   own: { shift: 'Mon quart', on_call: 'Ma garde' },
   statuses: {
@@ -66,6 +67,9 @@ export const shifts = {
     type: 'Type de garde',
     times: 'Heures',
     date: 'Date',
+    startDate: 'Date de début',
+    endDate: 'Date de fin',
+    endDateHint: 'Pour une garde de plusieurs jours, affectée et remplacée d’un bloc.',
     newDate: 'Nouvelle date',
     startTime: 'Début',
     endTime: 'Fin',
@@ -142,12 +146,13 @@ export const shifts = {
     emptyTitle: 'Aucun modèle de quart',
     emptyMessage: 'Un modèle retient les heures et les postes d’un quart qui revient souvent.',
     delete: 'Supprimer le modèle {{name}}',
-    deleteTitle: 'Supprimer le modèle {{name}}?',
     deleteMessage: 'Les quarts déjà à l’horaire sont conservés.',
   },
   errors: {
     assignment_closed: 'Ce membre ne fait plus partie de ce quart',
     assignment_overlap: 'Ce membre a déjà un quart qui chevauche celui-ci',
+    block_not_movable: 'Pour déplacer une garde de plusieurs jours, annulez-la puis recréez-la',
+    block_too_long: 'Une garde dure au plus {{dayCount}} jours',
     crew_overlap: '{{name}} a déjà un quart qui chevauche ces heures. Rien n’a été modifié',
     member_inactive: 'Ce membre est inactif',
     shift_cancelled: 'Ce quart est annulé',

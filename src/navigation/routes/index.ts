@@ -10,6 +10,7 @@ import { labelRoutes, type LabelRouteParams } from './labels';
 import { leaveRoutes, type LeaveRouteParams } from './leaves';
 import { memberRoutes, type MemberRouteParams } from './members';
 import { payrollRoutes, type PayrollRouteParams } from './payroll';
+import { planningRoutes, type PlanningRouteParams } from './planning';
 import { ppeRoutes, type PpeRouteParams } from './ppe';
 import { preventionRoutes, type PreventionRouteParams } from './prevention';
 import { readinessRoutes, type ReadinessRouteParams } from './readiness';
@@ -25,6 +26,7 @@ import { waterPointRoutes, type WaterPointRouteParams } from './waterPoints';
 
 export type RouteParams = DashboardRouteParams &
   ShiftRouteParams &
+  PlanningRouteParams &
   ReplacementRouteParams &
   SwapRouteParams &
   AvailabilityRouteParams &
@@ -51,6 +53,7 @@ export type RouteParams = DashboardRouteParams &
 export const routes: RouteTable<RouteParams> = {
   ...dashboardRoutes,
   ...shiftRoutes,
+  ...planningRoutes,
   ...replacementRoutes,
   ...swapRoutes,
   ...availabilityRoutes,

@@ -23,6 +23,7 @@ const SECTIONS = [
     name: 'templates',
     links: [
       { name: 'shiftTemplates', icon: 'clock-edit-outline', route: 'ShiftTemplates' },
+      { name: 'rotations', icon: 'calendar-sync-outline', route: 'Rotations' },
       { name: 'checklists', icon: 'format-list-checks', route: 'Checklists' },
       { name: 'streetMap', icon: 'map-outline', route: 'StreetMap' },
     ],

@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useMembership } from '../../hooks/useMembership';
 import { Screen } from '../../layout/Screen';
 import { formatDateRange, formatMonth } from '../../utils/dateFormat';
 import { OFFICER_ROLES } from '../../utils/permissions';
 import { capitalizeFirstLetter } from '../../utils/text';
+import { FillMonthButton } from '../planning/components/FillMonthButton';
 import { countVacancies } from '../shifts/shiftAppearance';
 import { AddShiftSheet } from './components/AddShiftSheet';
 import { CalendarContent } from './components/CalendarContent';
@@ -20,6 +22,7 @@ const MIN_WIDTH_FOR_SINGLE_ROW_HEADER = 1400;
 export default function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const hasSingleRowHeader = useWindowDimensions().width >= MIN_WIDTH_FOR_SINGLE_ROW_HEADER;
+  const isCompact = useLayoutSize() === 'compact';
   const isOfficer = OFFICER_ROLES.includes(useMembership().member.role);
   const [isAdding, setIsAdding] = useState(false);
   const calendar = useCalendarState();
@@ -28,7 +31,8 @@ export default function CalendarScreen(): ReactNode {
   const { view, filter, period, selectedDate, selectDate } = calendar;
   const title =
     view === 'month' ? formatMonth(period.from) : formatDateRange(period.from, period.to);
-  const toolbar = <CalendarToolbar calendar={calendar} />;
+  const fillButton = isOfficer && <FillMonthButton date={selectedDate} />;
+  const toolbar = <CalendarToolbar calendar={calendar}>{!isCompact && fillButton}</CalendarToolbar>;
   const onAdd = isOfficer ? (): void => setIsAdding(true) : undefined;
 
   return (
@@ -50,7 +54,12 @@ export default function CalendarScreen(): ReactNode {
         }
       >
         <SwipeArea onSwipe={calendar.changePeriod}>
-          <CalendarContent {...calendarDays} calendar={calendar} onAdd={onAdd} />
+          <CalendarContent
+            {...calendarDays}
+            calendar={calendar}
+            gridAction={isCompact && fillButton}
+            onAdd={onAdd}
+          />
         </SwipeArea>
       </Screen>
       {isAdding && (

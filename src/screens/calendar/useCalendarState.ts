@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useToday } from '../../hooks/useDepartmentTime';
 import { useMembership } from '../../hooks/useMembership';
 import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
-import { addDays, type CalendarDate } from '../../utils/calendarDate';
+import { isCalendarDate, type CalendarDate } from '../../utils/calendarDate';
 import {
   addPeriods,
   getPeriod,
@@ -24,10 +24,6 @@ export interface CalendarState {
   changePeriod(periodCount: number): void;
   setView(view: CalendarView): void;
   setFilter(filter: ShiftFilter | undefined): void;
-}
-
-function isCalendarDate(text: string): boolean {
-  return /^\d{4}-\d\d-\d\d$/.test(text) && addDays(text, 0) === text;
 }
 
 /** The state lives in the route's parameters. An invalid one is replaced by its default. */

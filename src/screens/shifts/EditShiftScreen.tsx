@@ -21,9 +21,16 @@ function EditShiftForm({ initialShift }: { initialShift: Shift }): ReactNode {
   const form = useForm({
     schema: shiftFormSchema,
     initialValues: toShiftFormValues(shift),
-    onSubmit: async ({ isDraft, ...fields }) => {
+    onSubmit: async ({ isDraft, start, end, ...fields }) => {
       const status = isDraft ? undefined : 'confirmed';
-      await updateShift.mutateAsync({ ...fields, status, id: shift.id, version: shift.version });
+      const times = shift.block ? {} : { start, end };
+      await updateShift.mutateAsync({
+        ...fields,
+        ...times,
+        status,
+        id: shift.id,
+        version: shift.version,
+      });
       showToast({ message: t('common.saved') });
       navigation.goBack();
     },
@@ -31,7 +38,7 @@ function EditShiftForm({ initialShift }: { initialShift: Shift }): ReactNode {
 
   return (
     <FormScreen title={t('shifts.edit')} form={form} submitLabel={t('common.save')}>
-      <ShiftFields canBeDraft={shift.status === 'planned'} />
+      <ShiftFields isBlock={shift.block !== null} canBeDraft={shift.status === 'planned'} />
     </FormScreen>
   );
 }

@@ -8,6 +8,7 @@ import { QueryScreen } from '../../layout/QueryScreen';
 import { Screen } from '../../layout/Screen';
 import { useRouteParams } from '../../navigation/hooks';
 import type { Shift } from '../../services/shifts';
+import { formatDayAndMonth } from '../../utils/dateFormat';
 import { canManageStation } from '../../utils/permissions';
 import { joinDetails } from '../../utils/text';
 import { ShiftReplacements } from '../replacements/components/ShiftReplacements';
@@ -30,7 +31,7 @@ function ShiftDetail({ shift }: { shift: Shift }): ReactNode {
 
   return (
     <Screen
-      title={joinDetails(t('shifts.title'), shift.name)}
+      title={joinDetails(t(shift.block ? 'shifts.blockTitle' : 'shifts.title'), shift.name)}
       width="narrow"
       headerActions={
         <>
@@ -47,7 +48,10 @@ function ShiftDetail({ shift }: { shift: Shift }): ReactNode {
       <ShiftHeading shift={shift} />
       {status === 'planned' && <Notice tone="info" message={t('shifts.draftNotice')} />}
       <Section
-        title={t('shifts.crew.title')}
+        title={joinDetails(
+          shift.teamName ?? t('shifts.crew.title'),
+          shift.block && formatDayAndMonth(shift.start),
+        )}
         detail={
           isCancelled ? undefined : t('shifts.crew.filled', { count: filledCount, slotCount })
         }

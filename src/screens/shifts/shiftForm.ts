@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { i18n } from '../../i18n';
 import type { Shift } from '../../services/shifts';
 import { addDays, parseWallClock, toCalendarDate } from '../../utils/calendarDate';
 import { allowEmptyField, dateField, nameField, timeField } from '../../utils/validation';
@@ -40,12 +41,21 @@ export function getDurationHours(times: Times): number {
 }
 
 export const shiftFormSchema = shiftFieldsSchema
-  .extend({ name: allowEmptyField(nameField), date: dateField, isDraft: z.boolean() })
-  .transform(({ date, startTime, endTime, ...fields }) => ({
-    ...fields,
-    start: `${date}T${startTime}`,
-    end: `${endsNextDay({ startTime, endTime }) ? addDays(date, 1) : date}T${endTime}`,
-  }));
+  .extend({
+    name: allowEmptyField(nameField),
+    date: dateField,
+    endDate: allowEmptyField(dateField),
+    isDraft: z.boolean(),
+  })
+  .transform(({ date, endDate, startTime, endTime, ...fields }) => {
+    const impliedEndDate = endsNextDay({ startTime, endTime }) ? addDays(date, 1) : date;
+    const lastDate = fields.type === 'on_call' && endDate ? endDate : impliedEndDate;
+    return { ...fields, start: `${date}T${startTime}`, end: `${lastDate}T${endTime}` };
+  })
+  .refine(({ start, end }) => start < end, {
+    path: ['endDate'],
+    error: () => i18n.t('shifts.errors.shift_ends_before_start'),
+  });
 
 export function toShiftFormValues(shift: Shift): z.input<typeof shiftFormSchema> {
   return {
@@ -53,6 +63,7 @@ export function toShiftFormValues(shift: Shift): z.input<typeof shiftFormSchema>
     stationId: shift.stationId,
     type: shift.type,
     date: toCalendarDate(shift.start),
+    endDate: '',
     startTime: shift.start.slice(11, 16),
     endTime: shift.end.slice(11, 16),
     requiredSkills: shift.requiredSkills,

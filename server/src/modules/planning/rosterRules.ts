@@ -15,7 +15,9 @@ function exceedsConsecutiveHours(
   opening: Opening,
   timeZone: string,
 ): boolean {
-  if (opening.type !== 'shift') return false;
+  const isAdjacent = ({ start, end }: TimeRange): boolean =>
+    end.getTime() === opening.start.getTime() || start.getTime() === opening.end.getTime();
+  if (opening.type !== 'shift' || !member.assignments.some(isAdjacent)) return false;
   const stationDuties = member.assignments.filter(({ type }) => type === 'shift');
   return mergeRanges([...stationDuties, opening]).some(
     range =>

@@ -7,7 +7,6 @@ import {
 } from '../../http/schemas.ts';
 import { countDaysBetween } from '../../time/calendarDate.ts';
 import { exclusionReasonSchema } from '../eligibility/schemas.ts';
-import { shiftTypeSchema } from '../shifts/schemas.ts';
 
 const MAX_PERIOD_DAYS = 366;
 export const MAX_VACANCY_COUNT = 2000;
@@ -45,7 +44,12 @@ export const generatedShiftsSchema = z
 
 const rosterReasonSchema = z.enum([...exclusionReasonSchema.options, 'consecutive_hours']);
 
-const slotRangeShape = { slotId: idSchema, start: instantSchema, end: instantSchema };
+const slotRangeShape = {
+  slotId: idSchema,
+  skill: z.string().nullable(),
+  start: instantSchema,
+  end: instantSchema,
+};
 
 export const rosterPreviewSchema = z
   .object({
@@ -62,8 +66,6 @@ export const rosterPreviewSchema = z
       z.object({
         ...slotRangeShape,
         shiftId: idSchema,
-        type: shiftTypeSchema,
-        skill: z.string().nullable(),
         reasons: z
           .array(z.object({ reason: rosterReasonSchema, memberCount: z.int() }))
           .describe('Counts each member who holds the skill once; empty when nobody holds it'),

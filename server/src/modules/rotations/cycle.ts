@@ -59,9 +59,10 @@ export function buildCycle(input: RotationInput): Cycle {
   }
 }
 
-/** A cycle also repeats before its anchor date. Without a team it runs once, with no offset. */
+/** A cycle starts on its anchor date. Without a team it runs once, with no offset. */
 export function listOccurrences(cycle: Cycle, date: CalendarDate): Occurrence[] {
   const { anchorDate, cycleDays, templates } = cycle;
+  if (date < anchorDate) return [];
   const teams = cycle.teams.length > 0 ? cycle.teams : [{ teamId: null, offsetDays: 0 }];
   return teams.flatMap(({ teamId, offsetDays }) => {
     const elapsedDays = countDaysBetween(anchorDate, date) - offsetDays;

@@ -74,7 +74,13 @@ function ShiftFilterButton({
   );
 }
 
-export function CalendarToolbar({ calendar }: { calendar: CalendarState }): ReactNode {
+export function CalendarToolbar({
+  calendar,
+  children,
+}: {
+  calendar: CalendarState;
+  children: ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const isCompact = useLayoutSize() === 'compact';
   return (
@@ -88,6 +94,7 @@ export function CalendarToolbar({ calendar }: { calendar: CalendarState }): Reac
       <View style={[styles.row, styles.filters]}>
         {calendar.filter !== 'mine' && <StationFilter />}
         <ShiftFilterButton calendar={calendar} />
+        {children}
       </View>
     </View>
   );

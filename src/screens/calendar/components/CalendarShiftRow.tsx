@@ -17,10 +17,12 @@ export function CalendarShiftRow({ shift }: { shift: ShiftSummary }): ReactNode 
   const getSkillName = useSkillNameLookup();
   const stationLabel = useStationLabel(shift.stationId);
   const { isMine, type } = shift;
+  const { start, end } = shift.block ?? shift;
   const onlyMissingSkill = countVacancies(shift) === 1 && shift.missingSkills[0]?.skill;
   const subtitle = joinDetails(
     shift.status === 'planned' && t('shifts.statuses.planned'),
     type === 'shift' && shift.name ? shift.name : t(`shifts.types.${type}`),
+    shift.teamName,
     stationLabel,
     isMine
       ? formatStaffing(shift)
@@ -37,7 +39,7 @@ export function CalendarShiftRow({ shift }: { shift: ShiftSummary }): ReactNode 
       {onPress => (
         <ListRow
           leading={<IconTile icon={getShiftIcon(shift)} tone={isMine ? 'info' : 'neutral'} />}
-          title={formatTimeRange(shift.start, shift.end)}
+          title={formatTimeRange(start, end)}
           subtitle={subtitle}
           trailing={badge}
           onPress={onPress}

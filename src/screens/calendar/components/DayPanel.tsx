@@ -25,14 +25,14 @@ function StaffingActions({ shift }: { shift: Shift }): ReactNode {
   );
 }
 
-function CrewPreview({ shift: { id, start, end } }: { shift: ShiftSummary }): ReactNode {
+function CrewPreview({ shift: { id, teamName, start, end } }: { shift: ShiftSummary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const shiftQuery = useShift(id);
   return (
     <>
       <Section
-        title={joinDetails(t('shifts.crew.title'), formatTimeRange(start, end))}
+        title={joinDetails(teamName ?? t('shifts.crew.title'), formatTimeRange(start, end))}
         action={{
           label: t('shifts.calendar.details'),
           onPress: () => navigation.navigate('Shift', { shiftId: id }),

@@ -27,13 +27,13 @@ function Roster({ shift }: { shift: ShiftSummary }): ReactNode {
   const getSlotName = useSlotNameLookup();
   const isExpanded = useLayoutSize() === 'expanded';
   const variant = isExpanded ? 'secondary' : 'caption';
+  const { start, end } = shift.block ?? shift;
   const vacancyCount = countVacancies(shift);
   const missingSkills = shift.missingSkills.map(({ skill }) => getSlotName(skill)).join(', ');
   return (
     <View style={styles.roster}>
-      <Text variant={isExpanded ? 'bodyStrong' : 'label'}>
-        {formatTimeRange(shift.start, shift.end)}
-      </Text>
+      <Text variant={isExpanded ? 'bodyStrong' : 'label'}>{formatTimeRange(start, end)}</Text>
+      {shift.teamName ? <Text variant={variant}>{shift.teamName}</Text> : null}
       {shift.crew.map(({ memberId, displayName }) => (
         <Text key={memberId} variant={variant} color="onSurface">
           {displayName}

@@ -62,12 +62,12 @@ function DragSource({ shift, children }: DraggableShiftProps): ReactNode {
   );
 }
 
-/** The station's officers can drag a shift that is neither completed nor cancelled. */
+/** The station's officers can drag a shift that is not completed, cancelled or in a block. */
 export function DraggableShift({ shift, children }: DraggableShiftProps): ReactNode {
   const { member } = useMembership();
   const { openShift } = useDragContext();
   const isMovable = shift.status === 'planned' || shift.status === 'confirmed';
-  if (isMovable && canManageStation(member, shift.stationId)) {
+  if (isMovable && !shift.block && canManageStation(member, shift.stationId)) {
     return <DragSource shift={shift}>{children}</DragSource>;
   }
   return children(() => openShift(shift));

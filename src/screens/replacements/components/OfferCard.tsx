@@ -10,7 +10,8 @@ import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useToday } from '../../../hooks/useDepartmentTime';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { Replacement } from '../../../services/replacements';
-import { formatDay, formatTimeRange } from '../../../utils/dateFormat';
+import { isMultiDay } from '../../../utils/calendarDate';
+import { formatDay, formatTimeRange, formatWeekdayTimeRange } from '../../../utils/dateFormat';
 import { capitalizeFirstLetter, joinDetails } from '../../../utils/text';
 import { formatRelativeDay } from '../replacementText';
 import { OfferButtons } from './OfferButtons';
@@ -23,7 +24,8 @@ export function OfferSummary({ replacement }: { replacement: Replacement }): Rea
   const getStationName = useStationNameLookup();
   const getSkillName = useSkillNameLookup();
   const { id, start, end, deadline, stationId, skill, shiftType } = replacement;
-  const day = formatRelativeDay(start, useToday()) ?? formatDay(start);
+  const startDay = formatRelativeDay(start, useToday()) ?? formatDay(start);
+  const day = isMultiDay(start, end) ? formatWeekdayTimeRange(start, end) : startDay;
 
   return (
     <>

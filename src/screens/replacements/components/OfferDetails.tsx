@@ -22,7 +22,7 @@ function OfferFacts({ replacement }: { replacement: ReplacementDetail }): ReactN
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const getSkillName = useSkillNameLookup();
-  const { shiftId, stationId, shiftType, skill, crewNames } = replacement;
+  const { shiftId, stationId, shiftType, skill, teamName, crewNames } = replacement;
   const station = useStations().data?.find(({ id }) => id === stationId);
   return (
     <CardList>
@@ -32,7 +32,7 @@ function OfferFacts({ replacement }: { replacement: ReplacementDetail }): ReactN
       )}
       <DetailRow
         icon="account-group-outline"
-        value={t(`replacements.offer.crewTitles.${shiftType}`)}
+        value={teamName ?? t(`replacements.offer.crewTitles.${shiftType}`)}
         label={
           crewNames.length > 0
             ? t('replacements.offer.crew', { names: formatCrewNames(crewNames) })

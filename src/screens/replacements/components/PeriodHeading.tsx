@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/common/Text';
 import { useToday } from '../../../hooks/useDepartmentTime';
-import { formatDay, formatTimeRange } from '../../../utils/dateFormat';
+import { isMultiDay } from '../../../utils/calendarDate';
+import { formatDay, formatTimeRange, formatWeekdayTimeRange } from '../../../utils/dateFormat';
 import { capitalizeFirstLetter } from '../../../utils/text';
 import { formatRelativeDay } from '../replacementText';
 
@@ -14,7 +15,10 @@ interface PeriodHeadingProps {
 
 export function PeriodHeading({ period, variant, badge }: PeriodHeadingProps): ReactNode {
   const { start, end } = period;
-  const day = [formatRelativeDay(start, useToday()), formatDay(start)].filter(Boolean).join(', ');
+  const startDay = [formatRelativeDay(start, useToday()), formatDay(start)]
+    .filter(Boolean)
+    .join(', ');
+  const day = isMultiDay(start, end) ? formatWeekdayTimeRange(start, end) : startDay;
   return (
     <View>
       {badge ? <View style={styles.badge}>{badge}</View> : null}

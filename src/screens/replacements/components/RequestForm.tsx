@@ -11,6 +11,7 @@ import { useCreateReplacement } from '../../../hooks/replacements';
 import { useDepartmentNow } from '../../../hooks/useDepartmentTime';
 import { useForm } from '../../../hooks/useForm';
 import { useAppNavigation } from '../../../navigation/hooks';
+import { isMultiDay } from '../../../utils/calendarDate';
 import { buildOptions } from '../../../utils/options';
 import { createRequestSchema, getInitialRequestValues, type Period } from '../requestForm';
 import { useColleagueOptions, type TargetIds } from '../useColleagueOptions';
@@ -55,6 +56,12 @@ export function RequestForm({ shiftId, target, period, onClose }: RequestFormPro
           t(`replacements.form.coverages.${value}`),
         )}
       />
+      {form.values.coverage === 'partial' && isMultiDay(period.start, period.end) && (
+        <Row>
+          <DateTimeField name="startDate" mode="date" label={t('shifts.fields.startDate')} />
+          <DateTimeField name="endDate" mode="date" label={t('shifts.fields.endDate')} />
+        </Row>
+      )}
       {form.values.coverage === 'partial' && (
         <Row>
           <DateTimeField name="startTime" mode="time" label={t('shifts.fields.startTime')} />

@@ -15,7 +15,10 @@ export function RequestSheet({
 }: RequestTarget & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const query = useShiftReplacements(shiftId);
-  const period = assignment ?? query.data?.vacancies.find(vacancy => vacancy.slotId === slotId);
+  const period =
+    assignment?.blockRange ??
+    assignment ??
+    query.data?.vacancies.find(vacancy => vacancy.slotId === slotId);
   if (!period) {
     return (
       <Sheet title={t('replacements.form.slot.title')} onClose={onClose}>

@@ -47,8 +47,10 @@ export function AssignmentRow({
   const getSkillName = useSkillNameLookup();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isRequesting, setIsRequesting] = useState(false);
-  const { memberId, displayName, skill, rank, start, end, overrideReason } = assignment;
-  const isPartial = start !== shift.start || end !== shift.end;
+  const { memberId, displayName, skill, rank, blockRange, overrideReason } = assignment;
+  const { start, end } = blockRange ?? assignment;
+  const wholeRange = (blockRange && shift.block) ?? shift;
+  const isPartial = start !== wholeRange.start || end !== wholeRange.end;
   const skillName = skill && getSkillName(skill);
   const badge = getBadge(assignment, memberId === member.id);
 

@@ -9,7 +9,10 @@ import type { HoursTotals } from '../../../services/assignments';
 import { formatMonthName } from '../../../utils/dateFormat';
 import { formatHours } from '../../../utils/numberFormat';
 
-export function formatHoursBreakdown({ stationHours, onCallHours }: HoursTotals): string {
+export function formatHoursBreakdown({
+  stationHours,
+  onCallHours,
+}: Pick<HoursTotals, 'stationHours' | 'onCallHours'>): string {
   return i18n.t('shifts.hours.breakdown', {
     station: formatHours(stationHours),
     onCall: formatHours(onCallHours),

@@ -18,14 +18,53 @@ import { RequiredSkillsField } from './RequiredSkillsField';
 interface ShiftFieldsProps {
   /** A template requires a name and has no date. */
   isTemplate?: boolean;
+  /** An existing on-call block keeps its station, type and times. */
+  isBlock?: boolean;
+  /** Offers an end date for on-call duty. */
+  canSpanDays?: boolean;
   canBeDraft?: boolean;
 }
 
-export function ShiftFields({ isTemplate, canBeDraft }: ShiftFieldsProps): ReactNode {
+function TimeFields({ isTemplate, canSpanDays }: ShiftFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const { values } = useFormikContext<ShiftFieldValues>();
-  const stationOptions = useManagedStationOptions();
+  const { values } = useFormikContext<ShiftFieldValues & { endDate?: string }>();
   const hasTimes = values.startTime !== '' && values.endTime !== '';
+  const showsEndDate = canSpanDays && values.type === 'on_call';
+  return (
+    <FormSection title={t('shifts.fields.times')}>
+      {!isTemplate && <DateTimeField name="date" mode="date" label={t('shifts.fields.date')} />}
+      <Row>
+        <DateTimeField name="startTime" mode="time" label={t('shifts.fields.startTime')} />
+        <DateTimeField name="endTime" mode="time" label={t('shifts.fields.endTime')} />
+      </Row>
+      {hasTimes && !(showsEndDate && values.endDate) && (
+        <Text variant="secondary">
+          {t(endsNextDay(values) ? 'shifts.fields.overnightDuration' : 'shifts.fields.duration', {
+            duration: formatHours(getDurationHours(values)),
+          })}
+        </Text>
+      )}
+      {showsEndDate && (
+        <DateTimeField
+          name="endDate"
+          mode="date"
+          label={t('shifts.fields.endDate')}
+          hint={t('shifts.fields.endDateHint')}
+          isOptional
+        />
+      )}
+    </FormSection>
+  );
+}
+
+export function ShiftFields({
+  isTemplate,
+  isBlock,
+  canSpanDays,
+  canBeDraft,
+}: ShiftFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const stationOptions = useManagedStationOptions();
 
   return (
     <>
@@ -36,27 +75,18 @@ export function ShiftFields({ isTemplate, canBeDraft }: ShiftFieldsProps): React
           placeholder={t('shifts.fields.namePlaceholder')}
           isOptional={!isTemplate}
         />
-        <SelectField name="stationId" label={t('common.station')} options={stationOptions} />
-        <ChoiceField
-          name="type"
-          label={t('shifts.fields.type')}
-          options={buildOptions(SHIFT_TYPES, type => t(`shifts.types.${type}`))}
-        />
-      </FormSection>
-      <FormSection title={t('shifts.fields.times')}>
-        {!isTemplate && <DateTimeField name="date" mode="date" label={t('shifts.fields.date')} />}
-        <Row>
-          <DateTimeField name="startTime" mode="time" label={t('shifts.fields.startTime')} />
-          <DateTimeField name="endTime" mode="time" label={t('shifts.fields.endTime')} />
-        </Row>
-        {hasTimes && (
-          <Text variant="secondary">
-            {t(endsNextDay(values) ? 'shifts.fields.overnightDuration' : 'shifts.fields.duration', {
-              duration: formatHours(getDurationHours(values)),
-            })}
-          </Text>
+        {!isBlock && (
+          <>
+            <SelectField name="stationId" label={t('common.station')} options={stationOptions} />
+            <ChoiceField
+              name="type"
+              label={t('shifts.fields.type')}
+              options={buildOptions(SHIFT_TYPES, type => t(`shifts.types.${type}`))}
+            />
+          </>
         )}
       </FormSection>
+      {!isBlock && <TimeFields isTemplate={isTemplate} canSpanDays={canSpanDays} />}
       <RequiredSkillsField />
       {canBeDraft && (
         <SwitchField

@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../../navigation/hooks';
 import type { Shift } from '../../../services/shifts';
 import { confirmAction } from '../../../store/confirmationStore';
 
-export function ShiftMenu({ shift: { id, name, version } }: { shift: Shift }): ReactNode {
+export function ShiftMenu({ shift: { id, name, version, block } }: { shift: Shift }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const updateShift = useUpdateShift();
@@ -29,7 +29,7 @@ export function ShiftMenu({ shift: { id, name, version } }: { shift: Shift }): R
           label: t('shifts.edit'),
           onPress: () => navigation.navigate('EditShift', { shiftId: id }),
         },
-        {
+        !block && {
           icon: 'calendar-arrow-right',
           label: t('shifts.move'),
           onPress: () => navigation.navigate('MoveShift', { shiftId: id }),

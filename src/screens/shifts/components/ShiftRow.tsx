@@ -16,12 +16,13 @@ export function ShiftRow({ shift }: { shift: ShiftSummary }): ReactNode {
   const navigation = useAppNavigation();
   const getStationName = useStationNameLookup();
   const isThisMonth = shift.start.startsWith(useToday().slice(0, 7));
+  const { start, end } = shift.block ?? shift;
   return (
     <ListRow
       leading={<DateTile date={shift.start} />}
-      title={formatTimeRange(shift.start, shift.end)}
+      title={formatTimeRange(start, end)}
       subtitle={joinDetails(
-        !isThisMonth && formatDayAndMonth(shift.start),
+        !isThisMonth && !shift.block && formatDayAndMonth(shift.start),
         shift.type === 'on_call' ? t('shifts.types.on_call') : shift.name,
         getStationName(shift.stationId),
       )}

@@ -1,0 +1,70 @@
+import type { rotations as french } from '../fr/rotations';
+
+export const rotations: typeof french = {
+  tabs: { rotations: 'Rotations', teams: 'Teams' },
+  add: { rotations: 'Add a rotation', teams: 'Add a team' },
+  addFirst: { rotations: 'Add a first rotation', teams: 'Add a first team' },
+  edit: { rotations: 'Edit the rotation', teams: 'Edit the team' },
+  emptyTitle: { rotations: 'No rotations', teams: 'No teams' },
+  emptyMessage: {
+    rotations: 'A rotation repeats your shift templates, so that a month fills in a few taps.',
+    teams: 'A team’s members are assigned together to the shifts of its rotation.',
+  },
+  editNotice: 'Shifts already scheduled do not change.',
+  delete: 'Delete “{{name}}”',
+  everyDay: 'Every day',
+  cycleLength_one: '{{count}}-day cycle',
+  cycleLength_other: '{{count}}-day cycle',
+  teamCount_one: '{{count}} team',
+  teamCount_other: '{{count}} teams',
+  memberCount_one: '{{count}} member',
+  memberCount_other: '{{count}} members',
+  patterns: {
+    weekly: {
+      name: 'Every week',
+      description: 'The same shifts, with no fixed team',
+      templates: 'Templates to repeat',
+    },
+    on_call_week: {
+      name: 'On-call week',
+      description: 'Seven days per team, in turn',
+      templates: 'On-call template',
+    },
+    twenty_four_hour: {
+      name: '24\u00a0h, four teams',
+      description: 'Days 1, 4, 12, 14, 17, 20 and 23 of 28',
+      templates: '24-hour template',
+    },
+    ten_fourteen: {
+      name: '10/14, four teams',
+      description: 'Two days, two nights, four off',
+      templates: 'Day and night templates',
+    },
+    custom: {
+      name: 'Custom cycle',
+      description: 'Your own length, days and offsets',
+      templates: 'Templates of the cycle',
+    },
+  },
+  fields: {
+    pattern: 'Rotation type',
+    teams: 'Teams, in order of duty',
+    teamPlaceholder: 'Team A',
+    cycle: 'Cycle',
+    weekdays: 'Days of the week',
+    anchorDate: 'Day 1 of the first team',
+    mondayHint: 'The cycle starts on the Monday of that week.',
+    cycleDays: 'Cycle length, in days',
+    dayIndexes: 'Days of the cycle: {{name}}',
+    offsetDays: 'Offset in days: {{name}}',
+    exactCount_one: 'Choose one.',
+    exactCount_other: 'Choose exactly {{count}}.',
+    atLeastTwo: 'Choose at least two teams.',
+    cycleTooShort: 'The chosen days and offsets need at least {{minimum}} days.',
+  },
+  errors: {
+    team_in_use: 'Remove this team from its rotations first',
+    team_name_taken: 'A team of this station already has this name',
+    template_in_use: 'Remove this template from its rotations first',
+  },
+};

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '../../../components/common/IconTile';
+import { ListRow } from '../../../components/common/ListRow';
+import { DeleteRowButton } from '../../../components/DeleteRowButton';
+import { useDeleteRotation } from '../../../hooks/rotations';
+import { i18n } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/hooks';
+import type { Rotation } from '../../../services/rotations';
+import type { ShiftTemplate } from '../../../services/shiftTemplates';
+import { addDays } from '../../../utils/calendarDate';
+import { formatShortWeekday } from '../../../utils/dateFormat';
+import { joinDetails } from '../../../utils/text';
+import { formatTemplateName } from '../../shiftTemplates/components/TemplateRow';
+
+function describeCycle({ pattern, anchorDate, cycleDays, templates, teams }: Rotation): string {
+  if (pattern !== 'weekly') {
+    return joinDetails(
+      teams.length > 0 && i18n.t('rotations.teamCount', { count: teams.length }),
+      i18n.t('rotations.cycleLength', { count: cycleDays }),
+    );
+  }
+  const weekdays = templates[0]?.dayIndexes ?? [];
+  if (weekdays.length === 7) return i18n.t('rotations.everyDay');
+  return [...weekdays]
+    .sort()
+    .map(weekday => formatShortWeekday(addDays(anchorDate, weekday)))
+    .join(', ');
+}
+
+export function RotationRow({
+  rotation,
+  templates,
+}: {
+  rotation: Rotation;
+  templates: ShiftTemplate[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const deleteRotation = useDeleteRotation();
+  const name = templates
+    .filter(({ id }) => rotation.templates.some(({ templateId }) => templateId === id))
+    .map(formatTemplateName)
+    .join(', ');
+  return (
+    <ListRow
+      leading={<IconTile icon={rotation.teams.length > 0 ? 'account-sync-outline' : 'repeat'} />}
+      title={name}
+      subtitle={describeCycle(rotation)}
+      control={
+        <DeleteRowButton
+          label={t('rotations.delete', { name })}
+          consequence={t('shifts.templates.deleteMessage')}
+          onDelete={() => deleteRotation.mutate(rotation.id)}
+        />
+      }
+      onPress={() => navigation.navigate('EditRotation', { rotationId: rotation.id })}
+    />
+  );
+}

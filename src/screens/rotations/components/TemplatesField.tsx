@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common/Button';
+import { QueryView } from '../../../components/QueryView';
+import { useShiftTemplates } from '../../../hooks/shiftTemplates';
+import { useFormField } from '../../../hooks/useFormField';
+import { useAppNavigation } from '../../../navigation/hooks';
+import type { Rotation } from '../../../services/rotations';
+import { formatTimeRange } from '../../../utils/dateFormat';
+import { toggleValue } from '../../../utils/options';
+import { formatTemplateName } from '../../shiftTemplates/components/TemplateRow';
+import type { RotationFormValues } from '../rotationForm';
+import { OptionList } from './OptionList';
+
+export function TemplatesField({
+  stationId,
+  pattern,
+}: Pick<Rotation, 'stationId' | 'pattern'>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const templatesQuery = useShiftTemplates();
+  const {
+    value: entries,
+    error,
+    setValue,
+  } = useFormField<RotationFormValues['templates']>('templates');
+  const templates = templatesQuery.data?.filter(template => template.stationId === stationId) ?? [];
+  const selectedIds = entries.map(({ templateId }) => templateId);
+  const isSingleChoice = pattern === 'on_call_week' || pattern === 'twenty_four_hour';
+
+  /** The entries stay in order of start time, which puts a day before its night. */
+  function selectTemplate(pressedId: string): void {
+    const ids = isSingleChoice ? [pressedId] : toggleValue(selectedIds, pressedId);
+    setValue(
+      templates
+        .filter(({ id }) => ids.includes(id))
+        .sort((first, second) => first.startTime.localeCompare(second.startTime))
+        .map(
+          ({ id }) =>
+            entries.find(entry => entry.templateId === id) ?? { templateId: id, dayIndexes: [] },
+        ),
+    );
+  }
+
+  return (
+    <>
+      <QueryView query={templatesQuery}>
+        {() => (
+          <OptionList
+            role={isSingleChoice ? 'radio' : 'checkbox'}
+            label={t(`rotations.patterns.${pattern}.templates`)}
+            error={error}
+            emptyMessage={t('shifts.templates.emptyTitle')}
+            options={templates.map(template => ({
+              value: template.id,
+              label: formatTemplateName(template),
+              description: formatTimeRange(template.startTime, template.endTime),
+            }))}
+            selectedValues={selectedIds}
+            onPress={selectTemplate}
+          />
+        )}
+      </QueryView>
+      <Button
+        variant="outlined"
+        icon="plus"
+        label={t('shifts.templates.add')}
+        onPress={() => navigation.navigate('NewShiftTemplate', { stationId })}
+      />
+    </>
+  );
+}
