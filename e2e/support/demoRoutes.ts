@@ -25,6 +25,8 @@ const FIREFIGHTER_ROUTE_NAMES = [
   'Shift',
   'Replacements',
   'Replacement',
+  'NewSwap',
+  'Swap',
   'Availability',
   'Training',
   'Ppe',

@@ -13,6 +13,12 @@ export function addShift({ admin, stationId }, fields = {}) {
   );
 }
 
+/** Returns the block's first segment, which has one slot that requires no skill. */
+export function addOnCallBlock({ admin, stationId }, times) {
+  const requiredSkills = [{ skill: null, count: 1 }];
+  return expectSuccess(admin.post('/on-call-blocks', { stationId, requiredSkills, ...times }));
+}
+
 export function addAssignment({ admin }, shift, member, fields = {}) {
   return expectSuccess(
     admin.post('/assignments', { shiftId: shift.id, memberId: member.id, ...fields }),

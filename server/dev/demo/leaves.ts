@@ -2,6 +2,7 @@ import { runLeaveAction } from '../../src/modules/leaves/actionService.ts';
 import type { LeaveAction } from '../../src/modules/leaves/schemas.ts';
 import { requestLeave } from '../../src/modules/leaves/service.ts';
 import type { Member } from '../../src/modules/members/schemas.ts';
+import { declineOffer } from '../../src/modules/replacements/answerService.ts';
 import { addDays } from '../../src/time/calendarDate.ts';
 import { getToday } from '../../src/time/today.ts';
 import { pickItem, switchActor, type DemoDepartment } from './demoDepartment.ts';
@@ -45,6 +46,13 @@ export async function seedLeaves({
       endsOn: addDays(today, dayOffsets[1]),
       reason,
     });
-    if (decision) await runLeaveAction(await switchActor(context, logins.officer), id, decision);
+    if (!decision) continue;
+    const leave = await runLeaveAction(await switchActor(context, logins.officer), id, decision);
+    // Pending offers would push the widgets off the administrator's dashboard.
+    for (const { id: requestId, offeredTo } of leave.replacements) {
+      if (offeredTo?.includes(logins.admin.id)) {
+        await declineOffer(await switchActor(context, logins.admin), requestId);
+      }
+    }
   }
 }

@@ -18,7 +18,7 @@ async function findDutyPair(
     startsAfter: start,
   })) {
     const { options } = await listSwapOptions({ ...context, actor: member }, duty.id);
-    const option = options.find(other => other.start > start);
+    const option = options.find(other => other.start > duty.end);
     if (option) return [duty, option];
   }
   return undefined;

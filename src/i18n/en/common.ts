@@ -74,7 +74,7 @@ export const common: typeof french = {
     maximum: 'The maximum is {{maximum}}.',
     tooLong: 'At most {{maximum}} characters.',
     invalid: 'This value is not valid.',
-    period: 'Choose a date within a year after the first day.',
+    period: 'This date cannot be before the first day, or over a year after it.',
     summary: 'Correct the marked fields.',
   },
   errors: {

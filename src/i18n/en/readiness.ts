@@ -3,7 +3,6 @@ import type { readiness as french } from '../fr/readiness';
 export const readiness: typeof french = {
   subtitle: '{{stationName}} · next 14 days',
   now: 'Right now',
-  firstShift: 'shift on {{date}}',
   issues: {
     vehicle: 'Out of service',
     skill: 'Missing: {{names}}',
@@ -12,10 +11,10 @@ export const readiness: typeof french = {
     leave: 'On leave, not replaced',
   },
   figures: {
-    vehicles: 'Vehicles out of service',
-    staffing: 'Staffing gaps',
-    certifications: 'Certifications to renew',
-    ppe: 'Members without compliant PPE',
+    vehicles: { label: 'Vehicles', detail: 'out of service' },
+    staffing: { label: 'Staffing gaps', detail: 'to fill' },
+    certifications: { label: 'Certifications', detail: 'to renew' },
+    ppe: { label: 'PPE sets', detail: 'to check' },
   },
   readyTitle: 'Nothing to report',
   readyMessage: 'No vehicle is out of service, and nothing is missing from the published shifts.',

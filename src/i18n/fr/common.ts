@@ -72,7 +72,7 @@ export const common = {
     maximum: 'Le maximum est {{maximum}}.',
     tooLong: 'Maximum de {{maximum}} caractères.',
     invalid: 'Cette valeur n’est pas valide.',
-    period: 'Choisissez une date à moins d’un an après le premier jour.',
+    period: 'Cette date ne peut ni précéder le premier jour ni le suivre de plus d’un an.',
     summary: 'Corrigez les champs signalés.',
   },
   errors: {

@@ -1,7 +1,6 @@
 export const readiness = {
   subtitle: '{{stationName}} · 14 prochains jours',
   now: 'En ce moment',
-  firstShift: 'quart du {{date}}',
   issues: {
     vehicle: 'Hors service',
     skill: 'Manque\u00a0: {{names}}',
@@ -10,10 +9,10 @@ export const readiness = {
     leave: 'En congé, sans remplaçant',
   },
   figures: {
-    vehicles: 'Véhicules hors service',
-    staffing: 'Manques d’effectif',
-    certifications: 'Certifications à renouveler',
-    ppe: 'Membres sans EPI conforme',
+    vehicles: { label: 'Véhicules', detail: 'hors service' },
+    staffing: { label: 'Effectif', detail: 'à combler' },
+    certifications: { label: 'Certifications', detail: 'à renouveler' },
+    ppe: { label: 'Ensembles d’EPI', detail: 'à vérifier' },
   },
   readyTitle: 'Rien à signaler',
   readyMessage: 'Aucun véhicule n’est hors service, et rien ne manque aux quarts publiés.',

@@ -8,7 +8,7 @@ export const swaps = {
   received: '{{name}} vous propose un échange',
   propose: {
     title: 'Proposer un échange',
-    description: 'Votre quart contre celui d’un collègue',
+    description: 'Contre le quart d’un collègue',
     options: 'Choisissez un quart en retour',
     optionCount_one: '{{count}} possible',
     optionCount_other: '{{count}} possibles',

@@ -52,6 +52,7 @@ export type RouteParams = DashboardRouteParams &
 /** Within a navigation group, destinations appear in this order. */
 export const routes: RouteTable<RouteParams> = {
   ...dashboardRoutes,
+  ...readinessRoutes,
   ...shiftRoutes,
   ...planningRoutes,
   ...replacementRoutes,
@@ -68,7 +69,6 @@ export const routes: RouteTable<RouteParams> = {
   ...preventionRoutes,
   ...waterPointRoutes,
   ...reportRoutes,
-  ...readinessRoutes,
   ...administrationRoutes,
   ...importRoutes,
   ...settingsRoutes,

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildDashboard } from '../../../dev/fixtures/dashboard';
+import { pressButtons } from '../../../dev/testing/pressButtons';
 import { createTestDevice } from '../../../dev/testing/renderApp';
 
 const EMPTY_SUMMARY = { totalCount: 0, items: [] };
@@ -60,4 +61,17 @@ test.each([820, 1440])('at %i dp the navigation lists Personnel directly', async
 test('an unknown link shows the not-found state', async () => {
   await createTestDevice().renderApp('/unknown');
   expect(await screen.findByText('Introuvable')).toBeOnTheScreen();
+});
+
+test.each(['/', '/readiness'])('a readiness issue on %s opens its record', async path => {
+  const { api, renderApp } = createTestDevice({ role: 'officer' });
+  const issues = [
+    { kind: 'vehicle', id: 'asset-1', stationId: 'station-1', name: 'Autopompe 201' },
+  ];
+  const readiness = { totalCount: 1, items: issues };
+  api.handle('get', '/dashboard', () => buildDashboard({ data: { readiness } }));
+  api.seed('/readiness', [{ id: 'station-1', issues }]);
+  await renderApp(path);
+  await pressButtons(/Autopompe 201/);
+  await waitFor(() => expect(api.listRequests('get', '/assets/{id}')[0].path.id).toBe('asset-1'));
 });

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
 import { buildAlert } from '../../../dev/fixtures/alerts';
 import { createNotificationDevice } from '../../../dev/testing/notificationDevice';
-import { advanceTime } from '../../../dev/testing/renderApp';
+import { pressButtons } from '../../../dev/testing/pressButtons';
+import { advanceTime, createTestDevice } from '../../../dev/testing/renderApp';
 import { PALETTES } from '../../constants/colors';
 
 async function openScreen(path, options = {}) {
@@ -121,5 +123,30 @@ describe('alert centre', () => {
     const { api, user } = await openScreen('/alerts', { alerts });
     await user.press(await screen.findByRole('button', { name: 'Tout marquer comme lu' }));
     expect(api.listRequests('post', '/alerts/read').map(({ body }) => body)).toEqual([{}]);
+  });
+});
+
+describe('the calendar feed', () => {
+  const url = 'https://tocsin.test/api/calendar-feeds/token/shifts.ics';
+
+  async function openFeed(createdAt) {
+    const { api, renderApp } = createTestDevice();
+    api.handle('get', '/calendar-feed', () => ({ createdAt }));
+    api.handle('post', '/calendar-feed', () => ({ url }));
+    await renderApp('/settings/calendar');
+    return api;
+  }
+
+  test('shares its new URL', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    await openFeed(null);
+    await pressButtons('Créer mon lien', /Copier ou envoyer le lien/);
+    expect(share).toHaveBeenCalledWith({ message: url });
+  });
+
+  test('is revoked after a confirmation', async () => {
+    const api = await openFeed('2027-01-05T09:00:00-05:00');
+    await pressButtons('Désactiver le lien', 'Désactiver');
+    expect(api.listRequests('delete', '/calendar-feed')).toHaveLength(1);
   });
 });

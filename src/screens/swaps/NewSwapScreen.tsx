@@ -8,7 +8,7 @@ import { SwapOptionList } from './components/SwapOptionList';
 
 export default function NewSwapScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useSwapOptions(useRouteParams<'NewSwap'>().assignmentId);
+  const query = useSwapOptions(useRouteParams<'NewSwap'>().offeredAssignmentId);
   return (
     <Screen title={t('swaps.propose.title')} width="narrow" containsList>
       <QueryView query={query}>{swapOptions => <SwapOptionList {...swapOptions} />}</QueryView>

@@ -17,7 +17,8 @@ export async function listDuties({ db }: DepartmentContext, filter: DutyFilter):
   const duties: Duty[] = [];
   const latestDuties = new Map<string, Duty>();
   for (const assignment of await selectDutyAssignments(db, filter)) {
-    const key = [assignment.groupId, assignment.memberId, assignment.skill].join();
+    const { groupId, memberId, skill, shiftStatus } = assignment;
+    const key = [groupId, memberId, skill, shiftStatus].join();
     const previous = latestDuties.get(key);
     if (previous?.end.getTime() === assignment.start.getTime()) {
       previous.assignments.push(assignment);

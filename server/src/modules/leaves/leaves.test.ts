@@ -7,7 +7,12 @@ import {
   runAction,
 } from '../../../test/testReplacements.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
-import { addShift, addStaffedShift } from '../../../test/testShifts.ts';
+import {
+  addAssignment,
+  addOnCallBlock,
+  addShift,
+  addStaffedShift,
+} from '../../../test/testShifts.ts';
 
 const REASON = 'Opération au genou';
 const WEDNESDAY = { start: '2027-01-13T08:00', end: '2027-01-13T20:00' };
@@ -110,6 +115,17 @@ describe('an approved leave', () => {
     const { id: stationId } = await scenario.addStation();
     await addStaffedShift(scenario, member, { ...WEDNESDAY, stationId });
     expect((await addApprovedLeave()).replacements[1]).toMatchObject({ stationId });
+  });
+
+  test('requests only the segments of an on-call block that it overlaps', async () => {
+    const block = await addOnCallBlock(scenario, {
+      start: '2027-01-12T20:00',
+      end: '2027-01-19T20:00',
+    });
+    await addAssignment(scenario, block, member);
+    expect((await addApprovedLeave()).replacements.slice(1)).toMatchObject([
+      { start: '2027-01-12T20:00:00-05:00', end: '2027-01-14T20:00:00-05:00' },
+    ]);
   });
 
   test('supersedes a request for part of the shift', async () => {

@@ -9,7 +9,7 @@ import {
   setAvailability,
 } from '../../../test/testReplacements.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
-import { addStaffedShift } from '../../../test/testShifts.ts';
+import { addAssignment, addOnCallBlock, addStaffedShift } from '../../../test/testShifts.ts';
 
 const TUESDAY = { start: '2027-01-12T08:00', end: '2027-01-12T20:00' };
 const THURSDAY = { start: '2027-01-14T08:00', end: '2027-01-14T20:00' };
@@ -127,6 +127,15 @@ describe('an accepted swap', () => {
     });
     await expectSuccess(postAction(colleague, await proposeSwap(evening), 'accept'));
     expect(await listCrewIds(evening)).toEqual([colleague.id, proposer.id]);
+  });
+
+  test('transfers every segment of an on-call block', async () => {
+    const times = { start: '2027-01-15T18:00', end: '2027-01-18T06:00' };
+    const block = await addOnCallBlock(scenario, times);
+    const assignment = await addAssignment(scenario, block, colleague);
+    await expectSuccess(postAction(colleague, await proposeSwap({ assignment }), 'accept'));
+    const segments = await listItems(proposer, '/shifts?from=2027-01-15&to=2027-01-18');
+    expect(segments.map(({ isMine }) => isMine)).toEqual([true, true, true]);
   });
 
   test('cancels the replacement request for the same shift', async () => {

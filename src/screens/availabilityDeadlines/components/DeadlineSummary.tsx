@@ -4,8 +4,6 @@ import { Notice } from '../../../components/common/Notice';
 import { useDeadlines } from '../../../hooks/availabilityDeadlines';
 import { useToday } from '../../../hooks/useDepartmentTime';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { formatDateRange } from '../../../utils/dateFormat';
-import { joinDetails } from '../../../utils/text';
 import { countUnanswered } from '../answers';
 
 /** The state of the station's next deadline, with the link to all deadlines. */
@@ -13,20 +11,19 @@ export function DeadlineSummary({ stationId }: { stationId: string }): ReactNode
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
-  const deadline = useDeadlines().data?.find(
+  const { data: deadlines } = useDeadlines();
+  const deadline = deadlines?.find(
     other => other.stationId === stationId && other.startsOn >= today,
   );
-  const message = deadline
-    ? joinDetails(
-        formatDateRange(deadline.startsOn, deadline.endsOn),
-        t('availabilityDeadlines.unansweredCount', { memberCount: countUnanswered(deadline) }),
-      )
-    : t('availabilityDeadlines.title');
+  const detail = deadline
+    ? t('availabilityDeadlines.unansweredCount', { memberCount: countUnanswered(deadline) })
+    : t('availabilityDeadlines.emptyTitle');
   return (
     <Notice
       tone="neutral"
       icon="calendar-clock-outline"
-      message={message}
+      message={t('availabilityDeadlines.title')}
+      detail={deadlines && detail}
       action={{
         label: t('availabilityDeadlines.manage'),
         onPress: () => navigation.navigate('AvailabilityDeadlines'),

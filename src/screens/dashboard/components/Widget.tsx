@@ -36,7 +36,7 @@ const RENDERERS: { [Name in WidgetName]: (data: WidgetData[Name]) => ReactNode }
       name="readiness"
       icon="shield-check-outline"
       summary={summary}
-      renderRow={issue => <IssueRow issue={issue} showsStation />}
+      renderRow={issue => <IssueRow issue={issue} showsContext />}
       onSeeAll={({ navigate }) => navigate('Readiness')}
     />
   ),

@@ -4,7 +4,6 @@ import { ListRow } from '../../../components/common/ListRow';
 import { useMembership } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { Leave } from '../../../services/leaves';
-import { joinDetails } from '../../../utils/text';
 import { formatLeaveDates, formatLeaveDuration } from '../leaveText';
 import { LeaveBadge } from './LeaveBadge';
 
@@ -15,7 +14,7 @@ export function LeaveRow({ leave }: { leave: Leave }): ReactNode {
     <ListRow
       leading={<DateTile date={leave.startsOn} />}
       title={formatLeaveDates(leave)}
-      subtitle={joinDetails(!isOwnLeave && leave.memberName, formatLeaveDuration(leave))}
+      subtitle={isOwnLeave ? formatLeaveDuration(leave) : leave.memberName}
       trailing={<LeaveBadge status={leave.status} />}
       onPress={() => navigation.navigate('Leave', { leaveId: leave.id })}
     />

@@ -7,7 +7,7 @@ import { useSkillNameLookup } from '../../../hooks/skills';
 import { useStationNameLookup } from '../../../hooks/stations';
 import { useAppNavigation, type AppNavigation } from '../../../navigation/hooks';
 import type { ReadinessIssue } from '../../../services/readiness';
-import { formatDateTime, formatDayAndMonth } from '../../../utils/dateFormat';
+import { formatDayAndMonth, formatTimeRange } from '../../../utils/dateFormat';
 import { joinDetails } from '../../../utils/text';
 
 const APPEARANCES: Record<ReadinessIssue['kind'], StatusAppearance> = {
@@ -39,7 +39,10 @@ function useIssueText(issue: ReadinessIssue): { title: string; detail: string } 
   if (issue.kind === 'vehicle') return { title: issue.name, detail: t('readiness.issues.vehicle') };
   if (issue.kind === 'skill') {
     const names = issue.skills.map(getSkillName).join(', ');
-    return { title: t('readiness.issues.skill', { names }), detail: formatDateTime(issue.start) };
+    return {
+      title: t('readiness.issues.skill', { names }),
+      detail: formatTimeRange(issue.start, issue.end),
+    };
   }
 
   const names =
@@ -47,28 +50,26 @@ function useIssueText(issue: ReadinessIssue): { title: string; detail: string } 
     issue.ppeTypes.map(type => t(`ppe.types.${type}`).toLowerCase()).join(', ');
   return {
     title: issue.memberName,
-    detail: joinDetails(
-      t(`readiness.issues.${issue.kind}`, { names }),
-      t('readiness.firstShift', { date: formatDayAndMonth(issue.start) }),
-    ),
+    detail: t(`readiness.issues.${issue.kind}`, { names }),
   };
 }
 
-export function IssueRow({
-  issue,
-  showsStation,
-}: {
+interface IssueRowProps {
   issue: ReadinessIssue;
-  showsStation?: boolean;
-}): ReactNode {
+  /** Adds the date and the station, in a list that is not grouped by them. */
+  showsContext?: boolean;
+}
+
+export function IssueRow({ issue, showsContext }: IssueRowProps): ReactNode {
   const navigation = useAppNavigation();
   const getStationName = useStationNameLookup();
   const { title, detail } = useIssueText(issue);
+  const date = issue.kind !== 'vehicle' && formatDayAndMonth(issue.start);
   return (
     <ListRow
       leading={<IconTile {...APPEARANCES[issue.kind]} />}
       title={title}
-      subtitle={joinDetails(detail, showsStation && getStationName(issue.stationId))}
+      subtitle={showsContext ? joinDetails(detail, date, getStationName(issue.stationId)) : detail}
       onPress={() => openIssue(navigation, issue)}
     />
   );

@@ -21,7 +21,8 @@ export function StationIssues({ issues }: { issues: ReadinessIssue[] }): ReactNo
   const { t } = useTranslation();
   const pullToRefresh = usePullToRefresh();
   const figures = FIGURES.map(({ name, kinds }) => ({
-    label: t(`readiness.figures.${name}`),
+    label: t(`readiness.figures.${name}.label`),
+    detail: t(`readiness.figures.${name}.detail`),
     value: String(issues.filter(issue => kinds.some(kind => kind === issue.kind)).length),
   }));
 

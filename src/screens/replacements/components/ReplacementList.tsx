@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryList } from '../../../components/QueryList';
+import { usePendingSwaps } from '../../../hooks/swaps';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import type { PagedQuery } from '../../../hooks/usePagedQuery';
 import { useAppNavigation } from '../../../navigation/hooks';
@@ -28,6 +29,7 @@ export function ReplacementList({ tab, query, selection }: ReplacementListProps)
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useAppNavigation();
+  const { data: swaps = [] } = usePendingSwaps();
   const calendarAction = {
     label: t('replacements.list.openCalendar'),
     onPress: () => navigation.navigate('Calendar'),
@@ -59,7 +61,7 @@ export function ReplacementList({ tab, query, selection }: ReplacementListProps)
       query={query}
       getGroupTitle={getGroupTitle}
       renderRow={renderRow}
-      ListHeaderComponent={tab === 'active' ? <PendingSwaps /> : null}
+      ListHeaderComponent={tab === 'active' ? <PendingSwaps swaps={swaps} /> : null}
       emptyState={
         <EmptyState
           icon="swap-horizontal"

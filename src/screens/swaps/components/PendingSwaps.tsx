@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CardList } from '../../../components/common/Card';
 import { Section } from '../../../components/common/Section';
-import { usePendingSwaps } from '../../../hooks/swaps';
+import type { Swap } from '../../../services/swaps';
 import { SwapRow } from './SwapRow';
 
 /** The header of the list of replacement requests. Renders nothing without a pending swap. */
-export function PendingSwaps(): ReactNode {
+export function PendingSwaps({ swaps }: { swaps: Swap[] }): ReactNode {
   const { t } = useTranslation();
-  const { data: swaps = [] } = usePendingSwaps();
   if (swaps.length === 0) return null;
   return (
     <View style={styles.section}>

@@ -30,7 +30,7 @@ function AssignmentSwaps({ assignment }: { assignment: Assignment }): ReactNode 
         leading={<IconTile icon="calendar-sync-outline" />}
         title={t('swaps.propose.title')}
         subtitle={t('swaps.propose.description')}
-        onPress={() => navigation.navigate('NewSwap', { assignmentId: assignment.id })}
+        onPress={() => navigation.navigate('NewSwap', { offeredAssignmentId: assignment.id })}
       />
     </CardList>
   );

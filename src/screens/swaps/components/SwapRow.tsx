@@ -1,13 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
 import { StatusBadge } from '../../../components/common/StatusBadge';
 import { useMembership } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { Swap } from '../../../services/swaps';
-import { formatDayAndMonth } from '../../../utils/dateFormat';
+import { toCalendarDate } from '../../../utils/calendarDate';
+import { formatDateTime, formatDayAndMonth, formatTime } from '../../../utils/dateFormat';
 import { formatCrewNames } from '../../replacements/replacementText';
+
+/** Times are shown only when the dates are the same. */
+function formatStarts(first: string, second: string): { first: string; second: string } {
+  return toCalendarDate(first) === toCalendarDate(second)
+    ? { first: formatDateTime(first), second: formatTime(second) }
+    : { first: formatDayAndMonth(first), second: formatDayAndMonth(second) };
+}
 
 /** A pending swap. */
 export function SwapRow({ swap: { id, offered, requested, actions } }: { swap: Swap }): ReactNode {
@@ -20,12 +27,8 @@ export function SwapRow({ swap: { id, offered, requested, actions } }: { swap: S
   const expectedAction = actions.find(action => action === 'accept' || action === 'approve');
   return (
     <ListRow
-      leading={<IconTile icon="swap-vertical" />}
       title={formatCrewNames(colleagueNames)}
-      subtitle={t('swaps.dates', {
-        first: formatDayAndMonth(offered.start),
-        second: formatDayAndMonth(requested.start),
-      })}
+      subtitle={t('swaps.dates', formatStarts(offered.start, requested.start))}
       trailing={
         <StatusBadge
           tone={expectedAction ? 'warning' : 'neutral'}
