@@ -2,7 +2,7 @@ import { ApiError } from '../../http/errors.ts';
 
 const MAX_FILE_MEGABYTES = 50;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
-export const MAX_ROW_COUNT = 200_000;
+const MAX_ROW_COUNT = 200_000;
 export const MAX_COLUMN_COUNT = 500;
 /** The header is sought among this many non-empty rows. */
 export const MAX_HEADER_ROW_COUNT = 30;
