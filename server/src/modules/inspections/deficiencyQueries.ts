@@ -10,7 +10,8 @@ import { selectPage, type Page } from '../../db/pagination.ts';
 import type { DB, Deficiencies } from '../../db/schema.generated.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
 import type { Deficiency, DeficiencyListQuery } from './deficiencySchemas.ts';
-import type { TargetType } from './schemas.ts';
+import { hasReadableTarget } from './queries.ts';
+import type { ReadableTargets } from './schemas.ts';
 
 export type NewDeficiencyRow = Insertable<Deficiencies>;
 
@@ -44,10 +45,10 @@ export function selectDeficiency(
 export function selectDeficiencyPage(
   db: Kysely<DB>,
   { targetType, targetId, inspectionId, status, search, ...page }: DeficiencyListQuery,
-  { readableTypes, today }: { readableTypes: TargetType[]; today: CalendarDate },
+  { readable, today }: { readable: ReadableTargets; today: CalendarDate },
 ): Promise<Page<Deficiency>> {
   let query = buildDeficiencyQuery(db, today)
-    .where(isAnyOf('deficiencies.targetType', readableTypes))
+    .where(hasReadableTarget('deficiencies', readable))
     .orderBy('resolvedOn', order => order.desc().nullsFirst())
     .orderBy('deadline')
     .orderBy('inspectionId')

@@ -13,7 +13,7 @@ import {
 } from './deficiencyQueries.ts';
 import type { Deficiency, DeficiencyChanges, DeficiencyListQuery } from './deficiencySchemas.ts';
 import type { Inspection } from './schemas.ts';
-import { INSPECTION_TARGETS, listReadableTargetTypes } from './targetRegistry.ts';
+import { findReadableTargets, INSPECTION_TARGETS } from './targetRegistry.ts';
 
 const GENERAL_ITEM_INDEX = -1;
 
@@ -23,12 +23,12 @@ interface Resolution extends Pick<Deficiency, 'targetType' | 'targetId'> {
   resolution?: string;
 }
 
-export function listDeficiencies(
+export async function listDeficiencies(
   context: MemberContext,
   query: DeficiencyListQuery,
 ): Promise<Page<Deficiency>> {
   return selectDeficiencyPage(context.db, query, {
-    readableTypes: listReadableTargetTypes(context.actor),
+    readable: await findReadableTargets(context, query.targetType),
     today: getToday(context),
   });
 }

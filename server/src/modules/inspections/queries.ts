@@ -1,8 +1,21 @@
-import type { Insertable, Kysely, SelectQueryBuilder } from 'kysely';
+import {
+  sql,
+  type Insertable,
+  type Kysely,
+  type RawBuilder,
+  type SelectQueryBuilder,
+} from 'kysely';
 import { isAnyOf } from '../../db/expressions.ts';
 import { selectPage, type Page } from '../../db/pagination.ts';
 import type { DB, Inspections } from '../../db/schema.generated.ts';
-import type { Inspection, InspectionListQuery, TargetType } from './schemas.ts';
+import type { Inspection, InspectionListQuery, ReadableTargets } from './schemas.ts';
+
+export function hasReadableTarget(
+  table: 'inspections' | 'deficiencies',
+  { types, ids }: ReadableTargets,
+): RawBuilder<boolean> {
+  return sql`(${isAnyOf(`${table}.targetType`, types)} OR ${isAnyOf(`${table}.targetId`, ids)})`;
+}
 
 function buildInspectionQuery(
   db: Kysely<DB>,
@@ -22,10 +35,10 @@ export function selectInspection(db: Kysely<DB>, id: string): Promise<Inspection
 export function selectInspectionPage(
   db: Kysely<DB>,
   { targetType, targetId, ...page }: InspectionListQuery,
-  readableTypes: TargetType[],
+  readable: ReadableTargets,
 ): Promise<Page<Inspection>> {
   let query = buildInspectionQuery(db)
-    .where(isAnyOf('targetType', readableTypes))
+    .where(hasReadableTarget('inspections', readable))
     .orderBy('inspectedAt', 'desc')
     .orderBy('inspections.id');
   if (targetType) query = query.where('targetType', '=', targetType);

@@ -49,13 +49,17 @@ async function assertCanReplace(
   }
 }
 
-function attachPhotos(context: MemberContext, inspection: Inspection): Promise<void> {
+function attachPhotos(
+  context: MemberContext,
+  inspection: Inspection,
+  holderId?: string | null,
+): Promise<void> {
   const { id, targetType, photoKeys, checklist } = inspection;
   return attachMedia(context, {
     recordType: 'inspection',
     recordId: id,
     keys: [...photoKeys, ...checklist.flatMap(answer => answer.photoKeys ?? [])],
-    readers: { roles: INSPECTION_TARGETS[targetType].readerRoles },
+    readers: { roles: INSPECTION_TARGETS[targetType].readerRoles, memberId: holderId },
   });
 }
 
@@ -67,7 +71,7 @@ export async function saveInspection(
 ): Promise<WriteResult<Inspection>> {
   const { targetType, targetId, date, resolvedDeficiencyIds = [] } = input;
   const target = INSPECTION_TARGETS[targetType];
-  const { targetName } = await target.authorizeInspection(context, input);
+  const { targetName, holderId } = await target.authorizeInspection(context, input);
   assertDateNotInFuture(context, date);
   const { result, checklist } = resolveOutcome(input);
   const editedAt = resolveEditedAt(context, input.editedAt);
@@ -99,7 +103,7 @@ export async function saveInspection(
     editedAt,
   });
   const inspection = await getInspection(context, id);
-  await attachPhotos(context, inspection);
+  await attachPhotos(context, inspection, holderId);
   await trackDeficiencies(context, inspection);
   await resolveDeficiencies(context, {
     targetType,

@@ -107,3 +107,9 @@ export type ChecklistAnswer = z.infer<typeof checklistAnswerSchema>;
 export type Inspection = z.infer<typeof inspectionSchema>;
 export type InspectionInput = z.infer<typeof inspectionInputSchema>;
 export type InspectionListQuery = z.infer<typeof inspectionListQuerySchema>;
+
+/** Every target of `types`, and the targets with `ids`. */
+export interface ReadableTargets {
+  types: TargetType[];
+  ids: string[];
+}

@@ -17,7 +17,10 @@ export interface DefaultChecklist {
 
 /** What a module provides so that its records can be inspected. */
 export interface InspectionTargetDefinition {
+  /** The roles that read every inspection of this type. */
   readerRoles: readonly MemberRole[];
+  /** The targets whose inspections the actor reads as their holder, whatever their role. */
+  listHeldTargetIds?(context: MemberContext): Promise<string[]>;
   checklistEditorRoles: readonly MemberRole[];
   defaultChecklists: DefaultChecklist[];
   /** Sets the deadline of a deficiency whose inspector gave none. */
@@ -28,7 +31,7 @@ export interface InspectionTargetDefinition {
   authorizeInspection(
     context: MemberContext,
     input: InspectionInput,
-  ): Promise<{ targetName: string }>;
+  ): Promise<{ targetName: string; holderId?: string | null }>;
   /** Throws unless the actor may resolve the target's deficiencies and edit others' inspections. */
   authorizeDeficiencyChange(context: MemberContext, targetId: string): Promise<void>;
   /** Updates the target and alerts. Inspections arrive in any order, and again when edited. */

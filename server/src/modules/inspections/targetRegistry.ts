@@ -1,10 +1,9 @@
-import type { Actor } from '../../context.ts';
-import { assertPermitted } from '../../http/errors.ts';
+import type { MemberContext } from '../../context.ts';
 import { assetInspectionTarget } from '../assets/inspectionTarget.ts';
 import { buildingInspectionTarget } from '../buildings/inspectionTarget.ts';
 import { ppeInspectionTarget } from '../ppe/inspectionTarget.ts';
 import { waterPointInspectionTarget } from '../waterPoints/inspectionTarget.ts';
-import { targetTypeSchema, type TargetType } from './schemas.ts';
+import { targetTypeSchema, type ReadableTargets, type TargetType } from './schemas.ts';
 import type { InspectionTargetDefinition } from './targetDefinition.ts';
 
 export const INSPECTION_TARGETS: Record<TargetType, InspectionTargetDefinition> = {
@@ -14,15 +13,15 @@ export const INSPECTION_TARGETS: Record<TargetType, InspectionTargetDefinition> 
   water_point: waterPointInspectionTarget,
 };
 
-export function listReadableTargetTypes({ role }: Actor): TargetType[] {
-  return targetTypeSchema.options.filter(type =>
-    INSPECTION_TARGETS[type].readerRoles.includes(role),
-  );
-}
-
-export function assertCanReadTargetType(actor: Actor, targetType: TargetType): void {
-  assertPermitted(
-    listReadableTargetTypes(actor).includes(targetType),
-    `Role ${actor.role} cannot read inspections of targetType ${targetType}`,
-  );
+export async function findReadableTargets(
+  context: MemberContext,
+  targetType?: TargetType,
+): Promise<ReadableTargets> {
+  const readable: ReadableTargets = { types: [], ids: [] };
+  for (const type of targetType ? [targetType] : targetTypeSchema.options) {
+    const target = INSPECTION_TARGETS[type];
+    if (target.readerRoles.includes(context.actor.role)) readable.types.push(type);
+    else readable.ids.push(...((await target.listHeldTargetIds?.(context)) ?? []));
+  }
+  return readable;
 }

@@ -6,6 +6,7 @@ import {
   deleteAttachments,
   reserveMediaRows,
   selectAttachments,
+  updateAttachmentReader,
   updateMediaRows,
   upsertAttachments,
   type RecordReference,
@@ -55,4 +56,13 @@ export async function attachMedia(
       readerMemberId: readers.memberId,
     })),
   );
+}
+
+/** Replaces `readers.memberId` on the files of these records. */
+export function setMediaReader(
+  { db }: MemberContext,
+  records: { recordType: string; recordIds: string[] },
+  memberId: string | null,
+): Promise<void> {
+  return updateAttachmentReader(db, records, memberId);
 }

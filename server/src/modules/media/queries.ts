@@ -77,6 +77,19 @@ export async function upsertAttachments(
     .execute();
 }
 
+export async function updateAttachmentReader(
+  db: Kysely<DB>,
+  { recordType, recordIds }: { recordType: string; recordIds: string[] },
+  readerMemberId: string | null,
+): Promise<void> {
+  await db
+    .updateTable('mediaAttachments')
+    .set({ readerMemberId })
+    .where('recordType', '=', recordType)
+    .where(isAnyOf('recordId', recordIds))
+    .execute();
+}
+
 export async function deleteAttachments(
   db: Kysely<DB>,
   { keys, ...record }: RecordReference & { keys: string[] },

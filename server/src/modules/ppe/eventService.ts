@@ -5,11 +5,12 @@ import { ApiError, assertPermitted, requireFound } from '../../http/errors.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
 import { getToday } from '../../time/today.ts';
 import { assertCanManageStation, canManageMember } from '../auth/permissions.ts';
+import { setMediaReader } from '../media/attachmentService.ts';
 import { getMember } from '../members/service.ts';
 import { resolveSettledAlerts } from './alertService.ts';
 import { deleteCleaningRow, insertEvent, selectEvents } from './eventQueries.ts';
 import type { NewPpeEvent, PpeEventBatch } from './eventSchemas.ts';
-import { updateCareDates, updateItemRow } from './queries.ts';
+import { selectInspectionIds, updateCareDates, updateItemRow } from './queries.ts';
 import { assertPlausibleDate } from './rules.ts';
 import type { PpeItem } from './schemas.ts';
 import { getPpeItem, lockManagedPpeItem } from './service.ts';
@@ -116,6 +117,10 @@ export async function applyPpeEvent(
   const details = { condition, cleaningReason, disposalMethod, performedBy, cost, notes };
   await insertEvent(db, { itemId, type, date, memberId, ...details });
   await updateItemRow(db, itemId, changes);
+  if (changes.memberId !== undefined) {
+    const recordIds = await selectInspectionIds(db, itemId);
+    await setMediaReader(context, { recordType: 'inspection', recordIds }, changes.memberId);
+  }
   return refreshPpeItem(context, itemId);
 }
 

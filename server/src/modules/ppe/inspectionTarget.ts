@@ -1,5 +1,5 @@
 import { assertPermitted } from '../../http/errors.ts';
-import { ALL_ROLES, OFFICER_ROLES } from '../auth/permissions.ts';
+import { OFFICER_ROLES } from '../auth/permissions.ts';
 import {
   isFailureInEffect,
   type InspectionTargetDefinition,
@@ -9,14 +9,19 @@ import { alertAboutItems } from './alertService.ts';
 import { PPE_CHECKLISTS } from './checklists.ts';
 import { applyPpeEvent, refreshPpeItem } from './eventService.ts';
 import { canManageItem } from './permissions.ts';
-import { lockManagedPpeItem, lockPpeItem } from './service.ts';
+import { findPpeItems, lockManagedPpeItem, lockPpeItem } from './service.ts';
 import { PPE_TYPE_NAMES } from './typeNames.ts';
 
 export const ppeInspectionTarget: InspectionTargetDefinition = {
-  readerRoles: ALL_ROLES,
+  readerRoles: OFFICER_ROLES,
   checklistEditorRoles: OFFICER_ROLES,
   defaultChecklists: PPE_CHECKLISTS,
   correctionDayCount: 30,
+
+  async listHeldTargetIds(context) {
+    const items = await findPpeItems(context, { memberId: context.actor.id });
+    return items.map(({ id }) => id);
+  },
 
   async authorizeInspection(context, { targetId, details }) {
     const { actor, department } = context;
@@ -26,7 +31,10 @@ export const ppeInspectionTarget: InspectionTargetDefinition = {
       canManageItem(actor, item) || (department.firefightersCanInspect && isOwnRoutineCheck),
       `Member ${actor.id} cannot record this inspection of PPE item ${targetId}`,
     );
-    return { targetName: `${PPE_TYPE_NAMES[item.type][actor.language]} ${item.serial}` };
+    return {
+      targetName: `${PPE_TYPE_NAMES[item.type][actor.language]} ${item.serial}`,
+      holderId: item.memberId,
+    };
   },
 
   async authorizeDeficiencyChange(context, targetId) {

@@ -110,3 +110,12 @@ export async function updateCareDates(db: Kysely<DB>, id: string): Promise<void>
     .where('id', '=', id)
     .execute();
 }
+
+export async function selectInspectionIds(db: Kysely<DB>, itemId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('inspections')
+    .select('id')
+    .where('targetId', '=', itemId)
+    .execute();
+  return rows.map(({ id }) => id);
+}
