@@ -38,11 +38,9 @@ const AREA_SEEDS: ((demo: DemoDepartment) => Promise<void>)[] = [
   seedPayroll,
 ];
 
-/** Creates the fictional department of Val-des-Pins, unless the database already has a department. */
-export async function seedDemoDepartment(dependencies: Dependencies): Promise<void> {
+/** Creates the fictional department of Val-des-Pins, and returns its id. */
+export async function createDemoDepartment(dependencies: Dependencies): Promise<string> {
   const { db } = dependencies.database;
-  if (await db.selectFrom('departments').select('id').executeTakeFirst()) return;
-
   const now = dependencies.clock.getNow();
   const accountIdsByEmail = new Map<string, string>();
   for (const email of DEMO_EMAILS)
@@ -71,4 +69,12 @@ export async function seedDemoDepartment(dependencies: Dependencies): Promise<vo
     }
     await enqueueJob(context, DAILY_CHECK_JOB, null);
   });
+  return department.id;
+}
+
+/** Does nothing when the database already has a department. */
+export async function seedDemoDepartment(dependencies: Dependencies): Promise<void> {
+  const { db } = dependencies.database;
+  if (await db.selectFrom('departments').select('id').executeTakeFirst()) return;
+  await createDemoDepartment(dependencies);
 }

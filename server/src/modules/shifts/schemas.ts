@@ -8,6 +8,7 @@ import {
   nameSchema,
   versionSchema,
 } from '../../http/schemas.ts';
+import { groupBy, sumBy } from '../../tables/aggregates.ts';
 import { assignmentSchema } from '../assignments/schemas.ts';
 import { skillCodeSchema } from '../skills/schemas.ts';
 
@@ -15,14 +16,25 @@ export const shiftTypeSchema = z.enum(['shift', 'on_call']).meta({ id: 'ShiftTyp
 
 const shiftStatusSchema = z.enum(['planned', 'confirmed', 'cancelled', 'completed']);
 
+const MAX_SLOT_COUNT_PER_SKILL = 50;
+
 const requiredSkillSchema = z
   .object({
     skill: skillCodeSchema.nullable().describe('Null for slots that any member can fill'),
-    count: z.int().min(1).max(50),
+    count: z.int().min(1).max(MAX_SLOT_COUNT_PER_SKILL),
   })
   .meta({ id: 'RequiredSkill' });
 
-export const requiredSkillsSchema = z.array(requiredSkillSchema).max(20);
+export const requiredSkillsSchema = z
+  .array(requiredSkillSchema)
+  .max(20)
+  .refine(
+    entries =>
+      [...groupBy(entries, ({ skill }) => skill).values()].every(
+        group => sumBy(group, ({ count }) => count) <= MAX_SLOT_COUNT_PER_SKILL,
+      ),
+    `expected a total count of at most ${MAX_SLOT_COUNT_PER_SKILL} for each skill`,
+  );
 
 const slotSchema = z
   .object({ id: idSchema, skill: z.string().nullable(), isFilled: z.boolean() })
@@ -44,8 +56,8 @@ export const shiftSummarySchema = z
       .nullable()
       .describe('The multi-day on-call duty of which the shift is a segment'),
     version: versionSchema,
-    requiredSkills: requiredSkillsSchema,
-    missingSkills: requiredSkillsSchema.describe('The vacant slots, by skill'),
+    requiredSkills: z.array(requiredSkillSchema),
+    missingSkills: z.array(requiredSkillSchema).describe('The vacant slots, by skill'),
     slotCount: z.int(),
     filledCount: z.int(),
     crew: z.array(z.object({ memberId: idSchema, displayName: z.string() })),

@@ -2,24 +2,11 @@ import sharp from 'sharp';
 import { beforeEach, expect, test } from 'vitest';
 import { createTestDepartment, expectSuccess } from '../../../test/testDepartment.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
+import { ROAD_FILE } from '../../../test/testTiles.ts';
 
 const server = setUpTestServer();
 /** The road of ROAD_FILE crosses this tile at mid-height. */
 const TILE = '16/18980/23445';
-const ROAD_FILE = JSON.stringify({
-  features: [
-    {
-      properties: { name: 'Rue Émard' },
-      geometry: {
-        type: 'LineString',
-        coordinates: [
-          [-75.75, 45.500572],
-          [-75.72, 45.500572],
-        ],
-      },
-    },
-  ],
-});
 let department, admin, streetMap;
 
 async function uploadRoads(content, member = admin) {
