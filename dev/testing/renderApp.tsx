@@ -33,6 +33,7 @@ export function createTestDevice({
   const account = {
     id: 'account-1',
     email: member.email,
+    canCreateDepartment: true,
     memberships: [{ member, department: { ...DEPARTMENT, ...department } }],
   };
 

@@ -41,7 +41,7 @@ async function main(): Promise<void> {
     trustedProxyCount: 0,
   };
   await seedDemoDepartment(dependencies);
-  await startWorker(dependencies, jobHandlers);
+  startWorker(dependencies, jobHandlers);
   const app = createApp(dependencies).use('/dev', createDevRouter(dependencies, mailer));
   await startServer(app, dependencies, { port: API_PORT, host: API_HOST });
 

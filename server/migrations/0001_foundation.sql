@@ -3,12 +3,20 @@ CREATE EXTENSION IF NOT EXISTS unaccent;
 
 -- Table owners and superusers bypass row-level security, so department transactions switch to this
 -- role. Roles are cluster-wide: another database may have created it, possibly concurrently.
+-- An operator may also create and grant it in advance, so that the owner needs no CREATEROLE.
 DO $$
+DECLARE
+  -- Since PostgreSQL 16, a role's creator is a member that cannot yet SET ROLE to it.
+  required_privilege text := CASE
+    WHEN current_setting('server_version_num')::integer >= 160000 THEN 'SET' ELSE 'MEMBER'
+  END;
 BEGIN
   IF NOT EXISTS (SELECT FROM pg_roles WHERE rolname = 'tocsin_tenant') THEN
     CREATE ROLE tocsin_tenant NOLOGIN;
   END IF;
-  GRANT tocsin_tenant TO CURRENT_USER;
+  IF NOT pg_has_role('tocsin_tenant', required_privilege) THEN
+    GRANT tocsin_tenant TO CURRENT_USER;
+  END IF;
 EXCEPTION WHEN duplicate_object OR unique_violation THEN
   NULL;
 END $$;

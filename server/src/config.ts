@@ -10,6 +10,8 @@ const environmentSchema = z.object({
   AUTH_SECRET: z.string().min(32, 'expected at least 32 characters'),
   MEDIA_DIRECTORY: z.string().min(1),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  LISTEN_HOST: z.string().optional(),
+  DEPARTMENT_CREATION: z.enum(['open', 'closed']).default('open'),
   SENTRY_DSN: z
     .url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' })
     .or(z.literal(''))

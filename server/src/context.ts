@@ -18,6 +18,7 @@ export interface Dependencies {
   authSecret: string;
   publicUrl: string;
   trustedProxyCount: number;
+  isDepartmentCreationClosed?: boolean;
   sentryDsn?: string;
 }
 

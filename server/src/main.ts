@@ -34,11 +34,15 @@ async function main(): Promise<void> {
     authSecret: config.AUTH_SECRET,
     publicUrl: config.PUBLIC_URL,
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+    isDepartmentCreationClosed: config.DEPARTMENT_CREATION === 'closed',
     sentryDsn: config.SENTRY_DSN,
   };
   const app = createApp(dependencies).use(createWebAppRouter(WEB_DIRECTORY), handleError);
-  const worker = await startWorker(dependencies, jobHandlers);
-  const server = await startServer(app, dependencies, { port: config.PORT });
+  const worker = startWorker(dependencies, jobHandlers);
+  const server = await startServer(app, dependencies, {
+    port: config.PORT,
+    host: config.LISTEN_HOST,
+  });
   logger.info({ port: server.port }, 'Server listening');
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);

@@ -22,6 +22,10 @@ export async function startServer(
   return {
     port: (httpServer.address() as AddressInfo).port,
     stop: async () => {
+      // A client that keeps its connection busy would otherwise postpone the close forever.
+      httpServer.prependListener('request', (_request, response) => {
+        response.setHeader('Connection', 'close');
+      });
       await Promise.all([promisify(httpServer.close.bind(httpServer))(), liveServer.stop()]);
     },
   };

@@ -1,7 +1,8 @@
 import { STATUS_CODES } from 'node:http';
 import type { ErrorRequestHandler } from 'express';
-import { MulterError } from 'multer';
 import pg from 'pg';
+import { isDatabaseUnavailable } from '../db/transientErrors.ts';
+import { redactError } from '../redactError.ts';
 import { ApiError } from './errors.ts';
 
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -27,8 +28,10 @@ function isExpressClientError(error: unknown): error is Error & { status: number
 
 function convertError(error: unknown): ApiError | undefined {
   if (error instanceof ApiError) return error;
+  if (isDatabaseUnavailable(error)) {
+    return new ApiError(503, 'internal_error', 'The database is unreachable');
+  }
   if (error instanceof pg.DatabaseError) return convertDatabaseError(error);
-  if (error instanceof MulterError) return new ApiError(400, 'invalid_request', error.message);
   if (isExpressClientError(error)) {
     const code = error.status === 413 ? 'payload_too_large' : 'invalid_request';
     return new ApiError(error.status, code, error.message);
@@ -40,8 +43,7 @@ export const handleError: ErrorRequestHandler = (error: unknown, request, respon
   if (response.headersSent) return next(error);
 
   const refusal = convertError(error);
-  // Only the stack is logged: the other fields of a database error can hold row values.
-  if (!refusal) request.log.error({ stack: (error as Error).stack }, 'Unhandled error');
+  if (!refusal) request.log.error({ stack: redactError(error).stack }, 'Unhandled error');
   const { status, code, message, parameters } =
     refusal ?? new ApiError(500, 'internal_error', 'Unexpected server error');
   response

@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
+import { isIPv6 } from 'node:net';
+import { CompiledQuery, type Kysely } from 'kysely';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import type { Database } from '../db/database.ts';
+import type { DB } from '../db/schema.generated.ts';
 import { ApiError } from './errors.ts';
 
 export interface RateLimit {
@@ -9,15 +11,35 @@ export interface RateLimit {
   windowSeconds: number;
 }
 
-/** Counts one request for `key`. Counters are in PostgreSQL, so they hold across processes. */
+const IPV6_GROUP_COUNT = 8;
+const IPV6_PREFIX_GROUP_COUNT = 4;
+
+/** An IPv4 address, or the /64 prefix of an IPv6 address: a subscriber has the whole prefix. */
+export function getNetworkKey(ipAddress = ''): string {
+  if (!isIPv6(ipAddress) || ipAddress.includes('.')) return ipAddress.replace(/^::ffff:/i, '');
+  const [head = [], tail = []] = ipAddress.split('::').map(part => part.split(':').filter(Boolean));
+  const zeros = Array<string>(IPV6_GROUP_COUNT - head.length - tail.length).fill('0');
+  return [...head, ...zeros, ...tail]
+    .slice(0, IPV6_PREFIX_GROUP_COUNT)
+    .map(group => parseInt(group, 16))
+    .join(':');
+}
+
+/**
+ * Counts one request for `key`. Counters are in PostgreSQL, so they hold across processes.
+ * When `db` is a transaction, the request counts only if it commits.
+ */
 export async function consumeRateLimit(
-  database: Database,
+  db: Kysely<DB>,
   limit: RateLimit,
   key: string,
 ): Promise<void> {
   const limiter = new RateLimiterPostgres({
-    storeClient: database.pool,
-    storeType: 'pool',
+    storeClient: {
+      query: ({ text, values }: { text: string; values: unknown[] }) =>
+        db.executeQuery(CompiledQuery.raw(text, values)),
+    },
+    storeType: 'client',
     tableName: 'rate_limits',
     tableCreated: true,
     clearExpiredByTimeout: false,

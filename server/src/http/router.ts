@@ -1,13 +1,9 @@
 import { pipeline } from 'node:stream/promises';
 import cookieParser from 'cookie-parser';
-import express, {
-  type ErrorRequestHandler,
-  type RequestHandler,
-  type Response,
-  type Router,
-} from 'express';
+import express, { type RequestHandler, type Response, type Router } from 'express';
 import multer, { MulterError } from 'multer';
 import type { Dependencies } from '../context.ts';
+import { retryOnDeadlock } from '../db/transientErrors.ts';
 import { authenticateSession } from '../modules/auth/authentication.ts';
 import { formatInstant } from '../time/zonedTime.ts';
 import { ApiError } from './errors.ts';
@@ -40,33 +36,34 @@ async function sendFile(
   else await pipeline(content, response);
 }
 
+/** The file is parsed into memory, so every failure is due to the request. */
+function convertUploadError(error: Error, maxByteCount: number): ApiError {
+  const maxMegabytes = maxByteCount / 1024 / 1024;
+  return error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE'
+    ? new ApiError(413, 'payload_too_large', `file exceeds ${maxMegabytes} MB`, { maxMegabytes })
+    : new ApiError(400, 'invalid_request', error.message);
+}
+
 /** Authenticates first, so that an anonymous upload is never buffered. */
-function createUploadHandlers(
-  dependencies: Dependencies,
-  fileSize: number,
-): (RequestHandler | ErrorRequestHandler)[] {
+function createUploadHandlers(dependencies: Dependencies, fileSize: number): RequestHandler[] {
   const requireSession: RequestHandler = async (request, _response, next) => {
     await authenticateSession(dependencies, request);
     next();
   };
-  const reportSizeLimit: ErrorRequestHandler = (error: unknown, _request, _response, next) => {
-    if (!(error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE')) return next(error);
-    const maxMegabytes = fileSize / 1024 / 1024;
-    throw new ApiError(413, 'payload_too_large', `file exceeds ${maxMegabytes} MB`, {
-      maxMegabytes,
-    });
-  };
   const limits = { fileSize, files: 1, fields: 20 };
-  return [
-    requireSession,
-    multer({ limits, defParamCharset: 'utf8' }).single('file'),
-    reportSizeLimit,
-  ];
+  const parseMultipart = multer({ limits, defParamCharset: 'utf8' }).single('file');
+  const readUpload: RequestHandler = (request, response, next) =>
+    parseMultipart(request, response, (error: unknown) =>
+      next(error instanceof Error ? convertUploadError(error, fileSize) : undefined),
+    );
+  return [requireSession, readUpload];
 }
 
 function createRouteHandler(dependencies: Dependencies, route: Route): RequestHandler {
   return async (request, response) => {
-    const { result, timeZone = 'UTC' } = await route.execute(dependencies, request, response);
+    const { result, timeZone = 'UTC' } = await retryOnDeadlock(() =>
+      route.execute(dependencies, request, response),
+    );
     response.status(route.status ?? 200).set('Cache-Control', 'no-store');
     if (isFileResponse(result)) await sendFile(dependencies, response, result);
     else if (result === undefined) response.end();

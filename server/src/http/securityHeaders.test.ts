@@ -19,3 +19,15 @@ test('with a DSN, the browser may also connect to its origin', async () => {
     "connect-src 'self' blob: data: https://sentry.test;",
   );
 });
+
+test.each([
+  "default-src 'self'",
+  "script-src 'self'",
+  "script-src-attr 'none'",
+  "object-src 'none'",
+  "base-uri 'self'",
+  "form-action 'self'",
+  "frame-ancestors 'self'",
+])('the policy has the directive %s', async directive => {
+  expect((await getContentSecurityPolicy()).split(';')).toContain(directive);
+});

@@ -9,6 +9,7 @@ import { SubmitButton } from '../../components/forms/SubmitButton';
 import { useAccountRefresh } from '../../hooks/useAccountRefresh';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { signOut } from '../../services/session';
+import { useSessionStore } from '../../store/sessionStore';
 import {
   NewDepartmentFields,
   useNewDepartmentForm,
@@ -36,6 +37,7 @@ function CreateDepartmentStep({ onBack }: { onBack(): void }): ReactNode {
 export default function WelcomeScreen({ email }: { email: string }): ReactNode {
   const { t } = useTranslation();
   const [isCreating, setIsCreating] = useState(false);
+  const canCreateDepartment = useSessionStore(state => state.account?.canCreateDepartment);
   useAccountRefresh(isCreating ? undefined : INVITATION_POLL_INTERVAL_MS);
 
   if (isCreating) return <CreateDepartmentStep onBack={() => setIsCreating(false)} />;
@@ -51,12 +53,14 @@ export default function WelcomeScreen({ email }: { email: string }): ReactNode {
           subtitle={t('departments.waitingMessage', { email })}
         />
       </CardList>
-      <Button
-        size="large"
-        icon="plus"
-        label={t('departments.create')}
-        onPress={() => setIsCreating(true)}
-      />
+      {canCreateDepartment && (
+        <Button
+          size="large"
+          icon="plus"
+          label={t('departments.create')}
+          onPress={() => setIsCreating(true)}
+        />
+      )}
       <Button variant="text" label={t('auth.signOut')} onPress={() => void signOut()} />
     </AuthLayout>
   );

@@ -14,8 +14,9 @@ async function openCodeStep() {
   return { ...device, codeInput: await screen.findByLabelText('Code à six chiffres') };
 }
 
-async function openWelcomeScreen() {
+async function openWelcomeScreen({ canCreateDepartment = true } = {}) {
   const device = createTestDevice();
+  device.account.canCreateDepartment = canCreateDepartment;
   const memberships = device.account.memberships.splice(0);
   await device.renderApp();
   await screen.findByText('En attente d’une invitation');
@@ -69,6 +70,11 @@ test('a waiting account enters its department once invited', async () => {
   grantMembership();
   await advanceTime(5000);
   expect(await screen.findByRole('link', { name: 'Accueil' })).toBeOnTheScreen();
+});
+
+test('creating a department is not offered when the server has closed it', async () => {
+  await openWelcomeScreen({ canCreateDepartment: false });
+  expect(screen.queryByRole('button', { name: 'Créer un service' })).toBeNull();
 });
 
 test('a new account creates a department and enters it', async () => {

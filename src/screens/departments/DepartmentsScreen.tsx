@@ -46,12 +46,14 @@ export default function DepartmentsScreen(): ReactNode {
           />
         ))}
       </CardList>
-      <Button
-        variant="outlined"
-        icon="plus"
-        label={t('departments.create')}
-        onPress={() => navigation.navigate('NewDepartment')}
-      />
+      {account?.canCreateDepartment && (
+        <Button
+          variant="outlined"
+          icon="plus"
+          label={t('departments.create')}
+          onPress={() => navigation.navigate('NewDepartment')}
+        />
+      )}
       <Button
         variant="text"
         label={t('departments.leave')}

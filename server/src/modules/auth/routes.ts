@@ -1,4 +1,5 @@
 import { createPageSchema, toSinglePage } from '../../db/pagination.ts';
+import { consumeRateLimit, getNetworkKey, type RateLimit } from '../../http/rateLimit.ts';
 import {
   defineAccountRoute,
   definePublicRoute,
@@ -27,6 +28,10 @@ import {
 } from './sessionService.ts';
 import { requestSignInCode } from './signInCodeService.ts';
 
+// High enough for a whole station that signs in from one address.
+const CODE_IP_LIMIT: RateLimit = { name: 'code_ip', maxRequestCount: 300, windowSeconds: 900 };
+const VERIFY_IP_LIMIT: RateLimit = { name: 'verify_ip', maxRequestCount: 600, windowSeconds: 900 };
+
 export const authRoutes: Route[] = [
   definePublicRoute({
     operationId: 'requestSignInCode',
@@ -35,8 +40,10 @@ export const authRoutes: Route[] = [
     body: codeRequestSchema,
     status: 204,
     response: noContentSchema,
-    handle: (dependencies, { body, request }) =>
-      requestSignInCode(dependencies, body, request.ip ?? ''),
+    handle: async (dependencies, { body, request }) => {
+      await consumeRateLimit(dependencies.database.db, CODE_IP_LIMIT, getNetworkKey(request.ip));
+      await requestSignInCode(dependencies, body);
+    },
   }),
   definePublicRoute({
     operationId: 'verifySignInCode',
@@ -44,7 +51,8 @@ export const authRoutes: Route[] = [
     path: '/auth/verify',
     body: codeVerificationSchema,
     response: tokensSchema,
-    handle: async (dependencies, { body, response }) => {
+    handle: async (dependencies, { body, request, response }) => {
+      await consumeRateLimit(dependencies.database.db, VERIFY_IP_LIMIT, getNetworkKey(request.ip));
       const tokens = await signIn(dependencies, body);
       return body.useCookie
         ? moveRefreshTokenToCookie(response, tokens, dependencies.publicUrl)

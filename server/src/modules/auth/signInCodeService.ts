@@ -12,7 +12,6 @@ import { codeRequestSchema, type CodeRequest } from './schemas.ts';
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const MAX_ATTEMPT_COUNT = 5;
 
-const IP_LIMIT: RateLimit = { name: 'code_ip', maxRequestCount: 300, windowSeconds: 900 };
 const EMAIL_LIMIT: RateLimit = { name: 'code_email', maxRequestCount: 5, windowSeconds: 900 };
 const DAILY_EMAIL_LIMIT: RateLimit = {
   name: 'code_email_daily',
@@ -56,11 +55,9 @@ export const sendSignInCodeHandler: JobHandler = {
 export async function requestSignInCode(
   { database, clock }: Dependencies,
   request: CodeRequest,
-  ipAddress: string,
 ): Promise<void> {
-  await consumeRateLimit(database, IP_LIMIT, ipAddress);
-  await consumeRateLimit(database, EMAIL_LIMIT, request.email);
-  await consumeRateLimit(database, DAILY_EMAIL_LIMIT, request.email);
+  await consumeRateLimit(database.db, EMAIL_LIMIT, request.email);
+  await consumeRateLimit(database.db, DAILY_EMAIL_LIMIT, request.email);
   const now = clock.getNow();
   await enqueueUnscopedJob(
     database.db,

@@ -48,6 +48,7 @@ export const accountSchema = z
   .object({
     id: idSchema,
     email: z.string(),
+    canCreateDepartment: z.boolean(),
     memberships: z.array(
       z.object({ member: memberSchema, department: departmentSchema }).meta({ id: 'Membership' }),
     ),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Department, DepartmentContext, Dependencies, Session } from '../../context.ts';
 import { applyDepartmentScope } from '../../db/departmentScope.ts';
+import { assertPermitted } from '../../http/errors.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.ts';
 import { addMilliseconds, DAY_MS } from '../../time/duration.ts';
 import { listOffsetTransitions } from '../../time/zonedTime.ts';
@@ -38,7 +39,12 @@ export async function getAccount(dependencies: Dependencies, session: Session): 
       return { member, department: toDepartmentProfile(department, dependencies.clock.getNow()) };
     }),
   );
-  return { id: session.accountId, email: session.email, memberships };
+  return {
+    id: session.accountId,
+    email: session.email,
+    canCreateDepartment: !dependencies.isDepartmentCreationClosed,
+    memberships,
+  };
 }
 
 /** Creates the department with its defaults, its first station, and the account as administrator. */
@@ -48,7 +54,8 @@ export async function createDepartment(
   { name, province, stationName, displayName, language, timeZone }: NewDepartment,
   initializers: DepartmentInitializer[],
 ): Promise<DepartmentProfile> {
-  await consumeRateLimit(database, CREATION_LIMIT, accountId);
+  assertPermitted(!services.isDepartmentCreationClosed, 'DEPARTMENT_CREATION is closed');
+  await consumeRateLimit(database.db, CREATION_LIMIT, accountId);
   return database.db.transaction().execute(async db => {
     const now = clock.getNow();
     const memberId = randomUUID();

@@ -3,6 +3,7 @@ import type { Duplex } from 'node:stream';
 import { WebSocketServer } from 'ws';
 import type { Dependencies } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
+import { redactError } from '../../redactError.ts';
 import { verifyToken } from '../auth/tokens.ts';
 import { startChannelListener } from './channelListener.ts';
 import { createConnectionRegistry } from './connectionRegistry.ts';
@@ -50,7 +51,9 @@ export async function startLiveServer(
 
   function refuseUpgrade(stream: Duplex, error: unknown): void {
     const status = error instanceof ApiError ? error.status : 500;
-    if (status === 500) dependencies.logger.error({ err: error }, 'WebSocket upgrade failed');
+    if (status === 500) {
+      dependencies.logger.error({ stack: redactError(error).stack }, 'WebSocket upgrade failed');
+    }
     stream.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\n\r\n`, () => stream.destroy());
   }
 

@@ -1,11 +1,23 @@
 import { z } from 'zod';
 import type { DepartmentContext, Dependencies, MemberContext, Session } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
+import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.ts';
 import { defineJobType, enqueueJob } from '../../jobs/job.ts';
 import { composeInvitationMail } from './messages.ts';
 import { linkInvitedMembers, selectMembers, updateMemberRow } from './queries.ts';
 import type { Member } from './schemas.ts';
 import { getMember } from './service.ts';
+
+const DEPARTMENT_LIMIT: RateLimit = {
+  name: 'invitation_department',
+  maxRequestCount: 1000,
+  windowSeconds: 86_400,
+};
+const RECIPIENT_LIMIT: RateLimit = {
+  name: 'invitation_recipient',
+  maxRequestCount: 5,
+  windowSeconds: 86_400,
+};
 
 const invitationJobSchema = z.object({ memberId: z.uuid(), inviterName: z.string() });
 
@@ -20,7 +32,10 @@ export async function inviteMember(context: MemberContext, id: string): Promise<
       `Member ${id} has no email, is inactive or already has an account`,
     );
   }
-  await updateMemberRow(context.db, id, { invitedAt: context.now });
+  const { db, department } = context;
+  await consumeRateLimit(db, DEPARTMENT_LIMIT, department.id);
+  await consumeRateLimit(db, RECIPIENT_LIMIT, `${department.id}:${member.email}`);
+  await updateMemberRow(db, id, { invitedAt: context.now });
   await enqueueJob(
     context,
     SEND_INVITATION_JOB,
