@@ -38,8 +38,9 @@ export const DEPARTMENT_WIDE_ROUTES = [
 /** Routes that leave out the records that the caller has no right to, instead of refusing. */
 export const FILTERING_ROUTES = ['POST /alerts/acknowledge', 'GET /training-matrix'];
 
-/** Every officer reads all PPE. */
+/** Every officer reads all activities and PPE. */
 export const OFFICER_WIDE_ROUTES = [
+  'GET /activities/{id}',
   'GET /ppe/{id}',
   'GET /ppe/{id}/events',
   'GET /ppe-sets/{id}',
@@ -74,4 +75,5 @@ export const PRIVATE_LISTS = [
   '/reports/compliance',
   '/reports/training?from=2026-01-01',
   '/training-matrix',
+  '/timesheets?date=2027-01-08',
 ];

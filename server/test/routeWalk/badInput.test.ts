@@ -1,7 +1,6 @@
 import fc from 'fast-check';
-import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { MAX_MEDIA_BYTES } from '../../src/modules/media/schemas.ts';
-import { setUpTestServer } from '../testServer.ts';
 import { listBoundaryValues, listTypeBoundaries, MALFORMED_VALUES } from './fieldValues.ts';
 import { listFields, OPERATIONS } from './operations.ts';
 import {
@@ -11,14 +10,12 @@ import {
   setFieldValue,
 } from './requestBuilder.ts';
 import { getPermittedCaller, sendRequest } from './sendRequest.ts';
-import { createWalkDepartment, rollBackTransactions } from './walkDepartment.ts';
+import { createWalkDepartment, rollBackTransactions, setUpWalkServer } from './walkDepartment.ts';
 
 const SEED = Number(process.env.BAD_INPUT_SEED ?? 1851);
 const REQUESTS_PER_FIELD = Number(process.env.BAD_INPUT_REQUESTS_PER_FIELD ?? 2);
 
-vi.mock('../../src/pdf/renderPdf.ts', () => import('./fakePdfRenderer.ts'));
-
-const server = setUpTestServer();
+const server = setUpWalkServer();
 let department, rollbackMock;
 
 beforeAll(async () => {

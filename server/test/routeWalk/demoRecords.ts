@@ -18,6 +18,7 @@ const RECORD_SOURCES = {
   filledReplacement: `replacement_requests WHERE status = 'filled' ORDER BY start`,
   rotation: 'rotations WHERE station_id = :station',
   deadline: 'availability_deadlines WHERE station_id = :station',
+  type: 'activity_types ORDER BY name',
   checklist: `checklists WHERE target_type = 'asset' ORDER BY name`,
   asset: `assets WHERE station_id = :station AND kind = 'vehicle' ORDER BY name`,
   schedule: 'maintenance_schedules WHERE asset_id = :asset ORDER BY name',
@@ -42,6 +43,7 @@ async function findDemoRecords({ db }, knownIds) {
     ...ids,
     item: ids.ppe,
     target: ids.ppe,
+    record: ids.ppe,
     'labels/sheet': ids.ppe,
     ppeSet: ids.member,
     unused: randomUUID(),
@@ -119,6 +121,15 @@ async function addStationRecords({ officer }, ids) {
       date,
       flowLpm: 1500,
     }),
+    activity: await officer.create('/activities', {
+      stationId: ids.station,
+      typeId: ids.type,
+      start: `${date}T08:00`,
+      end: `${date}T10:00`,
+      memberIds: [ids.member],
+    }),
+    timesheetChecksum: (await officer.get(`/members/${officer.id}/timesheet?date=2027-01-01`))
+      .checksum,
     trainingSession: await officer.create('/training-sessions', {
       courseId: ids.course,
       stationId: ids.station,

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { ALL_ROLES } from '../../src/modules/auth/permissions.ts';
 import { routes } from '../../src/modules/index.ts';
-import { setUpTestServer } from '../testServer.ts';
 import {
   DEPARTMENT_WIDE_ROUTES,
   FILTERING_ROUTES,
@@ -27,13 +26,13 @@ import {
   forbidWrites,
   listRecordIds,
   rollBackTransactions,
+  setUpWalkServer,
 } from './walkDepartment.ts';
 
+const SUCCESS_STATUSES = [200, 201, 204];
 const UUID_PATTERN = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
 
-vi.mock('../../src/pdf/renderPdf.ts', () => import('./fakePdfRenderer.ts'));
-
-const server = setUpTestServer();
+const server = setUpWalkServer();
 let department, otherDepartment, otherDepartmentIds;
 
 // The same accounts belong to both departments, so only X-Department-Id separates them.
@@ -49,6 +48,10 @@ beforeAll(async () => {
 
 function sendPermittedRequest(request) {
   return sendRequest(server, request, getPermittedCaller(department, request));
+}
+
+function listOtherDepartmentIds(text) {
+  return (text.match(UUID_PATTERN) ?? []).filter(id => otherDepartmentIds.has(id));
 }
 
 /** The members who pass the route's role check, and do not manage the firefighter. */
@@ -96,10 +99,11 @@ describe.each(OPERATIONS.map(operation => [operation.name, operation]))('%s', (n
   const undeclaredRoles = isMemberRoute ? ALL_ROLES.filter(role => !roles.includes(role)) : [];
   const listRequests = () => buildRequests(operation, department.ids);
 
-  test('succeeds for a permitted caller', async () => {
+  test('answers a permitted caller with their department’s data only', async () => {
     for (const request of listRequests()) {
       const { status, text } = await sendPermittedRequest(request);
       expect(status, text).toBeLessThan(300);
+      if (isMemberRoute) expect(listOtherDepartmentIds(text)).toEqual([]);
     }
   });
 
@@ -119,7 +123,11 @@ describe.each(OPERATIONS.map(operation => [operation.name, operation]))('%s', (n
     async callerName => {
       const privateValues = [PRIVATE_TEXT, ...PRIVATE_RECORDS.map(key => department.ids[key])];
       for (const request of listRequests()) {
-        const { code, text } = await sendRequest(server, request, department.callers[callerName]);
+        const { status, code, text } = await sendRequest(
+          server,
+          request,
+          department.callers[callerName],
+        );
         if (expectsRefusal(request, callerName)) {
           expect(code, text.slice(0, 200)).toBeOneOf([
             'not_permitted',
@@ -127,7 +135,7 @@ describe.each(OPERATIONS.map(operation => [operation.name, operation]))('%s', (n
             'not_eligible',
           ]);
         } else {
-          expect(code).toBeOneOf([undefined, 'not_permitted']);
+          expect(status).toBeOneOf([...SUCCESS_STATUSES, 403, ...(method === 'GET' ? [] : [409])]);
           expect(privateValues.filter(value => text.includes(value))).toEqual([]);
         }
       }
@@ -141,7 +149,7 @@ describe.each(OPERATIONS.map(operation => [operation.name, operation]))('%s', (n
       method === 'GET'
         ? field.location[0] === 'query'
         : UNKNOWN_ID_FIELDS.some(pattern => pattern.test(`${name} ${field.name}`));
-    const expectedStatuses = [403, 404, 409, ...(acceptsUnknownId ? [200, 201, 204] : [])];
+    const expectedStatuses = [403, 404, 409, ...(acceptsUnknownId ? SUCCESS_STATUSES : [])];
 
     for (const request of selectRequestsForField(requests, field)) {
       const sendWithId = id =>
@@ -153,8 +161,7 @@ describe.each(OPERATIONS.map(operation => [operation.name, operation]))('%s', (n
 
       // A refusal or a write may repeat the id that it was sent.
       const echoedId = method === 'GET' && status === 200 ? undefined : otherId;
-      const responseIds = text.match(UUID_PATTERN) ?? [];
-      expect(responseIds.filter(id => otherDepartmentIds.has(id) && id !== echoedId)).toEqual([]);
+      expect(listOtherDepartmentIds(text).filter(id => id !== echoedId)).toEqual([]);
       expect(status, text.slice(0, 200)).toBeOneOf(expectedStatuses);
       expect(status).toBe((await sendWithId(randomUUID())).status);
     }

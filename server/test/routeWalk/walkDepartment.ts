@@ -1,8 +1,10 @@
 import { CompiledQuery, PostgresDriver } from 'kysely';
-import { vi } from 'vitest';
+import { afterAll, beforeAll, vi } from 'vitest';
 import { createDemoDepartment } from '../../dev/demo/index.ts';
 import { TEST_LOGINS } from '../../dev/demo/testLogins.ts';
+import * as pdfRenderer from '../../src/pdf/renderPdf.ts';
 import { createClient, expectSuccess } from '../testDepartment.ts';
+import { setUpTestServer } from '../testServer.ts';
 import { prepareRecords } from './demoRecords.ts';
 
 /** All serve the first station, except `otherOfficer`. */
@@ -11,6 +13,17 @@ const CALLER_EMAILS = {
   colleague: 'sofia.roy@tocsin.test',
   otherOfficer: 'patrick.ouellet@tocsin.test',
 };
+
+/** Its PDFs are their definitions in JSON, which a test can search and which need no process. */
+export function setUpWalkServer() {
+  beforeAll(() => {
+    vi.spyOn(pdfRenderer, 'renderPdf').mockImplementation(async document =>
+      Buffer.from(JSON.stringify(document)),
+    );
+  });
+  afterAll(() => vi.restoreAllMocks());
+  return setUpTestServer();
+}
 
 /** A member, with the headers of their requests and with setup requests that must succeed. */
 async function createCaller(server, departmentId, email) {

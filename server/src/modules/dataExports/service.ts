@@ -65,7 +65,7 @@ function buildArchiveResponse(
     contentType: 'application/zip',
     fileName: `tocsin-${getToday(context)}.zip`,
     createContent: async dependencies => {
-      await consumeRateLimit(dependencies.database, EXPORT_LIMIT, context.actor.id);
+      await consumeRateLimit(dependencies.database.db, EXPORT_LIMIT, context.actor.id);
       return createArchiveStream(async appendEntry => {
         await appendTables(dependencies, context, tables, appendEntry);
         await appendFiles(context, files, appendEntry);
