@@ -3,12 +3,14 @@ import { createRoot } from 'react-dom/client';
 import { createApp } from '../App';
 import { i18n } from '../src/i18n';
 import type { PlatformServices } from '../src/platform';
+import { activateFocusedControl } from './keyboardActivation';
 
 export function mountApp(platform: PlatformServices): void {
   const container = document.getElementById('root');
   if (!container) throw new Error('The page has no element with id "root"');
 
   i18n.on('languageChanged', language => document.documentElement.setAttribute('lang', language));
+  document.addEventListener('keydown', activateFocusedControl, { capture: true });
   const App = createApp(platform);
   createRoot(container).render(<App />);
 }

@@ -37,9 +37,14 @@ body {
   scrollbar-color: #85898e transparent;
 }
 
-:focus-visible {
+/* No specificity, so that a text input can replace the outline with its own frame. */
+:where(:focus-visible) {
   outline: 2px solid #3d7be0;
   outline-offset: -2px;
+}
+
+:where(input)::placeholder {
+  color: color-mix(in srgb, currentColor 70%, transparent);
 }
 
 @media (prefers-color-scheme: dark) {

@@ -34,6 +34,7 @@ for (const [variantName, variant] of Object.entries(VARIANTS)) {
         await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variantName}/SignIn.png` });
         await signIn(page, server, email);
         await variant.afterSignIn?.({ page, openPath, paths });
+        await page.mouse.move(0, 0);
 
         for (const [index, { name }] of routes.entries()) {
           if (variant.isLoading) {

@@ -23,12 +23,13 @@ export const test = base.extend({
 
     await provide(async path => {
       await pushPath(page, path);
-      // A paged list keeps a skeleton below the viewport.
-      await expect(page.locator('[role=progressbar]:visible').first()).not.toBeInViewport();
-      await expect
-        .poll(() => [...pendingRequests].map(request => request.url()), { intervals: [50] })
-        .toEqual([]);
-      await waitForNextFrame(page);
+      await expect(async () => {
+        await waitForNextFrame(page);
+        expect([...pendingRequests].map(request => request.url())).toEqual([]);
+        // A paged list keeps a skeleton below the viewport.
+        await expect(page.locator('[role=progressbar]:visible').first()).not.toBeInViewport();
+        expect(pendingRequests.size).toBe(0);
+      }).toPass({ intervals: [50], timeout: 60_000 });
     });
   },
 });

@@ -16,7 +16,7 @@ function selectMostInspected(targetType) {
 }
 
 /** The query that gives each path parameter its value in the demo department. */
-export const PARAMETER_QUERIES = {
+const PARAMETER_QUERIES = {
   memberId: FIREFIGHTER_ID,
   shiftId: `SELECT shift_id FROM ${ASSIGNMENTS} AND status = 'assigned' AND start > now() ORDER BY start`,
   workedShiftId: `SELECT shift_id FROM ${LAST_WORKED_ASSIGNMENT}`,
@@ -28,6 +28,8 @@ export const PARAMETER_QUERIES = {
   swapId: `SELECT id FROM swaps WHERE requested_assignment_id IN (SELECT id FROM ${ASSIGNMENTS})`,
   leaveId: `SELECT id FROM leaves WHERE member_id = (${FIREFIGHTER_ID}) ORDER BY starts_on`,
   deadlineId: 'SELECT id FROM availability_deadlines',
+  activityId: 'SELECT id FROM activities',
+  entityType: "SELECT 'members'",
   courseId: 'SELECT id FROM courses ORDER BY name',
   sessionId: 'SELECT id FROM training_sessions WHERE start > now() ORDER BY start',
   certificationId: `SELECT id FROM certifications WHERE member_id = (${FIREFIGHTER_ID}) ORDER BY expires_on`,

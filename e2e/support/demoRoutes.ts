@@ -25,7 +25,6 @@ const FIREFIGHTER_ROUTE_NAMES = [
   'Shift',
   'Replacements',
   'Replacement',
-  'NewSwap',
   'Swap',
   'Availability',
   'Training',
@@ -33,21 +32,35 @@ const FIREFIGHTER_ROUTE_NAMES = [
   'Administration',
 ];
 
+const FIREFIGHTER_ONLY_ROUTE_NAMES = ['NewSwap'];
+
 const pathsByName = {
   ...Object.fromEntries(Object.entries(routes).map(([name, { path }]) => [name, path])),
   ...ADMIN_PATHS,
 };
 
+const destinationPaths = Object.values(routes)
+  .filter(route => route.destination)
+  .map(route => route.path);
+
 /** Every route of the app. It is built from the route table, so a new route is included at once. */
 export const DEMO_ROUTES = [
-  ...Object.entries(pathsByName).map(([name, path]) => ({ name, path, role: 'admin' })),
-  ...FIREFIGHTER_ROUTE_NAMES.map(name => ({ name, path: routes[name].path, role: 'firefighter' })),
-];
+  ...Object.entries(pathsByName)
+    .filter(([name]) => !FIREFIGHTER_ONLY_ROUTE_NAMES.includes(name))
+    .map(([name, path]) => ({ name, path, role: 'admin' })),
+  ...[...FIREFIGHTER_ROUTE_NAMES, ...FIREFIGHTER_ONLY_ROUTE_NAMES].map(name => ({
+    name,
+    path: routes[name].path,
+    role: 'firefighter',
+  })),
+].map(route => ({ ...route, isDestination: destinationPaths.includes(route.path.split('?')[0]) }));
 
 export function listParameterNames(path) {
   return [...path.matchAll(PATH_PARAMETER)].map(([, name]) => name);
 }
 
 export function resolvePath(path, parameters) {
+  const missingName = listParameterNames(path).find(name => !(name in parameters));
+  if (missingName) throw new Error(`PARAMETER_QUERIES has no "${missingName}" for path "${path}"`);
   return `/${path.replace(PATH_PARAMETER, (_match, name) => parameters[name])}`;
 }

@@ -1,12 +1,16 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
+import { useIsWideEnough } from '../hooks/useLayoutSize';
 import type { PagedQuery } from '../hooks/usePagedQuery';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { Touchable } from './common/Touchable';
 import { VirtualList, type VirtualListProps } from './common/VirtualList';
 import { NoMatchState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { QueryView } from './QueryView';
 import { ListSkeleton } from './skeletons/ListSkeleton';
+import type { ListTable } from './table/columns';
+import { CellRow, LabelRow } from './table/RowLayouts';
 
 interface QueryListProps<Item> extends Pick<
   VirtualListProps<Item>,
@@ -16,6 +20,22 @@ interface QueryListProps<Item> extends Pick<
   /** The first-use state. While `isFiltered`, an empty list shows "no results" instead. */
   emptyState: ReactElement;
   isFiltered?: boolean;
+  /** Replaces `renderRow` in a window that is wide enough. */
+  table?: ListTable<Item>;
+}
+
+function buildTableProps<Item>({
+  columns,
+  onPressRow,
+}: ListTable<Item>): Pick<VirtualListProps<Item>, 'cardHeader' | 'renderRow'> {
+  return {
+    cardHeader: <LabelRow columns={columns} />,
+    renderRow: item => (
+      <Touchable onPress={() => onPressRow(item)}>
+        <CellRow columns={columns} row={item} />
+      </Touchable>
+    ),
+  };
 }
 
 function NextPageState<Item>({ query }: { query: PagedQuery<Item> }): ReactNode {
@@ -29,9 +49,11 @@ export function QueryList<Item extends { id: string }>({
   query,
   emptyState,
   isFiltered,
+  table,
   ...listProps
 }: QueryListProps<Item>): ReactNode {
   const pullToRefresh = usePullToRefresh();
+  const hasRoomForTable = useIsWideEnough('table');
   const pagedQuery = 'fetchNextPage' in query ? query : undefined;
 
   function loadNextPage(): void {
@@ -44,6 +66,7 @@ export function QueryList<Item extends { id: string }>({
         <VirtualList
           {...listProps}
           {...pullToRefresh}
+          {...(table && hasRoomForTable && buildTableProps(table))}
           items={items}
           getKey={item => item.id}
           onEndReached={loadNextPage}

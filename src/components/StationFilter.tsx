@@ -1,15 +1,20 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useStationOptions } from '../hooks/stations';
 import { useStationFilter } from '../hooks/useStationFilter';
 import { Chip } from './common/Chip';
 import { SelectSheet } from './common/SelectSheet';
+
+/** The share of the window's width that leaves room for the screen's title. */
+const MAX_WIDTH_RATIO = 0.35;
 
 /** Edits the shared station filter. Hidden in a department with one station. */
 export function StationFilter(): ReactNode {
   const { t } = useTranslation();
   const { stationId, setStationId } = useStationFilter();
   const stationOptions = useStationOptions();
+  const { width, fontScale } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
   if (stationOptions.length < 2) return null;
 
@@ -18,6 +23,7 @@ export function StationFilter(): ReactNode {
     <>
       <Chip
         label={selected?.label ?? t('common.stations')}
+        maxWidth={width * MAX_WIDTH_RATIO * fontScale}
         trailingIcon="chevron-down"
         onPress={() => setIsOpen(true)}
       />

@@ -1,5 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { i18n } from '../i18n';
+import { getPlatform } from '../platform';
 import { confirmAction } from '../store/confirmationStore';
 
 export function confirmDiscard(): Promise<boolean> {
@@ -11,10 +13,14 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
-/** Asks before the screen closes, whether by a button, a swipe or the Android back button. */
+/** Asks before the screen closes: by a button, a swipe, Android's back button or the browser. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): void {
   const navigation = useNavigation();
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });
+  useEffect(
+    () => (hasUnsavedChanges ? getPlatform().guardAgainstExit?.() : undefined),
+    [hasUnsavedChanges],
+  );
 }

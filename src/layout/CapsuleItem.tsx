@@ -1,11 +1,26 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../components/common/Icon';
+import { Icon, type IconName } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
 import { RADIUS } from '../constants/dimensions';
 import { useAppTheme } from '../hooks/useAppTheme';
 import type { NavigationItem } from '../navigation/routeDefinition';
+
+const FILLED_ICONS: Partial<Record<IconName, IconName>> = {
+  'account-group-outline': 'account-group',
+  'account-hard-hat-outline': 'account-hard-hat',
+  'bag-suitcase-outline': 'bag-suitcase',
+  'calendar-check-outline': 'calendar-check',
+  'calendar-month-outline': 'calendar-month',
+  'chart-box-outline': 'chart-box',
+  'cog-outline': 'cog',
+  'home-variant-outline': 'home-variant',
+  'office-building-cog-outline': 'office-building-cog',
+  'school-outline': 'school',
+  'shield-home-outline': 'shield-home',
+  'view-grid-outline': 'view-grid',
+};
 
 /** An item of the bottom bar or the rail: its icon sits in a red capsule when active. */
 export function CapsuleItem({ item }: { item: NavigationItem }): ReactNode {
@@ -21,7 +36,11 @@ export function CapsuleItem({ item }: { item: NavigationItem }): ReactNode {
       onPress={onPress}
     >
       <View style={[styles.capsule, isActive && { backgroundColor: colors.primary }]}>
-        <Icon name={icon} color={isActive ? 'onPrimary' : 'onSurfaceVariant'} />
+        {isActive ? (
+          <Icon name={FILLED_ICONS[icon] ?? icon} color="onPrimary" />
+        ) : (
+          <Icon name={icon} />
+        )}
       </View>
       <Text
         variant="caption"

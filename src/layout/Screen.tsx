@@ -1,16 +1,17 @@
-import { useContext, type ReactNode, type Ref } from 'react';
+import { useContext, useRef, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
-import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type Action } from '../components/common/Button';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { useAppTheme } from '../hooks/useAppTheme';
+import { ErrorScrollContext, useErrorScroll } from '../hooks/useErrorScroll';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { FloatingButton } from './FloatingButton';
 import { ScreenFrameContext } from './screenFrameContext';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-const MAX_WIDTHS = { narrow: 680, standard: 1120, full: undefined };
+const MAX_WIDTHS = { narrow: 680, standard: 1240, full: undefined };
 
 export interface ScreenProps extends ScreenHeaderProps {
   /** Stays under the header while the content scrolls: search, tabs, filters. */
@@ -22,7 +23,7 @@ export interface ScreenProps extends ScreenHeaderProps {
   /** Omits the scroll view, for a child that scrolls or fills the screen, such as a list or map. */
   containsList?: boolean;
   canRefresh?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   width?: keyof typeof MAX_WIDTHS;
   children: ReactNode;
 }
@@ -33,7 +34,7 @@ export function Screen({
   footer,
   containsList,
   canRefresh = true,
-  scrollRef,
+  scrollRef: givenScrollRef,
   width = 'standard',
   headerActions,
   children,
@@ -42,6 +43,9 @@ export function Screen({
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const pullToRefresh = usePullToRefresh();
+  const ownScrollRef = useRef<ScrollView>(null);
+  const scrollRef = givenScrollRef ?? ownScrollRef;
+  const errorScroll = useErrorScroll(scrollRef);
   const isCompact = useLayoutSize() === 'compact';
   const bottomInset = useContext(ScreenFrameContext).hasBottomBar ? 0 : insets.bottom;
   const column = [
@@ -51,70 +55,69 @@ export function Screen({
   const hasFloatingButton = addAction !== undefined && isCompact;
 
   return (
-    <KeyboardAvoidingView
-      role="main"
-      behavior="padding"
-      style={[
-        styles.fill,
-        { paddingTop: insets.top + (isCompact ? 0 : 8), paddingRight: insets.right },
-      ]}
-    >
-      <View style={column}>
-        <ScreenHeader
-          {...headerProps}
-          headerActions={
-            <>
-              {headerActions}
-              {addAction && !isCompact && <Button icon="plus" {...addAction} />}
-            </>
-          }
-        />
-        <OfflineBanner />
-        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-      </View>
+    <ErrorScrollContext value={errorScroll}>
+      <KeyboardAvoidingView
+        role="main"
+        behavior="padding"
+        style={[
+          styles.fill,
+          { paddingTop: insets.top + (isCompact ? 0 : 8), paddingRight: insets.right },
+        ]}
+      >
+        <View style={column}>
+          <ScreenHeader
+            {...headerProps}
+            headerActions={
+              <>
+                {headerActions}
+                {addAction && !isCompact && <Button icon="plus" {...addAction} />}
+              </>
+            }
+          />
+          <OfflineBanner />
+          {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+        </View>
 
-      <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>
-        {containsList ? (
-          <View style={[column, styles.fill]}>{children}</View>
-        ) : (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={canRefresh ? <RefreshControl {...pullToRefresh} /> : undefined}
-            contentContainerStyle={[
-              column,
-              styles.content,
-              hasFloatingButton && styles.clearOfFloatingButton,
+        <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>
+          {containsList ? (
+            <View style={[column, styles.fill]}>{children}</View>
+          ) : (
+            <ScrollView
+              ref={scrollRef}
+              // Lets a keyboard scroll content that has no control.
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={canRefresh ? <RefreshControl {...pullToRefresh} /> : undefined}
+              keyboardDismissMode="interactive"
+            >
+              <View
+                ref={errorScroll.contentRef}
+                collapsable={false}
+                style={[column, styles.content, hasFloatingButton && styles.clearOfFloatingButton]}
+              >
+                {children}
+              </View>
+            </ScrollView>
+          )}
+          {hasFloatingButton && <FloatingButton {...addAction} />}
+        </View>
+
+        {footer ? (
+          <View
+            style={[
+              styles.footer,
+              {
+                backgroundColor: colors.surface,
+                borderColor: colors.outlineVariant,
+                paddingBottom: bottomInset,
+              },
             ]}
           >
-            {children}
-          </ScrollView>
-        )}
-        {hasFloatingButton && (
-          <FAB
-            icon={addAction.icon ?? 'plus'}
-            accessibilityLabel={addAction.label}
-            style={styles.floatingButton}
-            onPress={() => addAction.onPress()}
-          />
-        )}
-      </View>
-
-      {footer ? (
-        <View
-          style={[
-            styles.footer,
-            {
-              backgroundColor: colors.surface,
-              borderColor: colors.outlineVariant,
-              paddingBottom: bottomInset,
-            },
-          ]}
-        >
-          <View style={[column, styles.footerContent]}>{footer}</View>
-        </View>
-      ) : null}
-    </KeyboardAvoidingView>
+            <View style={[column, styles.footerContent]}>{footer}</View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </ErrorScrollContext>
   );
 }
 

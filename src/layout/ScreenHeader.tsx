@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../components/common/IconButton';
 import { Text } from '../components/common/Text';
+import { useHasLargeText } from '../hooks/useLayoutSize';
 import { ScreenFrameContext } from './screenFrameContext';
 
 export interface ScreenHeaderProps {
@@ -25,16 +26,17 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isTopLevel } = useContext(ScreenFrameContext);
+  const hasLargeText = useHasLargeText();
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, hasLargeText && styles.wrappingHeader]}>
       {!isTopLevel && (
         <View style={styles.back}>
           <IconButton icon={backIcon} label={t('common.back')} onPress={navigation.goBack} />
         </View>
       )}
-      <View style={styles.titles}>
+      <View style={[styles.titles, hasLargeText && styles.wideTitles]}>
         {overline ? <Text variant="secondary">{overline}</Text> : null}
         <Text role="heading" variant={isTopLevel ? 'title' : 'heading'} maxFontSizeMultiplier={1.5}>
           {title}
@@ -49,5 +51,7 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 64, paddingVertical: 8 },
   back: { marginLeft: -12 },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: 4 },
+  wrappingHeader: { flexWrap: 'wrap' },
+  wideTitles: { minWidth: '65%' },
 });

@@ -64,7 +64,7 @@ export function Sidebar({ items }: { items: NavigationItem[] }): ReactNode {
           </Fragment>
         ))}
       </ScrollView>
-      <OwnProfileRow />
+      <OwnProfileRow hidesChevron />
     </View>
   );
 }

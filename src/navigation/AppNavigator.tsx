@@ -19,9 +19,18 @@ type RouteName = keyof RouteParams;
 const Stack = createNativeStackNavigator<RouteParams>();
 const ROUTE_NAMES = Object.keys(routes) as RouteName[];
 
-/** The destination nearest the top of the stack. */
+function findLastDestination(names: string[]): string | undefined {
+  return names.filter(name => routes[name as RouteName].destination).at(-1);
+}
+
+/** The destination that the member came through, or else the one that the top screen belongs to. */
 function findActiveDestination(stack: readonly { name: string }[]): string | undefined {
-  return stack.filter(({ name }) => routes[name as RouteName].destination).at(-1)?.name;
+  const names = stack.map(({ name }) => name);
+  const topIndex = ROUTE_NAMES.findIndex(name => name === names.at(-1));
+  return (
+    findLastDestination(names.filter(name => name !== 'Home')) ??
+    findLastDestination(ROUTE_NAMES.slice(0, topIndex + 1))
+  );
 }
 
 /** Work that lasts as long as a member is signed in. */

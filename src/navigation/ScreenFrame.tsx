@@ -48,6 +48,7 @@ export function ScreenFrame({ routeName, definition, children }: ScreenFrameProp
     }),
     [isCompact, isTab, isDestination],
   );
+  const tabRouteName = !isTab && destination?.group === 'schedule' ? 'Calendar' : routeName;
   const title = destination ? t(destination.labelKey) : 'Tocsin';
 
   return (
@@ -75,7 +76,7 @@ export function ScreenFrame({ routeName, definition, children }: ScreenFrameProp
           )}
         </Suspense>
       </ErrorBoundary>
-      {frame.hasBottomBar && <TabBar routeName={routeName} />}
+      {frame.hasBottomBar && <TabBar routeName={tabRouteName} />}
     </ScreenFrameContext>
   );
 }

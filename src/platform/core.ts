@@ -25,6 +25,8 @@ export interface CoreServices {
   DateTimeInput: ComponentType<DateTimeInputProps>;
   /** Null on phones, where the share sheet offers to copy. */
   copyText: ((text: string) => Promise<void>) | null;
+  /** Makes a browser ask before it closes the page, until the returned function is called. */
+  guardAgainstExit?(): () => void;
   /** Extra content below the sign-in form. */
   SignInFooter?: ComponentType;
 }

@@ -16,6 +16,11 @@ export function formatDate(value: string): string {
   return formatWithPatterns(value, 'D MMMM YYYY', 'MMMM D, YYYY');
 }
 
+/** `15 janv. 2027` */
+export function formatShortDate(value: string): string {
+  return formatWithPatterns(value, 'D MMM YYYY', 'MMM D, YYYY');
+}
+
 /** `15 janvier` */
 export function formatDayAndMonth(value: string): string {
   return formatWithPatterns(value, 'D MMMM', 'MMMM D');

@@ -1,6 +1,7 @@
 import { DEPARTMENT } from '../../dev/fixtures/personnel';
 import { i18n } from '../i18n';
 import { formatDate, formatDateRange, formatTime } from './dateFormat';
+import { parseTypedDate, parseTypedTime } from './dateParsing';
 import { toDepartmentTime } from './departmentTime';
 import { parseServerUrl } from './serverUrl';
 import { parseDecimal } from './validation';
@@ -54,4 +55,39 @@ test.each([
   ['lea@ville.test', undefined],
 ])('the server address "%s" is read as %s', (text, expected) => {
   expect(parseServerUrl(text)).toBe(expected);
+});
+
+test.each([
+  ['2027-2-1', '2027-02-01'],
+  ['20270201', '2027-02-01'],
+  ['1er février 2027', '2027-02-01'],
+  ['15 aout 2027', '2027-08-15'],
+  ['3 déc. 2027', '2027-12-03'],
+])('the typed date "%s" is read as %s', (text, expected) => {
+  expect(parseTypedDate(text)).toBe(expected);
+});
+
+test('an English date is read as it is displayed', async () => {
+  await i18n.changeLanguage('en');
+  expect(parseTypedDate(formatDate('2027-05-09'))).toBe('2027-05-09');
+});
+
+test.each(['', '01/02/2027', '2027-02-30', '3 jui 2027'])(
+  'the typed date "%s" is refused',
+  text => {
+    expect(parseTypedDate(text)).toBeUndefined();
+  },
+);
+
+test.each([
+  ['6', '06:00'],
+  ['630', '06:30'],
+  ['18:30', '18:30'],
+  ['18 h', '18:00'],
+])('the typed time "%s" is read as %s', (text, expected) => {
+  expect(parseTypedTime(text)).toBe(expected);
+});
+
+test.each(['', '25', '6:75', '6 pm'])('the typed time "%s" is refused', text => {
+  expect(parseTypedTime(text)).toBeUndefined();
 });

@@ -3,6 +3,12 @@ import { DateTimeInput } from './DateTimeInput';
 
 const operatingSystem = /iPhone|iPad|Android|Windows|Mac|Linux/.exec(navigator.userAgent)?.[0];
 
+function guardAgainstExit(): () => void {
+  const requestConfirmation = (event: Event): void => event.preventDefault();
+  window.addEventListener('beforeunload', requestConfirmation);
+  return () => window.removeEventListener('beforeunload', requestConfirmation);
+}
+
 export const coreServices: CoreServices = {
   defaultServerUrl: window.location.origin,
   canChangeServer: false,
@@ -10,5 +16,6 @@ export const coreServices: CoreServices = {
   tokenStorage: null,
   httpAdapter: 'xhr',
   DateTimeInput,
+  guardAgainstExit,
   copyText: text => navigator.clipboard.writeText(text),
 };

@@ -14,9 +14,18 @@ interface ChipProps {
   isSelected?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
+  /** Truncates a longer label, which otherwise wraps. */
+  maxWidth?: number;
 }
 
-export function Chip({ label, onPress, isSelected, icon, trailingIcon }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  icon,
+  trailingIcon,
+  maxWidth,
+}: ChipProps): ReactNode {
   const { colors } = useAppTheme();
   const contentColor = isSelected ? 'surface' : 'onSurface';
   return (
@@ -28,13 +37,19 @@ export function Chip({ label, onPress, isSelected, icon, trailingIcon }: ChipPro
       onPress={onPress}
       style={[
         styles.chip,
+        maxWidth !== undefined && { maxWidth },
         isSelected
           ? { backgroundColor: colors.onSurface, borderColor: colors.onSurface }
           : { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
       ]}
     >
       {icon && <Icon name={icon} size={18} color={contentColor} />}
-      <Text variant="secondaryMedium" color={contentColor} style={styles.label}>
+      <Text
+        variant="secondaryMedium"
+        color={contentColor}
+        numberOfLines={maxWidth === undefined ? undefined : 1}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={18} color={contentColor} />}

@@ -13,6 +13,7 @@ interface ListRowProps {
   trailing?: ReactNode;
   /** A button or switch, placed beside the pressable area rather than inside it. */
   control?: ReactNode;
+  hidesChevron?: boolean;
   onPress?(): void;
 }
 
@@ -22,17 +23,20 @@ export function ListRow({
   leading,
   trailing,
   control,
+  hidesChevron,
   onPress,
 }: ListRowProps): ReactNode {
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
-        <Text variant="bodyStrong">{title}</Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <Text variant="bodyStrong">{title}</Text>
+          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-      {onPress && !trailing && !control && <Icon name="chevron-right" />}
+      {onPress && !trailing && !control && !hidesChevron && <Icon name="chevron-right" />}
     </>
   );
   return (
@@ -60,7 +64,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  text: { flex: 1 },
-  trailing: { maxWidth: '45%' },
+  // A status that would leave the text too little room moves under it.
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 116 },
+  trailing: { maxWidth: '100%' },
   control: { flexDirection: 'row', alignItems: 'center', paddingRight: 10 },
 });

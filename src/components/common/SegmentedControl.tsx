@@ -47,6 +47,7 @@ export function SegmentedControl<Value extends string>({
               onPress={() => onChange(option.value)}
               style={[
                 styles.segment,
+                isFullWidth && styles.stretchedSegment,
                 isSelected && [styles.selected, { backgroundColor: colors.surfaceRaised }],
               ]}
             >
@@ -73,5 +74,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: 9,
   },
+  stretchedSegment: { paddingHorizontal: 6 },
   selected: { boxShadow: '0 1px 2px rgba(0, 0, 0, 0.16)' },
 });

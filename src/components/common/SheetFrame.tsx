@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS } from '../../constants/dimensions';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { ErrorScrollContext, useErrorScroll } from '../../hooks/useErrorScroll';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -28,6 +29,8 @@ export function SheetFrame({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef<ScrollView>(null);
+  const errorScroll = useErrorScroll(scrollRef);
   const isCompact = useLayoutSize() === 'compact';
 
   return (
@@ -39,38 +42,46 @@ export function SheetFrame({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[
-          styles.overlay,
-          !isCompact && styles.centered,
-          { backgroundColor: colors.backdrop, paddingTop: insets.top + 24 },
-        ]}
-      >
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <View
+      <ErrorScrollContext value={errorScroll}>
+        <KeyboardAvoidingView
+          behavior="padding"
           style={[
-            isCompact ? [styles.sheet, { paddingBottom: insets.bottom }] : styles.dialog,
-            containsList && styles.fixedHeight,
-            { backgroundColor: colors.background },
+            styles.overlay,
+            !isCompact && styles.centered,
+            { backgroundColor: colors.backdrop, paddingTop: insets.top + 24 },
           ]}
         >
-          <View style={styles.header}>
-            <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <View
+            style={[
+              isCompact ? [styles.sheet, { paddingBottom: insets.bottom }] : styles.dialog,
+              containsList && styles.fixedHeight,
+              { backgroundColor: colors.background },
+            ]}
+          >
+            <View style={styles.header}>
+              <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </View>
+            {containsList ? (
+              <View style={[styles.content, styles.listContent]}>{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                keyboardDismissMode="interactive"
+                ref={scrollRef}
+              >
+                <View ref={errorScroll.contentRef} collapsable={false} style={styles.content}>
+                  {children}
+                </View>
+              </ScrollView>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>
-          {containsList ? (
-            <View style={[styles.content, styles.listContent]}>{children}</View>
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </ErrorScrollContext>
     </Modal>
   );
 }

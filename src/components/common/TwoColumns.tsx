@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useIsWideEnough } from '../../hooks/useLayoutSize';
 
-/** Side by side on tablets and desktops; `first` above `second` on phones. */
+/** Side by side on tablets and desktops; `first` above `second` on phones and small tablets. */
 export function TwoColumns({ first, second }: { first: ReactNode; second: ReactNode }): ReactNode {
-  const isWide = useLayoutSize() !== 'compact';
+  const isWide = useIsWideEnough('twoColumns');
   return (
     <View style={[styles.stack, isWide && styles.row]}>
       <View style={[styles.stack, isWide && styles.column]}>{first}</View>

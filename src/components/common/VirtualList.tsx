@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { RADIUS } from '../../constants/dimensions';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { Section } from './Section';
@@ -21,6 +22,8 @@ export interface VirtualListProps<Item> extends Pick<
   getGroupTitle?(item: Item): string;
   /** Shown beside the title. It receives the group's first item. */
   getGroupDetail?(item: Item): string;
+  /** The first row of each card, such as column labels. */
+  cardHeader?: ReactNode;
 }
 
 /** A list of any length that looks like a CardList. It scrolls, so its parent must not. */
@@ -30,6 +33,7 @@ export function VirtualList<Item>({
   renderRow,
   getGroupTitle,
   getGroupDetail,
+  cardHeader,
   ...listProps
 }: VirtualListProps<Item>): ReactNode {
   const { colors } = useAppTheme();
@@ -42,6 +46,7 @@ export function VirtualList<Item>({
     <FlashList
       {...listProps}
       data={items}
+      tabIndex={0}
       keyExtractor={getKey}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
@@ -62,6 +67,12 @@ export function VirtualList<Item>({
                 { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
               ]}
             >
+              {isFirst && cardHeader ? (
+                <>
+                  {cardHeader}
+                  <Divider bold />
+                </>
+              ) : null}
               {renderRow(item)}
             </View>
           </View>

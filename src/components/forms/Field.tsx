@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ErrorScrollContext } from '../../hooks/useErrorScroll';
 import { Text } from '../common/Text';
 
 export interface FieldProps {
@@ -20,8 +21,17 @@ export function Field({
   children,
 }: Omit<FieldProps, 'name'> & { error?: string; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const viewRef = useRef<View>(null);
+  const invalidFields = useContext(ErrorScrollContext)?.invalidFields;
+  useEffect(() => {
+    const view = viewRef.current;
+    if (!error || !view) return undefined;
+    invalidFields?.add(view);
+    return () => void invalidFields?.delete(view);
+  }, [error, invalidFields]);
+
   return (
-    <View style={styles.field}>
+    <View ref={viewRef} collapsable={false} style={styles.field}>
       <Text variant="secondaryStrong">
         {isOptional ? t('common.optionalLabel', { label }) : label}
       </Text>

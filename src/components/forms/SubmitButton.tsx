@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ErrorScrollContext } from '../../hooks/useErrorScroll';
 import type { Form } from '../../hooks/useForm';
 import { isTemporaryError } from '../../services/apiError';
 import { getErrorMessage } from '../../services/errorMessage';
@@ -16,6 +17,11 @@ export function SubmitButton<Values>({
 }): ReactNode {
   const { t } = useTranslation();
   const { submitError, submitCount, isValid, isSubmitting, submitForm } = form;
+  const errorScroll = useContext(ErrorScrollContext);
+  useEffect(() => {
+    if (submitCount > 0 && !isSubmitting) void errorScroll?.scrollToFirstError();
+  }, [submitCount, isSubmitting, errorScroll]);
+
   return (
     <>
       {submitCount > 0 && !isValid && (

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useFormField } from '../../hooks/useFormField';
 import { TextInput, type TextInputProps } from '../common/TextInput';
 import { Field, type FieldProps } from './Field';
@@ -6,6 +7,12 @@ import { Field, type FieldProps } from './Field';
 export const EMAIL_INPUT_PROPS: TextInputProps = {
   inputMode: 'email',
   autoCapitalize: 'none',
+  autoCorrect: false,
+};
+
+/** The decimal keypad has no minus sign. */
+export const SIGNED_NUMBER_INPUT_PROPS: TextInputProps = {
+  keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' }),
   autoCorrect: false,
 };
 

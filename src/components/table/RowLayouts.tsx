@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET } from '../../constants/dimensions';
 import { Text } from '../common/Text';
-import type { TableColumn } from './columns';
+import type { Column, TableColumn } from './columns';
 
 interface RowLayoutProps<Row> {
   columns: TableColumn<Row>[];
@@ -10,16 +10,25 @@ interface RowLayoutProps<Row> {
   highlightedKey: string;
 }
 
-export function CellRow<Row>({ columns, row }: RowLayoutProps<Row>): ReactNode {
+export function CellRow<Row>({ columns, row }: { columns: Column<Row>[]; row: Row }): ReactNode {
   return (
     <View style={styles.row}>
-      {columns.map(column => (
-        <View
-          key={column.key}
-          style={[{ flex: column.flex }, column.isNumeric && styles.numericCell]}
-        >
+      {columns.map((column, index) => (
+        <View key={index} style={[{ flex: column.flex }, column.isNumeric && styles.numericCell]}>
           {column.renderCell(row)}
         </View>
+      ))}
+    </View>
+  );
+}
+
+export function LabelRow<Row>({ columns }: { columns: Column<Row>[] }): ReactNode {
+  return (
+    <View style={styles.row}>
+      {columns.map(({ label, flex }) => (
+        <Text key={label} variant="label" color="onSurfaceVariant" style={{ flex }}>
+          {label}
+        </Text>
       ))}
     </View>
   );

@@ -1,13 +1,23 @@
 import type { ReactNode } from 'react';
 
-export interface TableColumn<Row> {
-  key: string;
+export interface Column<Row> {
   label: string;
   /** Aligned to the right, and sorted from the greatest value first. */
-  isNumeric: boolean;
+  isNumeric?: boolean;
   /** The column's share of the table's width. */
   flex: number;
   renderCell(row: Row): ReactNode;
+}
+
+/** How a list is shown on a desktop. */
+export interface ListTable<Row> {
+  columns: Column<Row>[];
+  onPressRow(row: Row): void;
+}
+
+export interface TableColumn<Row> extends Column<Row> {
+  key: string;
+  isNumeric: boolean;
   getSortValue(row: Row): string | number | null;
 }
 

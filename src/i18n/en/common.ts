@@ -34,6 +34,7 @@ export const common: typeof french = {
   dateAtTime: '{{date}} at {{time}}',
   dateRange: '{{from}} to {{to}}',
   timeRange: '{{start}} to {{end}}',
+  placeholders: { date: 'YYYY-MM-DD', time: 'HH:MM' },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered will not be saved.',

@@ -5,7 +5,7 @@ export const inspections: typeof french = {
   listTitle: 'Inspections',
   record: 'Record inspection',
   emptyTitle: 'No inspections',
-  emptyMessage: 'The first inspection will appear here.',
+  emptyMessage: 'Those done in Tocsin will appear here.',
   openTarget: 'Open the record',
   pendingNotice: 'This inspection is on this device. It will be sent as soon as possible.',
   targetTypes: { asset: 'Assets', ppe: 'PPE', building: 'Buildings', water_point: 'Water points' },

@@ -76,7 +76,7 @@ export const waterPoints: typeof french = {
       'Overview: Natural Earth (public domain) and GeoNames (geonames.org, CC BY 4.0). Streets: the file supplied by your department.',
   },
   streetMap: {
-    title: 'Base map',
+    title: 'Street map',
     downloadLabel: 'Street map',
     import: 'Import a road file',
     replace: 'Replace the road file',

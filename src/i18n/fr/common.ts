@@ -32,6 +32,7 @@ export const common = {
   dateAtTime: '{{date}} à {{time}}',
   dateRange: '{{from}} au {{to}}',
   timeRange: '{{start}} à {{end}}',
+  placeholders: { date: 'AAAA-MM-JJ', time: 'HH:MM' },
   discard: {
     title: 'Abandonner votre saisie?',
     message: 'Ce que vous avez entré ne sera pas enregistré.',

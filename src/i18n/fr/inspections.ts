@@ -3,7 +3,7 @@ export const inspections = {
   listTitle: 'Inspections',
   record: 'Faire une inspection',
   emptyTitle: 'Aucune inspection',
-  emptyMessage: 'La première inspection s’affichera ici.',
+  emptyMessage: 'Celles faites dans Tocsin s’afficheront ici.',
   openTarget: 'Ouvrir la fiche',
   pendingNotice: 'Cette inspection est sur cet appareil. Elle sera envoyée dès que possible.',
   targetTypes: {

@@ -76,7 +76,7 @@ export const waterPoints = {
       'Vue d’ensemble : Natural Earth (domaine public) et GeoNames (geonames.org, CC BY 4.0). Rues : fichier fourni par votre service.',
   },
   streetMap: {
-    title: 'Fond de carte',
+    title: 'Carte des rues',
     downloadLabel: 'Carte des rues',
     import: 'Importer un fichier de rues',
     replace: 'Remplacer le fichier de rues',

@@ -49,10 +49,15 @@ export type RouteParams = DashboardRouteParams &
   SyncRouteParams &
   ShellRouteParams;
 
-/** Within a navigation group, destinations appear in this order. */
+/**
+ * Within a navigation group, destinations appear in this order. Any other route belongs to the
+ * nearest destination above it, which the sidebar highlights.
+ */
 export const routes: RouteTable<RouteParams> = {
   ...dashboardRoutes,
   ...readinessRoutes,
+  ...alertRoutes,
+  ...shellRoutes,
   ...shiftRoutes,
   ...planningRoutes,
   ...replacementRoutes,
@@ -63,16 +68,14 @@ export const routes: RouteTable<RouteParams> = {
   ...trainingRoutes,
   ...payrollRoutes,
   ...assetRoutes,
-  ...ppeRoutes,
   ...labelRoutes,
   ...inspectionRoutes,
+  ...ppeRoutes,
   ...preventionRoutes,
   ...waterPointRoutes,
   ...reportRoutes,
   ...administrationRoutes,
   ...importRoutes,
   ...settingsRoutes,
-  ...alertRoutes,
   ...syncRoutes,
-  ...shellRoutes,
 };

@@ -17,6 +17,7 @@ import { ScanButton } from '../labels/components/ScanButton';
 import { AssetRow } from './components/AssetRow';
 import { AssetToolbar, type AssetFilters } from './components/AssetToolbar';
 import { applyPendingFailure } from './pendingFailure';
+import { useAssetTable } from './useAssetTable';
 
 export default function AssetsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -30,6 +31,7 @@ export default function AssetsScreen(): ReactNode {
   const [filters, setFilters] = useState<AssetFilters>({ maintenanceDue });
   const assets = useAssets({ ...filters, stationId, search: useDebouncedValue(search) });
   const pendingInspections = usePendingInspections();
+  const table = useAssetTable();
   const openNewAsset = (): void => navigation.navigate('NewAsset');
 
   return (
@@ -69,6 +71,7 @@ export default function AssetsScreen(): ReactNode {
     >
       <QueryList
         query={assets}
+        table={table}
         isFiltered={search !== '' || Object.values(filters).some(Boolean)}
         getGroupTitle={({ kind }) => t(`assets.groups.${kind}`)}
         renderRow={asset => (

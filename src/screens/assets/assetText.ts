@@ -9,6 +9,10 @@ export function getAssetTypeLabel({ kind, category }: Asset): string {
   return i18n.t(category ? `assets.categories.${category}` : `assets.kinds.${kind}`);
 }
 
+export function describeAsset(asset: Asset): string {
+  return asset.model || asset.serial || getAssetTypeLabel(asset);
+}
+
 export function formatOdometer(kilometers: number): string {
   return `${formatNumber(kilometers)}\u00a0km`;
 }

@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../navigation/hooks';
 import { ImportButton } from '../imports/components/ImportButton';
 import { MemberFilterButton, type MemberFilters } from './components/MemberFilterButton';
 import { MemberRow } from './components/MemberRow';
+import { useMemberTable } from './useMemberTable';
 
 export default function MembersScreen(): ReactNode {
   const { t } = useTranslation();
@@ -23,6 +24,7 @@ export default function MembersScreen(): ReactNode {
     active: filters.active ?? 'true',
     search: useDebouncedValue(search),
   });
+  const table = useMemberTable();
   const inviteAction = isAdministrator
     ? { label: t('members.invite'), onPress: () => navigation.navigate('NewMember') }
     : undefined;
@@ -41,6 +43,7 @@ export default function MembersScreen(): ReactNode {
     >
       <QueryList
         query={members}
+        table={table}
         isFiltered={search !== '' || Object.values(filters).some(Boolean)}
         emptyState={
           <EmptyState

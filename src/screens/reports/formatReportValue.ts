@@ -1,4 +1,5 @@
 import type { ReportColumn } from '../../services/reports';
+import { formatShortDate } from '../../utils/dateFormat';
 import {
   formatCurrency,
   formatHours,
@@ -11,7 +12,9 @@ export function formatReportValue(
   value: string | number | null,
 ): string {
   if (value === null) return '—';
-  if (typeof value === 'string') return value;
+  // The total row has its label in the first column, which can be a date column.
+  if (typeof value === 'string')
+    return type === 'date' && /^\d/.test(value) ? formatShortDate(value) : value;
   if (type === 'hours') return formatHours(value);
   if (type === 'percentage') return formatPercentage(value);
   return type === 'currency' ? formatCurrency(value) : formatNumber(value);

@@ -6,8 +6,12 @@ import type { IconName } from '../../../components/common/Icon';
 import { IconTile } from '../../../components/common/IconTile';
 import { Section } from '../../../components/common/Section';
 import { Text } from '../../../components/common/Text';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import type { dashboard as messages } from '../../../i18n/fr/dashboard';
 import { useAppNavigation, type AppNavigation } from '../../../navigation/hooks';
+
+/** Keeps the next widgets within reach on a phone. */
+const COMPACT_ROW_COUNT = 3;
 
 interface ListWidgetProps<Item> {
   name: keyof typeof messages.empty;
@@ -27,8 +31,11 @@ export function ListWidget<Item extends { id: string }>({
 }: ListWidgetProps<Item>): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const visibleItems = useLayoutSize() === 'compact' ? items.slice(0, COMPACT_ROW_COUNT) : items;
   const label =
-    totalCount > items.length ? t('dashboard.seeAllWithCount', { totalCount }) : t('common.seeAll');
+    totalCount > visibleItems.length
+      ? t('dashboard.seeAllWithCount', { totalCount })
+      : t('common.seeAll');
 
   return (
     <Section
@@ -37,7 +44,7 @@ export function ListWidget<Item extends { id: string }>({
     >
       {items.length > 0 ? (
         <CardList>
-          {items.map(item => (
+          {visibleItems.map(item => (
             <Fragment key={item.id}>{renderRow(item)}</Fragment>
           ))}
         </CardList>

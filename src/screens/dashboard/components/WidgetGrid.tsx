@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { TwoColumns } from '../../../components/common/TwoColumns';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useIsWideEnough } from '../../../hooks/useLayoutSize';
 import type { Dashboard } from '../../../services/dashboard';
 import { OfferCard } from '../../replacements/components/OfferCard';
 import { SetupSteps } from './SetupSteps';
@@ -8,7 +8,7 @@ import { Widget } from './Widget';
 
 /** First steps and offers come before the widgets. Wide screens alternate between two columns. */
 export function WidgetGrid({ dashboard }: { dashboard: Dashboard }): ReactNode {
-  const isCompact = useLayoutSize() === 'compact';
+  const hasTwoColumns = useIsWideEnough('twoColumns');
   const { setup, pendingOffers, widgets, data } = dashboard;
   const blocks = [
     ...(setup ? [<SetupSteps key="setup" progress={setup} />] : []),
@@ -16,7 +16,7 @@ export function WidgetGrid({ dashboard }: { dashboard: Dashboard }): ReactNode {
     ...widgets.map(name => <Widget key={name} name={name} data={data[name]} />),
   ];
 
-  if (isCompact) return blocks;
+  if (!hasTwoColumns) return blocks;
   return (
     <TwoColumns
       first={blocks.filter((_, index) => index % 2 === 0)}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/common/IconButton';
 import { Text } from '../../../components/common/Text';
-import { TextField } from '../../../components/forms/TextField';
+import { SIGNED_NUMBER_INPUT_PROPS, TextField } from '../../../components/forms/TextField';
 import { AddPhotoButton } from '../../../components/media/AddPhotoButton';
 import { NotesInput } from '../../../components/media/NotesInput';
 import { PhotoInput } from '../../../components/media/PhotoInput';
@@ -72,7 +72,7 @@ export function AnswerField({ name, target, ref }: AnswerFieldProps): ReactNode 
         <TextField
           name={`${name}.value`}
           label={t('inspections.form.reading', { unit: answer.unit })}
-          inputMode="decimal"
+          {...SIGNED_NUMBER_INPUT_PROPS}
           onChangeText={value =>
             setValue({ ...answer, value, status: isUnanswered(answer) ? 'pass' : answer.status })
           }

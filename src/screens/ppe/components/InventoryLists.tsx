@@ -2,7 +2,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryList } from '../../../components/QueryList';
 import { usePpeItems, usePpeSets } from '../../../hooks/ppe';
+import { useIsWideEnough } from '../../../hooks/useLayoutSize';
 import type { PpeQuery, PpeSetQuery } from '../../../services/ppe';
+import { useItemTable, useSetTable } from '../inventoryTables';
 import { PpeItemRow } from './PpeItemRow';
 import { SetPreview } from './SetPreview';
 
@@ -14,13 +16,15 @@ export function SetList({
   emptyState: ReactElement;
 }): ReactNode {
   const { t } = useTranslation();
+  const isTable = useIsWideEnough('table');
   // Kept here because the list recycles its rows.
   const [expandedIds, setExpandedIds] = useState<string[]>([]);
   return (
     <QueryList
       query={usePpeSets(query)}
       emptyState={emptyState}
-      getGroupTitle={set => set.displayName}
+      table={useSetTable()}
+      getGroupTitle={isTable ? undefined : set => set.displayName}
       getGroupDetail={set => t('ppe.itemCount', { count: set.items.length })}
       renderRow={set => (
         <SetPreview
@@ -41,12 +45,14 @@ export function ItemList({
   emptyState: ReactElement;
 }): ReactNode {
   const { t } = useTranslation();
+  const isTable = useIsWideEnough('table');
   return (
     <QueryList
       query={usePpeItems(query)}
       emptyState={emptyState}
       isFiltered={Boolean(query.search || query.type)}
-      getGroupTitle={item => item.memberName ?? t('ppe.unissued')}
+      table={useItemTable()}
+      getGroupTitle={isTable ? undefined : item => item.memberName ?? t('ppe.unissued')}
       renderRow={item => <PpeItemRow item={item} showsSerial />}
     />
   );

@@ -7,6 +7,7 @@ import { useMembership } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { BuildingQuery } from '../../../services/buildings';
 import { canEditPrevention } from '../../../utils/preventionPermissions';
+import { useBuildingTable } from '../useBuildingTable';
 import { useImportAction } from '../../imports/useImportAction';
 import { BuildingRow } from './BuildingRow';
 
@@ -21,6 +22,7 @@ export function BuildingList({ filters, showsDueOnly }: BuildingListProps): Reac
   const navigation = useAppNavigation();
   const canEdit = canEditPrevention(useMembership().member);
   const query = useBuildings({ ...filters, due: showsDueOnly ? 'true' : undefined });
+  const table = useBuildingTable();
   const addAction = {
     label: t('prevention.buildings.addFirst'),
     onPress: () => navigation.navigate('NewBuilding'),
@@ -29,6 +31,7 @@ export function BuildingList({ filters, showsDueOnly }: BuildingListProps): Reac
   return (
     <QueryList
       query={query}
+      table={table}
       isFiltered={Object.values(filters).some(Boolean)}
       renderRow={building => <BuildingRow building={building} />}
       emptyState={

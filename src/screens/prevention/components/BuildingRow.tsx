@@ -15,18 +15,22 @@ interface BuildingRowProps {
   onPress?(): void;
 }
 
+export function BuildingTile({ building }: Pick<BuildingRowProps, 'building'>): ReactNode {
+  return (
+    <IconTile
+      icon={BUILDING_USE_ICONS[building.use ?? 'other']}
+      tone={RISK_APPEARANCES[building.riskLevel].tone}
+    />
+  );
+}
+
 export function BuildingRow({ building, onPress }: BuildingRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { riskLevel, dueStatus = 'current', openDeficiencyCount = 0 } = building;
   return (
     <ListRow
-      leading={
-        <IconTile
-          icon={BUILDING_USE_ICONS[building.use ?? 'other']}
-          tone={RISK_APPEARANCES[riskLevel].tone}
-        />
-      }
+      leading={<BuildingTile building={building} />}
       title={building.address}
       subtitle={joinDetails(
         building.name || building.municipality,

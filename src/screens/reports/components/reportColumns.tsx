@@ -16,7 +16,7 @@ const TONE_ICONS: Record<Tone, IconName> = {
   info: 'information-outline',
 };
 
-const CHARACTER_COUNTS = { minimum: 11, date: 12, status: 16, maximum: 24 };
+const CHARACTER_COUNTS = { minimum: 11, date: 14, status: 16, maximum: 24 };
 
 function estimateCharacterCount({ key, type }: ReportColumn, rows: ReportRow[]): number {
   if (type === 'status' || type === 'date') return CHARACTER_COUNTS[type];

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { TextCell, TitleCell } from '../../components/table/Cells';
+import type { ListTable } from '../../components/table/columns';
+import { usePendingInspections } from '../../hooks/inspections';
+import { useStationNameLookup } from '../../hooks/stations';
+import { useAppNavigation } from '../../navigation/hooks';
+import type { Asset } from '../../services/assets';
+import { formatDate } from '../../utils/dateFormat';
+import { describeAsset } from './assetText';
+import { AssetAttentionBadge } from './components/AssetBadges';
+import { AssetTile } from './components/AssetRow';
+import { applyPendingFailure } from './pendingFailure';
+
+export function useAssetTable(): ListTable<Asset> {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const getStationName = useStationNameLookup();
+  const pendingInspections = usePendingInspections();
+  return {
+    onPressRow: ({ id }) => navigation.navigate('Asset', { assetId: id }),
+    columns: [
+      {
+        label: t('assets.fields.name'),
+        flex: 2.4,
+        renderCell: asset => (
+          <TitleCell
+            leading={<AssetTile asset={asset} />}
+            title={asset.name}
+            subtitle={describeAsset(asset)}
+          />
+        ),
+      },
+      {
+        label: t('common.station'),
+        flex: 1,
+        renderCell: ({ stationId }) => <TextCell text={getStationName(stationId)} />,
+      },
+      {
+        label: t('assets.fields.lastInspection'),
+        flex: 1.1,
+        renderCell: ({ lastInspection }) => (
+          <TextCell text={lastInspection && formatDate(lastInspection)} />
+        ),
+      },
+      {
+        label: t('assets.fields.nextDue'),
+        flex: 1.1,
+        renderCell: ({ nextDue }) => <TextCell text={nextDue && formatDate(nextDue)} />,
+      },
+      {
+        label: t('assets.fields.status'),
+        flex: 1,
+        renderCell: asset => (
+          <AssetAttentionBadge asset={applyPendingFailure(asset, pendingInspections)} />
+        ),
+      },
+    ],
+  };
+}

@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { StatusBadge } from '../../components/common/StatusBadge';
+import { TextCell, TitleCell } from '../../components/table/Cells';
+import type { ListTable } from '../../components/table/columns';
+import { PPE_TYPES } from '../../constants/ppe';
+import { useToday } from '../../hooks/useDepartmentTime';
+import { useAppNavigation } from '../../navigation/hooks';
+import type { PpeItem, PpeSet, PpeType } from '../../services/ppe';
+import { formatDate } from '../../utils/dateFormat';
+import { PpeTypeTile } from './components/PpeTypeTile';
+import { getItemStatus } from './itemStatus';
+
+/** One row per member and one column per type. An item in good standing shows only its serial number. */
+export function useSetTable(): ListTable<PpeSet> {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+
+  function renderItem(item: PpeItem): ReactNode {
+    const status = getItemStatus(item, today);
+    return status.tone === 'success' ? (
+      <TextCell key={item.id} color="onSurfaceVariant" text={item.serial} />
+    ) : (
+      <StatusBadge key={item.id} {...status} />
+    );
+  }
+
+  return {
+    onPressRow: ({ id }) => navigation.navigate('PpeSet', { memberId: id }),
+    columns: [
+      {
+        label: t('ppe.fields.wearer'),
+        flex: 1.4,
+        renderCell: ({ displayName }) => <TitleCell title={displayName} />,
+      },
+      ...PPE_TYPES.map(type => ({
+        label: t(`ppe.types.${type}`),
+        flex: 1,
+        renderCell: ({ items, missingTypes }: PpeSet) => (
+          <View style={styles.items}>
+            {items.filter(item => item.type === type).map(renderItem)}
+            {missingTypes.includes(type) && (
+              <StatusBadge tone="warning" icon="alert-outline" label={t('ppe.set.missing')} />
+            )}
+          </View>
+        ),
+      })),
+    ],
+  };
+}
+
+export function useItemTable(): ListTable<PpeItem> {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+
+  function renderTitle(item: PpeItem): ReactNode {
+    const { tone, detail } = getItemStatus(item, today);
+    return (
+      <TitleCell
+        leading={<PpeTypeTile type={item.type} tone={tone} />}
+        title={t(`ppe.types.${item.type}`)}
+        subtitle={detail}
+      />
+    );
+  }
+
+  return {
+    onPressRow: ({ id }) => navigation.navigate('PpeItem', { itemId: id }),
+    columns: [
+      { label: t('ppe.fields.type'), flex: 2, renderCell: renderTitle },
+      {
+        label: t('ppe.fields.wearer'),
+        flex: 1.4,
+        renderCell: ({ memberName }) => <TextCell text={memberName ?? t('ppe.unissued')} />,
+      },
+      {
+        label: t('ppe.fields.serial'),
+        flex: 1.2,
+        renderCell: ({ serial }) => <TextCell text={serial} />,
+      },
+      {
+        label: t('ppe.fields.size'),
+        flex: 0.6,
+        renderCell: ({ size }) => <TextCell text={size} />,
+      },
+      {
+        label: t('ppe.fields.retirementDate'),
+        flex: 1.2,
+        renderCell: ({ retirementDate }) => <TextCell text={formatDate(retirementDate)} />,
+      },
+      {
+        label: t('ppe.fields.condition'),
+        flex: 1.1,
+        renderCell: item => <StatusBadge {...getItemStatus(item, today)} />,
+      },
+    ],
+  };
+}
+
+const styles = StyleSheet.create({
+  items: { gap: 4 },
+});
