@@ -31,7 +31,7 @@ RETURN (
   FROM jsonb_each(audited_row)
 );
 
--- tocsin_tenant can neither update audit_events nor read accounts. The three functions below are
+-- tocsin_tenant can neither update audit_events nor read accounts. The functions below are
 -- the exceptions that anonymization needs.
 
 CREATE FUNCTION replace_audit_text(column_names text[], search_pattern text, pattern text, replacement text)
@@ -44,12 +44,19 @@ RETURNS void LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS 
     AND concat(before, after) ~ search_pattern;
 $$;
 
--- Sets column_values in the events of table_name that concern subject or one of media_keys.
-CREATE FUNCTION overwrite_audit_values(table_name text, column_values jsonb, subject uuid, media_keys text[])
+-- Sets column_values in the events of table_name that concern subject.
+CREATE FUNCTION overwrite_audit_values(table_name text, column_values jsonb, subject uuid)
 RETURNS void LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
   UPDATE audit_events SET before = before || column_values, after = after || column_values
-  WHERE department_id = current_department_id() AND entity_type = table_name
-    AND (subject_id = subject OR coalesce(after, before) ->> 'key' = ANY(media_keys));
+  WHERE department_id = current_department_id() AND entity_type = table_name AND subject_id = subject;
+$$;
+
+CREATE FUNCTION clear_audit_file_names(media_keys text[])
+RETURNS void LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  UPDATE audit_events
+  SET before = before || '{"file_name": null}', after = after || '{"file_name": null}'
+  WHERE department_id = current_department_id() AND entity_type = 'media'
+    AND coalesce(after, before) ->> 'key' = ANY(media_keys);
 $$;
 
 -- Deletes the accounts that were once linked to subject, unless they have another membership.

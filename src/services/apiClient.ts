@@ -16,6 +16,7 @@ interface CallOptions<Method extends HttpMethod, Path extends ApiPath<Method>> {
   path?: PathParameters<Method, Path>;
   query?: QueryParameters<Method, Path>;
   body?: RequestBody<Method, Path>;
+  timeout?: number;
 }
 
 /** Calls `send` with the session's headers, and once more with a refreshed token after a 401. */
@@ -55,9 +56,10 @@ export function fillPathTemplate(template: string, parameters: object = {}): str
 export function callApi<Method extends HttpMethod, Path extends ApiPath<Method>>(
   method: Method,
   pathTemplate: Path,
-  { path, query, body }: CallOptions<Method, Path> = {},
+  { path, query, body, ...config }: CallOptions<Method, Path> = {},
 ): Promise<ResponseBody<Method, Path>> {
   return sendAuthenticatedRequest({
+    ...config,
     method,
     url: fillPathTemplate(pathTemplate, path ?? {}),
     params: query,

@@ -1,6 +1,9 @@
 import { callApi } from './apiClient';
 import type { Page, QueryParameters, Schemas } from './apiTypes';
 
+/** The server searches the whole audit log. */
+const ANONYMIZATION_TIMEOUT_MS = 300_000;
+
 export type Member = Schemas['Member'];
 export type Role = Schemas['Role'];
 export type NewMember = Schemas['NewMember'];
@@ -45,5 +48,8 @@ export function reactivateMember(id: string): Promise<Member> {
 }
 
 export function anonymizeMember(id: string): Promise<Member> {
-  return callApi('post', '/members/{id}/anonymize', { path: { id } });
+  return callApi('post', '/members/{id}/anonymize', {
+    path: { id },
+    timeout: ANONYMIZATION_TIMEOUT_MS,
+  });
 }

@@ -1,10 +1,6 @@
 import { createActivity } from '../../src/modules/activities/editService.ts';
 import { listActivityTypes } from '../../src/modules/activities/typeService.ts';
-import {
-  getPayPeriod,
-  lockPayPeriod,
-  updatePaySettings,
-} from '../../src/modules/timesheets/periodService.ts';
+import { lockPayPeriod, updatePaySettings } from '../../src/modules/timesheets/periodService.ts';
 import { confirmOwnTimesheet, getTimesheet } from '../../src/modules/timesheets/service.ts';
 import { addDays, getWeekStart, type CalendarDate } from '../../src/time/calendarDate.ts';
 import { getToday } from '../../src/time/today.ts';
@@ -73,7 +69,8 @@ export async function seedPayroll(demo: DemoDepartment): Promise<void> {
   await updatePaySettings(context, { anchorDate });
   await seedActivities(demo);
 
-  const lastPeriod = await getPayPeriod(context, addDays(anchorDate, -1));
-  await seedConfirmations(demo, lastPeriod.from);
-  await lockPayPeriod(await switchActor(context, demo.logins.admin), addDays(lastPeriod.from, -1));
+  const lockedDate = addDays(anchorDate, -15);
+  await seedConfirmations(demo, lockedDate);
+  await lockPayPeriod(await switchActor(context, demo.logins.admin), lockedDate);
+  await seedConfirmations(demo, addDays(anchorDate, -1));
 }

@@ -8,6 +8,7 @@ export const privacy: typeof french = {
     member: 'Member',
     recordType: 'Record type',
     all: 'All',
+    change: '{{label}}: {{values}}',
     showHistory: 'Show its whole history',
     recordHistory: 'History of one record',
     emptyTitle: 'No changes',
@@ -31,6 +32,8 @@ export const privacy: typeof french = {
     message:
       'Their name, employee number, contact details, photo, documents and reasons will be erased, from the audit log too. Their hours stay in the totals. Export their last pay period first: this cannot be undone.',
     confirm: 'Anonymize permanently',
+    pending: 'Anonymizing…',
+    done: 'Profile anonymized',
     notice: 'This profile is anonymized. Its hours stay in the totals.',
   },
   errors: {

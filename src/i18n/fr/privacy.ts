@@ -6,6 +6,7 @@ export const privacy = {
     member: 'Membre',
     recordType: 'Type d’élément',
     all: 'Tous',
+    change: '{{label}} : {{values}}',
     showHistory: 'Voir tout son historique',
     recordHistory: 'Historique d’un seul élément',
     emptyTitle: 'Aucun changement',
@@ -29,6 +30,8 @@ export const privacy = {
     message:
       'Son nom, son matricule, ses coordonnées, sa photo, ses documents et ses motifs seront effacés, y compris du journal d’audit. Ses heures restent dans les totaux. Exportez d’abord sa dernière paie : cette action est irréversible.',
     confirm: 'Anonymiser définitivement',
+    pending: 'Anonymisation en cours…',
+    done: 'Profil anonymisé',
     notice: 'Ce profil est anonymisé. Ses heures restent dans les totaux.',
   },
   errors: {

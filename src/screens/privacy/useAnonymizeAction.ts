@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '../../components/common/ActionMenu';
 import { useAnonymizeMember } from '../../hooks/members';
 import type { Member } from '../../services/members';
+import { showToast } from '../../services/toast';
 import { confirmAction } from '../../store/confirmationStore';
 
 export function useAnonymizeAction(member: Member): MenuAction {
@@ -14,7 +15,11 @@ export function useAnonymizeAction(member: Member): MenuAction {
       message: t('privacy.anonymize.message'),
       confirmLabel: t('privacy.anonymize.confirm'),
     });
-    if (isConfirmed) anonymizeMember.mutate(member.id);
+    if (!isConfirmed) return;
+    showToast({ message: t('privacy.anonymize.pending'), tone: 'info' });
+    anonymizeMember.mutate(member.id, {
+      onSuccess: () => showToast({ message: t('privacy.anonymize.done') }),
+    });
   }
 
   return {

@@ -36,11 +36,15 @@ export async function deleteFormerAccounts(db: Kysely<DB>, memberId: string): Pr
 export async function overwriteAuditValues(
   db: Kysely<DB>,
   { tableName, values }: { tableName: string; values: ColumnValues },
-  { memberId, mediaKeys = [] }: { memberId: string; mediaKeys?: string[] },
+  memberId: string,
 ): Promise<void> {
   await sql`
-    SELECT overwrite_audit_values(${tableName}, ${JSON.stringify(values)}, ${memberId}, ${mediaKeys})
+    SELECT overwrite_audit_values(${tableName}, ${JSON.stringify(values)}, ${memberId})
   `.execute(db);
+}
+
+export async function clearAuditFileNames(db: Kysely<DB>, mediaKeys: string[]): Promise<void> {
+  await sql`SELECT clear_audit_file_names(${mediaKeys})`.execute(db);
 }
 
 export async function replaceAuditText(

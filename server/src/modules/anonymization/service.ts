@@ -9,6 +9,7 @@ import { getMediaDirectory } from '../media/service.ts';
 import type { Member } from '../members/schemas.ts';
 import { findMembers, getMember, lockMembers } from '../members/service.ts';
 import {
+  clearAuditFileNames,
   deleteFormerAccounts,
   overwriteAuditValues,
   replaceAuditText,
@@ -42,11 +43,7 @@ async function deletePersonalRecords(context: DepartmentContext, memberId: strin
   await deletePersonalRows(db, memberId);
   const deletedKeys = await deleteUnattachedMediaRows(db, memberId, personalKeys);
   await enqueueJob(context, DELETE_MEDIA_FILES_JOB, deletedKeys);
-  await overwriteAuditValues(
-    db,
-    { tableName: 'media', values: { file_name: null } },
-    { memberId, mediaKeys: [...personalKeys, ...deletedKeys] },
-  );
+  await clearAuditFileNames(db, [...personalKeys, ...deletedKeys]);
 }
 
 async function overwritePrivateValues(
@@ -62,7 +59,7 @@ async function overwritePrivateValues(
   for (const table of tables) await overwriteMemberValues(db, memberId, table);
   // It finds the accounts in the audit events, so it runs before those are overwritten.
   await deleteFormerAccounts(db, memberId);
-  for (const table of tables) await overwriteAuditValues(db, table, { memberId });
+  for (const table of tables) await overwriteAuditValues(db, table, memberId);
 }
 
 async function replaceMentions(

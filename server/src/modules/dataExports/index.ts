@@ -3,6 +3,9 @@ import { ADMIN_ROLES, ALL_ROLES } from '../auth/permissions.ts';
 import type { Module } from '../module.ts';
 import { exportDepartmentData, exportOwnData } from './service.ts';
 
+/** Disconnects a stalled reader, which would otherwise keep a database connection. */
+const IDLE_TIMEOUT_MS = 60_000;
+
 export const dataExportsModule: Module = {
   routes: [
     defineRoute({
@@ -11,7 +14,10 @@ export const dataExportsModule: Module = {
       path: '/department/export',
       roles: ADMIN_ROLES,
       response: fileResponseSchema,
-      handle: exportDepartmentData,
+      handle: (context, { response }) => {
+        response.setTimeout(IDLE_TIMEOUT_MS);
+        return exportDepartmentData(context);
+      },
     }),
     defineRoute({
       operationId: 'exportOwnData',
@@ -19,7 +25,10 @@ export const dataExportsModule: Module = {
       path: '/me/export',
       roles: ALL_ROLES,
       response: fileResponseSchema,
-      handle: exportOwnData,
+      handle: (context, { response }) => {
+        response.setTimeout(IDLE_TIMEOUT_MS);
+        return exportOwnData(context);
+      },
     }),
   ],
 };

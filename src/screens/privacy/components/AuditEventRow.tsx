@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconTile } from '../../../components/common/IconTile';
 import { Text } from '../../../components/common/Text';
@@ -6,6 +7,7 @@ import { Touchable } from '../../../components/common/Touchable';
 import type { AuditEvent } from '../../../services/auditLog';
 import { formatTime } from '../../../utils/dateFormat';
 import { joinDetails } from '../../../utils/text';
+import { formatChange } from '../formatChange';
 
 const ACTION_APPEARANCES = {
   created: { icon: 'plus', tone: 'neutral' },
@@ -21,13 +23,18 @@ export function AuditEventRow({
   onPress(): void;
 }): ReactNode {
   const { action, sentence, createdAt, changes } = event;
-  const changedLabels = action === 'updated' && changes.map(change => change.label).join(', ');
+  const { t } = useTranslation();
+  const updates = (action === 'updated' ? changes : []).map(change =>
+    t('privacy.auditLog.change', { label: change.label, values: formatChange(change, action) }),
+  );
   return (
     <Touchable style={styles.row} onPress={onPress}>
       <IconTile {...ACTION_APPEARANCES[action]} />
       <View style={styles.text}>
         <Text>{sentence}</Text>
-        <Text variant="secondary">{joinDetails(formatTime(createdAt), changedLabels)}</Text>
+        <Text variant="secondary" numberOfLines={2}>
+          {joinDetails(formatTime(createdAt), ...updates)}
+        </Text>
       </View>
     </Touchable>
   );

@@ -35,8 +35,6 @@ export function buildOverviewColumns(): TableColumn<OverviewRow>[] {
       getSortValue: row => row.displayName,
       renderCell: row => <Text variant="bodyStrong">{row.displayName}</Text>,
     },
-    ...HOURS_CATEGORIES.map(buildHoursColumn),
-    buildHoursColumn('totalHours'),
     {
       key: 'status',
       label: i18n.t('timesheets.status'),
@@ -45,5 +43,7 @@ export function buildOverviewColumns(): TableColumn<OverviewRow>[] {
       getSortValue: row => row.status ?? null,
       renderCell: row => row.status && <TimesheetStatusBadge status={row.status} />,
     },
+    ...HOURS_CATEGORIES.map(buildHoursColumn),
+    buildHoursColumn('totalHours'),
   ];
 }
