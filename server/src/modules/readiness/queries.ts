@@ -53,23 +53,18 @@ export async function selectSkillIssues(
   scope: ReadinessScope,
 ): Promise<SkillIssue[]> {
   const { rows } = await sql<SkillIssue>`
-    WITH uncovered_slots AS (
-      SELECT shifts.id, shifts.station_id, shifts.start, shifts.end, slots.skill
-      FROM shifts
-      JOIN slots ON slots.shift_id = shifts.id AND NOT slots.archived AND slots.skill IS NOT NULL
+    SELECT 'skill' AS kind, shifts.id, station_id, start, "end", json_agg(DISTINCT skill) AS skills
+    FROM shifts, LATERAL (
+      SELECT slots.skill FROM slots
       LEFT JOIN assignments ON assignments.shift_id = shifts.id AND assignments.slot_id = slots.id
         AND assignments.status IN ('assigned', 'worked')
-        AND ${canOverlapPeriod('assignments', scope.period)}
-      LEFT JOIN member_skills
-        ON member_skills.member_id = assignments.member_id AND member_skills.skill = slots.skill
-      WHERE ${isShiftInScope(scope)}
-      GROUP BY shifts.id, slots.id
-      HAVING sum(assignments.end - assignments.start) FILTER (WHERE member_skills.skill IS NOT NULL)
-        IS DISTINCT FROM shifts.end - shifts.start
-    )
-    SELECT 'skill' AS kind, id, station_id, start, "end", json_agg(DISTINCT skill) AS skills
-    FROM uncovered_slots
-    GROUP BY id, station_id, start, "end"
+      WHERE slots.shift_id = shifts.id AND NOT slots.archived AND slots.skill IS NOT NULL
+      GROUP BY slots.id
+      HAVING shifts.end - shifts.start IS DISTINCT FROM sum(assignments.end - assignments.start)
+        FILTER (WHERE (member_id, slots.skill) IN (SELECT member_id, skill FROM member_skills))
+    ) AS uncovered_slots
+    WHERE ${isShiftInScope(scope)}
+    GROUP BY shifts.id
   `.execute(db);
   return rows;
 }
@@ -84,12 +79,13 @@ function buildLapsesQuery({ firstDate, lastDate }: ReadinessScope): RawBuilder<u
       AND NOT EXISTS (SELECT FROM courses WHERE id = course_id AND archived)
     UNION ALL
     SELECT 'ppe', member_id, member_id, NULL, type, daterange(usable_through, NULL, '()')
-    FROM (
-      SELECT member_id, type, max(least(retirement_date, next_advanced_inspection))
-        FILTER (WHERE status = 'in_service') AS usable_through
-      FROM ppe_items WHERE member_id IS NOT NULL GROUP BY member_id, type
-    ) AS issued_types
-    WHERE usable_through IS NULL OR usable_through < ${lastDate}
+    FROM ppe_items AS lapsing, LATERAL (
+      SELECT max(least(retirement_date, next_advanced_inspection)) AS usable_through FROM ppe_items
+      WHERE member_id = lapsing.member_id AND type = lapsing.type AND status = 'in_service'
+    ) AS same_type_items
+    WHERE member_id IS NOT NULL
+      AND (status <> 'in_service' OR least(retirement_date, next_advanced_inspection) < ${lastDate})
+      AND (usable_through IS NULL OR usable_through < ${lastDate})
     UNION ALL
     SELECT 'leave', member_id, id, NULL, NULL, daterange(starts_on, ends_on, '[]')
     FROM leaves WHERE status = 'approved' AND ends_on >= ${firstDate} AND starts_on <= ${lastDate}
@@ -103,20 +99,24 @@ export async function selectMemberIssues(
   const { actor, period, firstDate, dayStarts } = scope;
   const startDate = sql`${firstDate}::date + width_bucket(assignments.start, ${dayStarts}::timestamptz[]) - 1`;
   const { rows } = await sql<MemberIssue>`
-    SELECT kind, record_id || '/' || station_id AS id, station_id, record_id,
-      members.display_name AS member_name, lapses.name AS certification_name,
+    SELECT kind, record_id || '/' || station_id AS id, station_id, record_id, member_name,
+      name AS certification_name,
       to_json(array_remove(array_agg(DISTINCT ppe_type), NULL)) AS ppe_types,
-      min(assignments.start) AS start,
-      (array_agg(shifts.id ORDER BY assignments.start))[1] AS shift_id
-    FROM (${buildLapsesQuery(scope)}) AS lapses
-    JOIN members ON members.id = lapses.member_id
-    JOIN assignments ON assignments.member_id = members.id
-    JOIN shifts ON shifts.id = assignments.shift_id
-    WHERE ${isShiftInScope(scope)} AND ${isInMemberScope({ actor })}
-      AND assignments.status = 'assigned' AND ${canOverlapPeriod('assignments', period)}
-      AND dates @> (${startDate})
-    GROUP BY kind, record_id, station_id, members.id, lapses.name
-    ORDER BY members.search_text, kind
+      min(start) AS start, (array_agg(shift_id ORDER BY start))[1] AS shift_id
+    FROM (${buildLapsesQuery(scope)}) AS lapses, LATERAL (
+      SELECT DISTINCT ON (station_id)
+        station_id, shift_id, assignments.start, members.display_name AS member_name
+      FROM members
+      JOIN assignments ON assignments.member_id = members.id
+      -- OFFSET 0 keeps this a lookup by id. Otherwise PostgreSQL scans the period for each lapse.
+      CROSS JOIN LATERAL (SELECT * FROM shifts WHERE id = assignments.shift_id OFFSET 0) AS shifts
+      WHERE members.id = lapses.member_id AND ${isInMemberScope({ actor })}
+        AND assignments.status = 'assigned' AND ${canOverlapPeriod('assignments', period)}
+        AND dates @> (${startDate}) AND ${isShiftInScope(scope)}
+      ORDER BY station_id, assignments.start
+    ) AS first_shifts
+    GROUP BY kind, record_id, station_id, member_name, name
+    ORDER BY member_name, kind
   `.execute(db);
   return rows;
 }
