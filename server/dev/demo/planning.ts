@@ -15,11 +15,10 @@ const TEAM_SKILLS = ['officer', 'pump_operator', 'firefighter_1'];
 async function seedTeams(
   { context, members, logins }: DemoDepartment,
   stationId: string,
-  templateName: string,
 ): Promise<{ templateId: string; teamIds: string[] }> {
   const template = await createShiftTemplate(context, {
     stationId,
-    name: templateName,
+    name: 'Garde',
     type: 'on_call',
     startTime: '06:00',
     durationHours: 24,
@@ -50,7 +49,7 @@ export async function seedPlanning(demo: DemoDepartment): Promise<void> {
   const today = getToday(context);
   const from = getFirstTeamDate(context);
 
-  const weekend = await seedTeams(demo, stations[0].id, 'Fin de semaine');
+  const weekend = await seedTeams(demo, stations[0].id);
   await createRotation(context, {
     pattern: 'custom',
     anchorDate: from,
@@ -58,7 +57,7 @@ export async function seedPlanning(demo: DemoDepartment): Promise<void> {
     templates: [{ templateId: weekend.templateId, dayIndexes: [5, 6] }],
     teams: weekend.teamIds.map((teamId, index) => ({ teamId, offsetDays: 7 * index })),
   });
-  const week = await seedTeams(demo, stations[2].id, 'Semaine');
+  const week = await seedTeams(demo, stations[2].id);
   await createRotation(context, {
     pattern: 'on_call_week',
     anchorDate: from,

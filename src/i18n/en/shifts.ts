@@ -51,6 +51,8 @@ export const shifts: typeof french = {
     details: 'Shift details',
     shiftCount_one: '{{count}} shift',
     shiftCount_other: '{{count}} shifts',
+    monthVacancyCount_one: '{{count}} vacant slot in the month',
+    monthVacancyCount_other: '{{count}} vacant slots in the month',
     hiddenCount_one: '{{count}} more',
     hiddenCount_other: '{{count}} more',
     overflow: 'Choose a station to see all {{total}} shifts of this day.',

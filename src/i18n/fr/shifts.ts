@@ -50,6 +50,8 @@ export const shifts = {
     details: 'Détails du quart',
     shiftCount_one: '{{count}} quart',
     shiftCount_other: '{{count}} quarts',
+    monthVacancyCount_one: '{{count}} poste à combler dans le mois',
+    monthVacancyCount_other: '{{count}} postes à combler dans le mois',
     hiddenCount_one: '{{count}} autre',
     hiddenCount_other: '{{count}} autres',
     overflow: 'Choisissez une caserne pour voir les {{total}} quarts de cette journée.',

@@ -22,7 +22,8 @@ const MIN_WIDTH_FOR_SINGLE_ROW_HEADER = 1400;
 export default function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const hasSingleRowHeader = useWindowDimensions().width >= MIN_WIDTH_FOR_SINGLE_ROW_HEADER;
-  const isCompact = useLayoutSize() === 'compact';
+  const layoutSize = useLayoutSize();
+  const isCompact = layoutSize === 'compact';
   const isOfficer = OFFICER_ROLES.includes(useMembership().member.role);
   const [isAdding, setIsAdding] = useState(false);
   const calendar = useCalendarState();
@@ -41,13 +42,15 @@ export default function CalendarScreen(): ReactNode {
         title={capitalizeFirstLetter(title)}
         subtitle={filter && t(`shifts.calendar.filters.${filter}`)}
         width="full"
-        addAction={onAdd && { label: t('shifts.add'), onPress: onAdd }}
+        addAction={
+          onAdd && {
+            label: t(layoutSize === 'medium' ? 'common.add' : 'shifts.add'),
+            onPress: onAdd,
+          }
+        }
         toolbar={!hasSingleRowHeader && toolbar}
         headerActions={
           <>
-            {hasSingleRowHeader && (
-              <VacancyBadge count={countVacancies(...calendarDays.periodShifts)} />
-            )}
             <PeriodButtons calendar={calendar} />
             {hasSingleRowHeader && toolbar}
           </>
@@ -57,7 +60,13 @@ export default function CalendarScreen(): ReactNode {
           <CalendarContent
             {...calendarDays}
             calendar={calendar}
-            gridAction={isCompact && fillButton}
+            dayHeader={
+              isCompact ? (
+                fillButton
+              ) : (
+                <VacancyBadge count={countVacancies(...calendarDays.periodShifts)} />
+              )
+            }
             onAdd={onAdd}
           />
         </SwipeArea>

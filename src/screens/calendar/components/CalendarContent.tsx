@@ -17,8 +17,8 @@ import { WeekStrip } from './WeekStrip';
 
 interface CalendarContentProps extends CalendarDays {
   calendar: CalendarState;
-  /** Shown under the month's grid. */
-  gridAction: ReactNode;
+  /** Shown above the selected day in the month view. */
+  dayHeader: ReactNode;
   /** Undefined for a member who cannot add shifts. */
   onAdd: (() => void) | undefined;
 }
@@ -62,7 +62,7 @@ function MonthContent(props: CalendarContentProps): ReactNode {
         <MonthGrid monthStart={calendar.period.from} days={days} onSelect={calendar.selectDate} />
       </View>
       <View style={[styles.stack, hasDayPanel && styles.panel]}>
-        {props.gridAction}
+        {props.dayHeader}
         <PeriodQueryView {...props}>{day && <DayDetails day={day} />}</PeriodQueryView>
       </View>
     </View>

@@ -41,7 +41,11 @@ export function VacancyBadge({ count }: { count: number }): ReactNode {
   const { t } = useTranslation();
   if (count === 0) return null;
   return (
-    <StatusBadge tone="warning" icon="alert-outline" label={t('shifts.vacancyCount', { count })} />
+    <StatusBadge
+      tone="warning"
+      icon="alert-outline"
+      label={t('shifts.calendar.monthVacancyCount', { count })}
+    />
   );
 }
 
