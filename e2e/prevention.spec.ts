@@ -122,7 +122,7 @@ test("the page of Android's WebView draws the app's tiles and reports a pressed 
     JSON.parse(
       await readFile(new URL(`../src/assets/map/${name}.generated.json`, import.meta.url)),
     );
-  const [image] = Object.values(await readAsset('overviewTiles'));
+  const [image] = Object.values(await readAsset('overviewTiles2'));
   const scene = {
     cameraRequest: { ...VILLAGE_CENTER, zoom: 10 },
     layers: [{ id: 'overview', minZoom: 2, maxNativeZoom: 7, maxZoom: 10 }],

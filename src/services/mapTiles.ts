@@ -20,6 +20,16 @@ export const OVERVIEW_LAYER: TileLayer = {
   maxZoom: 10,
 };
 
+const OVERVIEW_IMPORTS_BY_ZOOM: Record<number, () => Promise<{ default: Record<string, string> }>> =
+  {
+    2: () => import('../assets/map/overviewTiles2.generated.json'),
+    3: () => import('../assets/map/overviewTiles3.generated.json'),
+    4: () => import('../assets/map/overviewTiles4.generated.json'),
+    5: () => import('../assets/map/overviewTiles5.generated.json'),
+    6: () => import('../assets/map/overviewTiles6.generated.json'),
+    7: () => import('../assets/map/overviewTiles7.generated.json'),
+  };
+
 function getStreetLayerPrefix(): string {
   return `${getMembership()?.department.id}_`;
 }
@@ -50,10 +60,8 @@ export async function downloadStreetTile(layerId: string, tile: Tile): Promise<s
 }
 
 async function loadOverviewTile(tile: Tile): Promise<string | undefined> {
-  const imagesByKey: Record<string, string> = (
-    await import('../assets/map/overviewTiles.generated.json')
-  ).default;
-  return imagesByKey[getTileKey(tile)];
+  const zoomLevel = await OVERVIEW_IMPORTS_BY_ZOOM[tile.z]?.();
+  return zoomLevel?.default[getTileKey(tile)];
 }
 
 /** Never rejects: the map enlarges a lower level in place of an unavailable tile. */

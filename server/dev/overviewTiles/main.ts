@@ -20,8 +20,8 @@ import {
 import { CITIES, listLabelledCities } from './cities.ts';
 import { LAYERS } from './geography.ts';
 
-const OUTPUT_URL = new URL('../../../src/assets/map/overviewTiles.generated.json', import.meta.url);
-const MAX_OUTPUT_BYTES = 3_000_000;
+const OUTPUT_DIRECTORY = new URL('../../../src/assets/map/', import.meta.url);
+const MAX_FILE_BYTES = 800_000;
 const COUNTRY_ZOOMS = [2, 3, 4, 5];
 /** The map enlarges this level for closer views, where a label would be a blur. */
 const UNLABELLED_ZOOM = 7;
@@ -82,20 +82,23 @@ function renderOverviewTile(tile: Tile): Promise<Buffer> {
   return encodeTile(context);
 }
 
-const tiles = [
-  ...COUNTRY_ZOOMS.flatMap(listCountryTiles),
-  ...POPULATED_ZOOMS.flatMap(z => CITIES.map(({ point }) => getTileAt(point, z))),
-];
-const imagesByKey: Record<string, string> = {};
-for (const tile of tiles) {
-  imagesByKey[`${tile.z}/${tile.x}/${tile.y}`] ??= (await renderOverviewTile(tile)).toString(
-    'base64',
-  );
+async function writeZoomLevel(zoom: number, tiles: Tile[]): Promise<void> {
+  const imagesByKey: Record<string, string> = {};
+  for (const tile of tiles) {
+    const key = `${tile.z}/${tile.x}/${tile.y}`;
+    imagesByKey[key] ??= (await renderOverviewTile(tile)).toString('base64');
+  }
+
+  const json = `${JSON.stringify(imagesByKey, null, 2)}\n`;
+  if (json.length > MAX_FILE_BYTES) {
+    throw new Error(`Zoom ${zoom} takes ${json.length} bytes, over the limit of ${MAX_FILE_BYTES}`);
+  }
+  await writeFile(new URL(`overviewTiles${zoom}.generated.json`, OUTPUT_DIRECTORY), json);
+  console.log(`Wrote ${Object.keys(imagesByKey).length} tiles (${json.length} bytes)`);
 }
 
-const json = `${JSON.stringify(imagesByKey, null, 2)}\n`;
-if (json.length > MAX_OUTPUT_BYTES) {
-  throw new Error(`The tiles take ${json.length} bytes, over the limit of ${MAX_OUTPUT_BYTES}`);
+for (const zoom of COUNTRY_ZOOMS) await writeZoomLevel(zoom, listCountryTiles(zoom));
+for (const zoom of POPULATED_ZOOMS) {
+  const cityTiles = CITIES.map(({ point }) => getTileAt(point, zoom));
+  await writeZoomLevel(zoom, cityTiles);
 }
-await writeFile(OUTPUT_URL, json);
-console.log(`Wrote ${Object.keys(imagesByKey).length} tiles (${json.length} bytes)`);
