@@ -1,4 +1,5 @@
-import { Suspense, useMemo, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotPermittedState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
@@ -9,6 +10,7 @@ import { BottomBar } from '../layout/BottomBar';
 import { ErrorBoundary } from '../layout/ErrorBoundary';
 import { Screen } from '../layout/Screen';
 import { ScreenFrameContext } from '../layout/screenFrameContext';
+import { LazyScreenBoundary } from './LazyScreenBoundary';
 import { isRoutePermitted, type NavigationItem, type RouteDefinition } from './routeDefinition';
 import { openDestination, useNavigationItems } from './useNavigationItems';
 
@@ -38,6 +40,7 @@ export function ScreenFrame({ routeName, definition, children }: ScreenFrameProp
   const { t } = useTranslation();
   const { member } = useMembership();
   const isCompact = useLayoutSize() === 'compact';
+  const isFocused = useIsFocused();
   const { destination } = definition;
   const isTab = routeName === 'More' || destination?.isTab === true;
   const isDestination = isTab || destination !== undefined;
@@ -60,7 +63,9 @@ export function ScreenFrame({ routeName, definition, children }: ScreenFrameProp
           </Screen>
         )}
       >
-        <Suspense
+        <LazyScreenBoundary
+          screenName={routeName}
+          isNeeded={isFocused}
           fallback={
             <Screen title={title}>
               <ListSkeleton />
@@ -74,7 +79,7 @@ export function ScreenFrame({ routeName, definition, children }: ScreenFrameProp
               <NotPermittedState />
             </Screen>
           )}
-        </Suspense>
+        </LazyScreenBoundary>
       </ErrorBoundary>
       {frame.hasBottomBar && <TabBar routeName={tabRouteName} />}
     </ScreenFrameContext>

@@ -1,7 +1,8 @@
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { lazy, useState, type ReactNode } from 'react';
 import { MembershipContext } from '../hooks/useMembership';
 import { selectMembership, useSessionStore } from '../store/sessionStore';
 import { AppNavigator } from './AppNavigator';
+import { LazyScreenBoundary } from './LazyScreenBoundary';
 
 const SignInScreen = lazy(() => import('../screens/auth/SignInScreen'));
 const WelcomeScreen = lazy(() => import('../screens/auth/WelcomeScreen'));
@@ -15,8 +16,13 @@ export function SessionSwitch(): ReactNode {
   if (membership && !firstMemberId) setFirstMemberId(membership.member.id);
 
   if (!isRestored) return null;
-  if (!membership)
-    return <Suspense>{email ? <WelcomeScreen email={email} /> : <SignInScreen />}</Suspense>;
+  if (!membership) {
+    return (
+      <LazyScreenBoundary screenName="SignIn">
+        {email ? <WelcomeScreen email={email} /> : <SignInScreen />}
+      </LazyScreenBoundary>
+    );
+  }
   return (
     <MembershipContext value={membership}>
       <AppNavigator

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { getPlatform } from '../platform';
@@ -59,5 +60,9 @@ export function storeAccount(
   const departmentIds = account.memberships.map(({ department }) => department.id);
   const selectedDepartmentId =
     departmentIds.find(id => id === departmentId) ?? departmentIds[0] ?? null;
-  useSessionStore.setState({ account, selectedDepartmentId });
+  // An unchanged membership keeps its identity, since almost every component subscribes to it.
+  useSessionStore.setState(state => ({
+    account: replaceEqualDeep(state.account, account),
+    selectedDepartmentId,
+  }));
 }

@@ -9,6 +9,7 @@ import {
   DAY_TEMPLATE,
 } from '../../../dev/fixtures/shifts';
 import { advanceTime, createTestDevice } from '../../../dev/testing/renderApp';
+import * as pills from './components/Pills';
 
 async function openCalendar({ shifts = [buildShift()], path = '/calendar', ...options } = {}) {
   const device = createTestDevice({ role: 'officer', ...options });
@@ -74,6 +75,25 @@ test('without a template, adding a shift leads through creating one', async () =
 
   expect(await screen.findByRole('button', { name: /Renfort/ })).toBeOnTheScreen();
 });
+
+test.each(['shifts', 'members'])(
+  'a live event on %s renders only the shift that changed',
+  async topic => {
+    const renderPill = jest.spyOn(pills, 'ShiftPill');
+    const otherShift = buildShift({ id: 'shift-2', ...buildShiftTimes('2027-01-20') });
+    const { api, platform } = await openCalendar({
+      shifts: [buildShift(), otherShift],
+      width: 1440,
+    });
+    renderPill.mockClear();
+
+    api.seed('/shifts', [buildShift({ name: 'Renfort' }), otherShift]);
+    act(() => platform.sockets.at(-1).emitEvent('message', { type: 'changed', topic }));
+    await advanceTime(100);
+
+    expect(renderPill.mock.calls.map(([{ shift }]) => shift.name)).toEqual(['Renfort']);
+  },
+);
 
 test('dragging a shift onto a day moves it there', async () => {
   await openCalendar();

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/common/Text';
@@ -20,6 +20,14 @@ function selectVisibleShifts(shifts: ShiftSummary[]): ShiftSummary[] {
   return shifts.filter(shift => visibleShifts.includes(shift));
 }
 
+const DraggablePill = memo(function DraggablePill({ shift }: { shift: ShiftSummary }): ReactNode {
+  return (
+    <DraggableShift shift={shift}>
+      {onPress => <ShiftPill shift={shift} onPress={onPress} />}
+    </DraggableShift>
+  );
+});
+
 export function WideDayCell({
   day,
   onSelect,
@@ -30,9 +38,7 @@ export function WideDayCell({
   return (
     <DayFrame day={day} onSelect={onSelect} style={{ minHeight }}>
       {selectVisibleShifts(day.shifts).map(shift => (
-        <DraggableShift key={shift.id} shift={shift}>
-          {onPress => <ShiftPill shift={shift} onPress={onPress} />}
-        </DraggableShift>
+        <DraggablePill key={shift.id} shift={shift} />
       ))}
       {day.sessions.map(session => (
         <SessionPill key={session.id} session={session} />
