@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compression from 'compression';
 import express, { type Express } from 'express';
 import type { Dependencies } from './context.ts';
@@ -7,12 +8,20 @@ import { createApiRouter } from './http/router.ts';
 import { createSecurityHeaders } from './http/securityHeaders.ts';
 import { routes } from './modules/index.ts';
 
+/** Takes about a third of the default levels' CPU time, for responses 10 to 20% larger. */
+const FAST_COMPRESSION = { level: 1, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } };
+
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
   app.set('trust proxy', dependencies.trustedProxyCount);
   app.set('etag', false);
   app.use(createRequestLogger(dependencies.logger));
   app.use(createSecurityHeaders(dependencies.publicUrl, dependencies.sentryDsn));
-  app.use('/api', compression(), createApiRouter(dependencies, routes), handleError);
+  app.use(
+    '/api',
+    compression(FAST_COMPRESSION),
+    createApiRouter(dependencies, routes),
+    handleError,
+  );
   return app;
 }

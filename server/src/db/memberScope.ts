@@ -7,18 +7,21 @@ export interface MemberScope {
   stationId?: string;
 }
 
-function servesAnyStation(stationIds: string[]): RawBuilder<boolean> {
-  return sql`members.id IN (
-    SELECT member_id FROM member_stations WHERE station_id = ANY(${stationIds})
-  )`;
+function selectStationMemberIds(stationIds: string[]): RawBuilder<unknown> {
+  return sql`SELECT member_id FROM member_stations WHERE station_id = ANY(${stationIds})`;
+}
+
+/** Avoids OR, with which PostgreSQL would test every member of the department. */
+function isVisibleTo({ id, role, stationIds }: Actor): RawBuilder<boolean> {
+  if (role === 'admin') return sql`true`;
+  if (role !== 'officer') return sql`members.id = ${id}`;
+  return sql`members.id IN (${selectStationMemberIds(stationIds)} UNION SELECT ${id}::uuid)`;
 }
 
 /** The SQL equivalent of `canViewPrivateRecords`, for a query that includes `members`. */
 export function isInMemberScope({ actor, stationId }: MemberScope): RawBuilder<boolean> {
-  const managedStationIds = actor.role === 'officer' ? actor.stationIds : [];
-  const isVisible =
-    actor.role === 'admin'
-      ? sql`true`
-      : sql`(members.id = ${actor.id} OR ${servesAnyStation(managedStationIds)})`;
-  return sql`(${isVisible} AND ${stationId ? servesAnyStation([stationId]) : sql`true`})`;
+  const isAtStation = stationId
+    ? sql`members.id IN (${selectStationMemberIds([stationId])})`
+    : sql`true`;
+  return sql`(${isVisibleTo(actor)} AND ${isAtStation})`;
 }

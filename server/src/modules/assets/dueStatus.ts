@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addDays, type CalendarDate } from '../../time/calendarDate.ts';
+import { addDays, countDaysBetween, type CalendarDate } from '../../time/calendarDate.ts';
 
 const WARNING_DAY_COUNT = 14;
 
@@ -17,7 +17,7 @@ export function getWarningHorizon(today: CalendarDate): CalendarDate {
 export function getDueStatus(nextDue: CalendarDate | null, today: CalendarDate): DueStatus {
   if (nextDue === null) return 'unscheduled';
   if (nextDue < today) return 'overdue';
-  return nextDue <= getWarningHorizon(today) ? 'due_soon' : 'current';
+  return countDaysBetween(today, nextDue) <= WARNING_DAY_COUNT ? 'due_soon' : 'current';
 }
 
 export function addDueStatus<Schedule extends { nextDue: CalendarDate | null }>(

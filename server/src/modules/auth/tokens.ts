@@ -1,3 +1,4 @@
+import { subtle, type webcrypto } from 'node:crypto';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { z } from 'zod';
 import { ApiError } from '../../http/errors.ts';
@@ -27,7 +28,19 @@ export const REFRESH_TOKEN: TokenType<{ sessionId: string; generation: number }>
   claimsSchema: z.object({ sessionId: z.uuid(), generation: z.int() }),
 };
 
-export function signToken<Claims extends object>(
+const keysBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
+
+/** Given raw bytes, jose imports a key on every call, which costs more than the signature. */
+function getSigningKey(authSecret: string): Promise<webcrypto.CryptoKey> {
+  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
+  const key =
+    keysBySecret.get(authSecret) ??
+    subtle.importKey('raw', Buffer.from(authSecret), algorithm, false, ['sign', 'verify']);
+  keysBySecret.set(authSecret, key);
+  return key;
+}
+
+export async function signToken<Claims extends object>(
   type: TokenType<Claims>,
   claims: Claims,
   { authSecret, now }: SigningOptions,
@@ -36,7 +49,7 @@ export function signToken<Claims extends object>(
     .setProtectedHeader({ alg: 'HS256' })
     .setAudience(type.audience)
     .setExpirationTime(addMilliseconds(now, type.lifetimeMs))
-    .sign(Buffer.from(authSecret));
+    .sign(await getSigningKey(authSecret));
 }
 
 export async function verifyToken<Claims>(
@@ -45,7 +58,7 @@ export async function verifyToken<Claims>(
   { authSecret, now }: SigningOptions,
 ): Promise<Claims> {
   try {
-    const { payload } = await jwtVerify(token, Buffer.from(authSecret), {
+    const { payload } = await jwtVerify(token, await getSigningKey(authSecret), {
       algorithms: ['HS256'],
       audience: type.audience,
       currentDate: now,

@@ -62,6 +62,16 @@ export function selectMemberPage(db: Kysely<DB>, query: MemberListQuery): Promis
   return selectPage(buildMemberQuery(db, query), query);
 }
 
+export function selectManagers(db: Kysely<DB>, stationIds: string[]): Promise<{ id: string }[]> {
+  const activeMembers = db.selectFrom('members').select('id').where('active', '=', true);
+  const stationMembers = db.selectFrom('memberStations').where(isAnyOf('stationId', stationIds));
+  return activeMembers
+    .where('role', '=', 'officer')
+    .where('id', 'in', stationMembers.select('memberId'))
+    .union(activeMembers.where('role', '=', 'admin'))
+    .execute();
+}
+
 export async function lockMemberRows(db: Kysely<DB>, ids: string[]): Promise<void> {
   await db
     .selectFrom('members')

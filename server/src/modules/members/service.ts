@@ -1,7 +1,7 @@
 import type { DepartmentContext } from '../../context.ts';
 import type { Page } from '../../db/pagination.ts';
 import { requireFound } from '../../http/errors.ts';
-import { lockMemberRows, selectMemberPage, selectMembers } from './queries.ts';
+import { lockMemberRows, selectManagers, selectMemberPage, selectMembers } from './queries.ts';
 import type { Member, MemberFilter, MemberListQuery } from './schemas.ts';
 
 export function listMembers(
@@ -31,10 +31,5 @@ export async function listManagerIds(
   { db }: DepartmentContext,
   stationIds: string[],
 ): Promise<string[]> {
-  const managers = await selectMembers(db, { roles: ['admin', 'officer'], active: true });
-  return managers
-    .filter(
-      member => member.role === 'admin' || member.stationIds.some(id => stationIds.includes(id)),
-    )
-    .map(member => member.id);
+  return (await selectManagers(db, stationIds)).map(({ id }) => id);
 }

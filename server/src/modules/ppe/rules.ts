@@ -1,6 +1,11 @@
 import type { PpeEventType, PpeStatus, PpeType } from '../../db/schema.generated.ts';
 import { ApiError } from '../../http/errors.ts';
-import { addDays, addMonths, type CalendarDate } from '../../time/calendarDate.ts';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  type CalendarDate,
+} from '../../time/calendarDate.ts';
 import { ppeTypeSchema, type PpeDueStatus, type PpeItem } from './schemas.ts';
 
 const SERVICE_LIFE_MONTH_COUNT = 120;
@@ -77,7 +82,7 @@ function getDueStatus(
   today: CalendarDate,
   warningDayCount: number,
 ): PpeDueStatus {
-  if (dueDate === null || dueDate > addDays(today, warningDayCount)) return 'current';
+  if (dueDate === null || countDaysBetween(today, dueDate) > warningDayCount) return 'current';
   return dueDate < today ? 'overdue' : 'due_soon';
 }
 

@@ -9,5 +9,8 @@ export function sortReportRows({ rows, columns, sort }: ReportContent): ReportRo
     return typeof value === 'string' ? Date.parse(value) : value;
   };
   const direction = sort.isDescending ? -1 : 1;
-  return rows.toSorted((first, second) => direction * (getSortValue(first) - getSortValue(second)));
+  return rows
+    .map(row => ({ row, sortValue: getSortValue(row) }))
+    .sort((first, second) => direction * (first.sortValue - second.sortValue))
+    .map(({ row }) => row);
 }

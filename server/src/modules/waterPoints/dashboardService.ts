@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import type { MemberContext } from '../../context.ts';
+import { getToday } from '../../time/today.ts';
+import { selectUnusableWaterPoints } from './queries.ts';
 import { waterPointSchema } from './schemas.ts';
-import { findWaterPoints } from './service.ts';
+import { toWaterPoint } from './service.ts';
 
 const ROW_COUNT = 5;
 
@@ -10,14 +12,11 @@ export const unusableWaterPointsSchema = z.object({
   items: z.array(waterPointSchema),
 });
 
-/** Out-of-service points first, then restricted ones. */
 export async function getUnusableWaterPoints(
   context: MemberContext,
   { stationId }: { stationId?: string },
 ): Promise<z.infer<typeof unusableWaterPointsSchema>> {
-  const waterPoints = [
-    ...(await findWaterPoints(context, { stationId, status: 'out_of_service' })),
-    ...(await findWaterPoints(context, { stationId, status: 'restricted' })),
-  ];
-  return { totalCount: waterPoints.length, items: waterPoints.slice(0, ROW_COUNT) };
+  const rows = await selectUnusableWaterPoints(context.db, { stationId, limit: ROW_COUNT });
+  const today = getToday(context);
+  return { totalCount: rows[0]?.totalCount ?? 0, items: rows.map(row => toWaterPoint(row, today)) };
 }

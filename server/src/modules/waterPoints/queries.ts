@@ -37,6 +37,22 @@ export function selectWaterPoints(
   return filterWaterPoints(db, filter).execute();
 }
 
+/** Out-of-service points first, then restricted ones. Each row repeats the total. */
+export function selectUnusableWaterPoints(
+  db: Kysely<DB>,
+  { stationId, limit }: { stationId?: string; limit: number },
+): Promise<(WaterPointRow & { totalCount: number })[]> {
+  return filterWaterPoints(db, { stationId })
+    .select(db.fn.countAll<number>().over().as('totalCount'))
+    .where('status', '<>', 'usable')
+    .clearOrderBy()
+    .orderBy('status', 'desc')
+    .orderBy('number')
+    .orderBy('id')
+    .limit(limit)
+    .execute();
+}
+
 export function selectWaterPoint(db: Kysely<DB>, id: string): Promise<WaterPointRow | undefined> {
   return db.selectFrom('waterPoints').selectAll().where('id', '=', id).executeTakeFirst();
 }
