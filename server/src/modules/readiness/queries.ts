@@ -115,6 +115,11 @@ export async function selectMemberIssues(
         AND dates @> (${startDate}) AND ${isShiftInScope(scope)}
       ORDER BY station_id, assignments.start
     ) AS first_shifts
+    -- Redundant, but spares one station from reading the whole department's records.
+    WHERE lapses.member_id = ANY(ARRAY(
+      SELECT DISTINCT unnest(ARRAY(SELECT member_id FROM assignments WHERE shift_id = shifts.id))
+      FROM shifts WHERE ${isShiftInScope(scope)}
+    ))
     GROUP BY kind, record_id, station_id, member_name, name
     ORDER BY member_name, kind
   `.execute(db);
