@@ -21,5 +21,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath },
   },
-  projects: [{ name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' }],
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'faults', testDir: 'e2e/faults', testMatch: '*.faults.ts' },
+  ],
 });

@@ -14,6 +14,36 @@ export async function signIn(page, server, email) {
   await expect(codeInput).toBeHidden();
 }
 
+/** A new department with one station. Each member has an `api` client for setup. */
+export async function provideDepartment({ server }, provide) {
+  // All tests sign in from one IP address.
+  await server.database.pool.query('DELETE FROM rate_limits');
+  const api = await createApiClient(server, createEmail());
+  await api.post('/departments', {
+    name: 'SSI de test',
+    province: 'QC',
+    stationName: 'Caserne 1',
+    displayName: 'Hélène Bergeron',
+  });
+  const [{ member, department }] = (await api.get('/me')).memberships;
+  const [stationId] = member.stationIds;
+
+  async function addMember(fields) {
+    const email = createEmail();
+    const added = await api.post('/members', {
+      email,
+      role: 'firefighter',
+      employment: 'part_time',
+      stationIds: [stationId],
+      skills: [],
+      ...fields,
+    });
+    const memberApi = await createApiClient(server, email);
+    return { ...added, api: memberApi };
+  }
+  await provide({ ...department, stationId, admin: { ...member, api }, addMember });
+}
+
 export const test = base.extend({
   server: [
     // Playwright requires the destructuring pattern, even when it is empty.
@@ -26,35 +56,7 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  /** A new department with one station. Each member has an `api` client for setup. */
-  department: async ({ server }, provide) => {
-    // All tests sign in from one IP address.
-    await server.database.pool.query('DELETE FROM rate_limits');
-    const api = await createApiClient(server, createEmail());
-    await api.post('/departments', {
-      name: 'SSI de test',
-      province: 'QC',
-      stationName: 'Caserne 1',
-      displayName: 'Hélène Bergeron',
-    });
-    const [{ member, department }] = (await api.get('/me')).memberships;
-    const [stationId] = member.stationIds;
-
-    async function addMember(fields) {
-      const email = createEmail();
-      const added = await api.post('/members', {
-        email,
-        role: 'firefighter',
-        employment: 'part_time',
-        stationIds: [stationId],
-        skills: [],
-        ...fields,
-      });
-      const memberApi = await createApiClient(server, email);
-      return { ...added, api: memberApi };
-    }
-    await provide({ ...department, stationId, admin: { ...member, api }, addMember });
-  },
+  department: provideDepartment,
 
   /** Opens `path` in a new browser context, and signs in through the screens. */
   openApp: async ({ browser, server }, provide) => {

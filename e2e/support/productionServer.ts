@@ -51,7 +51,7 @@ async function startServerProcess(environment, port) {
 }
 
 /** Runs the production build, as `npm start` does, on its own database, port and SMTP server. */
-export async function startProductionServer() {
+export async function startProductionServer(extraEnvironment = {}) {
   const databaseName = await createTemporaryDatabase();
   const database = await connectDatabase(getDatabaseUrl(databaseName), silentLogger);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'tocsin-media-'));
@@ -65,6 +65,7 @@ export async function startProductionServer() {
     PUBLIC_URL: `http://localhost:${publicPort}`,
     AUTH_SECRET: authSecret,
     MEDIA_DIRECTORY: mediaDirectory,
+    ...extraEnvironment,
   };
   const processes = [];
 
@@ -82,5 +83,15 @@ export async function startProductionServer() {
   }
 
   const { url, pid } = await startProcess(publicPort);
-  return { url, pid, authSecret, mail, database, mediaDirectory, startProcess, stop: stopServer };
+  return {
+    url,
+    pid,
+    authSecret,
+    mail,
+    database,
+    mediaDirectory,
+    processes,
+    startProcess,
+    stop: stopServer,
+  };
 }

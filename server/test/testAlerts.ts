@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { onTestFinished, vi } from 'vitest';
-import { WebSocket } from 'ws';
 import { runInDepartment } from '../src/db/departmentScope.ts';
 import { createAlerts, resolveAlerts } from '../src/modules/alerts/service.ts';
 import { publishLiveEvent } from '../src/modules/live/events.ts';
+import { openLiveSocket } from './liveSocket.ts';
 import { TEST_ALERT_KINDS } from './testAlertKinds.ts';
 import { expectSuccess } from './testDepartment.ts';
 
@@ -27,7 +27,7 @@ export async function raiseAlert(server, members, { kindName = 'test_offer', ...
 }
 
 export function createSocket(server, token) {
-  const socket = new WebSocket(`${server.url.replace('http', 'ws')}/api/live?token=${token}`);
+  const socket = openLiveSocket(server.url, token);
   onTestFinished(() => socket.terminate());
   return socket;
 }
