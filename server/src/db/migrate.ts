@@ -21,10 +21,14 @@ async function readMigrations(): Promise<Record<string, Migration>> {
   return migrations;
 }
 
-/** Applies pending migrations. Several processes may call it concurrently. */
-export async function migrateDatabase(database: Database, logger: Logger): Promise<void> {
+/** Applies the pending migrations, or those through `lastName`. Processes may call it concurrently. */
+export async function migrateDatabase(
+  database: Database,
+  logger: Logger,
+  lastName?: string,
+): Promise<void> {
   await runMigrations({ pgPool: database.pool, logger: createWorkerLogger(logger) });
   const migrator = new Migrator({ db: database.db, provider: { getMigrations: readMigrations } });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await (lastName ? migrator.migrateTo(lastName) : migrator.migrateToLatest());
   if (error) throw new Error('Database migration failed', { cause: error });
 }

@@ -16,7 +16,7 @@ function runStatement(statement) {
 }
 
 function exhaustCounters(limitName) {
-  return runStatement(`UPDATE rate_limits SET points = 1000 WHERE key LIKE '${limitName}:%'`);
+  return runStatement(`UPDATE rate_limits SET points = 5000 WHERE key LIKE '${limitName}:%'`);
 }
 
 beforeEach(() => runStatement('DELETE FROM rate_limits'));

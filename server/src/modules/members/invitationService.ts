@@ -8,9 +8,10 @@ import { linkInvitedMembers, selectMembers, updateMemberRow } from './queries.ts
 import type { Member } from './schemas.ts';
 import { getMember } from './service.ts';
 
+/** Lets the largest departments invite a whole import in one request. */
 const DEPARTMENT_LIMIT: RateLimit = {
   name: 'invitation_department',
-  maxRequestCount: 1000,
+  maxRequestCount: 5000,
   windowSeconds: 86_400,
 };
 const RECIPIENT_LIMIT: RateLimit = {
