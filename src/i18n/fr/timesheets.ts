@@ -18,7 +18,7 @@ export const timesheets = {
   member: 'Membre',
   status: 'Feuille',
   totalHours: 'Total des heures',
-  confirmations: 'Feuilles confirmées',
+  confirmations: 'Confirmées',
   confirmedFraction: '{{confirmedCount}} sur {{total}}',
   overridden: 'Heures corrigées',
   confirm: 'Confirmer mes heures',

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../../components/common/Avatar';
 import { ListRow } from '../../../components/common/ListRow';
 import { VirtualList } from '../../../components/common/VirtualList';
 import { DataTable } from '../../../components/table/DataTable';
@@ -52,7 +51,6 @@ export function Overview({ overview }: { overview: TimesheetOverview }): ReactNo
       ListEmptyComponent={NoHoursState}
       renderRow={item => (
         <ListRow
-          leading={<Avatar name={item.displayName} />}
           title={item.displayName}
           subtitle={formatHours(item.totals.totalHours)}
           trailing={<TimesheetStatusBadge status={item.status} />}
