@@ -1,7 +1,8 @@
 import type { ShiftType } from '../../db/schema.generated.ts';
+import { addDays, type CalendarDate } from '../../time/calendarDate.ts';
 import { convertMinutesToHours, type TimeRange } from '../../time/duration.ts';
 import { isRangeCovered, rangesOverlap } from '../../time/timeRanges.ts';
-import { toCalendarDate } from '../../time/zonedTime.ts';
+import { getWallClockMinutes, toCalendarDate } from '../../time/zonedTime.ts';
 import type { Evaluation, ExclusionReason, WeekProjection } from './schemas.ts';
 import type { EligibilitySnapshot, MemberSnapshot } from './snapshot.ts';
 import { getTotalMinutes, listWeeklyLoads } from './weeklyLoad.ts';
@@ -27,10 +28,16 @@ function isAvailable(member: MemberSnapshot, opening: Opening): boolean {
     : !member.unavailable.some(range => rangesOverlap(range, opening));
 }
 
+/** The opening's date or, for an on-call block, the date on which its last 24-hour segment starts. */
+function getLastStartDate(opening: Opening, timeZone: string): CalendarDate {
+  const segmentCount = Math.ceil(getWallClockMinutes(opening, timeZone) / (24 * 60));
+  return addDays(toCalendarDate(opening.start, timeZone), Math.max(segmentCount - 1, 0));
+}
+
 function isSkillSuspended(member: MemberSnapshot, opening: Opening, timeZone: string): boolean {
   return member.skillExpiries.some(
     ({ skill, validThrough }) =>
-      skill === opening.skill && validThrough < toCalendarDate(opening.start, timeZone),
+      skill === opening.skill && validThrough < getLastStartDate(opening, timeZone),
   );
 }
 

@@ -179,3 +179,22 @@ test('an on-call week that starts in the period is generated whole', async () =>
     block: { start: '2027-02-26T06:00:00-05:00', end: '2027-03-05T06:00:00-05:00' },
   });
 });
+
+test.each([
+  ['2027-02-06', ['expired_certification']],
+  ['2027-02-07', []],
+])('a certification valid through %s gives the warnings %j', async (expiresOn, expected) => {
+  const { admin } = department;
+  const member = await department.addFullTimer({ skills: ['hazmat'] });
+  const course = await expectSuccess(
+    admin.post('/courses', { name: 'Matières dangereuses', linkedSkill: 'hazmat' }),
+  );
+  const certification = { memberId: member.id, courseId: course.id, issuedOn: '2026-01-01' };
+  await expectSuccess(
+    admin.post('/certifications', { ...certification, name: course.name, expiresOn }),
+  );
+  await expectSuccess(postBlock({ requiredSkills: [{ skill: 'hazmat', count: 1 }] }));
+  const [segment] = await department.listShifts();
+
+  expect((await addAssignment(department, segment, member)).warnings).toEqual(expected);
+});
