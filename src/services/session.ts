@@ -1,7 +1,13 @@
 import { getLanguage } from '../i18n';
 import { getPlatform } from '../platform';
 import { usePreferencesStore } from '../store/preferencesStore';
-import { getMembership, storeAccount, useSessionStore, type Account } from '../store/sessionStore';
+import {
+  getMembership,
+  storeAccount,
+  storeNewSession,
+  useSessionStore,
+  type Account,
+} from '../store/sessionStore';
 import { callApi } from './apiClient';
 import { hasErrorStatus, isTemporaryError } from './apiError';
 import type { Schemas } from './apiTypes';
@@ -56,7 +62,7 @@ export async function signIn(email: string, code: string): Promise<void> {
     await keyValueStorage.removeItem(PENDING_REVOCATION_KEY);
   });
   const account = await callApi('get', '/me');
-  storeAccount(account);
+  await storeNewSession(account);
   postTabMessage({ type: 'sessionChanged', account });
   if (getMembership()?.member.language === 'en') usePreferencesStore.setState({ language: 'en' });
 }

@@ -16,6 +16,9 @@ interface StoredSession {
   selectedDepartmentId: string | null;
 }
 
+const STORAGE_KEY = 'session';
+const storage = createDeviceStorage<StoredSession>();
+
 export const useSessionStore = create<StoredSession & { isRestored: boolean }>()(
   persist(
     (): StoredSession & { isRestored: boolean } => ({
@@ -25,8 +28,8 @@ export const useSessionStore = create<StoredSession & { isRestored: boolean }>()
       isRestored: false,
     }),
     {
-      name: 'session',
-      storage: createDeviceStorage<StoredSession>(),
+      name: STORAGE_KEY,
+      storage,
       skipHydration: true,
       partialize: ({ customServerUrl, account, selectedDepartmentId }) => ({
         customServerUrl,
@@ -53,16 +56,26 @@ export function getServerUrl(): string {
 }
 
 /** Selects `departmentId` if the account belongs to it, and otherwise the account's first department. */
-export function storeAccount(
+function buildSession(
   account: Account,
   departmentId: string | null = useSessionStore.getState().selectedDepartmentId,
-): void {
+): StoredSession {
   const departmentIds = account.memberships.map(({ department }) => department.id);
-  const selectedDepartmentId =
-    departmentIds.find(id => id === departmentId) ?? departmentIds[0] ?? null;
+  return {
+    customServerUrl: useSessionStore.getState().customServerUrl,
+    account,
+    selectedDepartmentId: departmentIds.find(id => id === departmentId) ?? departmentIds[0] ?? null,
+  };
+}
+
+export function storeAccount(account: Account, departmentId?: string): void {
   // An unchanged membership keeps its identity, since almost every component subscribes to it.
-  useSessionStore.setState(state => ({
-    account: replaceEqualDeep(state.account, account),
-    selectedDepartmentId,
-  }));
+  const sharedAccount = replaceEqualDeep(useSessionStore.getState().account, account);
+  useSessionStore.setState(buildSession(sharedAccount, departmentId));
+}
+
+/** Writes to the device before the app shows the account, so that an immediate reload keeps it. */
+export async function storeNewSession(account: Account): Promise<void> {
+  await storage?.setItem(STORAGE_KEY, { state: buildSession(account) });
+  storeAccount(account);
 }
