@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { i18n } from '../../i18n';
 import { countDaysBetween } from '../../utils/calendarDate';
-import { Row } from '../common/Row';
 import { DateTimeField } from './DateTimeField';
 
 const MAX_PERIOD_DAYS = 366;
@@ -25,9 +24,9 @@ export function validatePeriod(
 export function PeriodFields(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row>
+    <>
       <DateTimeField name="startsOn" mode="date" label={t('common.firstDay')} />
       <DateTimeField name="endsOn" mode="date" label={t('common.lastDay')} />
-    </Row>
+    </>
   );
 }

@@ -1,9 +1,12 @@
 import type { DepartmentContext, MemberContext } from '../../context.ts';
 import type { Page } from '../../db/pagination.ts';
+import { groupBy } from '../../tables/aggregates.ts';
 import { addDays } from '../../time/calendarDate.ts';
 import type { TimeRange } from '../../time/duration.ts';
+import { mergeRanges, subtractRanges } from '../../time/timeRanges.ts';
 import { resolveDateRange, toCalendarDate } from '../../time/zonedTime.ts';
 import { assertCanManageStation, assertCanViewPrivateRecords } from '../auth/permissions.ts';
+import { listLeaveRanges } from '../leaves/periodService.ts';
 import { findMembers, getMember } from '../members/service.ts';
 import { getStation } from '../stations/service.ts';
 import { selectEntries, selectEntryPage, type PeriodFilter } from './queries.ts';
@@ -56,9 +59,17 @@ export async function getAvailabilityGrid(
   const memberIds = members.map(member => member.id);
   const period = resolveDateRange(from, to, context.department.timeZone);
   const availabilityByMember = await resolveAvailability(context, memberIds, period);
-  return members.map(member => ({
-    member,
-    available: availabilityByMember.get(member.id)?.available ?? [],
-    unavailable: availabilityByMember.get(member.id)?.unavailable ?? [],
-  }));
+  const leavesByMember = groupBy(
+    await listLeaveRanges(context, memberIds, period),
+    leave => leave.memberId,
+  );
+  return members.map(member => {
+    const { available = [], unavailable = [] } = availabilityByMember.get(member.id) ?? {};
+    const leaves = leavesByMember.get(member.id) ?? [];
+    return {
+      member,
+      available: subtractRanges(available, leaves),
+      unavailable: mergeRanges([...unavailable, ...leaves]),
+    };
+  });
 }

@@ -1,7 +1,6 @@
 import { sql, type Kysely } from 'kysely';
 import { isAnyOf } from '../../db/expressions.ts';
 import type { DB, ShiftType } from '../../db/schema.generated.ts';
-import type { CalendarDate } from '../../time/calendarDate.ts';
 import { addMilliseconds, HOUR_MS, type TimeRange } from '../../time/duration.ts';
 
 const MAX_SHIFT_MS = 25 * HOUR_MS;
@@ -57,20 +56,5 @@ export function selectScheduledAssignments(
     .where('start', '>', addMilliseconds(period.start, -MAX_SHIFT_MS))
     .where('start', '<', period.end)
     .where('end', '>', period.start)
-    .execute();
-}
-
-/** The approved leaves of `memberIds` that end on `from` or later. */
-export function selectApprovedLeaves(
-  db: Kysely<DB>,
-  memberIds: string[],
-  from: CalendarDate,
-): Promise<{ memberId: string; startsOn: CalendarDate; endsOn: CalendarDate }[]> {
-  return db
-    .selectFrom('leaves')
-    .select(['memberId', 'startsOn', 'endsOn'])
-    .where(isAnyOf('memberId', memberIds))
-    .where('status', '=', 'approved')
-    .where('endsOn', '>=', from)
     .execute();
 }

@@ -4,14 +4,10 @@ import { addMilliseconds, DAY_MS, type TimeRange } from '../../time/duration.ts'
 import { resolveDateRange, toCalendarDate } from '../../time/zonedTime.ts';
 import { resolveAvailability, type ResolvedAvailability } from '../availability/service.ts';
 import { listSkillExpiries, type SkillExpiry } from '../certifications/suspensionService.ts';
+import { listLeaveRanges } from '../leaves/periodService.ts';
 import type { Member, MemberFilter } from '../members/schemas.ts';
 import { findMembers } from '../members/service.ts';
-import {
-  selectApprovedLeaves,
-  selectRanking,
-  selectScheduledAssignments,
-  type ScheduledAssignment,
-} from './queries.ts';
+import { selectRanking, selectScheduledAssignments, type ScheduledAssignment } from './queries.ts';
 
 const RANKING_WINDOW_MS = 30 * DAY_MS;
 
@@ -70,9 +66,8 @@ export async function loadEligibilitySnapshot(
   for (const expiry of await listSkillExpiries(context, ids)) {
     membersById.get(expiry.memberId)?.skillExpiries.push(expiry);
   }
-  const firstDate = toCalendarDate(period.start, department.timeZone);
-  for (const { memberId, startsOn, endsOn } of await selectApprovedLeaves(db, ids, firstDate)) {
-    membersById.get(memberId)?.leaves.push(resolveDateRange(startsOn, endsOn, department.timeZone));
+  for (const leave of await listLeaveRanges(context, ids, period)) {
+    membersById.get(leave.memberId)?.leaves.push(leave);
   }
   for (const assignment of await selectScheduledAssignments(db, ids, wholeWeeks)) {
     membersById.get(assignment.memberId)?.assignments.push(assignment);

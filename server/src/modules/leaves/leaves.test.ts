@@ -102,6 +102,15 @@ describe('an approved leave', () => {
     expect(await listExclusionReasons({ start, end: '2027-01-14T06:00' })).toEqual(expected);
   });
 
+  test('is unavailable time in the team grid', async () => {
+    await addApprovedLeave();
+    const path = `/availability/grid?stationId=${scenario.stationId}&from=2027-01-13&to=2027-01-16`;
+    const row = (await listItems(officer, path)).find(other => other.member.id === member.id);
+    expect(row.unavailable).toEqual([
+      { start: '2027-01-13T00:00:00-05:00', end: '2027-01-14T00:00:00-05:00' },
+    ]);
+  });
+
   test('offers each affected shift, even with the approval setting', async () => {
     await expectSuccess(
       scenario.admin.patch('/departments/current', { replacementApprovalRequired: true }),

@@ -6,6 +6,7 @@ import {
   type Updateable,
 } from 'kysely';
 import type { Actor } from '../../context.ts';
+import { isAnyOf } from '../../db/expressions.ts';
 import { isInMemberScope } from '../../db/memberScope.ts';
 import { selectPage, type Page } from '../../db/pagination.ts';
 import type { DB, Leaves } from '../../db/schema.generated.ts';
@@ -64,4 +65,19 @@ export async function updateLeaveRow(
   row: Updateable<Leaves>,
 ): Promise<void> {
   await db.updateTable('leaves').set(row).where('id', '=', id).execute();
+}
+
+/** The approved leaves of `memberIds` that end on `from` or later. */
+export function selectApprovedLeaves(
+  db: Kysely<DB>,
+  memberIds: string[],
+  from: CalendarDate,
+): Promise<{ memberId: string; startsOn: CalendarDate; endsOn: CalendarDate }[]> {
+  return db
+    .selectFrom('leaves')
+    .select(['memberId', 'startsOn', 'endsOn'])
+    .where(isAnyOf('memberId', memberIds))
+    .where('status', '=', 'approved')
+    .where('endsOn', '>=', from)
+    .execute();
 }
