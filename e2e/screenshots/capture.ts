@@ -8,7 +8,7 @@ import { VARIANTS } from './variants.ts';
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
 const ROUTE_FILTER = new RegExp(process.env.ROUTE ?? '');
 /** Long enough for a screen's code to load. Its data never does. */
-const SKELETON_DELAY_MS = 500;
+const SKELETON_DELAY_MS = 1500;
 
 function listRoutes(role, { isEmpty }) {
   const routes = DEMO_ROUTES.filter(route => route.role === role && ROUTE_FILTER.test(route.name));
@@ -34,7 +34,8 @@ for (const [variantName, variant] of Object.entries(VARIANTS)) {
         await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variantName}/SignIn.png` });
         await signIn(page, server, email);
         await variant.afterSignIn?.({ page, openPath, paths });
-        await page.mouse.move(0, 0);
+        // Leaves no control hovered.
+        await page.mouse.move(variant.viewport.width - 1, 0);
 
         for (const [index, { name }] of routes.entries()) {
           if (variant.isLoading) {

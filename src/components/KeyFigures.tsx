@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLayoutSize } from '../hooks/useLayoutSize';
+import { useHasLargeText, useLayoutSize } from '../hooks/useLayoutSize';
 import { Card } from './common/Card';
 import { Text } from './common/Text';
 
@@ -11,6 +11,7 @@ interface KeyFiguresProps {
 /** Summary cards: two per row on phones, and a single row on wider screens. */
 export function KeyFigures({ figures }: KeyFiguresProps): ReactNode {
   const isCompact = useLayoutSize() === 'compact';
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.grid}>
       {figures.map(({ label, value, detail }) => (
@@ -18,7 +19,7 @@ export function KeyFigures({ figures }: KeyFiguresProps): ReactNode {
           key={label}
           role="group"
           aria-label={label}
-          style={[styles.card, isCompact && styles.compactCard]}
+          style={[styles.card, isCompact && styles.compactCard, hasLargeText && styles.largeCard]}
         >
           <Text variant="secondary">{label}</Text>
           <Text variant={isCompact ? 'figure' : 'title'}>{value}</Text>
@@ -33,4 +34,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   card: { flexGrow: 1, flexBasis: 0, gap: 0 },
   compactCard: { flexBasis: '40%', padding: 14 },
+  largeCard: { flexBasis: 260 },
 });

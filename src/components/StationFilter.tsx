@@ -6,8 +6,9 @@ import { useStationFilter } from '../hooks/useStationFilter';
 import { Chip } from './common/Chip';
 import { SelectSheet } from './common/SelectSheet';
 
-/** The share of the window's width that leaves room for the screen's title. */
-const MAX_WIDTH_RATIO = 0.35;
+/** These leave room for the screen's title beside the chip. */
+const MAX_WIDTH_RATIO = 0.335;
+const MAX_WIDTH = 180;
 
 /** Edits the shared station filter. Hidden in a department with one station. */
 export function StationFilter(): ReactNode {
@@ -23,7 +24,7 @@ export function StationFilter(): ReactNode {
     <>
       <Chip
         label={selected?.label ?? t('common.stations')}
-        maxWidth={width * MAX_WIDTH_RATIO * fontScale}
+        maxWidth={Math.min(width * MAX_WIDTH_RATIO, MAX_WIDTH) * fontScale}
         trailingIcon="chevron-down"
         onPress={() => setIsOpen(true)}
       />

@@ -14,6 +14,7 @@ const FILLED_ICONS: Partial<Record<IconName, IconName>> = {
   'calendar-check-outline': 'calendar-check',
   'calendar-month-outline': 'calendar-month',
   'chart-box-outline': 'chart-box',
+  'clock-check-outline': 'clock-check',
   'cog-outline': 'cog',
   'home-variant-outline': 'home-variant',
   'office-building-cog-outline': 'office-building-cog',

@@ -22,7 +22,7 @@ export function NavigationRail({ items }: { items: NavigationItem[] }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  rail: { width: 108 },
+  rail: { width: 112 },
   content: { padding: 4 },
   logo: { alignItems: 'center', paddingVertical: 16 },
 });

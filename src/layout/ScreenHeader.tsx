@@ -7,6 +7,9 @@ import { Text } from '../components/common/Text';
 import { useHasLargeText } from '../hooks/useLayoutSize';
 import { ScreenFrameContext } from './screenFrameContext';
 
+/** The header does not scroll, so it must leave room for the content. */
+const MAX_FONT_SCALE = 1.5;
+
 export interface ScreenHeaderProps {
   title: string;
   /** Grey text above the title. */
@@ -36,12 +39,24 @@ export function ScreenHeader({
           <IconButton icon={backIcon} label={t('common.back')} onPress={navigation.goBack} />
         </View>
       )}
-      <View style={[styles.titles, hasLargeText && styles.wideTitles]}>
-        {overline ? <Text variant="secondary">{overline}</Text> : null}
-        <Text role="heading" variant={isTopLevel ? 'title' : 'heading'} maxFontSizeMultiplier={1.5}>
+      <View style={[styles.titles, hasLargeText && { minWidth: isTopLevel ? '70%' : '50%' }]}>
+        {overline ? (
+          <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {overline}
+          </Text>
+        ) : null}
+        <Text
+          role="heading"
+          variant={isTopLevel ? 'title' : 'heading'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {title}
         </Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       {headerActions}
     </View>
@@ -52,6 +67,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 64, paddingVertical: 8 },
   back: { marginLeft: -12 },
   titles: { flex: 1, paddingVertical: 4 },
-  wrappingHeader: { flexWrap: 'wrap' },
-  wideTitles: { minWidth: '65%' },
+  wrappingHeader: { flexWrap: 'wrap', justifyContent: 'flex-end' },
 });

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    minHeight: 42,
+    minHeight: 40,
     paddingHorizontal: 14,
     borderRadius: RADIUS.capsule,
   },

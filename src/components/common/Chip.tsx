@@ -37,6 +37,7 @@ export function Chip({
       onPress={onPress}
       style={[
         styles.chip,
+        trailingIcon && styles.withTrailingIcon,
         maxWidth !== undefined && { maxWidth },
         isSelected
           ? { backgroundColor: colors.onSurface, borderColor: colors.onSurface }
@@ -95,6 +96,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.capsule,
   },
+  withTrailingIcon: { paddingRight: 8 },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 });

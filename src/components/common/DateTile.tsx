@@ -8,8 +8,10 @@ import { Text } from './Text';
 export function DateTile({ date }: { date: string }): ReactNode {
   return (
     <View style={styles.tile}>
-      <Text variant="caption">{formatShortWeekday(date)}</Text>
-      <Text variant="figure" style={styles.day}>
+      <Text variant="caption" maxFontSizeMultiplier={1.5}>
+        {formatShortWeekday(date)}
+      </Text>
+      <Text variant="figure" maxFontSizeMultiplier={1.5} style={styles.day}>
         {parseWallClock(date).date()}
       </Text>
     </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET } from '../../constants/dimensions';
+import { useHasLargeText } from '../../hooks/useLayoutSize';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -26,11 +27,12 @@ export function ListRow({
   hidesChevron,
   onPress,
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
       {leading}
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={[styles.text, hasLargeText && styles.largeText]}>
           <Text variant="bodyStrong">{title}</Text>
           {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         </View>
@@ -67,6 +69,7 @@ const styles = StyleSheet.create({
   // A status that would leave the text too little room moves under it.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 116 },
+  largeText: { flexBasis: 220 },
   trailing: { maxWidth: '100%' },
   control: { flexDirection: 'row', alignItems: 'center', paddingRight: 10 },
 });

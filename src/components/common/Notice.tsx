@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TONE_COLORS, type Tone } from '../../constants/colors';
 import { RADIUS } from '../../constants/dimensions';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useHasLargeText } from '../../hooks/useLayoutSize';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -32,15 +33,20 @@ export function Notice({
   action,
 }: NoticeProps): ReactNode {
   const { colors } = useAppTheme();
+  const hasLargeText = useHasLargeText();
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.notice, { backgroundColor: colors[background] }]}
+      style={[
+        styles.notice,
+        hasLargeText && styles.wrappingNotice,
+        { backgroundColor: colors[background] },
+      ]}
     >
       <Icon name={icon} color={foreground} />
-      <View style={styles.text}>
+      <View style={[styles.text, hasLargeText && styles.largeText]}>
         <Text variant="secondaryMedium" color={foreground}>
           {message}
         </Text>
@@ -51,7 +57,11 @@ export function Notice({
         ) : null}
       </View>
       {action && (
-        <Touchable hitSlop={12} style={styles.action} onPress={action.onPress}>
+        <Touchable
+          hitSlop={12}
+          style={[styles.action, hasLargeText && styles.largeAction]}
+          onPress={action.onPress}
+        >
           <Text variant="secondaryStrong" color={foreground} style={styles.actionLabel}>
             {action.label}
           </Text>
@@ -70,6 +80,9 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   text: { flex: 1 },
+  wrappingNotice: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  largeText: { minWidth: '75%' },
+  largeAction: { maxWidth: '100%' },
   action: { maxWidth: '40%', padding: 4, borderRadius: 6 },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -31,7 +31,7 @@ export function StatusBadge({
 }
 
 const styles = StyleSheet.create({
-  container: { flexDirection: 'row' },
+  container: { flexDirection: 'row', maxWidth: '100%' },
   badge: {
     flexShrink: 1,
     flexDirection: 'row',

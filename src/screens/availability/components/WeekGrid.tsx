@@ -29,6 +29,7 @@ export function WeekGrid({ blocks, cells, renderCell }: WeekGridProps): ReactNod
           <Text
             key={key}
             variant={blocks.length > 2 ? 'caption' : 'secondary'}
+            maxFontSizeMultiplier={1.3}
             style={styles.heading}
           >
             {label}

@@ -24,7 +24,9 @@ export function MemberCard({ member }: { member: Member }): ReactNode {
       <View style={styles.identity}>
         <ProfilePhoto member={member} />
         <View style={styles.names}>
-          <Text variant="figure">{member.displayName}</Text>
+          <Text variant="figure" maxFontSizeMultiplier={1.4}>
+            {member.displayName}
+          </Text>
           <Text variant="secondary">
             {joinDetails(member.rank, t(`members.employments.${member.employment}`))}
           </Text>

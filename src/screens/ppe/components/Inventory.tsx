@@ -40,7 +40,7 @@ export function Inventory(): ReactNode {
       icon="account-hard-hat-outline"
       title={t(`ppe.empty.${emptyKey}.title`)}
       message={t(`ppe.empty.${emptyKey}.message`)}
-      action={isFirstUse ? { label: t('ppe.addFirst'), icon: 'plus', onPress: addItem } : undefined}
+      action={isFirstUse ? { label: t('ppe.addFirst'), onPress: addItem } : undefined}
       secondaryAction={isFirstUse ? importAction : undefined}
     />
   );
