@@ -105,6 +105,7 @@ export function createRequestOverrides(ids) {
     'POST /timesheets/reopen': { body: { date: '2026-12-05' } },
     'POST /members/{id}/anonymize': { params: { id: ids.inactiveMember } },
     'POST /imports': { body: { entityType: 'asset', file: new File([ASSET_FILE], 'biens.csv') } },
+    'PATCH /imports/{id}': { body: { mapping: [{ key: 'name', columnIndexes: [0] }] } },
     'POST /imports/{id}/invitations': { params: { id: ids.adminImport } },
     'GET /tables/{entityType}/template': { params: { entityType: 'asset' } },
     'GET /tables/{entityType}': {
