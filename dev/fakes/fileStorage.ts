@@ -38,6 +38,7 @@ export function createFakeFileStorage(): FakeFileStorage {
         if (`${stored}/`.startsWith(`${path}/`)) contentsByPath.delete(stored);
       }
     },
+    deleteSharedCopy: () => Promise.resolve(),
     createUploadBody: async path => {
       const body = new FormData();
       body.append('file', readFile(path));

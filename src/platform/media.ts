@@ -22,6 +22,8 @@ export interface FileStorage {
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file, or a directory and its contents. */
   deletePath(path: string): Promise<void>;
+  /** Deletes the copy that `saveFile` or `shareFile` left for another app. */
+  deleteSharedCopy(): Promise<void>;
   /** A multipart body whose `file` part is the stored file. */
   createUploadBody(path: string, contentType: string): Promise<FormData>;
   /** An adapter that stores the body of a successful response at `path`. */

@@ -49,6 +49,7 @@ export async function releaseQueuedFile({ key, contentType }: QueuedFile): Promi
 }
 
 /** Called at sign-out and when a membership ends. Files that are still queued stay. */
-export function deleteDownloadedFiles(): Promise<void> {
-  return getPlatform().fileStorage.deletePath(DOWNLOADS_DIRECTORY);
+export async function deleteDownloadedFiles(): Promise<void> {
+  const { fileStorage } = getPlatform();
+  await Promise.all([fileStorage.deletePath(DOWNLOADS_DIRECTORY), fileStorage.deleteSharedCopy()]);
 }

@@ -54,6 +54,8 @@ export const fileStorage: FileStorage = {
       storedPaths.filter(stored => `${stored}/`.startsWith(`${path}/`)).map(deleteBlob),
     );
   },
+  // A download goes straight to the user's own directory.
+  deleteSharedCopy: () => Promise.resolve(),
   createUploadBody: async path => {
     const body = new FormData();
     body.append('file', await readBlob(path));

@@ -3,17 +3,14 @@ import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import type { LocalFile } from '../../media';
 import { ignoreCancellation } from './filePicker';
-import { convertUriToPath } from './fileStorage';
+import { convertUriToPath, fileStorage, SHARED_DIRECTORY } from './fileStorage';
 
 const { fs } = BlobUtil;
-
-/** Under the cache directory, the only private one that react-native-share exposes on Android. */
-const SHARED_DIRECTORY = `${fs.dirs.CacheDir}/shared`;
 
 /** Copies `file` under its display name, which the receiving app shows, and returns the URI. */
 async function createNamedCopy({ uri, name }: LocalFile): Promise<string> {
   const fileName = name.replace(/[/\\:*?"<>|%#]/g, '-');
-  if (await fs.exists(SHARED_DIRECTORY)) await fs.unlink(SHARED_DIRECTORY);
+  await fileStorage.deleteSharedCopy();
   await fs.mkdir(SHARED_DIRECTORY);
   await fs.cp(convertUriToPath(uri), `${SHARED_DIRECTORY}/${fileName}`);
   return `file://${SHARED_DIRECTORY}/${encodeURIComponent(fileName)}`;

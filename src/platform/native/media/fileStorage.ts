@@ -7,7 +7,21 @@ import type { FileStorage } from '../../media';
 const { fs } = BlobUtil;
 const ROOT_DIRECTORY = `${fs.dirs.DocumentDir}/files`;
 
-export function resolveFilePath(path: string): string {
+/** Under the cache directory, the only private one that react-native-share exposes on Android. */
+export const SHARED_DIRECTORY = `${fs.dirs.CacheDir}/shared`;
+
+/** Pickers write their copies to the app's cache directory or, on iOS, to its tmp directory. */
+function isTemporaryCopy(filePath: string): boolean {
+  return (
+    filePath.includes(fs.dirs.CacheDir) || (Platform.OS === 'ios' && filePath.includes('/tmp/'))
+  );
+}
+
+async function deleteIfPresent(filePath: string): Promise<void> {
+  if (await fs.exists(filePath)) await fs.unlink(filePath);
+}
+
+function resolveFilePath(path: string): string {
   return `${ROOT_DIRECTORY}/${path}`;
 }
 
@@ -64,7 +78,9 @@ async function downloadFile(
 
 export const fileStorage: FileStorage = {
   importFile: async (uri, path) => {
-    await fs.cp(convertUriToPath(uri), await prepareFilePath(path));
+    const sourcePath = convertUriToPath(uri);
+    await fs.cp(sourcePath, await prepareFilePath(path));
+    if (isTemporaryCopy(sourcePath)) await fs.unlink(sourcePath);
   },
   findFile: async path => {
     const filePath = resolveFilePath(path);
@@ -75,10 +91,8 @@ export const fileStorage: FileStorage = {
     await fileStorage.deletePath(destinationPath);
     await fs.mv(resolveFilePath(sourcePath), await prepareFilePath(destinationPath));
   },
-  deletePath: async path => {
-    const filePath = resolveFilePath(path);
-    if (await fs.exists(filePath)) await fs.unlink(filePath);
-  },
+  deletePath: path => deleteIfPresent(resolveFilePath(path)),
+  deleteSharedCopy: () => deleteIfPresent(SHARED_DIRECTORY),
   createUploadBody: async (path, type) => {
     const body = new FormData();
     body.append('file', { uri: `file://${resolveFilePath(path)}`, name: 'file', type });

@@ -57,9 +57,18 @@ describe('storage', () => {
     });
   });
 
+  test.each([
+    ['/cache/photo.jpg', false],
+    ['/storage/Pictures/photo.jpg', true],
+  ])('after an import, %s still exists: %s', async (sourcePath, expected) => {
+    BlobUtil.contentsByPath.set(sourcePath, 'content');
+    await fileStorage.importFile(`file://${sourcePath}`, 'uploads/1.jpg');
+    expect(await BlobUtil.fs.exists(sourcePath)).toBe(expected);
+  });
+
   test('a move replaces an existing file', async () => {
     await fileStorage.importFile(FILE.uri, 'uploads/1.pdf');
-    await fileStorage.importFile(FILE.uri, 'uploads/2.pdf');
+    BlobUtil.contentsByPath.set('/documents/files/uploads/2.pdf', 'previous');
     await fileStorage.moveFile('uploads/1.pdf', 'uploads/2.pdf');
     expect(await fileStorage.findFile('uploads/1.pdf')).toBeUndefined();
   });
@@ -106,6 +115,12 @@ describe('saving and sharing', () => {
     expect(Share.open).toHaveBeenCalledWith(
       expect.objectContaining({ url: 'file:///cache/shared/Heures%201-2.pdf' }),
     );
+  });
+
+  test('the shared copy can be deleted', async () => {
+    await shareFile(FILE);
+    await fileStorage.deleteSharedCopy();
+    expect(await BlobUtil.fs.exists('/cache/shared')).toBe(false);
   });
 
   test('a completed save resolves to true', async () => {
