@@ -11,7 +11,7 @@ async function switchToEnglish({ page, openPath }) {
   await page.getByRole('radio', { name: 'English' }).click();
 }
 
-async function disconnect({ page, openPath, paths }) {
+async function disableNetwork({ page, openPath, paths }) {
   for (const path of paths) await openPath(path);
   await page.context().setOffline(true);
 }
@@ -35,7 +35,7 @@ export const VARIANTS = {
         route.fulfill({ status: 500, json: { code: 'internal_error' } }),
       ),
   },
-  offline: { viewport: PHONE, afterSignIn: disconnect },
+  offline: { viewport: PHONE, afterSignIn: disableNetwork },
   empty: { viewport: PHONE, isEmpty: true },
   english: { viewport: PHONE, afterSignIn: switchToEnglish },
 };

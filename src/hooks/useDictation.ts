@@ -74,7 +74,7 @@ export function useDictation({
   }, [onPhrase]);
   useEffect(() => session?.stop, [session]);
 
-  async function listen(): Promise<void> {
+  async function recognizePhrases(): Promise<void> {
     const newSession = startDictationSession({
       locale,
       isContinuous,
@@ -96,7 +96,7 @@ export function useDictation({
     isAvailable: isEnabled && (status === 'available' || status === 'downloadable'),
     isListening: session !== undefined,
     partialText,
-    start: () => void (status === 'downloadable' ? downloadLanguage(locale) : listen()),
+    start: () => void (status === 'downloadable' ? downloadLanguage(locale) : recognizePhrases()),
     stop: () => session?.stop(),
   };
 }

@@ -3,7 +3,6 @@ import type { Page, QueryParameters, Schemas } from './apiTypes';
 import { fetchAllPages } from './pagination';
 
 export type Asset = Schemas['Asset'];
-export type AssetCategory = NonNullable<Asset['category']>;
 export type NewAsset = Schemas['NewAsset'];
 export type AssetUpdate = Schemas['AssetChanges'] & { id: string };
 export type AssetEvent = Schemas['AssetEvent'];

@@ -21,7 +21,7 @@ function getZone(timeZone: string): moment.MomentZone {
 }
 
 /** Minutes ahead of UTC: negative everywhere in Canada. */
-export function getOffsetMinutes(instant: Date, timeZone: string): number {
+function getOffsetMinutes(instant: Date, timeZone: string): number {
   return -getZone(timeZone).utcOffset(instant.getTime());
 }
 

@@ -18,7 +18,7 @@ const MINUTE_MS = 60_000;
 
 afterEach(() => jest.restoreAllMocks());
 
-function enqueue(...ids) {
+function enqueueWrites(...ids) {
   const enqueueOne = id =>
     enqueueWrite('put', '/availability/{id}', {
       id,
@@ -60,7 +60,7 @@ async function openSyncScreen({ isOnline = true } = {}) {
 
 test('writes queued offline are sent in order when the connection returns', async () => {
   const device = await openSyncScreen({ isOnline: false });
-  await enqueue('first', 'second', 'third');
+  await enqueueWrites('first', 'second', 'third');
   await setIsOnline(device, true);
 
   expect(device.listSentIds()).toEqual(['first', 'second', 'third']);
@@ -70,7 +70,7 @@ test('writes queued offline are sent in order when the connection returns', asyn
 test('a write is dated when it was made, not when it is sent', async () => {
   const device = await openSyncScreen({ isOnline: false });
   jest.setSystemTime(Date.parse('2027-01-12T15:00:00Z'));
-  await enqueue('night');
+  await enqueueWrites('night');
   await advanceTime(MINUTE_MS);
   await setIsOnline(device, true);
 
@@ -79,9 +79,9 @@ test('a write is dated when it was made, not when it is sent', async () => {
 
 test('writes keep their order when the clock is set back', async () => {
   const device = await openSyncScreen({ isOnline: false });
-  await enqueue('first');
+  await enqueueWrites('first');
   jest.setSystemTime(Date.now() - 60 * MINUTE_MS);
-  await enqueue('second');
+  await enqueueWrites('second');
   await setIsOnline(device, true);
 
   expect(device.listSentIds()).toEqual(['first', 'second']);
@@ -90,7 +90,7 @@ test('writes keep their order when the clock is set back', async () => {
 test('a write whose response is lost is sent again unchanged', async () => {
   const { handleWrites, listWrites } = await openSyncScreen();
   handleWrites(jest.fn(() => APPLIED).mockRejectedValueOnce(new AxiosError('Network Error')));
-  await enqueue('night');
+  await enqueueWrites('night');
   await advanceTime(MINUTE_MS);
 
   const [firstAttempt] = listWrites();
@@ -101,7 +101,7 @@ test('a write whose response is lost is sent again unchanged', async () => {
 test('a write is still retried after half an hour of server errors', async () => {
   const { handleWrites } = await openSyncScreen();
   handleWrites(() => Promise.reject(createRefusal(500, 'internal_error')));
-  await enqueue('night');
+  await enqueueWrites('night');
   await advanceTime(30 * MINUTE_MS);
   const applyWrite = jest.fn(() => APPLIED);
   handleWrites(applyWrite);
@@ -116,7 +116,7 @@ test.each([
 ])('%s skips the retry delay', async (_trigger, triggerRetry) => {
   const device = await openSyncScreen();
   device.handleWrites(() => Promise.reject(createRefusal(500, 'internal_error')));
-  await enqueue('night');
+  await enqueueWrites('night');
   await advanceTime();
   await triggerRetry(device);
   await advanceTime();
@@ -127,7 +127,7 @@ test.each([
 test('a write in flight when the app closes is sent after the restart', async () => {
   const { handleWrites, restartApp, listSentIds } = await openSyncScreen();
   handleWrites(jest.fn(() => APPLIED).mockReturnValueOnce(new Promise(() => {})));
-  await enqueue('night');
+  await enqueueWrites('night');
   await advanceTime();
   await restartApp();
 
@@ -138,7 +138,7 @@ test('a write in flight when the app closes is sent after the restart', async ()
 test('two senders send each write once', async () => {
   const { listSentIds } = await openSyncScreen();
   const stopSecondSender = startQueueSender(getOwnerKey(), () => {});
-  await enqueue('first', 'second');
+  await enqueueWrites('first', 'second');
   await advanceTime(MINUTE_MS);
   stopSecondSender();
 
@@ -150,7 +150,7 @@ test('a stalled upload does not delay records', async () => {
   jest.spyOn(fileLane, 'uploadQueuedFile').mockReturnValue(new Promise(() => {}));
   const file = { key: 'photo-1', name: 'photo.jpg', contentType: 'image/jpeg' };
   await act(() => enqueueFiles([file], { title: 'Photo', details: [] }));
-  await enqueue('night');
+  await enqueueWrites('night');
   await advanceTime();
 
   expect(listSentIds()).toEqual(['night']);
@@ -160,7 +160,7 @@ test('a stalled upload does not delay records', async () => {
 test('a toast tells the user that a later edit was kept', async () => {
   const { handleWrites } = await openSyncScreen();
   handleWrites(() => ({ ...APPLIED, applied: false }));
-  await enqueue('night');
+  await enqueueWrites('night');
 
   expect(await screen.findByText(/une modification plus récente/)).toBeOnTheScreen();
 });
@@ -170,7 +170,7 @@ describe('when the storage is full', () => {
     const { platform } = await openSyncScreen({ isOnline: false });
     await platform.keyValueStorage.setItem('cache|large', 'x'.repeat(50_000));
     platform.setStorageCapacity(50_000);
-    await enqueue('night');
+    await enqueueWrites('night');
 
     expect(await readQueue(getOwnerKey())).toHaveLength(1);
   });
@@ -179,7 +179,9 @@ describe('when the storage is full', () => {
     const { platform } = await openSyncScreen();
     platform.setStorageCapacity(0);
 
-    await expect(async () => enqueue('night')).rejects.toMatchObject({ code: 'storage_full' });
+    await expect(async () => enqueueWrites('night')).rejects.toMatchObject({
+      code: 'storage_full',
+    });
   });
 });
 
@@ -189,7 +191,7 @@ describe('a refused write', () => {
     device.handleWrites(
       jest.fn(() => APPLIED).mockRejectedValueOnce(createRefusal(403, 'not_permitted')),
     );
-    await enqueue('refused', 'accepted');
+    await enqueueWrites('refused', 'accepted');
     await advanceTime(MINUTE_MS);
     return device;
   }
@@ -229,7 +231,7 @@ describe('a refused write', () => {
 describe('when the session ends', () => {
   test('signing out warns about pending writes', async () => {
     const { user, restartApp } = await openSyncScreen({ isOnline: false });
-    await enqueue('first', 'second');
+    await enqueueWrites('first', 'second');
     await restartApp('/settings');
     await user.press(await screen.findByRole('button', { name: 'Déconnexion' }));
 
@@ -241,7 +243,7 @@ describe('when the session ends', () => {
     const refuseSession = () => Promise.reject(createRefusal(401, 'unauthenticated'));
     api.handle('post', '/auth/refresh', refuseSession);
     handleWrites(refuseSession);
-    await enqueue('night');
+    await enqueueWrites('night');
     await screen.findByRole('button', { name: 'Recevoir un code' });
     const applyWrite = jest.fn(() => APPLIED);
     handleWrites(applyWrite);
@@ -253,7 +255,7 @@ describe('when the session ends', () => {
   test('another account neither sends nor deletes the pending writes', async () => {
     const device = await openSyncScreen({ isOnline: false });
     const owner = getOwnerKey();
-    await enqueue('night');
+    await enqueueWrites('night');
     await act(signOut);
     await setIsOnline(device, true);
     await device.signInAs({ ...device.account, id: 'account-2' });

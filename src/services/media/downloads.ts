@@ -22,10 +22,6 @@ export function findDownloadedFile(path: string): Promise<StoredFile | undefined
   return getPlatform().fileStorage.findFile(resolveDownloadPath(path));
 }
 
-export async function getDownloadedFileUri(path: string): Promise<string | undefined> {
-  return (await findDownloadedFile(path))?.uri;
-}
-
 export async function downloadFile({ path, ...config }: Download): Promise<StoredFile> {
   const { fileStorage } = getPlatform();
   const storagePath = resolveDownloadPath(path);

@@ -1,7 +1,6 @@
 import type { StoredFile } from '../../platform/media';
 import { hasErrorCode } from '../apiError';
 import { queryClient } from '../queryClient';
-import { downloadFileOnce, type Download } from './downloads';
 import { getMediaFormat } from './filePaths';
 import { createMetadataQuery, loadMediaFile } from './mediaFiles';
 
@@ -18,18 +17,28 @@ export interface DownloadProgress {
 
 type ProgressListener = (progress: DownloadProgress) => void;
 
-async function downloadAll<Item>(
-  items: Item[],
-  downloadItem: (item: Item) => Promise<StoredFile>,
+async function downloadMedia(key: string): Promise<StoredFile> {
+  const { contentType } = await queryClient.ensureQueryData(createMetadataQuery(key));
+  return loadMediaFile(key, getMediaFormat(contentType));
+}
+
+/** Downloads the missing files. It never rejects: call it again to retry those that failed. */
+export async function downloadMediaForOffline(
+  keys: string[],
   onProgress?: ProgressListener,
 ): Promise<DownloadProgress> {
-  const progress = { fileCount: items.length, completedCount: 0, failedCount: 0, byteCount: 0 };
-  const remainingItems = [...items];
+  const remainingKeys = [...new Set(keys)];
+  const progress = {
+    fileCount: remainingKeys.length,
+    completedCount: 0,
+    failedCount: 0,
+    byteCount: 0,
+  };
 
   async function runWorker(): Promise<void> {
-    for (let item = remainingItems.shift(); item !== undefined; item = remainingItems.shift()) {
+    for (let key = remainingKeys.shift(); key !== undefined; key = remainingKeys.shift()) {
       try {
-        const { byteCount } = await downloadItem(item);
+        const { byteCount } = await downloadMedia(key);
         progress.byteCount += byteCount;
         progress.completedCount += 1;
       } catch (error) {
@@ -37,7 +46,7 @@ async function downloadAll<Item>(
         const affectsOneFile = ['not_found', 'not_permitted'].some(code =>
           hasErrorCode(error, code),
         );
-        progress.failedCount += 1 + (affectsOneFile ? 0 : remainingItems.splice(0).length);
+        progress.failedCount += 1 + (affectsOneFile ? 0 : remainingKeys.splice(0).length);
       }
       onProgress?.({ ...progress });
     }
@@ -46,25 +55,4 @@ async function downloadAll<Item>(
   onProgress?.({ ...progress });
   await Promise.all(Array.from({ length: CONCURRENT_DOWNLOAD_COUNT }, runWorker));
   return progress;
-}
-
-async function downloadMedia(key: string): Promise<StoredFile> {
-  const { contentType } = await queryClient.ensureQueryData(createMetadataQuery(key));
-  return loadMediaFile(key, getMediaFormat(contentType));
-}
-
-/** Downloads the missing files. It never rejects: call it again to retry those that failed. */
-export function downloadFilesForOffline(
-  downloads: Download[],
-  onProgress?: ProgressListener,
-): Promise<DownloadProgress> {
-  return downloadAll(downloads, downloadFileOnce, onProgress);
-}
-
-/** Like `downloadFilesForOffline`, for the photos and PDFs of records. */
-export function downloadMediaForOffline(
-  keys: string[],
-  onProgress?: ProgressListener,
-): Promise<DownloadProgress> {
-  return downloadAll([...new Set(keys)], downloadMedia, onProgress);
 }

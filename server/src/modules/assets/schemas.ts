@@ -18,7 +18,7 @@ import {
   resolvedDeficiencyIdsSchema,
 } from './maintenanceSchemas.ts';
 
-export const assetKindSchema = z.enum(['vehicle', 'equipment']).meta({ id: 'AssetKind' });
+const assetKindSchema = z.enum(['vehicle', 'equipment']).meta({ id: 'AssetKind' });
 const statusSchema = z.enum(['in_service', 'out_of_service']).meta({ id: 'AssetStatus' });
 const categorySchema = z.enum([
   'pumper',

@@ -15,8 +15,8 @@ import {
 import { ALL_ROLES } from '../auth/permissions.ts';
 import { skillCodeSchema } from '../skills/schemas.ts';
 
-export const roleSchema = z.enum(ALL_ROLES).meta({ id: 'Role' });
-export const employmentSchema = z.enum(['full_time', 'part_time']).meta({ id: 'Employment' });
+const roleSchema = z.enum(ALL_ROLES).meta({ id: 'Role' });
+const employmentSchema = z.enum(['full_time', 'part_time']).meta({ id: 'Employment' });
 
 export const memberSchema = z
   .object({

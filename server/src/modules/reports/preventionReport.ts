@@ -1,6 +1,7 @@
 import type { MemberContext } from '../../context.ts';
 import { calculateRate, countBy, sumBy } from '../../tables/aggregates.ts';
 import type { Column } from '../../tables/table.ts';
+import { RISK_LEVEL_NAMES } from '../buildings/riskLevelNames.ts';
 import { formatWaterPointName } from '../waterPoints/messages.ts';
 import { selectPreventionSites, type PreventionSite } from './preventionQueries.ts';
 import { formatFraction, type ReportRequest, type Translate } from './request.ts';
@@ -10,13 +11,12 @@ const RISK_LEVELS = ['very_high', 'high', 'medium', 'low'] as const;
 
 function getCategoryLabels({
   language,
-  translate,
 }: ReportRequest): Record<PreventionSite['category'], string> {
   return {
-    very_high: translate('Risque très élevé', 'Very high risk'),
-    high: translate('Risque élevé', 'High risk'),
-    medium: translate('Risque moyen', 'Medium risk'),
-    low: translate('Risque faible', 'Low risk'),
+    very_high: RISK_LEVEL_NAMES.very_high[language],
+    high: RISK_LEVEL_NAMES.high[language],
+    medium: RISK_LEVEL_NAMES.medium[language],
+    low: RISK_LEVEL_NAMES.low[language],
     dry_hydrant: formatWaterPointName({ kind: 'dry_hydrant', number: '' }, language),
     hydrant: formatWaterPointName({ kind: 'hydrant', number: '' }, language),
     pond: formatWaterPointName({ kind: 'pond', number: '' }, language),

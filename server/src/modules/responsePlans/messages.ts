@@ -9,12 +9,6 @@ export const PLAN_MESSAGES = {
     waterPoints: 'Points d’eau utilisables les plus proches',
     waterPointColumns: ['Point d’eau', 'Emplacement', 'À vol d’oiseau', 'Débit', 'Volume'],
     unknownFlow: 'Inconnu',
-    riskLevels: {
-      low: 'Risque faible',
-      medium: 'Risque moyen',
-      high: 'Risque élevé',
-      very_high: 'Risque très élevé',
-    },
     sections: {
       hazards: 'Matières dangereuses',
       occupants: 'Occupants et personnes à aider',
@@ -36,12 +30,6 @@ export const PLAN_MESSAGES = {
     waterPoints: 'Nearest usable water points',
     waterPointColumns: ['Water point', 'Location', 'Straight line', 'Flow', 'Volume'],
     unknownFlow: 'Unknown',
-    riskLevels: {
-      low: 'Low risk',
-      medium: 'Medium risk',
-      high: 'High risk',
-      very_high: 'Very high risk',
-    },
     sections: {
       hazards: 'Hazardous materials',
       occupants: 'Occupants and people needing assistance',

@@ -6,6 +6,7 @@ import { buildFramedDocument } from '../../pdf/pageFrame.ts';
 import { renderPdf } from '../../pdf/renderPdf.ts';
 import { formatDate } from '../../time/formatting.ts';
 import { toCalendarDate } from '../../time/zonedTime.ts';
+import { RISK_LEVEL_NAMES } from '../buildings/riskLevelNames.ts';
 import { formatFullAddress } from '../buildings/service.ts';
 import { PLAN_MESSAGES } from './messages.ts';
 import { buildPlanContent } from './pdfContent.ts';
@@ -17,10 +18,10 @@ export async function createPlanPdf(
   language: Language,
 ): Promise<FileResponse> {
   const plan = await getResponsePlan(context, id);
-  const { documentName, riskLevels, updatedOn, reviewOn } = PLAN_MESSAGES[language];
+  const { documentName, updatedOn, reviewOn } = PLAN_MESSAGES[language];
   const updateDate = toCalendarDate(plan.updatedAt, context.department.timeZone);
   const summaryParts = [
-    riskLevels[plan.building.riskLevel],
+    RISK_LEVEL_NAMES[plan.building.riskLevel][language],
     `${updatedOn} ${formatDate(updateDate, language)}`,
   ];
   if (plan.reviewDate) summaryParts.push(`${reviewOn} ${formatDate(plan.reviewDate, language)}`);

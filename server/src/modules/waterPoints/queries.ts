@@ -30,13 +30,6 @@ export function selectWaterPointPage(
   return selectPage(filterWaterPoints(db, query), query);
 }
 
-export function selectWaterPoints(
-  db: Kysely<DB>,
-  filter: WaterPointFilter,
-): Promise<WaterPointRow[]> {
-  return filterWaterPoints(db, filter).execute();
-}
-
 /** Out-of-service points first, then restricted ones. Each row repeats the total. */
 export function selectUnusableWaterPoints(
   db: Kysely<DB>,

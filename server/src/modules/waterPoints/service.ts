@@ -11,10 +11,9 @@ import {
   lockWaterPointRow,
   selectWaterPoint,
   selectWaterPointPage,
-  selectWaterPoints,
   type WaterPointRow,
 } from './queries.ts';
-import type { WaterPoint, WaterPointFilter, WaterPointListQuery } from './schemas.ts';
+import type { WaterPoint, WaterPointListQuery } from './schemas.ts';
 
 export const INSPECTOR_ROLES: MemberRole[] = ['admin', 'officer', 'prevention'];
 
@@ -34,15 +33,6 @@ export async function listWaterPoints(
   const today = getToday(context);
   const page = await selectWaterPointPage(context.db, query);
   return { ...page, items: page.items.map(row => toWaterPoint(row, today)) };
-}
-
-/** Every water point that matches `filter`, ordered by number. */
-export async function findWaterPoints(
-  context: DepartmentContext,
-  filter: WaterPointFilter,
-): Promise<WaterPoint[]> {
-  const today = getToday(context);
-  return (await selectWaterPoints(context.db, filter)).map(row => toWaterPoint(row, today));
 }
 
 export async function getWaterPoint(context: DepartmentContext, id: string): Promise<WaterPoint> {
