@@ -1,6 +1,5 @@
-import { createInstance, type ParseKeys } from 'i18next';
+import { createInstance, type BackendModule, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { en } from './en';
 import { fr } from './fr';
 
 declare module 'i18next' {
@@ -12,15 +11,32 @@ declare module 'i18next' {
 export type Language = 'fr' | 'en';
 export type MessageKey = ParseKeys;
 
+/** Keeps English, the only language besides French, out of the browser's first load. */
+const englishBackend: BackendModule = {
+  type: 'backend',
+  init: () => undefined,
+  read: (_language, _namespace, onLoad) => {
+    import('./en').then(
+      ({ en }) => onLoad(null, en),
+      (error: Error) => onLoad(error, null),
+    );
+  },
+};
+
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
-  lng: 'fr',
-  resources: { fr: { translation: fr }, en: { translation: en } },
-  initAsync: false,
-  // React escapes rendered text.
-  interpolation: { escapeValue: false },
-});
+void i18n
+  .use(englishBackend)
+  .use(initReactI18next)
+  .init({
+    lng: 'fr',
+    fallbackLng: 'fr',
+    resources: { fr: { translation: fr } },
+    partialBundledLanguages: true,
+    initAsync: false,
+    // React escapes rendered text.
+    interpolation: { escapeValue: false },
+  });
 
 export function getLanguage(): Language {
   return i18n.language === 'en' ? 'en' : 'fr';

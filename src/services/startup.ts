@@ -10,8 +10,8 @@ import { startOfflineSupport } from './offline/startup';
 
 /** Restores the stored state. The app renders nothing until this resolves. */
 export async function startServices(): Promise<void> {
-  usePreferencesStore.subscribe(({ language }) => {
-    if (language !== i18n.language) void i18n.changeLanguage(language);
+  usePreferencesStore.subscribe(({ language }, previous) => {
+    if (language !== previous.language) void i18n.changeLanguage(language);
   });
   startCrashReporting();
   startNotifications();
@@ -22,6 +22,7 @@ export async function startServices(): Promise<void> {
     usePushStore.persist.rehydrate(),
     useSessionStore.persist.rehydrate(),
   ]);
+  await i18n.changeLanguage(usePreferencesStore.getState().language);
   await startOfflineSupport();
   useSessionStore.setState({ isRestored: true });
 }
