@@ -7,7 +7,7 @@ import type { ListTable } from '../../components/table/columns';
 import { PPE_TYPES } from '../../constants/ppe';
 import { useToday } from '../../hooks/useDepartmentTime';
 import { useAppNavigation } from '../../navigation/hooks';
-import type { PpeItem, PpeSet, PpeType } from '../../services/ppe';
+import type { PpeItem, PpeSet } from '../../services/ppe';
 import { formatDate } from '../../utils/dateFormat';
 import { PpeTypeTile } from './components/PpeTypeTile';
 import { getItemStatus } from './itemStatus';
