@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
 import { StationFilter } from '../../components/StationFilter';
 import { useLeaves } from '../../hooks/leaves';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useMembership } from '../../hooks/useMembership';
 import { useStationFilter } from '../../hooks/useStationFilter';
 import { Screen } from '../../layout/Screen';
@@ -21,6 +22,7 @@ type Tab = (typeof TABS)[number];
 
 export default function LeavesScreen(): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useLayoutSize() === 'compact';
   const navigation = useAppNavigation();
   const { member } = useMembership();
   const { stationId } = useStationFilter();
@@ -48,6 +50,7 @@ export default function LeavesScreen(): ReactNode {
           label={t('leaves.title')}
           options={buildOptions(TABS, value => t(`leaves.tabs.${value}`))}
           value={tab}
+          isFullWidth={isCompact}
           onChange={setTab}
         />
       }

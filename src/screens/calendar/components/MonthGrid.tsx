@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { Card } from '../../../components/common/Card';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useIsWideEnough } from '../../../hooks/useLayoutSize';
 import { useMembership } from '../../../hooks/useMembership';
 import type { CalendarDate } from '../../../utils/calendarDate';
 import type { CalendarDay, DayCellProps } from '../calendarDay';
@@ -40,7 +40,7 @@ function EmptyHeader(): ReactNode {
 
 export function MonthGrid({ monthStart, days, onSelect }: MonthGridProps): ReactNode {
   const { weekStartDay } = useMembership().department;
-  const isCompact = useLayoutSize() === 'compact';
+  const isCompact = !useIsWideEnough('twoColumns');
   const gridHeight = Math.min(useWindowDimensions().height - HEIGHT_AROUND_GRID, MAX_GRID_HEIGHT);
   const minHeight = Math.floor(gridHeight / (days.length / 7));
   const markings = Object.fromEntries(
