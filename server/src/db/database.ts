@@ -3,6 +3,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../config.ts';
+import { enablePreparedReads } from './preparedStatements.ts';
 import type { DB } from './schema.generated.ts';
 
 pg.types.setTypeParser(pg.types.builtins.DATE, text => text);
@@ -41,6 +42,6 @@ export async function connectDatabase(url: string, logger: Logger): Promise<Data
     );
   }
 
-  const dialect = new PostgresDialect({ pool });
+  const dialect = new PostgresDialect({ pool: enablePreparedReads(pool) });
   return { url, pool, db: new Kysely<DB>({ dialect, plugins: [new CamelCasePlugin()] }) };
 }

@@ -11,12 +11,16 @@ import type { FileResponse, Route } from './route.ts';
 
 const MAX_JSON_BODY_SIZE = '1mb';
 
-function serializeJson(body: unknown, timeZone: string): string {
-  return JSON.stringify(body, function (this: Record<string, unknown>, key, value: unknown) {
-    // `value` has already been through Date.toJSON; `this[key]` has not.
-    const original = this[key];
-    return original instanceof Date ? formatInstant(original, timeZone) : value;
-  });
+/** Replaces each Date in place, which is several times faster than a JSON.stringify replacer. */
+function formatInstants(value: unknown, timeZone: string): unknown {
+  if (typeof value !== 'object' || value === null) return value;
+  if (value instanceof Date) return formatInstant(value, timeZone);
+  if (Array.isArray(value)) return value.map(item => formatInstants(item, timeZone));
+  const record = value as Record<string, unknown>;
+  for (const key in record) {
+    if (typeof record[key] === 'object') record[key] = formatInstants(record[key], timeZone);
+  }
+  return record;
 }
 
 function isFileResponse(result: unknown): result is FileResponse {
@@ -67,7 +71,7 @@ function createRouteHandler(dependencies: Dependencies, route: Route): RequestHa
     response.status(route.status ?? 200).set('Cache-Control', 'no-store');
     if (isFileResponse(result)) await sendFile(dependencies, response, result);
     else if (result === undefined) response.end();
-    else response.type('json').send(serializeJson(route.response.parse(result), timeZone));
+    else response.json(formatInstants(route.response.parse(result), timeZone));
   };
 }
 

@@ -29,15 +29,16 @@ function countSlotsBySkill(slots: Slot[]): RequiredSkill[] {
   return [...counts].map(([skill, count]) => ({ skill, count }));
 }
 
-function toShiftSummary({ slots, ...shift }: StaffedShift, actor: Actor): ShiftSummary {
+function toShiftSummary(shift: StaffedShift, actor: Actor): ShiftSummary {
+  const { slots } = shift;
   const vacantSlots = slots.filter(slot => !slot.isFilled);
   return {
-    ...shift,
     requiredSkills: countSlotsBySkill(slots),
     missingSkills: countSlotsBySkill(vacantSlots),
     slotCount: slots.length,
     filledCount: slots.length - vacantSlots.length,
     isMine: shift.crew.some(({ memberId }) => memberId === actor.id),
+    ...shift,
   };
 }
 

@@ -15,10 +15,7 @@ export type StaffedShift = ShiftRecord &
   Pick<ShiftSummary, 'crew' | 'teamName' | 'block'> & { slots: Slot[] };
 
 /** A slot's active assignments never overlap, so it is filled when their durations add up. */
-function addStaffing(
-  { blockStart, blockEnd, ...shift }: ShiftRow,
-  rows: SlotStaffingRow[],
-): StaffedShift {
+function addStaffing(shift: ShiftRow, rows: SlotStaffingRow[]): StaffedShift {
   const shiftMs = shift.end.getTime() - shift.start.getTime();
   const assignedMsBySlot = new Map<string, number>();
   const slots = new Map<string, Slot>();
@@ -29,8 +26,9 @@ function addStaffing(
     slots.set(id, { id, skill, isFilled: totalMs === shiftMs });
     if (memberId && displayName) crew.set(memberId, { memberId, displayName });
   }
+  const { blockStart, blockEnd } = shift;
   const block = blockStart && blockEnd && { start: blockStart, end: blockEnd };
-  return { ...shift, block, slots: [...slots.values()], crew: [...crew.values()] };
+  return { block, slots: [...slots.values()], crew: [...crew.values()], ...shift };
 }
 
 export async function findStaffedShifts(
