@@ -8,6 +8,7 @@ export default defineConfig({
     env: { NODE_OPTIONS: '--import tsx' },
     // Each file has its own database, so files can share a worker's loaded modules.
     isolate: false,
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },
