@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,13 +13,21 @@ interface AppShellProps {
   children: ReactNode;
 }
 
+/** Memoized, since the navigator renders the shell on each change of a route's parameters. */
+const DestinationList = memo(function DestinationList({
+  activeRouteName,
+}: Pick<AppShellProps, 'activeRouteName'>): ReactNode {
+  const isExpanded = useLayoutSize() === 'expanded';
+  const items = useNavigationItems(activeRouteName);
+  return isExpanded ? <Sidebar items={items} /> : <NavigationRail items={items} />;
+});
+
 /** Adds the rail on tablets and the sidebar on desktops. ScreenFrame adds the phone's bottom bar. */
 export function AppShell({ activeRouteName, children }: AppShellProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const layoutSize = useLayoutSize();
-  const items = useNavigationItems(activeRouteName);
 
   return (
     <View style={styles.shell}>
@@ -33,7 +41,7 @@ export function AppShell({ activeRouteName, children }: AppShellProps): ReactNod
             { paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left },
           ]}
         >
-          {layoutSize === 'expanded' ? <Sidebar items={items} /> : <NavigationRail items={items} />}
+          <DestinationList activeRouteName={activeRouteName} />
         </View>
       )}
       <View style={styles.content}>{children}</View>

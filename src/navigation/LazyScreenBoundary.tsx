@@ -4,6 +4,7 @@ const loadedScreenNames = new Set<string>();
 
 interface LazyScreenBoundaryProps {
   screenName: string;
+  isEager?: boolean;
   /** False postpones the first load, as for the screen under a deep link. */
   isNeeded?: boolean;
   fallback?: ReactNode;
@@ -16,11 +17,12 @@ interface LazyScreenBoundaryProps {
  */
 export function LazyScreenBoundary({
   screenName,
+  isEager = false,
   isNeeded = true,
   fallback,
   children,
 }: LazyScreenBoundaryProps): ReactNode {
-  const isLoaded = loadedScreenNames.has(screenName);
+  const isLoaded = loadedScreenNames.has(screenName) || (isEager && isNeeded);
   const showsScreen = useDeferredValue(isLoaded || isNeeded, isLoaded);
 
   useEffect(() => {

@@ -1,11 +1,13 @@
-import { getLanguage } from '../i18n';
+import { getLanguage, type Language } from '../i18n';
 
+/** Defers each `Intl.NumberFormat` to its first use, since its constructor loads locale data. */
 function createNumberFormatter(options: Intl.NumberFormatOptions): (value: number) => string {
-  const formats = {
-    fr: new Intl.NumberFormat('fr-CA', options),
-    en: new Intl.NumberFormat('en-CA', options),
+  const formats: Partial<Record<Language, Intl.NumberFormat>> = {};
+  return value => {
+    const language = getLanguage();
+    formats[language] ??= new Intl.NumberFormat(`${language}-CA`, options);
+    return formats[language].format(value);
   };
-  return value => formats[getLanguage()].format(value);
 }
 
 /** `1 500,5` */

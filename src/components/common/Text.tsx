@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { TEXT_VARIANTS, type TextVariant } from '../../constants/typography';
 import { useAppTheme } from '../../hooks/useAppTheme';
@@ -17,7 +17,9 @@ export function Text({ variant = 'body', color, style, ...props }: TextProps): R
   return (
     <NativeText
       {...props}
-      style={[TEXT_VARIANTS[variant], { color: colors[color ?? defaultColor] }, style]}
+      style={[styles[variant], { color: colors[color ?? defaultColor] }, style]}
     />
   );
 }
+
+const styles = StyleSheet.create(TEXT_VARIANTS);

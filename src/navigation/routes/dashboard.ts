@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import DashboardScreen from '../../screens/dashboard/DashboardScreen';
 import type { RouteTable } from '../routeDefinition';
 
 export type DashboardRouteParams = { Home: undefined };
@@ -6,7 +6,8 @@ export type DashboardRouteParams = { Home: undefined };
 export const dashboardRoutes: RouteTable<DashboardRouteParams> = {
   Home: {
     path: '',
-    component: lazy(() => import('../../screens/dashboard/DashboardScreen')),
+    component: DashboardScreen,
+    isEager: true,
     destination: {
       labelKey: 'common.navigation.home',
       icon: 'home-variant-outline',

@@ -1,4 +1,5 @@
 import { lazy } from 'react';
+import CalendarScreen from '../../screens/calendar/CalendarScreen';
 import { OFFICER_ROLES } from '../../utils/permissions';
 import type { RouteTable } from '../routeDefinition';
 
@@ -24,7 +25,8 @@ export type ShiftRouteParams = {
 export const shiftRoutes: RouteTable<ShiftRouteParams> = {
   Calendar: {
     path: 'calendar',
-    component: lazy(() => import('../../screens/calendar/CalendarScreen')),
+    component: CalendarScreen,
+    isEager: true,
     destination: {
       labelKey: 'shifts.calendar.title',
       icon: 'calendar-month-outline',

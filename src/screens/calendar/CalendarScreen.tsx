@@ -14,6 +14,7 @@ import { CalendarContent } from './components/CalendarContent';
 import { CalendarToolbar, PeriodButtons, VacancyBadge } from './components/CalendarControls';
 import { DragArea } from './gestures/DragArea';
 import { SwipeArea } from './gestures/SwipeArea';
+import { StationLabelProvider } from './StationLabelProvider';
 import { useCalendarDays } from './useCalendarDays';
 import { useCalendarState } from './useCalendarState';
 
@@ -37,47 +38,49 @@ export default function CalendarScreen(): ReactNode {
   const onAdd = isOfficer ? (): void => setIsAdding(true) : undefined;
 
   return (
-    <DragArea view={view}>
-      <Screen
-        title={capitalizeFirstLetter(title)}
-        subtitle={filter && t(`shifts.calendar.filters.${filter}`)}
-        width="full"
-        addAction={
-          onAdd && {
-            label: t(layoutSize === 'medium' ? 'common.add' : 'shifts.add'),
-            onPress: onAdd,
-          }
-        }
-        toolbar={!hasSingleRowHeader && toolbar}
-        headerActions={
-          <>
-            <PeriodButtons calendar={calendar} />
-            {hasSingleRowHeader && toolbar}
-          </>
-        }
-      >
-        <SwipeArea onSwipe={calendar.changePeriod}>
-          <CalendarContent
-            {...calendarDays}
-            calendar={calendar}
-            dayHeader={
-              isCompact ? (
-                fillButton
-              ) : (
-                <VacancyBadge count={countVacancies(...calendarDays.periodShifts)} />
-              )
+    <StationLabelProvider>
+      <DragArea view={view}>
+        <Screen
+          title={capitalizeFirstLetter(title)}
+          subtitle={filter && t(`shifts.calendar.filters.${filter}`)}
+          width="full"
+          addAction={
+            onAdd && {
+              label: t(layoutSize === 'medium' ? 'common.add' : 'shifts.add'),
+              onPress: onAdd,
             }
-            onAdd={onAdd}
+          }
+          toolbar={!hasSingleRowHeader && toolbar}
+          headerActions={
+            <>
+              <PeriodButtons calendar={calendar} />
+              {hasSingleRowHeader && toolbar}
+            </>
+          }
+        >
+          <SwipeArea onSwipe={calendar.changePeriod}>
+            <CalendarContent
+              {...calendarDays}
+              calendar={calendar}
+              dayHeader={
+                isCompact ? (
+                  fillButton
+                ) : (
+                  <VacancyBadge count={countVacancies(...calendarDays.periodShifts)} />
+                )
+              }
+              onAdd={onAdd}
+            />
+          </SwipeArea>
+        </Screen>
+        {isAdding && (
+          <AddShiftSheet
+            initialDate={selectedDate}
+            onAdd={selectDate}
+            onClose={() => setIsAdding(false)}
           />
-        </SwipeArea>
-      </Screen>
-      {isAdding && (
-        <AddShiftSheet
-          initialDate={selectedDate}
-          onAdd={selectDate}
-          onClose={() => setIsAdding(false)}
-        />
-      )}
-    </DragArea>
+        )}
+      </DragArea>
+    </StationLabelProvider>
   );
 }
