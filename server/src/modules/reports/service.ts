@@ -1,4 +1,5 @@
 import type { MemberContext } from '../../context.ts';
+import { disablePlanReuse } from '../../db/preparedStatements.ts';
 import type { Language } from '../../db/schema.generated.ts';
 import { ApiError, assertPermitted } from '../../http/errors.ts';
 import { addMonths, type CalendarDate } from '../../time/calendarDate.ts';
@@ -79,6 +80,7 @@ export async function getReport(
     );
   }
 
+  await disablePlanReuse(context.db);
   const request = { ...query, from, to, translate: createTranslate(query.language) };
   const scopeName = await describeScope(context, kind, request);
   const report = { kind, from, to, scopeName, ...(await REPORT_BUILDERS[kind](context, request)) };
