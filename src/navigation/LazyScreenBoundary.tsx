@@ -4,7 +4,6 @@ const loadedScreenNames = new Set<string>();
 
 interface LazyScreenBoundaryProps {
   screenName: string;
-  isEager?: boolean;
   /** False postpones the first load, as for the screen under a deep link. */
   isNeeded?: boolean;
   fallback?: ReactNode;
@@ -17,12 +16,11 @@ interface LazyScreenBoundaryProps {
  */
 export function LazyScreenBoundary({
   screenName,
-  isEager = false,
   isNeeded = true,
   fallback,
   children,
 }: LazyScreenBoundaryProps): ReactNode {
-  const isLoaded = loadedScreenNames.has(screenName) || (isEager && isNeeded);
+  const isLoaded = loadedScreenNames.has(screenName);
   const showsScreen = useDeferredValue(isLoaded || isNeeded, isLoaded);
 
   useEffect(() => {

@@ -65,7 +65,6 @@ export function ScreenFrame({ routeName, definition, children }: ScreenFrameProp
       >
         <LazyScreenBoundary
           screenName={routeName}
-          isEager={definition.isEager}
           isNeeded={isFocused}
           fallback={
             <Screen title={title}>

@@ -24,8 +24,6 @@ export interface RouteDefinition {
   /** The URL and deep link. Parameters that it does not name go in the query string. */
   path: string;
   component: ComponentType;
-  /** True when `component` is imported statically, so that no skeleton precedes it. */
-  isEager?: boolean;
   /** Omitted when every role may open the screen. */
   roles?: readonly Role[];
   destination?: Destination;

@@ -1,4 +1,4 @@
-import DashboardScreen from '../../screens/dashboard/DashboardScreen';
+import { lazy } from 'react';
 import type { RouteTable } from '../routeDefinition';
 
 export type DashboardRouteParams = { Home: undefined };
@@ -6,8 +6,7 @@ export type DashboardRouteParams = { Home: undefined };
 export const dashboardRoutes: RouteTable<DashboardRouteParams> = {
   Home: {
     path: '',
-    component: DashboardScreen,
-    isEager: true,
+    component: lazy(() => import('../../screens/dashboard/DashboardScreen')),
     destination: {
       labelKey: 'common.navigation.home',
       icon: 'home-variant-outline',

@@ -1,5 +1,4 @@
 import { lazy } from 'react';
-import CalendarScreen from '../../screens/calendar/CalendarScreen';
 import { OFFICER_ROLES } from '../../utils/permissions';
 import type { RouteTable } from '../routeDefinition';
 
@@ -25,8 +24,7 @@ export type ShiftRouteParams = {
 export const shiftRoutes: RouteTable<ShiftRouteParams> = {
   Calendar: {
     path: 'calendar',
-    component: CalendarScreen,
-    isEager: true,
+    component: lazy(() => import('../../screens/calendar/CalendarScreen')),
     destination: {
       labelKey: 'shifts.calendar.title',
       icon: 'calendar-month-outline',
