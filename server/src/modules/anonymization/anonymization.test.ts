@@ -161,6 +161,53 @@ test("longer names that contain the member's name are kept", async () => {
   expect(notes).toBe(`Ancien membre 1, ${otherNames}`);
 });
 
+describe('with a colleague of the same name', () => {
+  const displayName = 'Luc Paquette';
+  let department, member, colleague, request, activity;
+
+  beforeAll(async () => {
+    department = await createReplacementScenario(server);
+    member = await department.addMember({ displayName });
+    colleague = await department.addMember({ displayName });
+    request = await department.createRequest();
+    activity = await addActivity(department, [member], { notes: `Appelé par ${displayName}` });
+    await expectSuccess(
+      colleague.post('/leaves', {
+        startsOn: '2027-02-01',
+        endsOn: '2027-02-02',
+        reason: displayName,
+      }),
+    );
+    await anonymizeMember(department, member);
+  });
+
+  async function getEvaluatedName({ id }) {
+    const { rows } = await server.dependencies.database.pool.query(
+      `SELECT jsonb_path_query(evaluation, '$.** ? (@.memberId == $id).displayName', $2) AS name
+      FROM replacement_events WHERE request_id = $1`,
+      [request.id, { id }],
+    );
+    return rows[0].name;
+  }
+
+  test("the colleague's own record keeps the name", async () => {
+    const { items } = await expectSuccess(colleague.get('/leaves'));
+    expect(items).toMatchObject([{ reason: displayName }]);
+  });
+
+  test('a ranking that lists both keeps the name of the colleague only', async () => {
+    expect([await getEvaluatedName(colleague), await getEvaluatedName(member)]).toEqual([
+      displayName,
+      '[nom retiré]',
+    ]);
+  });
+
+  test('a note that may mean either is not attributed to the former member', async () => {
+    const { notes } = await expectSuccess(department.admin.get(`/activities/${activity.id}`));
+    expect(notes).toBe('Appelé par [nom retiré]');
+  });
+});
+
 test('the same person keeps their name and access in another department', async () => {
   const department = await createTestDepartment(server);
   const member = await department.addMember();

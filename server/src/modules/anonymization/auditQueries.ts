@@ -49,10 +49,12 @@ export async function clearAuditFileNames(db: Kysely<DB>, mediaKeys: string[]): 
 
 export async function replaceAuditText(
   db: Kysely<DB>,
-  { pattern, searchPattern }: IdentityPatterns,
+  { pattern, searchPattern, exemptPattern }: IdentityPatterns,
   replacement: string,
 ): Promise<void> {
   await sql`
-    SELECT replace_audit_text(${FREE_TEXT_COLUMNS}, ${searchPattern}, ${pattern}, ${replacement})
+    SELECT replace_audit_text(
+      ${FREE_TEXT_COLUMNS}, ${searchPattern}, ${pattern}, ${replacement}, ${exemptPattern}
+    )
   `.execute(db);
 }

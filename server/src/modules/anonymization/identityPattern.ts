@@ -10,6 +10,8 @@ export interface IdentityPatterns {
   pattern: string;
   /** Has no word boundaries, so it is faster and also matches inside serialized JSON. */
   searchPattern: string;
+  /** A row or JSON object whose text matches it is left unchanged. */
+  exemptPattern?: string;
 }
 
 function splitWords(text: string): string[] {
@@ -50,4 +52,9 @@ export function buildIdentityPatterns(
     pattern: texts.map(text => buildBoundedPattern(text, otherNames)).join('|'),
     searchPattern: texts.map(buildTextPattern).join('|'),
   };
+}
+
+/** Matches a text that contains one of `homonymIds`, and not `memberId`. */
+export function buildExemptPattern(memberId: string, homonymIds: string[]): string {
+  return `^(?!.*${memberId}).*(${homonymIds.join('|')})`;
 }

@@ -58,15 +58,16 @@ export async function deleteUnattachedMediaRows(
 export async function replaceColumnText(
   db: Kysely<DB>,
   { tableName, columnName, typeName }: CatalogColumn,
-  { pattern, searchPattern }: IdentityPatterns,
+  { pattern, searchPattern, exemptPattern }: IdentityPatterns,
   replacement: string,
 ): Promise<void> {
   const column = sql.id(columnName);
   const replaced =
     typeName === 'jsonb'
-      ? sql`replace_json_text(${column}, ${pattern}, ${replacement})`
+      ? sql`replace_json_text(${column}, ${pattern}, ${replacement}, ${exemptPattern})`
       : sql`regexp_replace(${column}, ${pattern}, ${replacement}, 'g')`;
   await sql`
-    UPDATE ${sql.id(tableName)} SET ${column} = ${replaced} WHERE ${column}::text ~ ${searchPattern}
+    UPDATE ${sql.id(tableName)} AS stored SET ${column} = ${replaced}
+    WHERE ${column}::text ~ ${searchPattern} AND (stored::text ~ ${exemptPattern}) IS NOT TRUE
   `.execute(db);
 }

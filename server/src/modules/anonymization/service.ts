@@ -16,7 +16,11 @@ import {
   selectMemberIdentifiers,
   selectPersonalMediaKeys,
 } from './auditQueries.ts';
-import { buildIdentityPatterns, type IdentityPatterns } from './identityPattern.ts';
+import {
+  buildExemptPattern,
+  buildIdentityPatterns,
+  type IdentityPatterns,
+} from './identityPattern.ts';
 import { CLEARED_PROFILE, FREE_TEXT_COLUMNS, PRIVATE_VALUES } from './personalColumns.ts';
 import {
   deletePersonalRows,
@@ -30,6 +34,7 @@ import {
 export const DELETE_MEDIA_FILES_JOB = defineJobType('delete_media_files', z.array(idSchema));
 
 const PSEUDONYM_PREFIXES = { fr: 'Ancien membre', en: 'Former member' };
+const REMOVED_NAME_TEXTS = { fr: '[nom retiré]', en: '[name removed]' };
 
 export async function deleteMediaFiles(context: DepartmentContext, keys: string[]): Promise<void> {
   for (const key of keys) {
@@ -62,18 +67,44 @@ async function overwritePrivateValues(
   for (const table of tables) await overwriteAuditValues(db, table, memberId);
 }
 
-async function replaceMentions(
+async function replaceFreeText(
   { db }: DepartmentContext,
   patterns: IdentityPatterns,
-  pseudonym: string,
+  replacement: string,
 ): Promise<void> {
   const columns = (await selectDepartmentColumns(db)).filter(
     ({ columnName, typeName }) =>
       FREE_TEXT_COLUMNS.includes(columnName) && ['text', 'jsonb'].includes(typeName),
   );
-  for (const column of columns) await replaceColumnText(db, column, patterns, pseudonym);
+  for (const column of columns) await replaceColumnText(db, column, patterns, replacement);
   // Last, because each update above adds an event that holds the previous text.
-  await replaceAuditText(db, patterns, pseudonym);
+  await replaceAuditText(db, patterns, replacement);
+}
+
+/**
+ * A name that a colleague also has stays in the records that refer to that colleague. Elsewhere it
+ * may mean either of them, so it is removed without being attributed to `pseudonym`.
+ */
+async function replaceMentions(
+  context: MemberContext,
+  { id, identifiers, pseudonym }: { id: string; identifiers: string[]; pseudonym: string },
+  colleagues: Member[],
+): Promise<void> {
+  const colleagueNames = colleagues.map(colleague => colleague.displayName);
+  const uniqueIdentifiers = identifiers.filter(text => !colleagueNames.includes(text));
+  const uniquePatterns = buildIdentityPatterns(uniqueIdentifiers, colleagueNames);
+  if (uniquePatterns) await replaceFreeText(context, uniquePatterns, pseudonym);
+
+  const homonyms = colleagues.filter(colleague => identifiers.includes(colleague.displayName));
+  const sharedNames = homonyms.map(homonym => homonym.displayName);
+  const sharedPatterns = buildIdentityPatterns(sharedNames, colleagueNames);
+  if (!sharedPatterns) return;
+  const homonymIds = homonyms.map(homonym => homonym.id);
+  await replaceFreeText(
+    context,
+    { ...sharedPatterns, exemptPattern: buildExemptPattern(id, homonymIds) },
+    REMOVED_NAME_TEXTS[context.actor.language],
+  );
 }
 
 /** Irreversible. The member's row and id stay, so every total is unchanged. */
@@ -86,15 +117,14 @@ export async function anonymizeMember(context: MemberContext, id: string): Promi
     throw new ApiError(409, 'member_still_active', `Member ${id} must be deactivated first`);
   }
 
-  const members = await findMembers(context, {});
-  const anonymizedCount = countBy(members, other => other.anonymized);
+  const colleagues = (await findMembers(context, {})).filter(other => other.id !== id);
+  const anonymizedCount = countBy(colleagues, colleague => colleague.anonymized);
   const pseudonym = `${PSEUDONYM_PREFIXES[actor.language]} ${anonymizedCount + 1}`;
-  const otherNames = members.filter(other => other.id !== id).map(other => other.displayName);
-  const patterns = buildIdentityPatterns(await selectMemberIdentifiers(db, id), otherNames);
+  const identifiers = await selectMemberIdentifiers(db, id);
 
   await markMemberAnonymized(db, id);
   await deletePersonalRecords(context, id);
   await overwritePrivateValues(context, id, pseudonym);
-  if (patterns) await replaceMentions(context, patterns, pseudonym);
+  await replaceMentions(context, { id, identifiers, pseudonym }, colleagues);
   return getMember(context, id);
 }
