@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createTestDepartment, expectSuccess } from '../../../test/testDepartment.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { addCertification, addCourse, putAttendance } from '../../../test/testTraining.ts';
@@ -83,6 +83,23 @@ test.each([
   await addCertification(department, member, { issuedOn: '2026-09-01' });
   expect((await admin.get(`/reports/compliance?to=${to}`)).body.totals).toMatchObject({
     complianceRate,
+  });
+});
+
+describe('the report of a past date', () => {
+  async function listReportedIds() {
+    const { rows } = await expectSuccess(admin.get('/reports/compliance?to=2026-12-31'));
+    return rows.map(row => row.id);
+  }
+
+  test('omits a member who was hired since', async () => {
+    await expectSuccess(admin.patch(`/members/${member.id}`, { hireDate: '2027-01-01' }));
+    expect(await listReportedIds()).toEqual([admin.id]);
+  });
+
+  test('includes a member who has left since', async () => {
+    await expectSuccess(admin.post(`/members/${member.id}/deactivate`));
+    expect(await listReportedIds()).toContain(member.id);
   });
 });
 

@@ -7,6 +7,7 @@ import type { CalendarDate } from '../../time/calendarDate.ts';
 import type { ComplianceSummary, MatrixCell, MatrixQuery, MatrixRow } from './complianceSchemas.ts';
 
 export type MatrixMember = Omit<MatrixRow, 'cells'>;
+type MemberQuery = SelectQueryBuilder<DB, 'members', object>;
 type CellRow = Omit<MatrixCell, 'status'> & { memberId: string };
 
 const isCourseRequired = sql<boolean>`(courses.mandatory AND NOT courses.archived AND (
@@ -34,19 +35,15 @@ function isCompliantOn(date: CalendarDate): RawBuilder<boolean> {
   ))`;
 }
 
-function buildActiveMemberQuery(
-  db: Kysely<DB>,
-  scope: MemberScope,
-): SelectQueryBuilder<DB, 'members', object> {
+function buildActiveMemberQuery(db: Kysely<DB>, scope: MemberScope): MemberQuery {
   return db.selectFrom('members').where('active', '=', true).where(isInMemberScope(scope));
 }
 
 function buildMatrixQuery(
-  db: Kysely<DB>,
-  scope: MemberScope,
+  members: MemberQuery,
   date: CalendarDate,
 ): SelectQueryBuilder<DB, 'members', MatrixMember> {
-  return buildActiveMemberQuery(db, scope)
+  return members
     .select([
       'id',
       'displayName',
@@ -62,7 +59,29 @@ export function selectMatrixMembers(
   scope: MemberScope,
   date: CalendarDate,
 ): Promise<MatrixMember[]> {
-  return buildMatrixQuery(db, scope, date).execute();
+  return buildMatrixQuery(buildActiveMemberQuery(db, scope), date).execute();
+}
+
+/** The members who were hired by `date`, and active at its end, `dateEnd`. */
+export function selectPastMatrixMembers(
+  db: Kysely<DB>,
+  scope: MemberScope,
+  date: CalendarDate,
+  dateEnd: Date,
+): Promise<MatrixMember[]> {
+  const wasActive = sql<boolean>`coalesce((
+    SELECT (before -> 'active')::boolean FROM audit_events
+    WHERE entity_id = members.id::text AND entity_type = 'members'
+      AND before IS NOT NULL AND created_at >= ${dateEnd}
+    ORDER BY created_at, audit_events.id
+    LIMIT 1
+  ), active)`;
+  const members = db
+    .selectFrom('members')
+    .where(isInMemberScope(scope))
+    .where(eb => eb('hireDate', 'is', null).or('hireDate', '<=', date))
+    .where(wasActive);
+  return buildMatrixQuery(members, date).execute();
 }
 
 export function selectMatrixMemberPage(
@@ -71,7 +90,7 @@ export function selectMatrixMemberPage(
   date: CalendarDate,
   { memberId, search, isCompliant, ...page }: MatrixQuery,
 ): Promise<Page<MatrixMember>> {
-  let query = buildMatrixQuery(db, scope, date);
+  let query = buildMatrixQuery(buildActiveMemberQuery(db, scope), date);
   if (memberId) query = query.where('id', '=', memberId);
   if (search) query = query.where(matchesSearch('searchText', search));
   if (isCompliant !== undefined) query = query.where(isCompliantOn(date), '=', isCompliant);

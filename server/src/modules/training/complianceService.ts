@@ -3,12 +3,14 @@ import type { Page } from '../../db/pagination.ts';
 import { calculateRate } from '../../tables/aggregates.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
 import { getToday } from '../../time/today.ts';
+import { resolveDateRange } from '../../time/zonedTime.ts';
 import { evaluateExpiry } from '../certifications/expiry.ts';
 import {
   selectComplianceCounts,
   selectMatrixCells,
   selectMatrixMemberPage,
   selectMatrixMembers,
+  selectPastMatrixMembers,
   type MatrixMember,
 } from './complianceQueries.ts';
 import type { ComplianceSummary, MatrixQuery, MatrixRow } from './complianceSchemas.ts';
@@ -38,12 +40,18 @@ export async function listMatrixRows(
   return { ...page, items: await addCells(context, page.items, today) };
 }
 
-/** The whole matrix, with the certifications that had been issued by `date`. */
+/** The whole matrix, with the members and the certifications of `date`. */
 export async function findMatrixRows(
   context: MemberContext,
   { stationId, date }: { stationId?: string; date: CalendarDate },
 ): Promise<MatrixRow[]> {
-  const members = await selectMatrixMembers(context.db, { actor: context.actor, stationId }, date);
+  const { db, actor, department } = context;
+  const scope = { actor, stationId };
+  const { end } = resolveDateRange(date, date, department.timeZone);
+  const members =
+    date < getToday(context)
+      ? await selectPastMatrixMembers(db, scope, date, end)
+      : await selectMatrixMembers(db, scope, date);
   return addCells(context, members, date);
 }
 
