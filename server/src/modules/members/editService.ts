@@ -10,7 +10,7 @@ import {
   replaceMemberStations,
   updateMemberRow,
 } from './queries.ts';
-import type { Member, MemberChanges, NewMember } from './schemas.ts';
+import type { Member, MemberChanges, NewMember, OwnProfileChanges } from './schemas.ts';
 import { findMembers, getMember, lockMembers } from './service.ts';
 
 async function resolveRankId(
@@ -80,6 +80,14 @@ export async function updateMember(
   await assertAdministratorRemains(context);
   await enqueueRematch(context);
   return getMember(context, id);
+}
+
+export async function updateOwnProfile(
+  context: MemberContext,
+  changes: OwnProfileChanges,
+): Promise<Member> {
+  await updateMemberRow(context.db, context.actor.id, changes);
+  return getMember(context, context.actor.id);
 }
 
 /** Ends the linked account's access, and cancels a pending invitation. */

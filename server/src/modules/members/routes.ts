@@ -2,7 +2,7 @@ import { createPageSchema } from '../../db/pagination.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { ADMIN_ROLES, ALL_ROLES } from '../auth/permissions.ts';
-import { createAndInviteMember, updateMember } from './editService.ts';
+import { createAndInviteMember, updateMember, updateOwnProfile } from './editService.ts';
 import { inviteMember, revokeInvitation } from './invitationService.ts';
 import {
   memberChangesSchema,
@@ -59,7 +59,7 @@ export const memberRoutes: Route[] = [
     roles: ALL_ROLES,
     body: ownProfileChangesSchema,
     response: memberSchema,
-    handle: (context, { body }) => updateMember(context, context.actor.id, body),
+    handle: (context, { body }) => updateOwnProfile(context, body),
   }),
   defineRoute({
     operationId: 'inviteMember',

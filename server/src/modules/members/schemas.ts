@@ -81,6 +81,7 @@ export const memberListQuerySchema = pageQuerySchema.extend({
 export type Member = z.infer<typeof memberSchema>;
 export type NewMember = z.infer<typeof newMemberSchema>;
 export type MemberChanges = z.infer<typeof memberChangesSchema>;
+export type OwnProfileChanges = z.infer<typeof ownProfileChangesSchema>;
 export type MemberListQuery = z.infer<typeof memberListQuerySchema>;
 export type MemberFilter = Omit<MemberListQuery, 'cursor' | 'limit'> & {
   ids?: string[];
