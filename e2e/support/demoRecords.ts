@@ -29,7 +29,7 @@ const PARAMETER_QUERIES = {
   leaveId: `SELECT id FROM leaves WHERE member_id = (${FIREFIGHTER_ID}) ORDER BY starts_on`,
   deadlineId: 'SELECT id FROM availability_deadlines',
   activityId: 'SELECT id FROM activities',
-  entityType: "SELECT 'members'",
+  entityType: "SELECT 'member'",
   courseId: 'SELECT id FROM courses ORDER BY name',
   sessionId: 'SELECT id FROM training_sessions WHERE start > now() ORDER BY start',
   certificationId: `SELECT id FROM certifications WHERE member_id = (${FIREFIGHTER_ID}) ORDER BY expires_on`,

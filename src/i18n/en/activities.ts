@@ -20,6 +20,8 @@ export const activities: typeof french = {
   unlistedCount_other: '{{count}} other members attended.',
   paidHours: 'Hours per member',
   minimumApplied: 'Paid minimum',
+  duringShift: 'During a shift',
+  duringShiftHint: 'Time spent during a station shift already counts in that shift.',
   yearAndMonth: 'This year, with {{hours}} in {{month}}',
   deleteTitle: 'Delete this activity?',
   deleteMessage: 'Its hours will be removed from each attendee’s timesheet.',

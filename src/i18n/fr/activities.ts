@@ -19,6 +19,8 @@ export const activities = {
   unlistedCount_other: '{{count}} autres membres ont participé.',
   paidHours: 'Heures par membre',
   minimumApplied: 'Minimum payé',
+  duringShift: 'Pendant un quart',
+  duringShiftHint: 'Le temps passé pendant un quart en caserne compte déjà dans ce quart.',
   yearAndMonth: 'Cette année, dont {{hours}} en {{month}}',
   deleteTitle: 'Supprimer cette activité?',
   deleteMessage: 'Ses heures seront retirées de la feuille de temps de chaque membre présent.',

@@ -70,10 +70,17 @@ export function selectVisibleAttendees(
   return db
     .selectFrom('activityAttendees')
     .innerJoin('members', 'members.id', 'activityAttendees.memberId')
-    .select(['id', 'displayName', 'photoKey'])
+    .innerJoin('activities', 'activities.id', 'activityAttendees.activityId')
+    .select([
+      'members.id',
+      'displayName',
+      'photoKey',
+      sql<number>`round(coalesce(off_duty_minutes, paid_minutes) / 60.0, 2)`.as('hours'),
+      sql<boolean>`off_duty_minutes IS NOT NULL`.as('isDuringShift'),
+    ])
     .where('activityId', '=', activityId)
     .where(isInMemberScope({ actor }))
-    .orderBy('searchText')
+    .orderBy('members.searchText')
     .execute();
 }
 
@@ -86,7 +93,11 @@ export function selectActivityMinutes(
     .selectFrom('activities')
     .innerJoin('activityTypes', 'activityTypes.id', 'activities.typeId')
     .innerJoin('activityAttendees', 'activityAttendees.activityId', 'activities.id')
-    .select(['memberId', 'isIncident', sql<number>`sum(paid_minutes)`.as('minutes')])
+    .select([
+      'memberId',
+      'isIncident',
+      sql<number>`sum(coalesce(off_duty_minutes, paid_minutes))`.as('minutes'),
+    ])
     .where('start', '>=', period.start)
     .where('start', '<', period.end)
     .where(eb => eb.and({ stationId, memberId }))

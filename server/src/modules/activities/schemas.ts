@@ -21,18 +21,24 @@ export const activitySchema = z
     start: instantSchema,
     end: instantSchema,
     notes: z.string(),
-    paidHours: z.number().describe('For each attendee'),
+    paidHours: z.number().describe('For each attendee who was off duty'),
     isMinimumApplied: z.boolean(),
     attendeeCount: z.int(),
     version: versionSchema,
   })
   .meta({ id: 'Activity' });
 
+const attendeeSchema = z.object({
+  id: idSchema,
+  displayName: z.string(),
+  photoKey: idSchema.nullable(),
+  hours: z.number(),
+  isDuringShift: z.boolean().describe('True if one of their station shifts overlaps the activity'),
+});
+
 export const activityDetailSchema = activitySchema
   .extend({
-    attendees: z
-      .array(z.object({ id: idSchema, displayName: z.string(), photoKey: idSchema.nullable() }))
-      .describe('Those whose hours the caller may read'),
+    attendees: z.array(attendeeSchema).describe('Those whose hours the caller may read'),
     isLocked: z.boolean(),
   })
   .meta({ id: 'ActivityDetail' });

@@ -9,7 +9,10 @@ import type { TimesheetEntry } from './schemas.ts';
 /** A training record has a date and no times. */
 type EntryTimes = (TimeRange & { date: null }) | { start: null; end: null; date: CalendarDate };
 
-export type EntryRecord = Pick<TimesheetEntry, 'id' | 'kind' | 'shiftId' | 'name' | 'isAdjusted'> &
+export type EntryRecord = Pick<
+  TimesheetEntry,
+  'id' | 'kind' | 'shiftId' | 'name' | 'isAdjusted' | 'isDuringShift'
+> &
   EntryTimes & {
     memberId: string;
     displayName: string;
@@ -29,7 +32,7 @@ export async function selectEntries(
     FROM (
       SELECT assignments.id, member_id, shifts.type::text AS kind, shift_id, stations.name,
         assignments.start, assignments."end", NULL::date AS date, worked_minutes::numeric AS minutes,
-        override_minutes IS NOT NULL AS is_adjusted,
+        override_minutes IS NOT NULL AS is_adjusted, false AS is_during_shift,
         CASE shifts.type WHEN 'shift' THEN station_pay_code ELSE on_call_pay_code END AS pay_code
       FROM assignments
         JOIN shifts ON shifts.id = shift_id
@@ -39,13 +42,14 @@ export async function selectEntries(
         AND assignments.start >= ${start} AND assignments.start < ${end}
       UNION ALL
       SELECT training_records.id, member_id, 'training', NULL, courses.name,
-        NULL, NULL, completed_on, hours * 60, false, training_pay_code
+        NULL, NULL, completed_on, hours * 60, false, false, training_pay_code
       FROM training_records JOIN courses ON courses.id = course_id CROSS JOIN pay_settings
       WHERE NOT deleted AND hours > 0 AND completed_on BETWEEN ${from} AND ${to}
       UNION ALL
       SELECT activities.id, member_id,
         CASE WHEN is_incident THEN 'incident' ELSE 'other_activity' END, NULL, activity_types.name,
-        start, "end", NULL, paid_minutes::numeric, is_minimum_applied, pay_code
+        start, "end", NULL, coalesce(off_duty_minutes, paid_minutes)::numeric,
+        is_minimum_applied AND off_duty_minutes IS NULL, off_duty_minutes IS NOT NULL, pay_code
       FROM activities
         JOIN activity_types ON activity_types.id = type_id
         JOIN activity_attendees ON activity_id = activities.id

@@ -47,6 +47,7 @@ const entrySchema = z
     end: instantSchema.nullable(),
     hours: z.number(),
     isAdjusted: z.boolean().describe("True for an officer's override or an activity's minimum"),
+    isDuringShift: z.boolean().describe('True for an activity that overlaps a station shift'),
   })
   .meta({ id: 'TimesheetEntry' });
 

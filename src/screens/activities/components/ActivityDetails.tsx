@@ -49,11 +49,13 @@ export function ActivityDetails({ activity }: { activity: ActivityDetail }): Rea
       <Section title={t('activities.attendees')} detail={String(attendeeCount)}>
         {attendees.length > 0 && (
           <CardList>
-            {attendees.map(({ id, displayName, photoKey }) => (
+            {attendees.map(({ id, displayName, photoKey, hours, isDuringShift }) => (
               <ListRow
                 key={id}
                 leading={<Avatar name={displayName} photoKey={photoKey} />}
                 title={displayName}
+                subtitle={isDuringShift ? t('activities.duringShift') : undefined}
+                trailing={<Text variant="bodyStrong">{formatHours(hours)}</Text>}
                 onPress={() =>
                   navigation.navigate('MemberTimesheet', {
                     memberId: id,
@@ -63,6 +65,9 @@ export function ActivityDetails({ activity }: { activity: ActivityDetail }): Rea
               />
             ))}
           </CardList>
+        )}
+        {attendees.some(attendee => attendee.isDuringShift) && (
+          <Text variant="secondary">{t('activities.duringShiftHint')}</Text>
         )}
         {unlistedCount > 0 && (
           <Text variant="secondary">{t('activities.unlistedCount', { count: unlistedCount })}</Text>

@@ -13,7 +13,7 @@ import { joinDetails } from '../../../utils/text';
 export function EntryRow({ entry }: { entry: TimesheetEntry }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { id, kind, shiftId, name, start, end, hours, isAdjusted } = entry;
+  const { id, kind, shiftId, name, start, end, hours, isAdjusted, isDuringShift } = entry;
   const times = start && end && formatTimeRange(start, end);
   const rowProps = {
     leading: <IconTile icon={ENTRY_ICONS[kind]} />,
@@ -39,7 +39,11 @@ export function EntryRow({ entry }: { entry: TimesheetEntry }): ReactNode {
     <ListRow
       {...rowProps}
       title={name}
-      subtitle={joinDetails(times, isAdjusted && t('activities.minimumApplied'))}
+      subtitle={joinDetails(
+        times,
+        isAdjusted && t('activities.minimumApplied'),
+        isDuringShift && t('activities.duringShift'),
+      )}
       onPress={() => navigation.navigate('Activity', { activityId: id })}
     />
   );

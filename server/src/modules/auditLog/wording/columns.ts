@@ -82,6 +82,7 @@ export const COLUMN_LABELS: Record<string, Label> = {
   number: ['Numéro', 'Number'],
   occupants: ['Occupants', 'Occupants'],
   odometer_km: ['Odomètre (km)', 'Odometer (km)'],
+  off_duty_minutes: ['Heures hors quart', 'Off-duty hours'],
   on_call_counts_toward_limit: ['Compter la garde externe', 'Count on-call duty'],
   on_call_pay_code: ['Code de la garde externe', 'On-call pay code'],
   override_minutes: ['Heures corrigées', 'Adjusted hours'],
