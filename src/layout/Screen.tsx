@@ -127,7 +127,6 @@ const styles = StyleSheet.create({
   toolbar: { gap: 12, paddingBottom: 12 },
   content: { gap: 16, paddingBottom: 24 },
   clearOfFloatingButton: { paddingBottom: 88 },
-  floatingButton: { position: 'absolute', right: 16, bottom: 16 },
   footer: { borderTopWidth: 1 },
   footerContent: { maxWidth: MAX_WIDTHS.narrow, gap: 12, paddingVertical: 12 },
 });

@@ -1,7 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Icon } from '../components/common/Icon';
 import { Logo } from '../components/common/Logo';
 import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
@@ -11,20 +10,17 @@ import { useAppTheme } from '../hooks/useAppTheme';
 import { useMembership } from '../hooks/useMembership';
 import { navigationRef } from '../navigation/navigationRef';
 import type { NavigationItem } from '../navigation/routeDefinition';
+import { NavigationIcon, NavigationLink } from './NavigationLink';
 
 function SidebarItem({ item }: { item: NavigationItem }): ReactNode {
   const { colors } = useAppTheme();
-  const { label, icon, isActive, onPress } = item;
+  const { label, isActive } = item;
   return (
-    <Touchable
-      role="link"
-      aria-label={label}
-      aria-current={isActive ? 'page' : undefined}
-      accessibilityState={{ selected: isActive }}
+    <NavigationLink
+      item={item}
       style={[styles.item, isActive && { backgroundColor: colors.primary }]}
-      onPress={onPress}
     >
-      <Icon name={icon} size={20} color={isActive ? 'onPrimary' : 'onSurfaceVariant'} />
+      <NavigationIcon item={item} />
       <Text
         variant="secondaryMedium"
         color={isActive ? 'onPrimary' : 'onSurface'}
@@ -32,7 +28,7 @@ function SidebarItem({ item }: { item: NavigationItem }): ReactNode {
       >
         {label}
       </Text>
-    </Touchable>
+    </NavigationLink>
   );
 }
 
