@@ -22,6 +22,26 @@ test('a typed time is shown on 24 hours in an American browser', async ({
   await expect(page.getByLabel('Début')).toHaveValue(/^18\sh\s30$/);
 });
 
+test('an unreadable date keeps its text, with an error', async ({ department, openApp }) => {
+  const page = await openApp(department.admin, '/members/new');
+
+  await page.getByLabel('Date d’embauche').fill('01/02/2020');
+  await page.keyboard.press('Tab');
+
+  await expect(page.getByText(/^Entrez une date comme/)).toBeVisible();
+  await expect(page.getByLabel('Date d’embauche')).toHaveValue('01/02/2020');
+});
+
+test('an unreadable optional date blocks the submission', async ({ department, openApp }) => {
+  const page = await openApp(department.admin, '/members/new');
+  await page.getByLabel('Nom complet').fill('Sofia Roy');
+  await page.getByLabel('Date d’embauche').fill('01/02/2020');
+
+  await page.getByRole('button', { name: 'Ajouter sans invitation' }).click();
+
+  await expect(page.getByText('Corrigez les champs signalés.')).toBeVisible();
+});
+
 test('the space bar selects a choice', async ({ department, openApp }) => {
   const page = await openApp(department.admin, '/members/new');
 

@@ -7,9 +7,13 @@ interface FormField<Value> {
   setValue(value: Value): void;
 }
 
-export function useFormField<Value>(name: string): FormField<Value> {
+/** `validate` returns an error that the form's schema cannot detect from the value alone. */
+export function useFormField<Value>(
+  name: string,
+  validate?: (value: Value) => string | undefined,
+): FormField<Value> {
   const { submitCount } = useFormikContext();
-  const [{ value }, { error }, helpers] = useField<Value>(name);
+  const [{ value }, { error }, helpers] = useField<Value>({ name, validate });
   return {
     value,
     error: submitCount > 0 && typeof error === 'string' ? error : undefined,

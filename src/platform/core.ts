@@ -12,7 +12,9 @@ export interface DateTimeInputProps {
   /** `YYYY-MM-DD`, `HH:mm`, or an empty string. */
   value: string;
   label: string;
-  onChange(value: string): void;
+  /** `value` is undefined for typed text that is not a date or time. */
+  onChange(value: string | undefined): void;
+  onBlur?(): void;
 }
 
 export interface CoreServices {

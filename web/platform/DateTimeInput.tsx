@@ -14,18 +14,30 @@ const MODES = {
 };
 
 /** A text field, because native date and time fields follow the browser's locale, not the app's. */
-export function DateTimeInput({ mode, value, label, onChange }: DateTimeInputProps): ReactNode {
+export function DateTimeInput({
+  mode,
+  value,
+  label,
+  onChange,
+  onBlur,
+}: DateTimeInputProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const [typed, setTyped] = useState<{ text: string; value: string }>();
   const { formatValue, parseText } = MODES[mode];
   // The typed text gives way to a value that was picked, cleared or set by the form.
-  const text = typed?.value === value ? typed.text : value && formatValue(value);
+  if (typed && typed.value !== value) setTyped(undefined);
+  const text = typed?.text ?? (value && formatValue(value));
 
   function changeText(newText: string): void {
-    const newValue = parseText(newText) ?? '';
-    setTyped({ text: newText, value: newValue });
+    const newValue = newText.trim() && parseText(newText);
+    setTyped({ text: newText, value: newValue ?? '' });
     onChange(newValue);
+  }
+
+  function finishTyping(): void {
+    if (value !== '') setTyped(undefined);
+    onBlur?.();
   }
 
   return (
@@ -38,7 +50,7 @@ export function DateTimeInput({ mode, value, label, onChange }: DateTimeInputPro
         autoComplete="off"
         onChange={event => changeText(event.target.value)}
         onFocus={event => event.target.select()}
-        onBlur={() => setTyped(undefined)}
+        onBlur={finishTyping}
         style={{ ...inputStyle, color: colors.onSurface, outlineColor: colors.onSurface }}
       />
       <DateTimePickerButton mode={mode} value={value} onChange={onChange} />

@@ -69,6 +69,8 @@ export const common: typeof french = {
     required: 'This field is required.',
     chooseOne: 'Choose at least one.',
     email: 'Enter a valid email address.',
+    date: 'Enter a date such as 2027-01-15 or January 15, 2027.',
+    time: 'Enter a time such as 18:30.',
     number: 'Enter a number.',
     integer: 'Enter a whole number.',
     minimum: 'The minimum is {{minimum}}.',

@@ -67,6 +67,8 @@ export const common = {
     required: 'Ce champ est requis.',
     chooseOne: 'Faites au moins un choix.',
     email: 'Entrez une adresse courriel valide.',
+    date: 'Entrez une date comme 2027-01-15 ou 15 janvier 2027.',
+    time: 'Entrez une heure comme 18:30.',
     number: 'Entrez un nombre.',
     integer: 'Entrez un nombre entier.',
     minimum: 'Le minimum est {{minimum}}.',

@@ -56,16 +56,13 @@ export function AddShiftSheet({ initialDate, onAdd, onClose }: AddShiftSheetProp
   if (!isFocused) return null;
   return (
     <Sheet title={t('shifts.add')} onClose={onClose}>
-      <Field
-        label={t('shifts.fields.date')}
-        error={date ? undefined : t('common.validation.required')}
-      >
+      <Field label={t('shifts.fields.date')} error={date ? undefined : t('common.validation.date')}>
         <InputFrame hasError={date === ''}>
           <DateTimeInput
             mode="date"
             label={t('shifts.fields.date')}
             value={date}
-            onChange={setDate}
+            onChange={value => setDate(value ?? '')}
           />
         </InputFrame>
       </Field>
