@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useContext, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DetailsText } from '../components/common/DetailsText';
 import { IconButton } from '../components/common/IconButton';
 import { Text } from '../components/common/Text';
 import { useHasLargeText } from '../hooks/useLayoutSize';
@@ -53,9 +54,7 @@ export function ScreenHeader({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {subtitle}
-          </Text>
+          <DetailsText maxFontSizeMultiplier={MAX_FONT_SCALE}>{subtitle}</DetailsText>
         ) : null}
       </View>
       {headerActions}

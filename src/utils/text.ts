@@ -1,3 +1,5 @@
+const DETAIL_SEPARATOR = ' · ';
+
 /** Lower case, without accents, ligatures or typographic apostrophes. */
 export function normalizeSearchText(text: string): string {
   return text
@@ -18,7 +20,11 @@ export function matchesSearch(text: string, search: string): boolean {
 
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(DETAIL_SEPARATOR);
+}
+
+export function splitDetails(text: string): string[] {
+  return text.split(DETAIL_SEPARATOR);
 }
 
 export function capitalizeFirstLetter(text: string): string {

@@ -2,9 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET } from '../../constants/dimensions';
 import { useHasLargeText } from '../../hooks/useLayoutSize';
+import { DetailsText } from './DetailsText';
 import { Icon } from './Icon';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Longer text would take over three lines beside a status on a phone. */
+const MAX_TEXT_LENGTH_BESIDE_STATUS = 60;
 
 interface ListRowProps {
   title: string;
@@ -27,14 +30,15 @@ export function ListRow({
   hidesChevron,
   onPress,
 }: ListRowProps): ReactNode {
-  const hasLargeText = useHasLargeText();
+  const hasLongText = title.length + (subtitle?.length ?? 0) > MAX_TEXT_LENGTH_BESIDE_STATUS;
+  const needsFullWidth = useHasLargeText() || hasLongText;
   const content = (
     <>
       {leading}
       <View style={styles.body}>
-        <View style={[styles.text, hasLargeText && styles.largeText]}>
-          <Text variant="bodyStrong">{title}</Text>
-          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        <View style={[styles.text, needsFullWidth && styles.wideText]}>
+          <DetailsText variant="bodyStrong">{title}</DetailsText>
+          {subtitle ? <DetailsText>{subtitle}</DetailsText> : null}
         </View>
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
@@ -69,7 +73,7 @@ const styles = StyleSheet.create({
   // A status that would leave the text too little room moves under it.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 116 },
-  largeText: { flexBasis: 220 },
+  wideText: { flexBasis: 220 },
   trailing: { maxWidth: '100%' },
   control: { flexDirection: 'row', alignItems: 'center', paddingRight: 10 },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import type { Option } from '../../utils/options';
+import { DetailsText } from './DetailsText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -33,7 +34,7 @@ export function OptionRow({ option, role, isSelected, onPress }: OptionRowProps)
       />
       <View style={styles.text}>
         <Text variant={isSelected ? 'bodyStrong' : 'body'}>{option.label}</Text>
-        {option.description ? <Text variant="secondary">{option.description}</Text> : null}
+        {option.description ? <DetailsText>{option.description}</DetailsText> : null}
       </View>
     </Touchable>
   );

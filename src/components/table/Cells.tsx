@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
+import { DetailsText } from '../common/DetailsText';
 import { Text } from '../common/Text';
 
 interface TitleCellProps {
@@ -16,7 +17,7 @@ export function TitleCell({ leading, title, subtitle }: TitleCellProps): ReactNo
       {leading}
       <View style={styles.text}>
         <Text variant="bodyStrong">{title}</Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {subtitle ? <DetailsText>{subtitle}</DetailsText> : null}
       </View>
     </View>
   );

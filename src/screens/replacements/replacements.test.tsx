@@ -86,7 +86,8 @@ describe('an officer', () => {
     await openAsOfficer(DETAIL_PATH, {
       timeline: [{ ...event, offers: [DECLINED_OFFER], evaluation }],
     });
-    expect(await screen.findByText(/Reçue : 8 h 31 · Réponse : 8 h 40/)).toBeOnTheScreen();
+    expect(await screen.findByText('Reçue : 8 h 31')).toBeOnTheScreen();
+    expect(screen.getByText('Réponse : 8 h 40')).toBeOnTheScreen();
   });
 
   test('approves a request', async () => {
