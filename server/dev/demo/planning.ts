@@ -15,10 +15,11 @@ const TEAM_SKILLS = ['officer', 'pump_operator', 'firefighter_1'];
 async function seedTeams(
   { context, members, logins }: DemoDepartment,
   stationId: string,
+  templateName: string,
 ): Promise<{ templateId: string; teamIds: string[] }> {
   const template = await createShiftTemplate(context, {
     stationId,
-    name: 'Garde',
+    name: templateName,
     type: 'on_call',
     startTime: '06:00',
     durationHours: 24,
@@ -49,7 +50,7 @@ export async function seedPlanning(demo: DemoDepartment): Promise<void> {
   const today = getToday(context);
   const from = getFirstTeamDate(context);
 
-  const weekend = await seedTeams(demo, stations[0].id);
+  const weekend = await seedTeams(demo, stations[0].id, 'Fin de semaine');
   await createRotation(context, {
     pattern: 'custom',
     anchorDate: from,
@@ -57,7 +58,7 @@ export async function seedPlanning(demo: DemoDepartment): Promise<void> {
     templates: [{ templateId: weekend.templateId, dayIndexes: [5, 6] }],
     teams: weekend.teamIds.map((teamId, index) => ({ teamId, offsetDays: 7 * index })),
   });
-  const week = await seedTeams(demo, stations[2].id);
+  const week = await seedTeams(demo, stations[2].id, 'Semaine');
   await createRotation(context, {
     pattern: 'on_call_week',
     anchorDate: from,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createTestDepartment, expectSuccess } from '../../../test/testDepartment.ts';
 import { setUpTestServer, TEST_START } from '../../../test/testServer.ts';
+import { addStaffedShift } from '../../../test/testShifts.ts';
 
 const NIGHT = { start: '2027-01-15T18:00', end: '2027-01-16T06:00', available: true };
 const [EARLIER, LATER, LATEST] = ['2027-01-09T06:00', '2027-01-09T07:00', '2027-01-09T08:00'];
@@ -150,6 +151,16 @@ describe('validation', () => {
     const response = await member.post('/availability', { ...NIGHT, ...fields });
 
     expect(response.body).toMatchObject({ status: 400, code });
+  });
+
+  test("the grid shows a member's shift at another station", async () => {
+    const { id: stationId } = await department.addStation();
+    const times = { start: '2027-01-15T08:00:00-05:00', end: '2027-01-15T20:00:00-05:00' };
+    await addStaffedShift(department, member, { ...times, stationId });
+
+    const { items } = await expectSuccess(requestGrid(department.admin, '2027-01-15'));
+
+    expect(items.find(row => row.member.id === member.id).assigned).toEqual([times]);
   });
 
   test('a grid of more than six weeks is refused', async () => {

@@ -5,6 +5,7 @@ import { defineRoute, type Route } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { ALL_ROLES, OFFICER_ROLES } from '../auth/permissions.ts';
 import { deleteAvailability, saveAvailability } from './editService.ts';
+import { getAvailabilityGrid } from './gridService.ts';
 import {
   availabilityGridQuerySchema,
   availabilityGridRowSchema,
@@ -12,7 +13,7 @@ import {
   availabilityListQuerySchema,
   availabilitySchema,
 } from './schemas.ts';
-import { getAvailabilityGrid, listAvailability } from './service.ts';
+import { listAvailability } from './service.ts';
 
 export const availabilityRoutes: Route[] = [
   defineRoute({

@@ -60,6 +60,8 @@ export const availabilityGridRowSchema = z
     member: memberSchema.pick({ id: true, displayName: true, rank: true, employment: true }),
     available: rangesSchema,
     unavailable: rangesSchema,
+    leaves: rangesSchema.describe('Approved leave, which unavailable also includes'),
+    assigned: rangesSchema.describe('Assignments at any station, drafts included'),
   })
   .meta({ id: 'AvailabilityGridRow' });
 

@@ -1,22 +1,13 @@
 import type { DepartmentContext, MemberContext } from '../../context.ts';
 import type { Page } from '../../db/pagination.ts';
-import { groupBy } from '../../tables/aggregates.ts';
 import { addDays } from '../../time/calendarDate.ts';
 import type { TimeRange } from '../../time/duration.ts';
-import { mergeRanges, subtractRanges } from '../../time/timeRanges.ts';
 import { resolveDateRange, toCalendarDate } from '../../time/zonedTime.ts';
-import { assertCanManageStation, assertCanViewPrivateRecords } from '../auth/permissions.ts';
-import { listLeaveRanges } from '../leaves/periodService.ts';
-import { findMembers, getMember } from '../members/service.ts';
-import { getStation } from '../stations/service.ts';
+import { assertCanViewPrivateRecords } from '../auth/permissions.ts';
+import { getMember } from '../members/service.ts';
 import { selectEntries, selectEntryPage, type PeriodFilter } from './queries.ts';
 import { resolveEntries, type ResolvedAvailability } from './resolution.ts';
-import type {
-  Availability,
-  AvailabilityGridQuery,
-  AvailabilityGridRow,
-  AvailabilityListQuery,
-} from './schemas.ts';
+import type { Availability, AvailabilityListQuery } from './schemas.ts';
 
 export type { ResolvedAvailability };
 
@@ -48,28 +39,4 @@ export async function listAvailability(
   const { timeZone } = context.department;
   const filter = buildPeriodFilter([member.id], resolveDateRange(from, to, timeZone), timeZone);
   return selectEntryPage(context.db, filter, page);
-}
-
-export async function getAvailabilityGrid(
-  context: MemberContext,
-  { stationId, from, to }: AvailabilityGridQuery,
-): Promise<AvailabilityGridRow[]> {
-  assertCanManageStation(context.actor, (await getStation(context, stationId)).id);
-  const members = await findMembers(context, { stationId, active: true });
-  const memberIds = members.map(member => member.id);
-  const period = resolveDateRange(from, to, context.department.timeZone);
-  const availabilityByMember = await resolveAvailability(context, memberIds, period);
-  const leavesByMember = groupBy(
-    await listLeaveRanges(context, memberIds, period),
-    leave => leave.memberId,
-  );
-  return members.map(member => {
-    const { available = [], unavailable = [] } = availabilityByMember.get(member.id) ?? {};
-    const leaves = leavesByMember.get(member.id) ?? [];
-    return {
-      member,
-      available: subtractRanges(available, leaves),
-      unavailable: mergeRanges([...unavailable, ...leaves]),
-    };
-  });
 }

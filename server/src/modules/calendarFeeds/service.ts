@@ -5,6 +5,7 @@ import { ApiError } from '../../http/errors.ts';
 import type { FileResponse } from '../../http/route.ts';
 import { renderCalendar } from './calendarService.ts';
 import { deleteFeed, selectFeed, selectFeedOwner, upsertFeed } from './queries.ts';
+import type { CreatedFeed, FeedStatus } from './schemas.ts';
 
 const TOKEN_BYTE_COUNT = 24;
 
@@ -12,10 +13,7 @@ function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('hex');
 }
 
-export async function getFeedStatus({
-  db,
-  actor,
-}: MemberContext): Promise<{ createdAt: Date | null }> {
+export async function getFeedStatus({ db, actor }: MemberContext): Promise<FeedStatus> {
   return (await selectFeed(db, actor.id)) ?? { createdAt: null };
 }
 
@@ -25,7 +23,7 @@ export async function createFeed({
   actor,
   now,
   services,
-}: MemberContext): Promise<{ url: string }> {
+}: MemberContext): Promise<CreatedFeed> {
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
   await upsertFeed(db, { memberId: actor.id, tokenHash: hashToken(token), createdAt: now });
   return { url: `${services.publicUrl}/api/calendar-feeds/${token}/shifts.ics` };

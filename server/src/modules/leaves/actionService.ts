@@ -34,6 +34,7 @@ async function cancelLeave(context: MemberContext, leave: LeaveDetail): Promise<
 }
 
 const ACTION_HANDLERS = { approve: approveLeave, refuse: refuseLeave, cancel: cancelLeave };
+const STATUSES_BY_ACTION = { approve: 'approved', refuse: 'refused', cancel: 'cancelled' };
 
 /** Locks the shifts that an action can change, then the member, and reads the leave again. */
 async function lockLeave(context: MemberContext, id: string): Promise<LeaveDetail> {
@@ -44,12 +45,14 @@ async function lockLeave(context: MemberContext, id: string): Promise<LeaveDetai
   return getLeave(context, id);
 }
 
+/** A retry changes nothing and succeeds. */
 export async function runLeaveAction(
   context: MemberContext,
   id: string,
   action: LeaveAction,
 ): Promise<LeaveDetail> {
   const leave = await lockLeave(context, id);
+  if (leave.status === STATUSES_BY_ACTION[action]) return leave;
   const isAvailable = leave.actions.includes(action);
   if (!isAvailable && leave.status !== 'pending') {
     throw new ApiError(409, 'leave_closed', `Cannot ${action} leave ${id}: it is ${leave.status}`);

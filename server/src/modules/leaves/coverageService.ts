@@ -1,8 +1,8 @@
 // The caller holds the locks of the affected shifts and of the member.
 import type { MemberContext } from '../../context.ts';
-import { rangesOverlap } from '../../time/timeRanges.ts';
+import type { TimeRange } from '../../time/duration.ts';
+import { getEnclosingRange, isRangeCovered, rangesOverlap } from '../../time/timeRanges.ts';
 import { cancelAssignments } from '../assignments/crewService.ts';
-import type { AssignmentRecord } from '../assignments/service.ts';
 import type { Duty } from '../duties/service.ts';
 import { getMember } from '../members/service.ts';
 import { createReplacement } from '../replacements/creationService.ts';
@@ -12,20 +12,22 @@ import { findReplacements } from '../replacements/service.ts';
 import type { Leave, LeaveDetail } from './schemas.ts';
 import { getLeavePeriod, listAffectedDuties } from './service.ts';
 
-/** Keeps an active request that is already offered for all of the range, and supersedes any other. */
+/** Keeps an active request that is already offered for all of `range`, and absorbs any other on it. */
 async function requestReplacement(
   context: MemberContext,
   duty: Duty,
-  { id: assignmentId, start }: AssignmentRecord,
-  end: Date,
+  range: TimeRange,
 ): Promise<Replacement> {
   const assignmentIds = duty.assignments.map(({ id }) => id);
-  for (const request of await findReplacements(context, { active: true, assignmentIds })) {
-    if (request.start <= start && request.end >= end && !request.awaitingApproval) return request;
+  const requests = await findReplacements(context, { active: true, assignmentIds });
+  const overlapping = requests.filter(request => rangesOverlap(request, range));
+  for (const request of overlapping) {
+    if (isRangeCovered(range, [request]) && !request.awaitingApproval) return request;
     await closeRequest(context, request.id, 'cancelled');
   }
+  const { start, end } = getEnclosingRange([range, ...overlapping]);
   return createReplacement(context, {
-    assignmentId,
+    assignmentId: duty.id,
     start: start.toISOString(),
     end: end.toISOString(),
   });
@@ -47,11 +49,11 @@ export async function releaseAffectedDuties(
   const requestIds: string[] = [];
   for (const duty of await listAffectedDuties(context, leave)) {
     const assignments = duty.assignments.filter(assignment => rangesOverlap(assignment, period));
-    const [first, last] = [assignments[0], assignments.at(-1)];
     if (duty.shiftStatus === 'planned') {
       await cancelAssignments(context, assignments);
-    } else if (first && last) {
-      requestIds.push((await requestReplacement(requesterContext, duty, first, last.end)).id);
+    } else {
+      const range = getEnclosingRange(assignments);
+      requestIds.push((await requestReplacement(requesterContext, duty, range)).id);
     }
   }
   return requestIds;

@@ -37,8 +37,8 @@ function postLeave(fields = {}, client = member) {
 
 const requestLeave = (client = member) => expectSuccess(postLeave({}, client));
 const postAction = (client, { id }, action) => client.post(`/leaves/${id}/${action}`);
-const addApprovedLeave = async () =>
-  expectSuccess(postAction(officer, await requestLeave(), 'approve'));
+const addApprovedLeave = async (fields = {}) =>
+  expectSuccess(postAction(officer, await expectSuccess(postLeave(fields)), 'approve'));
 
 async function listExclusionReasons(shiftTimes) {
   const { slots } = await addShift(scenario, shiftTimes);
@@ -57,6 +57,22 @@ describe('a leave request', () => {
   test('does not affect eligibility', async () => {
     await requestLeave();
     expect(await listExclusionReasons(WEDNESDAY)).toEqual([]);
+  });
+
+  test('sent twice is one leave', async () => {
+    const leave = await requestLeave();
+    expect(await requestLeave()).toEqual(leave);
+  });
+
+  test.each(['approve', 'refuse'])('is unchanged by a retry of "%s"', async action => {
+    const leave = await expectSuccess(postAction(officer, await requestLeave(), action));
+    expect(await expectSuccess(postAction(officer, leave, action))).toEqual(leave);
+  });
+
+  test("is not among the officer's own leaves", async () => {
+    await requestLeave();
+    const { id } = await requestLeave(officer);
+    expect(await listItems(officer, '/leaves?own=true')).toMatchObject([{ id }]);
   });
 
   test('cannot overlap another one', async () => {
@@ -106,9 +122,8 @@ describe('an approved leave', () => {
     await addApprovedLeave();
     const path = `/availability/grid?stationId=${scenario.stationId}&from=2027-01-13&to=2027-01-16`;
     const row = (await listItems(officer, path)).find(other => other.member.id === member.id);
-    expect(row.unavailable).toEqual([
-      { start: '2027-01-13T00:00:00-05:00', end: '2027-01-14T00:00:00-05:00' },
-    ]);
+    const expected = [{ start: '2027-01-13T00:00:00-05:00', end: '2027-01-14T00:00:00-05:00' }];
+    expect(row).toMatchObject({ unavailable: expected, leaves: expected });
   });
 
   test('offers each affected shift, even with the approval setting', async () => {
@@ -156,6 +171,34 @@ describe('an approved leave', () => {
     const { replacements } = await addApprovedLeave();
     expect(await scenario.listNotifiedIds('leave_approved')).toEqual(new Set([member.id]));
     expect(JSON.stringify([server.pushGateway.sends, replacements])).not.toContain(REASON);
+  });
+});
+
+describe('a second leave in one on-call week', () => {
+  const addDayOfLeave = date => addApprovedLeave({ startsOn: date, endsOn: date });
+
+  async function listRequestedDates() {
+    const requests = await listItems(member, '/replacements?active=true');
+    return requests.map(({ start, end }) => [start.slice(0, 10), end.slice(0, 10)]);
+  }
+
+  beforeEach(async () => {
+    const times = { start: '2027-01-18T06:00', end: '2027-01-25T06:00' };
+    await addAssignment(scenario, await addOnCallBlock(scenario, times), member);
+    await addDayOfLeave('2027-01-19');
+  });
+
+  test("keeps the first leave's request", async () => {
+    await addDayOfLeave('2027-01-23');
+    expect(await listRequestedDates()).toEqual([
+      ['2027-01-18', '2027-01-20'],
+      ['2027-01-22', '2027-01-24'],
+    ]);
+  });
+
+  test('that shares a segment with the first gives one request for both', async () => {
+    await addDayOfLeave('2027-01-20');
+    expect(await listRequestedDates()).toEqual([['2027-01-18', '2027-01-21']]);
   });
 });
 

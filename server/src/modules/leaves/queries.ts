@@ -11,7 +11,7 @@ import { isInMemberScope } from '../../db/memberScope.ts';
 import { selectPage, type Page } from '../../db/pagination.ts';
 import type { DB, Leaves } from '../../db/schema.generated.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
-import type { Leave, LeaveListQuery } from './schemas.ts';
+import type { Leave, LeaveListQuery, NewLeave } from './schemas.ts';
 
 export interface LeaveRecord extends Leave {
   replacementIds: string[];
@@ -36,15 +36,27 @@ export function selectLeave(db: Kysely<DB>, id: string): Promise<LeaveRecord | u
   return buildLeaveQuery(db).where('leaves.id', '=', id).executeTakeFirst();
 }
 
+export function selectPendingLeave(
+  db: Kysely<DB>,
+  fields: Required<NewLeave>,
+): Promise<{ id: string } | undefined> {
+  return db
+    .selectFrom('leaves')
+    .select('id')
+    .where(eb => eb.and({ ...fields, status: 'pending' }))
+    .executeTakeFirst();
+}
+
 /** An active list starts with the pending leaves; any other with the latest leave. */
 export function selectLeavePage(
   db: Kysely<DB>,
-  { active, stationId, ...page }: LeaveListQuery,
+  { active, own, stationId, ...page }: LeaveListQuery,
   { actor, today }: { actor: Actor; today: CalendarDate },
 ): Promise<Page<LeaveRecord>> {
   let query = buildLeaveQuery(db).where(eb =>
     eb.or([eb('memberId', '=', actor.id), isInMemberScope({ actor, stationId })]),
   );
+  if (own !== undefined) query = query.where('memberId', own ? '=' : '<>', actor.id);
   if (active !== undefined) {
     const isActive = sql<boolean>`(
       status IN ('pending', 'approved') AND ends_on >= ${today} AND members.active

@@ -54,6 +54,7 @@ export const newLeaveSchema = z
 
 export const leaveListQuerySchema = pageQuerySchema.extend({
   active: booleanQuerySchema.optional().describe('Whether it is pending or approved, and not over'),
+  own: booleanQuerySchema.optional().describe("Whether it is the signed-in member's"),
   stationId: idSchema.optional().describe("The member's own leaves always match"),
 });
 

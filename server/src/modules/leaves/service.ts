@@ -11,7 +11,7 @@ import { getMember, listManagerIds } from '../members/service.ts';
 import { findReplacements } from '../replacements/service.ts';
 import { REQUESTED_ALERT } from './alertKinds.ts';
 import { alertMembers } from './alertService.ts';
-import { insertLeave, selectLeave, selectLeavePage } from './queries.ts';
+import { insertLeave, selectLeave, selectLeavePage, selectPendingLeave } from './queries.ts';
 import type { Leave, LeaveAction, LeaveDetail, LeaveListQuery, NewLeave } from './schemas.ts';
 
 export function getLeavePeriod({ department }: DepartmentContext, leave: Leave): TimeRange {
@@ -56,6 +56,7 @@ export function listLeaves(context: MemberContext, query: LeaveListQuery): Promi
   return selectLeavePage(context.db, query, { actor: context.actor, today: getToday(context) });
 }
 
+/** Returns the identical pending leave if there is one, so that a retry creates nothing. */
 export async function requestLeave(context: MemberContext, input: NewLeave): Promise<LeaveDetail> {
   const member = await getMember(context, input.memberId ?? context.actor.id);
   assertCanViewPrivateRecords(context.actor, member);
@@ -63,7 +64,11 @@ export async function requestLeave(context: MemberContext, input: NewLeave): Pro
   if (input.endsOn < today) {
     throw new ApiError(400, 'leave_in_past', `endsOn ${input.endsOn} is before ${today}`);
   }
-  const { id } = await insertLeave(context.db, { ...input, memberId: member.id });
+  const fields = { ...input, memberId: member.id, reason: input.reason ?? '' };
+  const existing = await selectPendingLeave(context.db, fields);
+  if (existing) return getLeave(context, existing.id);
+
+  const { id } = await insertLeave(context.db, fields);
   const leave = await getLeave(context, id);
   await alertMembers(
     context,

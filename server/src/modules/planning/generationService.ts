@@ -9,7 +9,7 @@ import { lockMembers } from '../members/service.ts';
 import type { ShiftRecord } from '../shifts/service.ts';
 import { listSlotSkills } from '../shifts/slotService.ts';
 import { listTeams } from '../teams/service.ts';
-import { listMissingDuties, type Duty } from './occurrenceService.ts';
+import { listMissingDuties, type RotationDuty } from './occurrenceService.ts';
 import { loadStationSnapshot, lockPeriodShifts } from './periodService.ts';
 import { insertShifts } from './queries.ts';
 import { insertRun } from './runQueries.ts';
@@ -20,7 +20,7 @@ import { fillVacancies, listVacancies } from './vacancyService.ts';
 /** Keeps each INSERT under PostgreSQL's limit of 65,535 parameters. */
 const MAX_ROW_COUNT = 5000;
 
-function assertRowCount(duties: Duty[]): void {
+function assertRowCount(duties: RotationDuty[]): void {
   const rowCount = sumBy(
     duties,
     ({ template, segments }) =>
@@ -35,7 +35,7 @@ function assertRowCount(duties: Duty[]): void {
 function createDrafts(
   { db }: DepartmentContext,
   planningRunId: string,
-  duties: Duty[],
+  duties: RotationDuty[],
 ): Promise<ShiftRecord[]> {
   const shifts: Insertable<Shifts>[] = [];
   const slots: Insertable<Slots>[] = [];

@@ -14,7 +14,7 @@ import type { StationPeriod } from './schemas.ts';
 type Segment = Occurrence & TimeRange;
 
 /** A shift that a rotation schedules, or an on-call block when it has several segments. */
-export interface Duty {
+export interface RotationDuty {
   template: ShiftTemplate;
   segments: [Segment, ...Segment[]];
 }
@@ -32,8 +32,8 @@ function omitExisting(
 }
 
 /** Links a team's uninterrupted on-call segments. `segments` must be in date order. */
-function linkSegments(template: ShiftTemplate, segments: Segment[]): Duty[] {
-  const duties: Duty[] = [];
+function linkSegments(template: ShiftTemplate, segments: Segment[]): RotationDuty[] {
+  const duties: RotationDuty[] = [];
   const lastSegmentsByTeam = new Map<string | null, Segment[]>();
   for (const segment of segments) {
     const previous = lastSegmentsByTeam.get(segment.teamId) ?? [];
@@ -45,7 +45,7 @@ function linkSegments(template: ShiftTemplate, segments: Segment[]): Duty[] {
     if (continuesBlock) {
       previous.push(segment);
     } else {
-      const duty: Duty = { template, segments: [segment] };
+      const duty: RotationDuty = { template, segments: [segment] };
       duties.push(duty);
       lastSegmentsByTeam.set(segment.teamId, duty.segments);
     }
@@ -57,7 +57,7 @@ function linkSegments(template: ShiftTemplate, segments: Segment[]): Duty[] {
 export async function listMissingDuties(
   context: DepartmentContext,
   { stationId, from, to }: StationPeriod,
-): Promise<Duty[]> {
+): Promise<RotationDuty[]> {
   const { db, department, now } = context;
   const dayCount = countDaysBetween(from, to) + MAX_BLOCK_SEGMENT_COUNT;
   const dates = Array.from({ length: dayCount }, (_, index) => addDays(from, index));

@@ -24,6 +24,7 @@ import {
   findStartingTarget,
   listTargetParts,
   type RequestTarget,
+  type TargetPart,
 } from './targetService.ts';
 import { getDefaultDeadline } from './timing.ts';
 
@@ -39,6 +40,16 @@ async function resolveTarget(
   if (!slotId) throw new ApiError(400, 'invalid_request', 'expected assignmentId or slotId');
   const { shiftId } = await getSlot(context, slotId);
   return { shiftId, slotId, assignmentId: null, requesterId: context.actor.id };
+}
+
+function filterRequestedParts(
+  parts: TargetPart[],
+  { start, end }: NewReplacement,
+  timeZone: string,
+): TargetPart[] {
+  return parts
+    .filter(part => start === undefined || part.end > resolveInstant(start, timeZone))
+    .filter(part => end === undefined || part.start < resolveInstant(end, timeZone));
 }
 
 function resolvePeriod(
@@ -94,7 +105,8 @@ export async function createReplacement(
   assertConfirmedShift(shift);
 
   const parts = await listTargetParts(context, shift, target);
-  const existing = await findActiveRequest(context, [target, ...parts]);
+  const requestedParts = filterRequestedParts(parts, input, department.timeZone);
+  const existing = await findActiveRequest(context, parts, requestedParts);
   if (existing) return getReplacement(context, existing.id);
 
   const period = resolvePeriod(context, input, mergeRanges(parts));

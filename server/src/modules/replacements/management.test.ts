@@ -105,6 +105,11 @@ describe('assigning directly', () => {
     expect(request).toMatchObject({ status: 'filled', filledBy: officer.id });
   });
 
+  test('succeeds again when it is retried', async () => {
+    const request = await expectSuccess(postAssignee(await scenario.createRequest(), member));
+    expect(await expectSuccess(postAssignee(request, member))).toEqual(request);
+  });
+
   test('is blocked by an overlap', async () => {
     await addStaffedShift(scenario, member);
     const response = postAssignee(await scenario.createRequest(), member);

@@ -114,6 +114,8 @@ export async function assignReplacement(
   memberId: string,
 ): Promise<Replacement> {
   const request = await lockManagedRequest(context, id);
+  const isRetry = request.status === 'filled' && request.filledBy === memberId;
+  if (isRetry) return getReplacement(context, id);
   if (request.status === 'expired') await assertTargetUnchanged(context, request);
   else assertActiveRequest(request, context.now);
   if (request.assignmentId && memberId === request.requesterId) {

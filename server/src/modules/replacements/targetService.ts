@@ -1,7 +1,7 @@
 import type { DepartmentContext } from '../../context.ts';
 import { ApiError } from '../../http/errors.ts';
 import type { TimeRange } from '../../time/duration.ts';
-import { mergeRanges } from '../../time/timeRanges.ts';
+import { mergeRanges, rangesOverlap } from '../../time/timeRanges.ts';
 import { listLinkedAssignments, listVacantParts } from '../assignments/blockService.ts';
 import { listActiveAssignments } from '../assignments/service.ts';
 import type { ShiftRecord } from '../shifts/service.ts';
@@ -59,14 +59,17 @@ export function findStartingTarget(parts: TargetPart[], start: Date): RequestTar
   return { shiftId: part.shiftId, slotId: part.slotId, assignmentId: part.assignmentId };
 }
 
-/** The active request on any of `targets`. */
+/** The target's active request on the segment of any of `requestedParts`. A segment has at most one. */
 export async function findActiveRequest(
   { db }: DepartmentContext,
-  targets: RequestTarget[],
+  parts: TargetPart[],
+  requestedParts = parts,
 ): Promise<RequestRecord | undefined> {
-  const slotIds = targets.map(({ slotId }) => slotId);
+  const slotIds = parts.map(({ slotId }) => slotId);
   const requests = await selectRequests(db, { active: true, slotIds });
-  return requests.find(request =>
-    targets.some(({ assignmentId }) => assignmentId === request.assignmentId),
-  );
+  return requests
+    .filter(request => parts.some(({ assignmentId }) => assignmentId === request.assignmentId))
+    .find(request =>
+      requestedParts.some(part => part.slotId === request.slotId || rangesOverlap(part, request)),
+    );
 }

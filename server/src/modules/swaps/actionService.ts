@@ -1,4 +1,4 @@
-import type { MemberContext } from '../../context.ts';
+import type { Actor, MemberContext } from '../../context.ts';
 import type { SwapStatus } from '../../db/schema.generated.ts';
 import { ApiError, assertPermitted } from '../../http/errors.ts';
 import { resolveAlerts } from '../alerts/service.ts';
@@ -18,7 +18,7 @@ import { exchangeDuties, lockValidDuties } from './exchangeService.ts';
 import { enqueueSwapExpiry } from './expiryService.ts';
 import { updateSwapStatus } from './queries.ts';
 import type { Swap, SwapAction } from './schemas.ts';
-import { canApproveSwap, getSwap, listParticipantIds } from './service.ts';
+import { canApproveSwap, getSwap, isPendingSwap, listParticipantIds } from './service.ts';
 
 interface Outcome {
   status: SwapStatus;
@@ -66,6 +66,25 @@ async function applyAction(
   }
 }
 
+/** True when `swap` already has the status that this actor's `action` gives it. */
+function isRetry(actor: Actor, swap: Swap, action: SwapAction): boolean {
+  const { status } = swap;
+  const isColleague = actor.id === swap.requested.memberId;
+  switch (action) {
+    case 'accept':
+      return isColleague && (status === 'completed' || status === 'awaiting_approval');
+    case 'decline':
+      return isColleague && status === 'declined';
+    case 'approve':
+      return canApproveSwap(actor, swap) && status === 'completed';
+    case 'refuse':
+      return canApproveSwap(actor, swap) && status === 'refused';
+    case 'withdraw':
+      return listParticipantIds(swap).includes(actor.id) && status === 'withdrawn';
+  }
+}
+
+/** A retry changes nothing and succeeds. */
 export async function runSwapAction(
   context: MemberContext,
   id: string,
@@ -76,7 +95,8 @@ export async function runSwapAction(
   await lockDutyShifts(context, [offered, requested]);
   // Reads what the previous lock holder committed.
   const swap = await getSwap(context, id);
-  if (swap.status !== 'proposed' && swap.status !== 'awaiting_approval') {
+  if (isRetry(actor, swap, action)) return swap;
+  if (!isPendingSwap(swap)) {
     throw new ApiError(409, 'swap_closed', `Swap ${id} is ${swap.status}`);
   }
   assertPermitted(swap.actions.includes(action), `Member ${actor.id} cannot ${action} swap ${id}`);

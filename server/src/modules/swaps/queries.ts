@@ -17,12 +17,17 @@ const hasPendingStatus = sql<boolean>`swaps.status IN ('proposed', 'awaiting_app
 
 /** True while both duties are still on the schedule as proposed, and neither has started. */
 const isCurrent = sql<boolean>`(
-  SELECT count(*) = 2 FROM assignments
-  WHERE id IN (offered_assignment_id, requested_assignment_id)
-    AND (id, start) IN (
-      (offered_assignment_id, offered_start), (requested_assignment_id, requested_start)
-    )
-    AND status = 'assigned' AND start > current_instant()
+  SELECT count(*) = 2
+  FROM (VALUES
+    (offered_assignment_id, offered_start, offered_end),
+    (requested_assignment_id, requested_start, requested_end)
+  ) AS proposed (id, start, "end")
+  JOIN assignments AS first_segment USING (id, start)
+  WHERE first_segment.status = 'assigned' AND proposed.start > current_instant() AND EXISTS (
+    SELECT FROM assignments AS last_segment
+    WHERE last_segment.member_id = first_segment.member_id AND last_segment.status = 'assigned'
+      AND last_segment.start >= proposed.start AND last_segment."end" = proposed."end"
+  )
 )`;
 
 /** An outdated swap reads as expired before the job stores that status. */

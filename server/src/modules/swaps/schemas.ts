@@ -29,6 +29,10 @@ export const swapSchema = z
   })
   .meta({ id: 'Swap' });
 
+export const swapOptionsSchema = z
+  .object({ offered: dutySchema, options: z.array(dutySchema) })
+  .meta({ id: 'SwapOptions' });
+
 export const newSwapSchema = z
   .object({ offeredAssignmentId: idSchema, requestedAssignmentId: idSchema })
   .meta({ id: 'NewSwap' });

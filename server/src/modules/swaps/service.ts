@@ -10,12 +10,16 @@ export function listParticipantIds({ offered, requested }: SwapRecord): string[]
   return [offered.memberId, requested.memberId];
 }
 
+export function isPendingSwap({ status }: SwapRecord): boolean {
+  return status === 'proposed' || status === 'awaiting_approval';
+}
+
 export function canApproveSwap(actor: Actor, { offered, requested }: SwapRecord): boolean {
   return canManageStation(actor, offered.stationId) && canManageStation(actor, requested.stationId);
 }
 
 function listActions(actor: Actor, swap: SwapRecord): SwapAction[] {
-  if (swap.status !== 'proposed' && swap.status !== 'awaiting_approval') return [];
+  if (!isPendingSwap(swap)) return [];
   if (swap.status === 'proposed' && actor.id === swap.requested.memberId) {
     return ['decline', 'accept'];
   }

@@ -6,6 +6,7 @@ import {
   expectRefusal,
   getIds,
   PUMP_SLOT,
+  runAction,
   setAvailability,
 } from '../../../test/testReplacements.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
@@ -105,12 +106,47 @@ describe('a proposal', () => {
     expect(await scenario.listNotifiedIds('swap_declined')).toEqual(new Set([proposer.id]));
   });
 
+  test('can be made again after one shift has been extended', async () => {
+    await proposeSwap();
+    await expectSuccess(
+      scenario.admin.patch(`/shifts/${scenario.shift.id}`, { end: '2027-01-12T22:00' }),
+    );
+    await expectSuccess(postAction(colleague, await proposeSwap(), 'accept'));
+    expect(await listCrewIds()).toEqual([colleague.id, proposer.id]);
+  });
+
   test('expires when the earlier shift starts', async () => {
     await proposeSwap();
     await server.setClock(`${TUESDAY.start}-05:00`);
     expect(await scenario.listNotifiedIds('swap_expired')).toEqual(
       new Set(getIds([proposer, colleague])),
     );
+  });
+});
+
+describe('a retry', () => {
+  test.each([
+    ['accept', 'completed'],
+    ['decline', 'declined'],
+  ])('of "%s" succeeds with the status %s', async (action, expected) => {
+    const swap = await expectSuccess(postAction(colleague, await proposeSwap(), action));
+    expect((await expectSuccess(postAction(colleague, swap, action))).status).toBe(expected);
+  });
+
+  test('of "accept" does not exchange the shifts again', async () => {
+    const swap = await expectSuccess(postAction(colleague, await proposeSwap(), 'accept'));
+    await expectSuccess(postAction(colleague, swap, 'accept'));
+    expect(await listCrewIds()).toEqual([colleague.id, proposer.id]);
+  });
+
+  test('of "withdraw" succeeds', async () => {
+    const swap = await expectSuccess(postAction(proposer, await proposeSwap(), 'withdraw'));
+    expect(await expectSuccess(postAction(proposer, swap, 'withdraw'))).toEqual(swap);
+  });
+
+  test("of the colleague's action is refused to the proposer", async () => {
+    const swap = await expectSuccess(postAction(colleague, await proposeSwap(), 'accept'));
+    await expectRefusal(postAction(proposer, swap, 'accept'), 409, 'swap_closed');
   });
 });
 
@@ -176,8 +212,24 @@ describe('a swap changes nothing', () => {
     await expectSuccess(
       scenario.admin.patch(`/shifts/${scenario.shift.id}`, { end: '2027-01-12T22:00' }),
     );
-    await expectRefusal(postAction(colleague, swap, 'accept'), 409, 'swap_outdated');
+    await expectRefusal(postAction(colleague, swap, 'accept'), 409, 'swap_closed');
     expect(await listCrewIds()).toEqual([proposer.id, colleague.id]);
+  });
+
+  test('when the colleague has given away the middle of their on-call block', async () => {
+    const times = { start: '2027-01-15T18:00', end: '2027-01-18T18:00' };
+    const block = await addOnCallBlock(scenario, times);
+    const assignment = await addAssignment(scenario, block, colleague);
+    const swap = await proposeSwap({ assignment });
+    const middle = {
+      assignmentId: assignment.id,
+      start: '2027-01-17T08:00',
+      end: '2027-01-17T12:00',
+    };
+    const substitute = await scenario.addOperator();
+    await runAction(substitute, await scenario.createRequest(middle, colleague), 'accept');
+    await expectRefusal(postAction(colleague, swap, 'accept'), 409, 'swap_outdated');
+    expect(await listCrewIds({ shift: block })).toEqual([proposer.id, colleague.id]);
   });
 
   test('when the proposer has been deactivated', async () => {
@@ -199,6 +251,15 @@ describe('with the approval setting, an accepted swap', () => {
   test('waits for an officer', async () => {
     expect(swap.status).toBe('awaiting_approval');
     expect(await listCrewIds()).toEqual([proposer.id, colleague.id]);
+  });
+
+  test('keeps waiting when the accept is retried', async () => {
+    expect(await expectSuccess(postAction(colleague, swap, 'accept'))).toEqual(swap);
+  });
+
+  test.each(['approve', 'refuse'])('is unchanged by a retry of "%s"', async action => {
+    const decided = await expectSuccess(postAction(scenario.admin, swap, action));
+    expect(await expectSuccess(postAction(scenario.admin, swap, action))).toEqual(decided);
   });
 
   test('applies once approved', async () => {
