@@ -3,7 +3,7 @@ import type { MemberContext } from '../../src/context.ts';
 import type { PpeEvents } from '../../src/db/schema.generated.ts';
 import { createInspection } from '../../src/modules/inspections/saveService.ts';
 import { PPE_CHECKLISTS } from '../../src/modules/ppe/checklists.ts';
-import { recordPpeEvents } from '../../src/modules/ppe/eventService.ts';
+import { recordPpeEvents } from '../../src/modules/ppe/historyService.ts';
 import { addDays } from '../../src/time/calendarDate.ts';
 import { getToday } from '../../src/time/today.ts';
 import { pickItem, type DemoDepartment } from './demoDepartment.ts';

@@ -6,14 +6,11 @@ import {
   nameSchema,
   notesSchema,
 } from '../../http/schemas.ts';
+import { resolvedDeficiencyIdsSchema } from '../inspections/schemas.ts';
 import { dueStatusSchema } from './dueStatus.ts';
 import { odometerSchema } from './inspectionDetails.ts';
 
 export const intervalDaysSchema = z.int().min(1).max(7305);
-export const resolvedDeficiencyIdsSchema = z
-  .array(idSchema)
-  .max(1000)
-  .describe("The asset's open deficiencies that were repaired");
 
 export const maintenanceScheduleSchema = z
   .object({

@@ -11,12 +11,9 @@ import {
   searchSchema,
   versionSchema,
 } from '../../http/schemas.ts';
+import { resolvedDeficiencyIdsSchema } from '../inspections/schemas.ts';
 import { dueStatusSchema } from './dueStatus.ts';
-import {
-  intervalDaysSchema,
-  maintenanceScheduleSchema,
-  resolvedDeficiencyIdsSchema,
-} from './maintenanceSchemas.ts';
+import { intervalDaysSchema, maintenanceScheduleSchema } from './maintenanceSchemas.ts';
 
 const assetKindSchema = z.enum(['vehicle', 'equipment']).meta({ id: 'AssetKind' });
 const statusSchema = z.enum(['in_service', 'out_of_service']).meta({ id: 'AssetStatus' });

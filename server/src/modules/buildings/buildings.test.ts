@@ -116,6 +116,12 @@ test('a re-inspection closes the deficiencies found corrected', async () => {
   expect((await reloadBuilding(building)).openDeficiencyCount).toBe(0);
 });
 
+test("the department's deficiency list omits an archived building", async () => {
+  const { id } = await addDeficientBuilding();
+  await admin.patch(`/buildings/${id}`, { archived: true });
+  expect((await admin.get('/deficiencies?targetType=building')).body.items).toEqual([]);
+});
+
 describe('notice', () => {
   test('gives the owner each deficiency with its reference and deadline', async () => {
     const { id } = await addDeficientBuilding({ ownerName: 'Denise Ménard' });

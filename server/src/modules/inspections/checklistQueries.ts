@@ -1,4 +1,4 @@
-import type { Kysely, SelectQueryBuilder } from 'kysely';
+import { sql, type Kysely, type SelectQueryBuilder } from 'kysely';
 import type { DB } from '../../db/schema.generated.ts';
 import type { Checklist, ChecklistChanges, NewChecklist } from './checklistSchemas.ts';
 
@@ -9,7 +9,10 @@ function buildChecklistQuery(db: Kysely<DB>): SelectQueryBuilder<DB, 'checklists
 }
 
 export function selectChecklists(db: Kysely<DB>): Promise<Checklist[]> {
-  return buildChecklistQuery(db).orderBy('targetType').orderBy('name').execute();
+  return buildChecklistQuery(db)
+    .orderBy('targetType')
+    .orderBy(sql`normalize_search_text(name)`)
+    .execute();
 }
 
 export function lockChecklistRow(db: Kysely<DB>, id: string): Promise<Checklist | undefined> {

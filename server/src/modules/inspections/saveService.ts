@@ -6,7 +6,8 @@ import { addDays, type CalendarDate } from '../../time/calendarDate.ts';
 import { getToday } from '../../time/today.ts';
 import { resolveInstant } from '../../time/zonedTime.ts';
 import { attachMedia } from '../media/attachmentService.ts';
-import { resolveDeficiencies, trackDeficiencies } from './deficiencyService.ts';
+import { resolveDeficiencies } from './deficiencyService.ts';
+import { trackDeficiencies } from './deficiencyTrackingService.ts';
 import { selectInspection, upsertInspection } from './queries.ts';
 import type { Inspection, InspectionInput } from './schemas.ts';
 import { getInspection } from './service.ts';
@@ -104,13 +105,13 @@ export async function saveInspection(
   });
   const inspection = await getInspection(context, id);
   await attachPhotos(context, inspection, holderId);
-  await trackDeficiencies(context, inspection);
   await resolveDeficiencies(context, {
     targetType,
     targetId,
     ids: resolvedDeficiencyIds,
     resolvedOn: date,
   });
+  await trackDeficiencies(context, inspection);
   await target.applyInspection(context, inspection);
   return { entity: inspection, applied: true };
 }

@@ -23,6 +23,10 @@ export const severitySchema = z.enum(['minor', 'major']).meta({ id: 'DeficiencyS
 export const itemLabelSchema = createTextSchema(200).min(1);
 export const unitSchema = createTextSchema(20).min(1);
 export const codeReferenceSchema = createTextSchema(120);
+export const resolvedDeficiencyIdsSchema = z
+  .array(idSchema)
+  .max(1000)
+  .describe("The record's open deficiencies that are now corrected");
 
 const resultSchema = z.enum(['pass', 'deficiency', 'fail']).nullable();
 
@@ -81,11 +85,7 @@ export const inspectionInputSchema = z
     notes: notesSchema.optional(),
     photoKeys: mediaKeysSchema.optional(),
     details: detailsSchema.optional(),
-    resolvedDeficiencyIds: z
-      .array(idSchema)
-      .max(1000)
-      .optional()
-      .describe("The target's earlier deficiencies that were found corrected"),
+    resolvedDeficiencyIds: resolvedDeficiencyIdsSchema.optional(),
     editedAt: editedAtSchema,
   })
   .refine(

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { calendarDateSchema, createTextSchema, idSchema, notesSchema } from '../../http/schemas.ts';
+import { resolvedDeficiencyIdsSchema } from '../inspections/schemas.ts';
 import { ppeCostSchema } from './schemas.ts';
 
 const eventTypeSchema = z
@@ -40,7 +41,10 @@ const newPpeEventSchema = z.object({
 });
 
 export const ppeEventBatchSchema = newPpeEventSchema
-  .extend({ itemIds: z.array(idSchema).min(1).max(100) })
+  .extend({
+    itemIds: z.array(idSchema).min(1).max(100),
+    resolvedDeficiencyIds: resolvedDeficiencyIdsSchema.optional(),
+  })
   .meta({ id: 'PpeEventBatch' });
 
 export type PpeEvent = z.infer<typeof ppeEventSchema>;

@@ -1,19 +1,19 @@
 import type { Updateable } from 'kysely';
 import type { MemberContext } from '../../context.ts';
 import type { PpeEventType, PpeItems } from '../../db/schema.generated.ts';
-import { ApiError, assertPermitted, requireFound } from '../../http/errors.ts';
+import { ApiError, assertPermitted } from '../../http/errors.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
 import { getToday } from '../../time/today.ts';
 import { assertCanManageStation, canManageMember } from '../auth/permissions.ts';
 import { setMediaReader } from '../media/attachmentService.ts';
 import { getMember } from '../members/service.ts';
 import { resolveSettledAlerts } from './alertService.ts';
-import { deleteCleaningRow, insertEvent, selectEvents } from './eventQueries.ts';
-import type { NewPpeEvent, PpeEventBatch } from './eventSchemas.ts';
+import { insertEvent, selectEvents } from './eventQueries.ts';
+import type { NewPpeEvent } from './eventSchemas.ts';
 import { selectInspectionIds, updateCareDates, updateItemRow } from './queries.ts';
 import { assertPlausibleDate } from './rules.ts';
 import type { PpeItem } from './schemas.ts';
-import { getPpeItem, lockManagedPpeItem } from './service.ts';
+import { getPpeItem } from './service.ts';
 
 type DatedEvent = NewPpeEvent & { date: CalendarDate };
 type ItemChanges = Updateable<PpeItems>;
@@ -130,23 +130,4 @@ export async function refreshPpeItem(context: MemberContext, id: string): Promis
   const item = await getPpeItem(context, id);
   await resolveSettledAlerts(context, item);
   return item;
-}
-
-/** Records one event for each item, all or nothing. Sorting the ids gives one lock order. */
-export async function recordPpeEvents(
-  context: MemberContext,
-  { itemIds, ...event }: PpeEventBatch,
-): Promise<PpeItem[]> {
-  const items: PpeItem[] = [];
-  for (const id of [...new Set(itemIds)].sort()) {
-    items.push(await applyPpeEvent(context, await lockManagedPpeItem(context, id), event));
-  }
-  return items;
-}
-
-/** A cleaning entered by mistake would postpone the next one. Other events are final. */
-export async function deletePpeCleaning(context: MemberContext, id: string): Promise<void> {
-  const { itemId } = requireFound(await deleteCleaningRow(context.db, id), 'PPE cleaning', id);
-  await lockManagedPpeItem(context, itemId);
-  await refreshPpeItem(context, itemId);
 }

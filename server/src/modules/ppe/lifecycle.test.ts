@@ -141,6 +141,13 @@ describe('care', () => {
     expect((await reloadItem(item)).status).toBe('in_service');
   });
 
+  test('a repair closes the deficiencies that it corrected', async () => {
+    await expectSuccess(postPpeInspection(admin, item, { result: 'fail' }));
+    const [{ id }] = (await admin.get('/deficiencies')).body.items;
+    await expectSuccess(postPpeEvent(admin, item, 'repaired', { resolvedDeficiencyIds: [id] }));
+    expect((await admin.get('/deficiencies')).body.items).toMatchObject([{ status: 'resolved' }]);
+  });
+
   test('a passed inspection does not end a repair', async () => {
     await expectSuccess(postPpeEvent(admin, item, 'sent_to_repair'));
     await expectSuccess(postPpeInspection(admin, item));

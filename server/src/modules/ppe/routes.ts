@@ -4,7 +4,7 @@ import { idParamsSchema } from '../../http/schemas.ts';
 import { ALL_ROLES, OFFICER_ROLES } from '../auth/permissions.ts';
 import { createPpeItem, updatePpeItem } from './editService.ts';
 import { ppeEventBatchSchema, ppeEventSchema } from './eventSchemas.ts';
-import { deletePpeCleaning, recordPpeEvents } from './eventService.ts';
+import { deletePpeCleaning, recordPpeEvents } from './historyService.ts';
 import {
   newPpeItemSchema,
   ppeItemChangesSchema,

@@ -4,6 +4,8 @@ import { assertCurrentVersion } from '../../http/errors.ts';
 import { getToday } from '../../time/today.ts';
 import { resolveAlerts } from '../alerts/service.ts';
 import { assertPastDate } from '../buildings/pastDate.ts';
+import type { Correction } from '../inspections/deficiencySchemas.ts';
+import { resolveDeficiencies } from '../inspections/deficiencyService.ts';
 import { waterPointAlertKinds } from './alertKinds.ts';
 import { insertWaterPoint, refreshHistoryColumns, updateWaterPointRow } from './queries.ts';
 import type { NewWaterPoint, WaterPoint, WaterPointChanges } from './schemas.ts';
@@ -48,4 +50,19 @@ export async function updateWaterPoint(
   if (waterPoint.archived) await resolveAlerts(context, waterPointAlertKinds, { refId: id });
   else if (hasNewStatus) await updateStatusAlerts(context, waterPoint);
   return waterPoint;
+}
+
+export async function returnWaterPointToService(
+  context: MemberContext,
+  id: string,
+  { resolvedDeficiencyIds = [], resolution }: Correction,
+): Promise<WaterPoint> {
+  await resolveDeficiencies(context, {
+    targetType: 'water_point',
+    targetId: id,
+    ids: resolvedDeficiencyIds,
+    resolvedOn: getToday(context),
+    resolution,
+  });
+  return updateWaterPoint(context, id, { status: 'usable' });
 }

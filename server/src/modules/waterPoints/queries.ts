@@ -17,7 +17,9 @@ function filterWaterPoints(
   { stationId, kind, status, archived = false }: WaterPointFilter,
 ): SelectQueryBuilder<DB, 'waterPoints', WaterPointRow> {
   let query = db.selectFrom('waterPoints').selectAll().where('archived', '=', archived);
-  if (stationId) query = query.where('stationId', '=', stationId);
+  if (stationId) {
+    query = query.where(eb => eb('stationId', '=', stationId).or('stationId', 'is', null));
+  }
   if (kind) query = query.where('kind', '=', kind);
   if (status) query = query.where('status', '=', status);
   return query.orderBy('number').orderBy('id');

@@ -2,7 +2,8 @@ import { createPageSchema } from '../../db/pagination.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { ALL_ROLES, PREVENTION_ROLES } from '../auth/permissions.ts';
-import { createWaterPoint, updateWaterPoint } from './editService.ts';
+import { correctionSchema } from '../inspections/deficiencySchemas.ts';
+import { createWaterPoint, returnWaterPointToService, updateWaterPoint } from './editService.ts';
 import {
   newWaterPointSchema,
   waterPointChangesSchema,
@@ -56,7 +57,8 @@ export const waterPointRoutes: Route[] = [
     path: '/water-points/:id/return-to-service',
     roles: INSPECTOR_ROLES,
     params: idParamsSchema,
+    body: correctionSchema,
     response: waterPointSchema,
-    handle: (context, { params }) => updateWaterPoint(context, params.id, { status: 'usable' }),
+    handle: (context, { params, body }) => returnWaterPointToService(context, params.id, body),
   }),
 ];

@@ -62,7 +62,7 @@ export const waterPointChangesSchema = editableFieldsSchema
   .meta({ id: 'WaterPointChanges' });
 
 export const waterPointListQuerySchema = pageQuerySchema.extend({
-  stationId: idSchema.optional(),
+  stationId: idSchema.optional().describe('Also matches the points that have no station'),
   kind: kindSchema.optional(),
   status: statusSchema.optional(),
   archived: booleanQuerySchema.optional(),

@@ -146,6 +146,26 @@ describe('a failed inspection', () => {
   });
 });
 
+test('a return to service closes the corrected deficiencies', async () => {
+  await putInspection({ result: 'fail' });
+  const [{ id }] = (await admin.get('/deficiencies')).body.items;
+  await admin.post(`${path}/return-to-service`, {
+    resolvedDeficiencyIds: [id],
+    resolution: 'Dégelée',
+  });
+  expect((await admin.get('/deficiencies')).body.items).toMatchObject([
+    { status: 'resolved', resolution: 'Dégelée' },
+  ]);
+});
+
+test("an unusable point without a station is on every station's dashboard", async () => {
+  await expectSuccess(postWaterPoint({ status: 'out_of_service' }));
+  const summary = await runInDepartment(server.dependencies, department.id, context =>
+    getUnusableWaterPoints(context, { stationId: department.stationId }),
+  );
+  expect(summary.totalCount).toBe(1);
+});
+
 describe('permissions', () => {
   test.each([
     ['prevention', 200],
