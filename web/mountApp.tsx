@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { createApp } from '../App';
 import { i18n } from '../src/i18n';
 import type { PlatformServices } from '../src/platform';
+import { addIconTooltip } from './iconTooltips';
 import { activateFocusedControl } from './keyboardActivation';
 
 export function mountApp(platform: PlatformServices): void {
@@ -11,6 +12,7 @@ export function mountApp(platform: PlatformServices): void {
 
   i18n.on('languageChanged', language => document.documentElement.setAttribute('lang', language));
   document.addEventListener('keydown', activateFocusedControl, { capture: true });
+  document.addEventListener('mouseover', addIconTooltip);
   const App = createApp(platform);
   createRoot(container).render(<App />);
 }

@@ -43,6 +43,15 @@ body {
   outline-offset: -2px;
 }
 
+/* Separates the outline from a red or black fill. */
+:is(button, [role='link'], [role='checkbox']):focus-visible {
+  box-shadow: inset 0 0 0 4px #fff;
+}
+
+main:focus-visible {
+  outline: none;
+}
+
 :where(input)::placeholder {
   color: color-mix(in srgb, currentColor 70%, transparent);
 }

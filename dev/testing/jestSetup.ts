@@ -25,6 +25,15 @@ jest.mock('@shopify/flash-list', () => {
   };
 });
 
+// No native modal is presented, so there is no dismissal to wait for.
+jest.mock('../../src/platform/modalDismissal', () => ({
+  waitForModalDismissal: async () => {},
+  closeThenRun: async (closeSheet, runAction) => {
+    closeSheet();
+    runAction();
+  },
+}));
+
 configure({ asyncUtilTimeout: 5000 });
 notifyManager.setNotifyFunction(notify => act(notify));
 

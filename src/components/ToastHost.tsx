@@ -17,6 +17,7 @@ function ToastMessage({ message, tone = 'success', action }: ToastContent): Reac
   return (
     <View style={[styles.toast, !action && styles.passive]}>
       <Notice
+        isAnnounced
         tone={tone}
         message={message}
         action={action && { label: action.label, onPress: runAction }}

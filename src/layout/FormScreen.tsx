@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { SubmitButton } from '../components/forms/SubmitButton';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import type { Form } from '../hooks/useForm';
+import { useIsShortWindow } from '../hooks/useLayoutSize';
 import { Screen, type ScreenProps } from './Screen';
 
 interface FormScreenProps<Values> extends Omit<ScreenProps, 'footer' | 'addAction'> {
@@ -14,9 +15,12 @@ interface FormScreenProps<Values> extends Omit<ScreenProps, 'footer' | 'addActio
 export function FormScreen<Values>({
   form,
   submitLabel,
+  children,
   ...screenProps
 }: FormScreenProps<Values>): ReactNode {
   useDiscardGuard(form.dirty && !form.isSubmitting);
+  const isShort = useIsShortWindow();
+  const submitButton = <SubmitButton form={form} label={submitLabel} />;
   return (
     <FormikProvider value={form}>
       <Screen
@@ -24,8 +28,11 @@ export function FormScreen<Values>({
         backIcon="close"
         canRefresh={false}
         {...screenProps}
-        footer={<SubmitButton form={form} label={submitLabel} />}
-      />
+        footer={!isShort && submitButton}
+      >
+        {children}
+        {isShort && submitButton}
+      </Screen>
     </FormikProvider>
   );
 }

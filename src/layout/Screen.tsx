@@ -7,6 +7,7 @@ import { useAppTheme } from '../hooks/useAppTheme';
 import { ErrorScrollContext, useErrorScroll } from '../hooks/useErrorScroll';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { useScreenFocus } from '../hooks/useScreenFocus';
 import { FloatingButton } from './FloatingButton';
 import { ScreenFrameContext } from './screenFrameContext';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -53,12 +54,15 @@ export function Screen({
     { maxWidth: MAX_WIDTHS[width], paddingHorizontal: isCompact ? 16 : 24 },
   ];
   const hasFloatingButton = addAction !== undefined && isCompact;
+  const hasTrailingFooter = !isCompact && width !== 'narrow';
+  useScreenFocus();
 
   return (
     <ErrorScrollContext value={errorScroll}>
       <KeyboardAvoidingView
         role="main"
         behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
         style={[
           styles.fill,
           { paddingTop: insets.top + (isCompact ? 0 : 8), paddingRight: insets.right },
@@ -113,7 +117,11 @@ export function Screen({
               },
             ]}
           >
-            <View style={[column, styles.footerContent]}>{footer}</View>
+            <View style={column}>
+              <View style={[styles.footerContent, hasTrailingFooter && styles.trailingFooter]}>
+                {footer}
+              </View>
+            </View>
           </View>
         ) : null}
       </KeyboardAvoidingView>
@@ -128,5 +136,6 @@ const styles = StyleSheet.create({
   content: { gap: 16, paddingBottom: 24 },
   clearOfFloatingButton: { paddingBottom: 88 },
   footer: { borderTopWidth: 1 },
-  footerContent: { maxWidth: MAX_WIDTHS.narrow, gap: 12, paddingVertical: 12 },
+  footerContent: { gap: 12, paddingVertical: 12 },
+  trailingFooter: { alignSelf: 'flex-end', width: 440, maxWidth: '100%' },
 });

@@ -17,6 +17,13 @@ export interface DateTimeInputProps {
   onBlur?(): void;
 }
 
+export interface KeyboardFocus {
+  /** Returns the function that gives the focus back to the control that has it now. */
+  saveFocus(): () => void;
+  /** Moves the focus to the start of the visible screen, unless it is already in that screen. */
+  focusScreen(): void;
+}
+
 export interface CoreServices {
   defaultServerUrl: string;
   canChangeServer: boolean;
@@ -29,6 +36,8 @@ export interface CoreServices {
   copyText: ((text: string) => Promise<void>) | null;
   /** Makes a browser ask before it closes the page, until the returned function is called. */
   guardAgainstExit?(): () => void;
+  /** Absent on phones, whose system moves the focus. */
+  keyboardFocus?: KeyboardFocus;
   /** Extra content below the sign-in form. */
   SignInFooter?: ComponentType;
 }

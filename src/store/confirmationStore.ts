@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { waitForModalDismissal } from '../platform/modalDismissal';
 
 interface Confirmation {
   title: string;
@@ -27,9 +28,12 @@ export function registerConfirmationHost(hostId: string): () => void {
     }));
 }
 
-/** Shows a confirmation sheet, and resolves to the user's answer. */
-export function confirmAction(confirmation: Confirmation): Promise<boolean> {
-  return new Promise<boolean>(resolve => {
+/** Shows a confirmation sheet, and resolves to the user's answer once the sheet has closed. */
+export async function confirmAction(confirmation: Confirmation): Promise<boolean> {
+  const isConfirmed = await new Promise<boolean>(resolve => {
     useConfirmationStore.setState({ pending: { ...confirmation, resolve } });
-  }).finally(() => useConfirmationStore.setState({ pending: null }));
+  });
+  useConfirmationStore.setState({ pending: null });
+  await waitForModalDismissal('sheet');
+  return isConfirmed;
 }

@@ -1,5 +1,6 @@
 import type { CoreServices } from '../../src/platform/core';
 import { DateTimeInput } from './DateTimeInput';
+import { keyboardFocus } from './keyboardFocus';
 
 const operatingSystem = /iPhone|iPad|Android|Windows|Mac|Linux/.exec(navigator.userAgent)?.[0];
 
@@ -17,5 +18,6 @@ export const coreServices: CoreServices = {
   httpAdapter: 'xhr',
   DateTimeInput,
   guardAgainstExit,
+  keyboardFocus,
   copyText: text => navigator.clipboard.writeText(text),
 };

@@ -1,12 +1,13 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { closeThenRun } from '../../platform/modalDismissal';
 import type { Action } from './Button';
-import { CardList } from './Card';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
-import { Sheet } from './Sheet';
+import { Menu, type MenuProps } from './Menu';
 
 export interface MenuAction extends Action {
   icon: IconName;
@@ -20,48 +21,48 @@ interface ActionMenuProps {
   actions: (MenuAction | false)[];
 }
 
-export function ActionSheet({
-  title,
-  actions,
-  onClose,
-}: ActionMenuProps & { onClose(): void }): ReactNode {
+export function ActionSheet({ actions, ...menuProps }: ActionMenuProps & MenuProps): ReactNode {
   return (
-    <Sheet title={title} onClose={onClose}>
-      <CardList>
-        {actions
-          .filter(action => action !== false)
-          .map(action => (
-            <ListRow
-              key={action.label}
-              leading={
-                <IconTile icon={action.icon} tone={action.isDestructive ? 'error' : 'neutral'} />
-              }
-              title={action.label}
-              subtitle={action.description}
-              onPress={() => {
-                onClose();
-                action.onPress();
-              }}
-            />
-          ))}
-      </CardList>
-    </Sheet>
+    <Menu {...menuProps}>
+      {actions
+        .filter(action => action !== false)
+        .map(action => (
+          <ListRow
+            key={action.label}
+            leading={
+              <IconTile icon={action.icon} tone={action.isDestructive ? 'error' : 'neutral'} />
+            }
+            title={action.label}
+            subtitle={action.description}
+            hidesChevron
+            onPress={() => void closeThenRun(menuProps.onClose, action.onPress)}
+          />
+        ))}
+    </Menu>
   );
 }
 
-/** The "more" button and its sheet. Renders nothing when there is no action. */
+/** The "more" button and its menu. Renders nothing when there is no action. */
 export function ActionMenu({ title, actions }: ActionMenuProps): ReactNode {
   const { t } = useTranslation();
+  const anchorRef = useRef<View>(null);
   const [isOpen, setIsOpen] = useState(false);
   if (!actions.some(Boolean)) return null;
   return (
-    <>
+    <View ref={anchorRef} collapsable={false}>
       <IconButton
         icon="dots-vertical"
         label={t('common.moreActions')}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <ActionSheet title={title} actions={actions} onClose={() => setIsOpen(false)} />}
-    </>
+      {isOpen && (
+        <ActionSheet
+          title={title}
+          actions={actions}
+          anchorRef={anchorRef}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </View>
   );
 }

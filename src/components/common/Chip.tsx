@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface ChipProps {
+export interface ChipProps {
   label: string;
   onPress(): void;
   /** Makes the chip a checkbox. Without it the chip is a button. */

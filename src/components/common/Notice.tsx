@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONE_COLORS, type Tone } from '../../constants/colors';
 import { RADIUS } from '../../constants/dimensions';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useHasLargeText } from '../../hooks/useLayoutSize';
 import type { Action } from './Button';
@@ -15,6 +16,8 @@ interface NoticeProps {
   detail?: string;
   icon?: IconName;
   action?: Action;
+  /** Has a screen reader on iOS read the message when it appears. Defaults to true for errors. */
+  isAnnounced?: boolean;
 }
 
 const TONE_ICONS: Record<Tone, IconName> = {
@@ -31,10 +34,12 @@ export function Notice({
   detail,
   icon = TONE_ICONS[tone],
   action,
+  isAnnounced = tone === 'error',
 }: NoticeProps): ReactNode {
   const { colors } = useAppTheme();
   const hasLargeText = useHasLargeText();
   const { foreground, background } = TONE_COLORS[tone];
+  useAnnouncement(isAnnounced ? message : undefined);
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
@@ -58,7 +63,6 @@ export function Notice({
       </View>
       {action && (
         <Touchable
-          hitSlop={12}
           style={[styles.action, hasLargeText && styles.largeAction]}
           onPress={action.onPress}
         >
@@ -83,6 +87,13 @@ const styles = StyleSheet.create({
   wrappingNotice: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   largeText: { minWidth: '75%' },
   largeAction: { maxWidth: '100%' },
-  action: { maxWidth: '40%', padding: 4, borderRadius: 6 },
+  action: {
+    maxWidth: '44%',
+    paddingHorizontal: 12,
+    paddingVertical: 13,
+    marginHorizontal: -8,
+    marginVertical: -10,
+    borderRadius: RADIUS.control,
+  },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
+import { RADIUS } from '../../constants/dimensions';
 import type { Action } from './Button';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -33,7 +34,7 @@ export function Section({
           </Text>
         )}
         {action && (
-          <Touchable hitSlop={12} style={styles.action} onPress={action.onPress}>
+          <Touchable style={styles.action} onPress={action.onPress}>
             <Text variant="secondaryMedium" color="onSurfaceVariant">
               {action.label}
             </Text>
@@ -55,5 +56,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
   },
   title: { flexGrow: 1, flexShrink: 1 },
-  action: { padding: 4, margin: -4, borderRadius: 6 },
+  action: {
+    paddingHorizontal: 8,
+    paddingVertical: 13,
+    marginHorizontal: -8,
+    marginVertical: -13,
+    borderRadius: RADIUS.control,
+  },
 });

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { closeThenRun } from '../../platform/modalDismissal';
 import type { Option } from '../../utils/options';
 import { joinDetails, matchesSearch } from '../../utils/text';
 import { NoMatchState } from '../EmptyState';
-import { CardList } from './Card';
+import { Menu, type MenuProps } from './Menu';
 import { OptionRow } from './OptionRow';
 import { SearchBar } from './SearchBar';
 import { Sheet } from './Sheet';
@@ -11,12 +12,11 @@ import { VirtualList } from './VirtualList';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 10;
 
-interface SelectSheetProps<Value extends string> {
+export interface SelectionProps<Value extends string> {
   title: string;
   options: Option<Value>[];
   value?: string;
   onSelect(value: Value): void;
-  onClose(): void;
 }
 
 export function SelectSheet<Value extends string>({
@@ -24,32 +24,29 @@ export function SelectSheet<Value extends string>({
   options,
   value,
   onSelect,
+  anchorRef,
   onClose,
-}: SelectSheetProps<Value>): ReactNode {
+}: SelectionProps<Value> & MenuProps): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
 
   function renderOption(option: Option<Value>): ReactNode {
-    const selectOption = (): void => {
-      onClose();
-      onSelect(option.value);
-    };
     return (
       <OptionRow
         key={option.value}
         role="radio"
         option={option}
         isSelected={option.value === value}
-        onPress={selectOption}
+        onPress={() => void closeThenRun(onClose, () => onSelect(option.value))}
       />
     );
   }
 
-  if (options.length <= MAX_OPTION_COUNT_WITHOUT_SEARCH) {
+  if (options.length > 0 && options.length <= MAX_OPTION_COUNT_WITHOUT_SEARCH) {
     return (
-      <Sheet title={title} onClose={onClose}>
-        {options.length === 0 ? <NoMatchState /> : <CardList>{options.map(renderOption)}</CardList>}
-      </Sheet>
+      <Menu title={title} anchorRef={anchorRef} onClose={onClose}>
+        {options.map(renderOption)}
+      </Menu>
     );
   }
   return (

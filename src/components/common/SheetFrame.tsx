@@ -1,13 +1,18 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS } from '../../constants/dimensions';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useEntranceProgress } from '../../hooks/useEntranceProgress';
 import { ErrorScrollContext, useErrorScroll } from '../../hooks/useErrorScroll';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useIsShortWindow, useLayoutSize } from '../../hooks/useLayoutSize';
 import { IconButton } from './IconButton';
+import { Backdrop, Overlay } from './Overlay';
 import { Text } from './Text';
+
+const WINDOW_MARGIN = 16;
+const ENTRANCE_OFFSETS = { sheet: 120, dialog: 12 };
 
 export interface SheetProps {
   title: string;
@@ -32,31 +37,37 @@ export function SheetFrame({
   const scrollRef = useRef<ScrollView>(null);
   const errorScroll = useErrorScroll(scrollRef);
   const isCompact = useLayoutSize() === 'compact';
+  const isFooterPinned = !useIsShortWindow() || containsList;
+  const entrance = useEntranceProgress();
+  const translateY = entrance.interpolate({
+    inputRange: [0, 1],
+    outputRange: [ENTRANCE_OFFSETS[isCompact ? 'sheet' : 'dialog'], 0],
+  });
 
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop, opacity: entrance }]}
+      />
       <ErrorScrollContext value={errorScroll}>
         <KeyboardAvoidingView
           behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
           style={[
             styles.overlay,
             !isCompact && styles.centered,
-            { backgroundColor: colors.backdrop, paddingTop: insets.top + 24 },
+            { paddingTop: insets.top + WINDOW_MARGIN },
           ]}
         >
-          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-          <View
+          <Backdrop onPress={onClose} />
+          <Animated.View
+            onAccessibilityEscape={onClose}
             style={[
-              isCompact ? [styles.sheet, { paddingBottom: insets.bottom }] : styles.dialog,
+              isCompact
+                ? [styles.sheet, { paddingBottom: insets.bottom }]
+                : [styles.dialog, { marginBottom: insets.bottom + WINDOW_MARGIN }],
               containsList && styles.fixedHeight,
-              { backgroundColor: colors.background },
+              { backgroundColor: colors.background, transform: [{ translateY }] },
             ]}
           >
             <View style={styles.header}>
@@ -75,14 +86,15 @@ export function SheetFrame({
               >
                 <View ref={errorScroll.contentRef} collapsable={false} style={styles.content}>
                   {children}
+                  {!isFooterPinned && footer}
                 </View>
               </ScrollView>
             )}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
-          </View>
+            {footer && isFooterPinned ? <View style={styles.footer}>{footer}</View> : null}
+          </Animated.View>
         </KeyboardAvoidingView>
       </ErrorScrollContext>
-    </Modal>
+    </Overlay>
   );
 }
 
@@ -90,7 +102,7 @@ const styles = StyleSheet.create({
   overlay: { flex: 1, justifyContent: 'flex-end' },
   centered: { justifyContent: 'center', alignItems: 'center' },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
-  dialog: { flexShrink: 1, width: 480, marginBottom: 24, borderRadius: RADIUS.sheet },
+  dialog: { flexShrink: 1, width: 480, borderRadius: RADIUS.sheet },
   fixedHeight: { height: 640 },
   header: {
     flexDirection: 'row',

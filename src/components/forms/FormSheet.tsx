@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmDiscard } from '../../hooks/useDiscardGuard';
 import type { Form } from '../../hooks/useForm';
-import { waitForModalDismissal } from '../../platform/modalDismissal';
 import { Sheet } from '../common/Sheet';
 import { SubmitButton } from './SubmitButton';
 
@@ -27,11 +26,7 @@ export function FormSheet<Values>({
   const { t } = useTranslation();
 
   async function requestClose(): Promise<void> {
-    if (form.dirty) {
-      if (!(await confirmDiscard())) return;
-      await waitForModalDismissal('sheet');
-    }
-    onClose();
+    if (!form.dirty || (await confirmDiscard())) onClose();
   }
 
   return (

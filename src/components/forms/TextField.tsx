@@ -1,3 +1,4 @@
+import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useFormField } from '../../hooks/useFormField';
@@ -24,6 +25,8 @@ export function TextField({
   ...inputProps
 }: FieldProps & TextInputProps): ReactNode {
   const { value, error, setValue } = useFormField<string>(name);
+  const { isSubmitting, submitForm } = useFormikContext();
+  const submitsOnEnter = Platform.OS === 'web' && !isSubmitting;
   return (
     <Field label={label} hint={hint} isOptional={isOptional} error={error}>
       <TextInput
@@ -31,6 +34,7 @@ export function TextField({
         value={value}
         hasError={error !== undefined}
         onChangeText={setValue}
+        onSubmitEditing={submitsOnEnter ? () => void submitForm() : undefined}
         {...inputProps}
       />
     </Field>

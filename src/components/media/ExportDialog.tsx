@@ -30,10 +30,14 @@ interface ExportDialogProps {
   onClose(): void;
 }
 
+export function isPreviewable(file: LocalFile): boolean {
+  return file.contentType === CONTENT_TYPES.pdf;
+}
+
 export function ExportDialog({ fileName, state, onRetry, onClose }: ExportDialogProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  if (state.status === 'ready' && state.file.contentType === CONTENT_TYPES.pdf) {
+  if (state.status === 'ready' && isPreviewable(state.file)) {
     return (
       <ViewerFrame title={fileName} onClose={onClose}>
         <FileContent file={state.file} />

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Modal, StatusBar, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { THEMES } from '../../constants/themes';
 import { IconButton } from '../common/IconButton';
+import { Overlay } from '../common/Overlay';
 import { Text } from '../common/Text';
 
 interface ViewerFrameProps {
@@ -31,13 +32,7 @@ export function ViewerFrame({
     paddingLeft: left,
   };
   return (
-    <Modal
-      aria-label={title}
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <ThemeProvider theme={THEMES.dark}>
         <StatusBar barStyle="light-content" />
         <GestureHandlerRootView style={[styles.frame, safeArea]}>
@@ -51,7 +46,7 @@ export function ViewerFrame({
           {children}
         </GestureHandlerRootView>
       </ThemeProvider>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,9 +1,10 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { i18n } from '../../i18n';
 import { getPlatform } from '../../platform';
+import { waitForModalDismissal } from '../../platform/modalDismissal';
 import { downloadExport, type ExportRequest } from '../../services/media/exports';
 import { showToast } from '../../services/toast';
-import { ExportDialog, type ExportState } from './ExportDialog';
+import { ExportDialog, isPreviewable, type ExportState } from './ExportDialog';
 
 interface FileExport {
   exportFile(request: ExportRequest): void;
@@ -35,6 +36,11 @@ export function useFileExport(): FileExport {
         showState({ status: 'downloading', loaded, total }),
       );
       if (isDismissed()) return;
+      if (shareFile && isPreviewable(file)) {
+        // The viewer replaces the progress sheet.
+        setCurrent(undefined);
+        await waitForModalDismissal('sheet');
+      }
       if (shareFile) return showState({ status: 'ready', file });
       await saveFile(file);
       closeDialog();

@@ -1,10 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET } from '../../constants/dimensions';
-import { Chip } from '../common/Chip';
 import { Icon, type IconName } from '../common/Icon';
-import { SelectSheet } from '../common/SelectSheet';
+import { SelectChip } from '../common/SelectChip';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { getNextSort, type TableColumn, type TableSort } from './columns';
@@ -50,7 +49,6 @@ export function TableHeader<Row>({ columns, sort, onChange }: SortControlProps<R
 /** Replaces the header when rows are shown as cards. */
 export function SortButton<Row>({ columns, sort, onChange }: SortControlProps<Row>): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   const findColumn = (key: string): TableColumn<Row> | undefined =>
     columns.find(column => column.key === key);
 
@@ -60,22 +58,14 @@ export function SortButton<Row>({ columns, sort, onChange }: SortControlProps<Ro
   }
 
   return (
-    <View style={styles.sortButton}>
-      <Chip
-        label={t('reports.table.sortedBy', { column: findColumn(sort.key)?.label })}
-        trailingIcon={getSortIcon(sort)}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <SelectSheet
-          title={t('reports.table.sortBy')}
-          options={columns.map(({ key, label }) => ({ value: key, label }))}
-          value={sort.key}
-          onSelect={selectColumn}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </View>
+    <SelectChip
+      label={t('reports.table.sortedBy', { column: findColumn(sort.key)?.label })}
+      trailingIcon={getSortIcon(sort)}
+      title={t('reports.table.sortBy')}
+      options={columns.map(({ key, label }) => ({ value: key, label }))}
+      value={sort.key}
+      onSelect={selectColumn}
+    />
   );
 }
 
@@ -85,5 +75,4 @@ const styles = StyleSheet.create({
   numericCell: { justifyContent: 'flex-end' },
   label: { flexShrink: 1 },
   numericLabel: { textAlign: 'right' },
-  sortButton: { flexDirection: 'row' },
 });
