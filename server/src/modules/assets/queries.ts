@@ -3,6 +3,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { isAnyOf, matchesSearch } from '../../db/expressions.ts';
 import { selectPage, type Page, type PageQuery } from '../../db/pagination.ts';
 import type { AssetEvents, Assets, DB } from '../../db/schema.generated.ts';
+import { applySort, sortLikeIds, type SortExpressions } from '../../db/sorting.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
 import type { MaintenanceSchedule } from './maintenanceSchemas.ts';
 import type { Asset, AssetEvent, AssetFilter, AssetListQuery } from './schemas.ts';
@@ -25,6 +26,18 @@ const LATEST_ODOMETER_READING = sql<number | null>`(
   WHERE assets.kind = 'vehicle' ORDER BY date DESC, read_at DESC LIMIT 1
 )`;
 
+const LAST_INSPECTION_DATE = sql<string | null>`(
+  SELECT date FROM inspections WHERE target_id = assets.id ORDER BY inspected_at DESC LIMIT 1
+)`;
+
+const SORT_EXPRESSIONS: SortExpressions<AssetListQuery> = {
+  name: sql`search_text`,
+  station: sql`(SELECT normalize_search_text(name) FROM stations WHERE stations.id = station_id)`,
+  lastInspection: LAST_INSPECTION_DATE,
+  nextDue: sql`(SELECT min(next_due) FROM maintenance_schedules WHERE asset_id = assets.id)`,
+  status: sql`status`,
+};
+
 export function selectAssets(
   db: Kysely<DB>,
   { ids, stationId, archived }: AssetFilter,
@@ -34,9 +47,7 @@ export function selectAssets(
     .selectAll()
     .select(eb => [
       LATEST_ODOMETER_READING.as('odometerKm'),
-      sql<string | null>`(
-        SELECT date FROM inspections WHERE target_id = assets.id ORDER BY inspected_at DESC LIMIT 1
-      )`.as('lastInspection'),
+      LAST_INSPECTION_DATE.as('lastInspection'),
       sql<number>`(
         SELECT count(*) FROM deficiencies WHERE target_id = assets.id AND status = 'open'
       )`.as('openDeficiencyCount'),
@@ -68,6 +79,7 @@ export async function selectAssetPage(
     .selectFrom('assets')
     .select('id')
     .where('archived', '=', archived)
+    .$call(assets => applySort(assets, page, SORT_EXPRESSIONS))
     .orderBy('kind')
     .orderBy('searchText')
     .orderBy('id');
@@ -83,7 +95,8 @@ export async function selectAssetPage(
   }
   const { items, nextCursor } = await selectPage(query, page);
   const ids = items.map(({ id }) => id);
-  return { items: await selectAssets(db, { ids }), nextCursor };
+  const assets = await selectAssets(db, { ids });
+  return { items: sortLikeIds(assets, ids), nextCursor };
 }
 
 export function lockAssetRow(db: Kysely<DB>, id: string): Promise<AssetRow | undefined> {

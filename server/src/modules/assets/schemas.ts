@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../db/pagination.ts';
+import { sortOrderSchema } from '../../db/sorting.ts';
 import {
   booleanQuerySchema,
   calendarDateSchema,
@@ -85,6 +86,11 @@ export const assetChangesSchema = newAssetSchema
   .meta({ id: 'AssetChanges' });
 
 export const assetListQuerySchema = pageQuerySchema.extend({
+  sort: z
+    .enum(['name', 'station', 'lastInspection', 'nextDue', 'status'])
+    .meta({ id: 'AssetSortKey' })
+    .optional(),
+  order: sortOrderSchema.optional(),
   search: searchSchema.optional(),
   stationId: idSchema.optional(),
   kind: assetKindSchema.optional(),

@@ -8,13 +8,25 @@ import {
 import { isAnyOf, matchesSearch } from '../../db/expressions.ts';
 import { selectPage, type Page, type PageQuery } from '../../db/pagination.ts';
 import type { Buildings, DB } from '../../db/schema.generated.ts';
+import { applySort, sortLikeIds, type SortExpressions } from '../../db/sorting.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
 import type { Building, BuildingListQuery, Contact, OpenDeficiency } from './schemas.ts';
 
 export type BuildingRow = Omit<Building, 'dueStatus'>;
 
-type BuildingFilter = Pick<BuildingListQuery, 'search' | 'stationId' | 'riskLevel' | 'archived'> & {
+type BuildingFilter = Omit<BuildingListQuery, 'due' | keyof PageQuery> & {
   dueBy?: CalendarDate;
+};
+
+const OPEN_DEFICIENCY_COUNT = sql<number>`(
+  SELECT count(*) FROM deficiencies WHERE target_id = buildings.id AND status = 'open'
+)`;
+
+const SORT_EXPRESSIONS: SortExpressions<BuildingListQuery> = {
+  address: sql`sort_key`,
+  riskLevel: sql`risk_level`,
+  openDeficiencyCount: OPEN_DEFICIENCY_COUNT,
+  nextInspection: sql`next_inspection`,
 };
 
 function filterBuildings(
@@ -31,18 +43,12 @@ function filterBuildings(
   return query;
 }
 
-/** In the order of `ids`. */
 export function selectBuildings(db: Kysely<DB>, ids: string[]): Promise<BuildingRow[]> {
   return db
     .selectFrom('buildings')
     .selectAll()
-    .select(
-      sql<number>`(
-        SELECT count(*) FROM deficiencies WHERE target_id = buildings.id AND status = 'open'
-      )`.as('openDeficiencyCount'),
-    )
+    .select(OPEN_DEFICIENCY_COUNT.as('openDeficiencyCount'))
     .where(isAnyOf('id', ids))
-    .orderBy(sql`array_position(${ids}::uuid[], id)`)
     .$narrowType<{ contacts: Contact[] }>()
     .execute();
 }
@@ -52,11 +58,11 @@ export async function selectBuildingPage(
   db: Kysely<DB>,
   filter: BuildingFilter & PageQuery,
 ): Promise<Page<BuildingRow>> {
-  let query = filterBuildings(db, filter).select('id');
+  let query = applySort(filterBuildings(db, filter).select('id'), filter, SORT_EXPRESSIONS);
   if (filter.dueBy) query = query.orderBy('nextInspection').orderBy('riskLevel', 'desc');
   const { items, nextCursor } = await selectPage(query.orderBy('sortKey').orderBy('id'), filter);
   const ids = items.map(({ id }) => id);
-  return { items: await selectBuildings(db, ids), nextCursor };
+  return { items: sortLikeIds(await selectBuildings(db, ids), ids), nextCursor };
 }
 
 export async function countBuildings(db: Kysely<DB>, filter: BuildingFilter): Promise<number> {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../db/pagination.ts';
+import { sortOrderSchema } from '../../db/sorting.ts';
 import { degreesSchema } from '../../geo/coordinates.ts';
 import {
   booleanQuerySchema,
@@ -73,6 +74,11 @@ export const buildingChangesSchema = editableFieldsSchema
   .meta({ id: 'BuildingChanges' });
 
 export const buildingListQuerySchema = pageQuerySchema.extend({
+  sort: z
+    .enum(['address', 'riskLevel', 'openDeficiencyCount', 'nextInspection'])
+    .meta({ id: 'BuildingSortKey' })
+    .optional(),
+  order: sortOrderSchema.optional(),
   search: searchSchema.optional(),
   stationId: idSchema.optional(),
   riskLevel: riskLevelSchema.optional(),

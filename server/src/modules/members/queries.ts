@@ -8,7 +8,19 @@ import {
 import { isAnyOf, matchesSearch } from '../../db/expressions.ts';
 import { selectPage, type Page } from '../../db/pagination.ts';
 import type { DB, Members } from '../../db/schema.generated.ts';
+import { applySort, type SortExpressions } from '../../db/sorting.ts';
 import type { Member, MemberFilter, MemberListQuery } from './schemas.ts';
+
+const SORT_EXPRESSIONS: SortExpressions<MemberListQuery> = {
+  displayName: sql`search_text`,
+  rank: sql`(SELECT level FROM ranks WHERE ranks.id = members.rank_id)`,
+  role: sql`role`,
+  station: sql`(
+    SELECT min(normalize_search_text(name))
+    FROM member_stations JOIN stations ON stations.id = station_id WHERE member_id = members.id
+  )`,
+  employment: sql`employment`,
+};
 
 function buildMemberQuery(
   db: Kysely<DB>,
@@ -28,6 +40,7 @@ function buildMemberQuery(
         SELECT skill FROM member_skills WHERE member_id = members.id ORDER BY skill
       ))`.as('skills'),
     ])
+    .$call(members => applySort(members, filter, SORT_EXPRESSIONS))
     .orderBy('searchText')
     .orderBy('id');
 

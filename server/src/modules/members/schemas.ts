@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../db/pagination.ts';
+import { sortOrderSchema } from '../../db/sorting.ts';
 import {
   booleanQuerySchema,
   calendarDateSchema,
@@ -70,6 +71,11 @@ export const ownProfileChangesSchema = newMemberSchema
   .meta({ id: 'OwnProfileChanges' });
 
 export const memberListQuerySchema = pageQuerySchema.extend({
+  sort: z
+    .enum(['displayName', 'rank', 'role', 'station', 'employment'])
+    .meta({ id: 'MemberSortKey' })
+    .optional(),
+  order: sortOrderSchema.optional(),
   search: searchSchema.optional(),
   stationId: idSchema.optional(),
   rank: nameSchema.optional(),

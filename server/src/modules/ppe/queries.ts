@@ -8,14 +8,26 @@ import {
 import { isAnyOf, matchesSearch } from '../../db/expressions.ts';
 import { selectPage, type Page } from '../../db/pagination.ts';
 import type { DB, PpeItems } from '../../db/schema.generated.ts';
+import { applySort, type SortExpressions } from '../../db/sorting.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
-import { isAtStation, isInView } from './conditions.ts';
+import { isAtStation, isInView, isNotRetired } from './conditions.ts';
 import type { StoredPpeItem } from './rules.ts';
 import type { PpeFilter, PpeListQuery } from './schemas.ts';
 
+function buildSortExpressions(today: CalendarDate): SortExpressions<PpeListQuery> {
+  return {
+    type: sql`type`,
+    memberName: sql`members.search_text`,
+    serial: sql`nullif(lower(serial), '')`,
+    size: sql`nullif(lower(size), '')`,
+    retirementDate: sql`retirement_date`,
+    status: sql`CASE WHEN ${isNotRetired(today)} THEN status ELSE 'retired' END`,
+  };
+}
+
 function buildItemQuery(
   db: Kysely<DB>,
-  { id, memberId, memberIds, search, view, type, stationId }: PpeFilter,
+  { id, memberId, memberIds, search, view, type, stationId, ...sortQuery }: PpeFilter,
   today: CalendarDate,
 ): SelectQueryBuilder<DB, 'ppeItems', StoredPpeItem> {
   let query = db
@@ -30,6 +42,7 @@ function buildItemQuery(
       END)`.as('stationIds'),
     ])
     .where(isAtStation(stationId))
+    .$call(items => applySort(items, sortQuery, buildSortExpressions(today)))
     .orderBy('members.searchText')
     .orderBy('memberId')
     .orderBy('type')

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { pageQuerySchema } from '../../db/pagination.ts';
+import { sortOrderSchema } from '../../db/sorting.ts';
 import {
   booleanQuerySchema,
   calendarDateSchema,
@@ -83,6 +84,11 @@ export const ppeItemChangesSchema = newPpeItemSchema
   .meta({ id: 'PpeItemChanges' });
 
 export const ppeListQuerySchema = pageQuerySchema.extend({
+  sort: z
+    .enum(['type', 'memberName', 'serial', 'size', 'retirementDate', 'status'])
+    .meta({ id: 'PpeSortKey' })
+    .optional(),
+  order: sortOrderSchema.optional(),
   search: searchSchema.optional(),
   view: ppeViewSchema.optional(),
   type: ppeTypeSchema.optional(),
