@@ -1,11 +1,9 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { isTemporaryError } from '../services/apiError';
 import {
   createAsset,
   getAsset,
   listAssetEvents,
   listAssets,
-  listStationAssets,
   updateAsset,
   type Asset,
   type AssetEvent,
@@ -13,44 +11,45 @@ import {
   type AssetUpdate,
   type NewAsset,
 } from '../services/assets';
+import type { Member } from '../services/members';
+import { fetchForStations } from '../services/pagination';
 import { FORM_MUTATION } from '../services/queryClient';
 import { filterAssets } from '../utils/assetFilter';
+import { applyPendingToAsset } from '../utils/pendingInspections';
+import { usePendingInspections } from './inspections';
 import type { Mutation, QueryDefinition } from './queryTypes';
 import { useListedRecord, type RecordQuery } from './useListedRecord';
 import { useMembership } from './useMembership';
-import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import { useStoredList, type StoredListQuery } from './useStoredList';
 
 const ASSET_META = { topics: ['inspections', 'deficiencies'] };
 
 /** The assets that are kept on the device. */
-export function createStationAssetsQuery(stationIds: string[]): QueryDefinition<Asset[]> {
+export function createStoredAssetsQuery({ stationIds }: Member): QueryDefinition<Asset[]> {
   return {
-    queryKey: ['assets', 'stations', stationIds],
-    queryFn: () => listStationAssets(stationIds),
+    queryKey: ['assets', 'stored', stationIds],
+    queryFn: () => fetchForStations(stationIds, listAssets),
     meta: ASSET_META,
   };
 }
 
-/** Searches the device's copy while the server is unreachable. */
-export function useAssets(query: AssetQuery): PagedQuery<Asset> | UseQueryResult<Asset[]> {
-  const { stationIds } = useMembership().member;
-  const serverQuery = usePagedQuery({
-    queryKey: ['assets', 'list', query],
-    fetchPage: cursor => listAssets({ ...query, cursor }),
-    meta: ASSET_META,
-  });
-  const isUnavailable = serverQuery.data === undefined && isTemporaryError(serverQuery.error);
-  const storedQuery = useQuery({
-    ...createStationAssetsQuery(stationIds),
-    enabled: isUnavailable,
-    select: assets => filterAssets(assets, query),
-  });
-  return isUnavailable && storedQuery.data ? storedQuery : serverQuery;
+export function useAssets(query: AssetQuery): StoredListQuery<Asset> {
+  return useStoredList(
+    {
+      queryKey: ['assets', 'list', query],
+      fetchPage: cursor => listAssets({ ...query, cursor }),
+      meta: ASSET_META,
+    },
+    createStoredAssetsQuery(useMembership().member),
+    assets => filterAssets(assets, query),
+  );
 }
 
 export function useAsset(id: string): RecordQuery<Asset> {
-  const { stationIds } = useMembership().member;
-  return useListedRecord(id, getAsset, createStationAssetsQuery(stationIds));
+  const storedQuery = createStoredAssetsQuery(useMembership().member);
+  const pendingInspections = usePendingInspections();
+  const { data, ...query } = useListedRecord(id, getAsset, storedQuery, ['assets', 'list']);
+  return { ...query, data: data && applyPendingToAsset(data, pendingInspections) };
 }
 
 export function useAssetEvents(assetId: string): UseQueryResult<AssetEvent[]> {

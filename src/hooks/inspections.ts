@@ -1,14 +1,18 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import {
   getInspection,
   listInspections,
   type Inspection,
+  type InspectionInput,
   type TargetReference,
 } from '../services/inspections';
+import type { Membership } from '../store/sessionStore';
 import { toDepartmentTime } from '../utils/departmentTime';
+import { startWithListedRow } from './listedRow';
 import { useMembership } from './useMembership';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
-import { usePendingWrites } from './writeQueue';
+import { usePendingWrites, type PendingWrite } from './writeQueue';
 
 const PAGE_SIZE = 20;
 
@@ -20,29 +24,40 @@ export function useInspections({ targetType, targetId }: TargetReference): Paged
 }
 
 export function useInspection(id: string): UseQueryResult<Inspection> {
-  return useQuery({ queryKey: ['inspections', id], queryFn: () => getInspection(id) });
+  return useQuery({
+    queryKey: ['inspections', id],
+    queryFn: () => getInspection(id),
+    ...startWithListedRow<Inspection>(['inspections', 'list'], id),
+  });
+}
+
+function toInspection(
+  { id, body, queuedAt }: PendingWrite<InspectionInput>,
+  { member, department }: Membership,
+): Inspection {
+  const savedAt = toDepartmentTime(queuedAt, department);
+  return {
+    checklistName: '',
+    checklist: [],
+    notes: '',
+    photoKeys: [],
+    details: {},
+    ...body,
+    id,
+    targetName: '',
+    inspectorId: member.id,
+    inspectorName: member.displayName,
+    inspectedAt: savedAt,
+    editedAt: savedAt,
+  };
 }
 
 /** The inspections still in the write queue, the latest first. They have no `targetName`. */
 export function usePendingInspections(): Inspection[] {
-  const { member, department } = useMembership();
-  return usePendingWrites('put', '/inspections/{id}')
-    .map(({ id, body, queuedAt }) => {
-      const savedAt = toDepartmentTime(queuedAt, department);
-      return {
-        checklistName: '',
-        checklist: [],
-        notes: '',
-        photoKeys: [],
-        details: {},
-        ...body,
-        id,
-        targetName: '',
-        inspectorId: member.id,
-        inspectorName: member.displayName,
-        inspectedAt: savedAt,
-        editedAt: savedAt,
-      };
-    })
-    .reverse();
+  const membership = useMembership();
+  const writes = usePendingWrites('put', '/inspections/{id}');
+  return useMemo(
+    () => writes.map(write => toInspection(write, membership)).reverse(),
+    [writes, membership],
+  );
 }

@@ -1,10 +1,6 @@
-import {
-  useMutation,
-  useQuery,
-  type InfiniteData,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import type { Page } from '../services/apiTypes';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Member } from '../services/members';
+import { fetchForStations } from '../services/pagination';
 import {
   createPpeItem,
   deletePpeCleaning,
@@ -28,70 +24,83 @@ import {
   type PpeSummary,
   type RetirementYear,
 } from '../services/ppe';
-import { FORM_MUTATION, queryClient } from '../services/queryClient';
+import { FORM_MUTATION } from '../services/queryClient';
+import { applyPendingToPpeItem } from '../utils/pendingInspections';
+import { OFFICER_ROLES } from '../utils/permissions';
+import { filterPpeItems, filterPpeSets } from '../utils/ppeFilter';
+import { usePendingInspections } from './inspections';
 import type { Mutation, QueryDefinition } from './queryTypes';
-import { usePagedQuery, type PagedQuery, type PagedQueryDefinition } from './usePagedQuery';
+import { useListedRecord, type RecordQuery } from './useListedRecord';
+import { useMembership } from './useMembership';
+import { useStoredList, type StoredListQuery } from './useStoredList';
 
 const SETS_PER_PAGE = 30;
+/** An administrator of a large department may belong to dozens of stations. */
+const MAX_STORED_STATION_COUNT = 5;
+const PPE_META = { topics: ['members'] };
 
-export function createPpeSetsQuery(query: PpeSetQuery): PagedQueryDefinition<PpeSet> {
+/** The sets that are kept on the device: an officer's stations', or else the member's own. */
+export function createStoredPpeSetsQuery({
+  id,
+  role,
+  stationIds,
+}: Member): QueryDefinition<PpeSet[]> {
   return {
-    queryKey: ['ppe', 'sets', query],
-    fetchPage: cursor => listPpeSets({ ...query, cursor, limit: SETS_PER_PAGE }),
-    meta: { topics: ['members'] },
+    queryKey: ['ppe', 'storedSets', role, stationIds],
+    queryFn: async () =>
+      OFFICER_ROLES.includes(role)
+        ? fetchForStations(stationIds.slice(0, MAX_STORED_STATION_COUNT), listPpeSets)
+        : [await getPpeSet(id)],
+    meta: PPE_META,
   };
 }
 
-export function createPpeSetQuery(memberId: string): QueryDefinition<PpeSet> {
+/** The items of the member's stations, which the server limits to those that they may read. */
+export function createStoredPpeItemsQuery({
+  role,
+  stationIds,
+}: Member): QueryDefinition<PpeItem[]> {
   return {
-    queryKey: ['ppe', 'set', memberId],
-    queryFn: () => getPpeSet(memberId),
-    meta: { topics: ['members'] },
+    queryKey: ['ppe', 'storedItems', role, stationIds],
+    queryFn: () => fetchForStations(stationIds.slice(0, MAX_STORED_STATION_COUNT), listPpeItems),
+    meta: PPE_META,
   };
 }
 
-function listCachedRows<Row>(listName: 'sets' | 'items'): Row[] {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<Row>>>({ queryKey: ['ppe', listName] })
-    .flatMap(([, data]) => data?.pages.flatMap(page => page.items) ?? []);
+export function usePpeSets(query: PpeSetQuery): StoredListQuery<PpeSet> {
+  return useStoredList(
+    {
+      queryKey: ['ppe', 'sets', query],
+      fetchPage: cursor => listPpeSets({ ...query, cursor, limit: SETS_PER_PAGE }),
+      meta: PPE_META,
+    },
+    createStoredPpeSetsQuery(useMembership().member),
+    sets => filterPpeSets(sets, query),
+  );
 }
 
-/** A record opens with its copy from a list, which is all that the device may have offline. */
-function findCachedItem(id: string): PpeItem | undefined {
-  const openedSets = queryClient
-    .getQueriesData<PpeSet>({ queryKey: ['ppe', 'set'] })
-    .flatMap(([, set]) => set ?? []);
-  const issuedItems = [...openedSets, ...listCachedRows<PpeSet>('sets')].flatMap(set => set.items);
-  return [...issuedItems, ...listCachedRows<PpeItem>('items')].find(item => item.id === id);
+export function usePpeSet(memberId: string): RecordQuery<PpeSet> {
+  const storedQuery = createStoredPpeSetsQuery(useMembership().member);
+  return useListedRecord(memberId, getPpeSet, storedQuery, ['ppe', 'sets']);
 }
 
-export function usePpeSets(query: PpeSetQuery): PagedQuery<PpeSet> {
-  return usePagedQuery(createPpeSetsQuery(query));
+export function usePpeItems(query: PpeQuery): StoredListQuery<PpeItem> {
+  return useStoredList(
+    {
+      queryKey: ['ppe', 'items', query],
+      fetchPage: cursor => listPpeItems({ ...query, cursor }),
+      meta: PPE_META,
+    },
+    createStoredPpeItemsQuery(useMembership().member),
+    items => filterPpeItems(items, query),
+  );
 }
 
-export function usePpeSet(memberId: string): UseQueryResult<PpeSet> {
-  return useQuery({
-    ...createPpeSetQuery(memberId),
-    initialData: () => listCachedRows<PpeSet>('sets').find(set => set.id === memberId),
-    initialDataUpdatedAt: 0,
-  });
-}
-
-export function usePpeItems(query: PpeQuery): PagedQuery<PpeItem> {
-  return usePagedQuery({
-    queryKey: ['ppe', 'items', query],
-    fetchPage: cursor => listPpeItems({ ...query, cursor }),
-    meta: { topics: ['members'] },
-  });
-}
-
-export function usePpeItem(id: string): UseQueryResult<PpeItem> {
-  return useQuery({
-    queryKey: ['ppe', 'item', id],
-    queryFn: () => getPpeItem(id),
-    initialData: () => findCachedItem(id),
-    initialDataUpdatedAt: 0,
-  });
+export function usePpeItem(id: string): RecordQuery<PpeItem> {
+  const storedQuery = createStoredPpeItemsQuery(useMembership().member);
+  const pendingInspections = usePendingInspections();
+  const { data, ...query } = useListedRecord(id, getPpeItem, storedQuery, ['ppe', 'items']);
+  return { ...query, data: data && applyPendingToPpeItem(data, pendingInspections) };
 }
 
 export function usePpeEvents(itemId: string): UseQueryResult<PpeEvent[]> {

@@ -1,5 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type QueryKey } from '@tanstack/react-query';
 import { isTemporaryError } from '../services/apiError';
+import { startWithListedRow } from './listedRow';
 import type { QueryDefinition } from './queryTypes';
 import { useIsOnline } from './useIsOnline';
 
@@ -14,6 +15,7 @@ export function useListedRecord<Item extends { id: string }>(
   id: string,
   getRecord: (id: string) => Promise<Item>,
   listQuery: QueryDefinition<Item[]>,
+  pagedListKey?: QueryKey,
 ): RecordQuery<Item> {
   const [topic] = listQuery.queryKey;
   const isOnline = useIsOnline();
@@ -21,6 +23,7 @@ export function useListedRecord<Item extends { id: string }>(
     queryKey: [topic, id],
     queryFn: () => getRecord(id),
     meta: listQuery.meta,
+    ...(pagedListKey && startWithListedRow<Item>(pagedListKey, id)),
   });
   const list = useQuery({ ...listQuery, enabled: !isOnline || detail.isError });
   const listedRecord = list.data?.find(item => item.id === id);

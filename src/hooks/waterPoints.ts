@@ -1,6 +1,5 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import type { Schemas } from '../services/apiTypes';
 import { FORM_MUTATION } from '../services/queryClient';
 import {
   createFlowTest,
@@ -15,11 +14,13 @@ import {
   type NewFlowTest,
   type NewWaterPoint,
   type WaterPoint,
+  type WaterPointReturn,
   type WaterPointUpdate,
 } from '../services/waterPoints';
+import { applyPendingToWaterPoint } from '../utils/pendingInspections';
+import { usePendingInspections } from './inspections';
 import type { Mutation, QueryDefinition } from './queryTypes';
 import { useListedRecord, type RecordQuery } from './useListedRecord';
-import { usePendingWrites, type PendingWrite } from './writeQueue';
 
 /** The whole list: the map clusters it, and it must be searchable offline. */
 export function createWaterPointsQuery(archived?: 'true'): QueryDefinition<WaterPoint[]> {
@@ -29,32 +30,20 @@ export function createWaterPointsQuery(archived?: 'true'): QueryDefinition<Water
   };
 }
 
-/** A point that failed offline must not still read "usable" on the inspector's device. */
-function applyPendingFailure(
-  point: WaterPoint,
-  writes: PendingWrite<Schemas['InspectionInput']>[],
-): WaterPoint {
-  const failures = writes.filter(
-    ({ body }) => body.targetId === point.id && body.result === 'fail',
-  );
-  if (failures.length === 0 || point.status === 'out_of_service') return point;
-  const isRestricted = failures.every(({ body }) => body.details?.failureStatus === 'restricted');
-  return { ...point, status: isRestricted ? 'restricted' : 'out_of_service' };
-}
-
 export function useWaterPoints(archived?: 'true'): UseQueryResult<WaterPoint[]> {
-  const pendingWrites = usePendingWrites('put', '/inspections/{id}');
+  const pendingInspections = usePendingInspections();
   const select = useCallback(
-    (points: WaterPoint[]) => points.map(point => applyPendingFailure(point, pendingWrites)),
-    [pendingWrites],
+    (points: WaterPoint[]) =>
+      points.map(point => applyPendingToWaterPoint(point, pendingInspections)),
+    [pendingInspections],
   );
   return useQuery({ ...createWaterPointsQuery(archived), select });
 }
 
 export function useWaterPoint(id: string): RecordQuery<WaterPoint> {
-  const pendingWrites = usePendingWrites('put', '/inspections/{id}');
+  const pendingInspections = usePendingInspections();
   const { data, ...query } = useListedRecord(id, getWaterPoint, createWaterPointsQuery());
-  return { ...query, data: data && applyPendingFailure(data, pendingWrites) };
+  return { ...query, data: data && applyPendingToWaterPoint(data, pendingInspections) };
 }
 
 export function useCreateWaterPoint(): Mutation<NewWaterPoint, WaterPoint> {
@@ -65,8 +54,8 @@ export function useUpdateWaterPoint(): Mutation<WaterPointUpdate, WaterPoint> {
   return useMutation({ mutationFn: updateWaterPoint, meta: FORM_MUTATION });
 }
 
-export function useReturnWaterPointToService(): Mutation<string, WaterPoint> {
-  return useMutation({ mutationFn: returnWaterPointToService });
+export function useReturnWaterPointToService(): Mutation<WaterPointReturn, WaterPoint> {
+  return useMutation({ mutationFn: returnWaterPointToService, meta: FORM_MUTATION });
 }
 
 export function useFlowTests(waterPointId: string): UseQueryResult<FlowTest[]> {

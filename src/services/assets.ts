@@ -12,13 +12,6 @@ export function listAssets(query: AssetQuery): Promise<Page<Asset>> {
   return callApi('get', '/assets', { query });
 }
 
-export async function listStationAssets(stationIds: string[]): Promise<Asset[]> {
-  const assetsByStation = await Promise.all(
-    stationIds.map(stationId => fetchAllPages(page => listAssets({ ...page, stationId }))),
-  );
-  return assetsByStation.flat();
-}
-
 export function getAsset(id: string): Promise<Asset> {
   return callApi('get', '/assets/{id}', { path: { id } });
 }

@@ -14,3 +14,14 @@ export async function fetchAllPages<Item>(
   } while (cursor);
   return items;
 }
+
+/** Every record of the stations. One that belongs to several of them is listed once. */
+export async function fetchForStations<Item extends { id: string }>(
+  stationIds: string[],
+  fetchPage: (query: { stationId: string; cursor?: string; limit: number }) => Promise<Page<Item>>,
+): Promise<Item[]> {
+  const itemsByStation = await Promise.all(
+    stationIds.map(stationId => fetchAllPages(page => fetchPage({ ...page, stationId }))),
+  );
+  return [...new Map(itemsByStation.flat().map(item => [item.id, item])).values()];
+}

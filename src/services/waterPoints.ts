@@ -5,6 +5,7 @@ import { fetchAllPages } from './pagination';
 export type WaterPoint = Schemas['WaterPoint'];
 export type NewWaterPoint = Schemas['NewWaterPoint'];
 export type WaterPointUpdate = Schemas['WaterPointChanges'] & { id: string };
+export type WaterPointReturn = Schemas['DeficiencyCorrection'] & { id: string };
 export type FlowTest = Schemas['FlowTest'];
 export type NewFlowTest = Schemas['NewFlowTest'];
 
@@ -24,8 +25,8 @@ export function updateWaterPoint({ id, ...body }: WaterPointUpdate): Promise<Wat
   return callApi('patch', '/water-points/{id}', { path: { id }, body });
 }
 
-export function returnWaterPointToService(id: string): Promise<WaterPoint> {
-  return callApi('post', '/water-points/{id}/return-to-service', { path: { id } });
+export function returnWaterPointToService({ id, ...body }: WaterPointReturn): Promise<WaterPoint> {
+  return callApi('post', '/water-points/{id}/return-to-service', { path: { id }, body });
 }
 
 export async function listFlowTests(id: string): Promise<FlowTest[]> {

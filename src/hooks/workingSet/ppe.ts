@@ -1,9 +1,9 @@
-import { OFFICER_ROLES } from '../../utils/permissions';
-import { createPpeSetQuery, createPpeSetsQuery } from '../ppe';
-import { prefetchPagedQuery, prefetchQuery, type WorkingSetScope } from './prefetch';
+import { createStoredDeficienciesQuery } from '../deficiencies';
+import { createStoredPpeItemsQuery, createStoredPpeSetsQuery } from '../ppe';
+import { prefetchQuery, type WorkingSetScope } from './prefetch';
 
-export async function prefetchPpe({ member, stationId }: WorkingSetScope): Promise<void> {
-  await prefetchQuery(createPpeSetQuery(member.id));
-  if (OFFICER_ROLES.includes(member.role))
-    await prefetchPagedQuery(createPpeSetsQuery({ stationId }));
+export async function prefetchPpe({ member }: WorkingSetScope): Promise<void> {
+  await prefetchQuery(createStoredPpeSetsQuery(member));
+  await prefetchQuery(createStoredPpeItemsQuery(member));
+  await prefetchQuery(createStoredDeficienciesQuery('ppe'));
 }

@@ -1,8 +1,7 @@
-import type { Building } from '../../services/buildings';
 import { queryClient } from '../../services/queryClient';
 import { canEditPrevention } from '../../utils/preventionPermissions';
-import { offlineBuildingsQuery } from '../buildings';
-import { createTargetDeficienciesQuery } from '../deficiencies';
+import { storedBuildingsQuery } from '../buildings';
+import { createStoredDeficienciesQuery } from '../deficiencies';
 import {
   createPlanDownloadQuery,
   createTileDownloadQuery,
@@ -13,16 +12,6 @@ import { streetMapQuery } from '../streetMaps';
 import { createWaterPointsQuery } from '../waterPoints';
 import { prefetchQuery, type WorkingSetScope } from './prefetch';
 
-const MAX_DEFICIENCY_QUERY_COUNT = 30;
-
-/** What a re-inspection needs in order to close deficiencies offline. */
-async function prefetchDeficiencies(buildings: Building[]): Promise<void> {
-  const deficientBuildings = buildings.filter(building => building.openDeficiencyCount > 0);
-  for (const { id } of deficientBuildings.slice(0, MAX_DEFICIENCY_QUERY_COUNT)) {
-    await prefetchQuery(createTargetDeficienciesQuery({ targetType: 'building', targetId: id }));
-  }
-}
-
 export async function prefetchPrevention({ member }: WorkingSetScope): Promise<void> {
   const plans = await prefetchQuery(createResponsePlansQuery());
   const waterPoints = await prefetchQuery(createWaterPointsQuery());
@@ -32,6 +21,7 @@ export async function prefetchPrevention({ member }: WorkingSetScope): Promise<v
   if (streetMap)
     void queryClient.prefetchQuery(createTileDownloadQuery(streetMap.id, waterPoints, member));
 
-  const buildings = await prefetchQuery(offlineBuildingsQuery);
-  if (canEditPrevention(member)) await prefetchDeficiencies(buildings);
+  await prefetchQuery(storedBuildingsQuery);
+  await prefetchQuery(createStoredDeficienciesQuery('water_point'));
+  if (canEditPrevention(member)) await prefetchQuery(createStoredDeficienciesQuery('building'));
 }

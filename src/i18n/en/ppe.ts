@@ -6,7 +6,6 @@ export const ppe: typeof french = {
   addFirst: 'Add a first item',
   added: 'Item added',
   editTitle: 'Edit the item',
-  printLabel: 'Print the label',
   returnToService: 'Return to service',
   searchPlaceholder: 'Member or serial number',
   itemCount_one: '{{count}} item',
@@ -20,6 +19,7 @@ export const ppe: typeof french = {
   retiresIn: 'Retires in {{month}}',
   expired: 'Service life ended',
   toReplace: 'To replace',
+  recordAdvancedInspection: 'Record advanced inspection',
   advancedInspection: 'Advanced inspection',
   types: {
     coat: 'Coat',
@@ -92,7 +92,6 @@ export const ppe: typeof french = {
     nothingToReturn: 'Nothing to return',
     open: 'View the set',
     inspect: 'Inspect the set',
-    printLabels: 'Print the labels',
     othersInService_one: '{{count}} other in service',
     othersInService_other: '{{count}} others in service',
     missing: 'Missing',

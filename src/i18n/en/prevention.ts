@@ -4,6 +4,7 @@ export const prevention: typeof french = {
   title: 'Prevention',
   views: 'View',
   neverInspected: 'None',
+  dueNow: 'Due now',
   tabs: {
     buildings: 'Buildings',
     'water-points': 'Water points',
@@ -25,7 +26,7 @@ export const prevention: typeof french = {
     other: 'Other',
   },
   dueStatuses: {
-    unscheduled: 'To schedule',
+    unscheduled: 'Never inspected',
     current: 'Inspection up to date',
     due_soon: 'Due soon',
     overdue: 'Overdue',
@@ -117,7 +118,7 @@ export const prevention: typeof french = {
     edit: 'Edit plan',
     print: 'Printable version',
     searchPlaceholder: 'Title or address',
-    emptyTitle: 'No response plan',
+    emptyTitle: 'No response plans',
     emptyMessage:
       'A plan gives the crew the hazards, the access and the nearest water, even with no signal.',
     downloadLabel_one: '{{count}} file, {{size}}',
@@ -131,7 +132,7 @@ export const prevention: typeof french = {
     mainBuilding: 'Main building',
     linkBuilding: 'Link a building',
     unlinkBuilding: 'Remove: {{address}}',
-    buildingRequired: 'Add the building in the Buildings tab first.',
+    buildingRequired: 'A plan covers at least one building.',
     nearestWater: 'Nearest water',
     straightLine: 'Straight line',
     noCoordinates: 'The building has no coordinates.',

@@ -4,7 +4,6 @@ export const ppe = {
   addFirst: 'Ajouter un premier article',
   added: 'Article ajouté',
   editTitle: 'Modifier l’article',
-  printLabel: 'Imprimer l’étiquette',
   returnToService: 'Remettre en service',
   searchPlaceholder: 'Membre ou no de série',
   itemCount_one: '{{count}} article',
@@ -18,6 +17,7 @@ export const ppe = {
   retiresIn: 'Retrait en {{month}}',
   expired: 'Vie utile terminée',
   toReplace: 'À remplacer',
+  recordAdvancedInspection: 'Faire l’inspection avancée',
   advancedInspection: 'Inspection avancée',
   types: {
     coat: 'Manteau',
@@ -91,7 +91,6 @@ export const ppe = {
     nothingToReturn: 'Rien à rapporter',
     open: 'Voir l’ensemble',
     inspect: 'Inspecter l’ensemble',
-    printLabels: 'Imprimer les étiquettes',
     othersInService_one: '{{count}} autre en service',
     othersInService_other: '{{count}} autres en service',
     missing: 'Manquant',

@@ -2,6 +2,7 @@ export const prevention = {
   title: 'Prévention',
   views: 'Affichage',
   neverInspected: 'Aucune',
+  dueNow: 'À faire',
   tabs: {
     buildings: 'Bâtiments',
     'water-points': 'Points d’eau',
@@ -23,7 +24,7 @@ export const prevention = {
     other: 'Autre',
   },
   dueStatuses: {
-    unscheduled: 'À planifier',
+    unscheduled: 'Jamais inspecté',
     current: 'Inspection à jour',
     due_soon: 'À inspecter',
     overdue: 'En retard',
@@ -129,7 +130,7 @@ export const prevention = {
     mainBuilding: 'Bâtiment principal',
     linkBuilding: 'Lier un bâtiment',
     unlinkBuilding: 'Retirer : {{address}}',
-    buildingRequired: 'Ajoutez d’abord le bâtiment dans l’onglet Bâtiments.',
+    buildingRequired: 'Un plan porte sur au moins un bâtiment.',
     nearestWater: 'Eau la plus proche',
     straightLine: 'À vol d’oiseau',
     noCoordinates: 'Le bâtiment n’a pas de coordonnées.',

@@ -7,14 +7,28 @@ export const waterPoints = {
   searchPlaceholder: 'Numéro ou adresse',
   showList: 'Afficher la liste',
   showMap: 'Afficher la carte',
-  emptyTitle: 'Aucun point d’eau',
-  emptyMessage:
-    'Les bornes, étangs et réservoirs s’affichent sur une carte qui fonctionne sans réseau.',
+  empty: {
+    all: {
+      title: 'Aucun point d’eau',
+      message:
+        'Les bornes, étangs et réservoirs s’affichent sur une carte qui fonctionne sans réseau.',
+    },
+    due: {
+      title: 'Rien à inspecter',
+      message: 'Un point d’eau s’affiche ici 14 jours avant son inspection ou son essai de débit.',
+    },
+    unusable: {
+      title: 'Tout est utilisable',
+      message: 'Aucun point d’eau n’est restreint ni hors service.',
+    },
+  },
   capacity: 'Capacité',
+  unknown: 'Inconnu',
   unknownFlow: 'Débit inconnu',
   flowClass: 'Classe {{flowClass}}',
   intervalHint: 'Par défaut : 3 pour une borne sèche, sinon 12. À confirmer selon vos procédures.',
   returnToService: 'Remettre en service',
+  returnedToService: 'Point d’eau remis en service',
   returnConsequence:
     'Vous confirmez que ce point d’eau est de nouveau utilisable sans restriction.',
   failureDisables: 'Le point d’eau sera hors service et les officiers seront avisés.',
@@ -54,9 +68,10 @@ export const waterPoints = {
     add: 'Ajouter un essai',
     date: 'Date de l’essai',
     due: 'Essai dû',
-    next: 'Prochain essai de débit',
+    next: 'Prochain essai',
     emptyTitle: 'Aucun essai',
     emptyMessage: 'Un essai fixe le débit et la classe.',
+    dateInFuture: 'La date de l’essai ne peut pas être dans le futur.',
     staticPressure: 'Pression statique en kPa',
     residualPressure: 'Pression résiduelle en kPa',
     staticValue: 'Statique {{value}}\u00a0kPa',

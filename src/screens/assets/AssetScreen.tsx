@@ -1,34 +1,31 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { Notice } from '../../components/common/Notice';
 import { TwoColumns } from '../../components/common/TwoColumns';
 import { useAsset } from '../../hooks/assets';
-import { usePendingInspections } from '../../hooks/inspections';
 import { useStationNameLookup } from '../../hooks/stations';
 import { useMembership } from '../../hooks/useMembership';
 import { QueryScreen } from '../../layout/QueryScreen';
 import { Screen } from '../../layout/Screen';
-import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
+import { useRouteParams } from '../../navigation/hooks';
 import type { Asset } from '../../services/assets';
 import { canManageStation } from '../../utils/permissions';
 import { DeficiencySection } from '../inspections/components/DeficiencySection';
+import { InspectButton } from '../inspections/components/InspectButton';
 import { InspectionHistory } from '../inspections/components/InspectionHistory';
+import { PendingFailureNotice } from '../inspections/components/PendingFailureNotice';
 import { AssetChangeSheet, type AssetChange } from './components/AssetChangeSheet';
 import { AssetMenu } from './components/AssetMenu';
 import { AssetSummary } from './components/AssetSummary';
 import { EventSection } from './components/EventSection';
 import { RecordSection } from './components/RecordSection';
 import { ScheduleSection } from './components/ScheduleSection';
-import { applyPendingFailure, hasPendingFailure } from './pendingFailure';
 import { canInspectAsset } from './permissions';
 
 function AssetView({ asset }: { asset: Asset }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const membership = useMembership();
   const getStationName = useStationNameLookup();
-  const pendingInspections = usePendingInspections();
   const [change, setChange] = useState<AssetChange>();
   const isManager = canManageStation(membership.member, asset.stationId);
   const canEdit = isManager && !asset.archived;
@@ -40,28 +37,15 @@ function AssetView({ asset }: { asset: Asset }): ReactNode {
       headerActions={isManager && <AssetMenu asset={asset} onChange={setChange} />}
       footer={
         canInspectAsset(membership, asset) && (
-          <Button
-            size="large"
-            icon="clipboard-check-outline"
-            label={t('inspections.record')}
-            onPress={() =>
-              navigation.navigate('NewInspection', { targetType: 'asset', targetIds: asset.id })
-            }
-          />
+          <InspectButton targetType="asset" targetIds={[asset.id]} />
         )
       }
     >
       <TwoColumns
         first={
           <>
-            <AssetSummary asset={applyPendingFailure(asset, pendingInspections)}>
-              {hasPendingFailure(asset, pendingInspections) && (
-                <Notice
-                  tone="warning"
-                  icon="cloud-upload-outline"
-                  message={t('assets.pendingFailure')}
-                />
-              )}
+            <AssetSummary asset={asset}>
+              <PendingFailureNotice targetId={asset.id} />
               {canEdit && asset.status === 'out_of_service' && (
                 <Button
                   variant="outlined"

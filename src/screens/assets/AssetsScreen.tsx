@@ -11,12 +11,12 @@ import { useMembership } from '../../hooks/useMembership';
 import { useStationFilter } from '../../hooks/useStationFilter';
 import { Screen } from '../../layout/Screen';
 import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
+import { applyPendingToAsset } from '../../utils/pendingInspections';
 import { OFFICER_ROLES } from '../../utils/permissions';
 import { useImportAction } from '../imports/useImportAction';
 import { ScanButton } from '../labels/components/ScanButton';
 import { AssetRow } from './components/AssetRow';
 import { AssetToolbar, type AssetFilters } from './components/AssetToolbar';
-import { applyPendingFailure } from './pendingFailure';
 import { useAssetTable } from './useAssetTable';
 
 export default function AssetsScreen(): ReactNode {
@@ -76,7 +76,7 @@ export default function AssetsScreen(): ReactNode {
         getGroupTitle={({ kind }) => t(`assets.groups.${kind}`)}
         renderRow={asset => (
           <AssetRow
-            asset={applyPendingFailure(asset, pendingInspections)}
+            asset={applyPendingToAsset(asset, pendingInspections)}
             stationName={stationId ? undefined : getStationName(asset.stationId)}
           />
         )}

@@ -6,10 +6,10 @@ import { useStationNameLookup } from '../../hooks/stations';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { Asset } from '../../services/assets';
 import { formatDate } from '../../utils/dateFormat';
+import { applyPendingToAsset } from '../../utils/pendingInspections';
 import { describeAsset } from './assetText';
 import { AssetAttentionBadge } from './components/AssetBadges';
 import { AssetTile } from './components/AssetRow';
-import { applyPendingFailure } from './pendingFailure';
 
 export function useAssetTable(): ListTable<Asset> {
   const { t } = useTranslation();
@@ -51,7 +51,7 @@ export function useAssetTable(): ListTable<Asset> {
         label: t('assets.fields.status'),
         flex: 1,
         renderCell: asset => (
-          <AssetAttentionBadge asset={applyPendingFailure(asset, pendingInspections)} />
+          <AssetAttentionBadge asset={applyPendingToAsset(asset, pendingInspections)} />
         ),
       },
     ],

@@ -1,50 +1,35 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePpeItem, useUpdatePpeItem } from '../../hooks/ppe';
 import { useToday } from '../../hooks/useDepartmentTime';
-import { useForm } from '../../hooks/useForm';
-import { FormScreen } from '../../layout/FormScreen';
+import { EditRecordScreen } from '../../layout/EditRecordScreen';
 import { QueryScreen } from '../../layout/QueryScreen';
-import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
-import type { PpeItem } from '../../services/ppe';
-import { showToast } from '../../services/toast';
+import { useRouteParams } from '../../navigation/hooks';
 import { ItemFields } from './components/ItemFields';
 import { createItemFormSchema, toItemFormValues } from './itemForm';
 import { getItemName } from './itemStatus';
 
-function EditItemForm({ item }: { item: PpeItem }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const updateItem = useUpdatePpeItem();
-  const [openedVersion] = useState(item.version);
-  const form = useForm({
-    schema: createItemFormSchema(useToday()),
-    initialValues: toItemFormValues(item),
-    onSubmit: async values => {
-      await updateItem.mutateAsync({ ...values, id: item.id, version: openedVersion });
-      showToast({ message: t('common.saved') });
-      navigation.goBack();
-    },
-  });
-
-  return (
-    <FormScreen
-      title={t('ppe.editTitle')}
-      subtitle={getItemName(item)}
-      form={form}
-      submitLabel={t('common.save')}
-    >
-      <ItemFields />
-    </FormScreen>
-  );
-}
-
 export default function EditPpeItemScreen(): ReactNode {
   const { t } = useTranslation();
-  const { itemId } = useRouteParams<'EditPpeItem'>();
+  const today = useToday();
+  const itemQuery = usePpeItem(useRouteParams<'EditPpeItem'>().itemId);
+  const updateItem = useUpdatePpeItem();
+  const title = t('ppe.editTitle');
+
   return (
-    <QueryScreen title={t('ppe.editTitle')} query={usePpeItem(itemId)}>
-      {item => <EditItemForm item={item} />}
+    <QueryScreen title={title} query={itemQuery}>
+      {item => (
+        <EditRecordScreen
+          title={title}
+          subtitle={getItemName(item)}
+          record={item}
+          schema={createItemFormSchema(today)}
+          initialValues={toItemFormValues(item)}
+          onSave={updateItem.mutateAsync}
+        >
+          <ItemFields />
+        </EditRecordScreen>
+      )}
     </QueryScreen>
   );
 }

@@ -7,18 +7,20 @@ import { usePpeEvents, usePpeItem } from '../../hooks/ppe';
 import { useMembership } from '../../hooks/useMembership';
 import { QueryScreen } from '../../layout/QueryScreen';
 import { Screen } from '../../layout/Screen';
-import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
+import { useRouteParams } from '../../navigation/hooks';
 import type { PpeEventType, PpeItem } from '../../services/ppe';
 import { showToast } from '../../services/toast';
 import { DeficiencySection } from '../inspections/components/DeficiencySection';
+import { InspectButton } from '../inspections/components/InspectButton';
 import { InspectionHistory } from '../inspections/components/InspectionHistory';
+import { PendingFailureNotice } from '../inspections/components/PendingFailureNotice';
 import { EventSheet } from './components/EventSheet';
 import { ItemDetails } from './components/ItemDetails';
 import { ItemHistory } from './components/ItemHistory';
 import { ItemMenu } from './components/ItemMenu';
 import { ItemSummary } from './components/ItemSummary';
 import { EVENT_ICONS } from './eventIcons';
-import { listPossibleEvents } from './itemActions';
+import { listPossibleEvents, proposeInspectionLevel } from './itemActions';
 import { canInspectItem, canManageItem } from './permissions';
 
 const ISSUE_REFUSALS = {
@@ -26,9 +28,8 @@ const ISSUE_REFUSALS = {
   repair: 'ppe.errors.ppe_in_repair',
 } as const;
 
-function ItemDetail({ item }: { item: PpeItem }): ReactNode {
+function ItemView({ item }: { item: PpeItem }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const membership = useMembership();
   const { data: history } = usePpeEvents(item.id);
   const [eventType, setEventType] = useState<PpeEventType>();
@@ -40,14 +41,18 @@ function ItemDetail({ item }: { item: PpeItem }): ReactNode {
     isDestructive: type === 'retired',
     onPress: () => setEventType(type),
   }));
-  const inspectAction: MenuAction = {
-    label: t('inspections.record'),
-    icon: 'clipboard-check-outline',
-    onPress: () => navigation.navigate('NewInspection', { targetType: 'ppe', targetIds: item.id }),
-  };
-  const mainAction = canInspectItem(membership, item)
-    ? inspectAction
-    : canManage && eventActions[0];
+  // Until its retirement is recorded, an expired item keeps the button, which explains the refusal.
+  const isInReserve =
+    item.memberId === null && (item.status !== 'retired' || item.retirementStatus === 'overdue');
+
+  function renderMainAction(): ReactNode {
+    if (!canInspectItem(membership, item)) {
+      return canManage && eventActions[0] && <Button size="large" {...eventActions[0]} />;
+    }
+    const isAdvanced = proposeInspectionLevel(membership.member, item) === 'advanced';
+    const label = isAdvanced ? t('ppe.recordAdvancedInspection') : undefined;
+    return <InspectButton targetType="ppe" targetIds={[item.id]} label={label} />;
+  }
 
   function issueItem(): void {
     if (item.status === 'in_service') setEventType('issued');
@@ -58,12 +63,13 @@ function ItemDetail({ item }: { item: PpeItem }): ReactNode {
     <Screen
       title={t(`ppe.types.${item.type}`)}
       headerActions={canManage && <ItemMenu item={item} eventActions={eventActions} />}
-      footer={mainAction && <Button size="large" {...mainAction} />}
+      footer={renderMainAction()}
     >
       <TwoColumns
         first={
           <>
             <ItemSummary item={item} />
+            <PendingFailureNotice targetId={item.id} />
             {canManage && item.status === 'repair' && (
               <Button
                 variant="outlined"
@@ -72,7 +78,7 @@ function ItemDetail({ item }: { item: PpeItem }): ReactNode {
                 onPress={() => setEventType('repaired')}
               />
             )}
-            {canManage && item.memberId === null && (
+            {canManage && isInReserve && (
               <Button
                 variant="outlined"
                 icon={EVENT_ICONS.issued}
@@ -80,12 +86,12 @@ function ItemDetail({ item }: { item: PpeItem }): ReactNode {
                 onPress={issueItem}
               />
             )}
+            <DeficiencySection targetType="ppe" targetId={item.id} canResolve={canManage} />
             <ItemDetails item={item} />
           </>
         }
         second={
           <>
-            <DeficiencySection targetType="ppe" targetId={item.id} canResolve={canManage} />
             <InspectionHistory targetType="ppe" targetId={item.id} />
             <ItemHistory itemId={item.id} canEdit={canManage} />
           </>
@@ -103,7 +109,7 @@ export default function PpeItemScreen(): ReactNode {
   const itemQuery = usePpeItem(useRouteParams<'PpeItem'>().itemId);
   return (
     <QueryScreen title={t('ppe.title')} query={itemQuery}>
-      {item => <ItemDetail item={item} />}
+      {item => <ItemView item={item} />}
     </QueryScreen>
   );
 }

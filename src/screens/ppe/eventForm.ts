@@ -15,7 +15,11 @@ const EMPTY_DETAILS = {
   notes: '',
 };
 
-export type EventFormValues = typeof EMPTY_DETAILS & { itemIds: string[]; date: string };
+export type EventFormValues = typeof EMPTY_DETAILS & {
+  itemIds: string[];
+  date: string;
+  resolvedDeficiencyIds: string[];
+};
 
 const DEFAULT_CHOICES: Partial<Record<PpeEventType, Partial<EventFormValues>>> = {
   issued: { condition: 'good' },
@@ -42,5 +46,6 @@ export function createEventFormSchema(
     performedBy: z.string().trim().max(120),
     cost: costField,
     notes: notesField,
+    resolvedDeficiencyIds: z.array(z.string()),
   });
 }

@@ -10,6 +10,7 @@ import { buildOptions } from '../../utils/options';
 import { OFFICER_ROLES } from '../../utils/permissions';
 import { joinDetails } from '../../utils/text';
 import type { InspectionTarget, InspectionTargetDefinition } from '../inspections/targetDefinition';
+import { proposeInspectionLevel } from './itemActions';
 import { getItemName } from './itemStatus';
 import { canInspectItem, canManageItem } from './permissions';
 
@@ -21,7 +22,7 @@ function buildTarget(item: PpeItem, membership: Membership): InspectionTarget {
     name: getItemName(item),
     canInspect: canInspectItem(membership, item),
     canResolveDeficiencies: canManage,
-    initialDetails: { level: 'routine' },
+    initialDetails: { level: proposeInspectionLevel(membership.member, item) },
     detailsSchema,
     detailFields: canManage ? (
       <ChoiceField
@@ -44,7 +45,7 @@ export const ppeInspectionTarget: InspectionTargetDefinition = {
     const { data: item, error, refetch } = usePpeItem(id);
     return { data: item && buildTarget(item, membership), error, refetch };
   },
-  openTarget: (navigation, itemId) => navigation.navigate('PpeItem', { itemId }),
+  openTarget: (navigation, itemId) => navigation.navigate('PpeItem', { itemId }, { pop: true }),
   listChecklistCategories: () =>
     PPE_TYPES.flatMap(type =>
       INSPECTION_LEVELS.map(level => ({

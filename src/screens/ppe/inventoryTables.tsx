@@ -5,21 +5,20 @@ import { StatusBadge } from '../../components/common/StatusBadge';
 import { TextCell, TitleCell } from '../../components/table/Cells';
 import type { ListTable } from '../../components/table/columns';
 import { PPE_TYPES } from '../../constants/ppe';
-import { useToday } from '../../hooks/useDepartmentTime';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { PpeItem, PpeSet } from '../../services/ppe';
 import { formatDate } from '../../utils/dateFormat';
 import { PpeTypeTile } from './components/PpeTypeTile';
-import { getItemStatus } from './itemStatus';
+import { useItemStatusLookup } from './useItemStatusLookup';
 
 /** One row per member and one column per type. An item in good standing shows only its serial number. */
 export function useSetTable(): ListTable<PpeSet> {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const today = useToday();
+  const getStatus = useItemStatusLookup();
 
   function renderItem(item: PpeItem): ReactNode {
-    const status = getItemStatus(item, today);
+    const status = getStatus(item);
     return status.tone === 'success' ? (
       <TextCell key={item.id} color="onSurfaceVariant" text={item.serial} />
     ) : (
@@ -54,10 +53,10 @@ export function useSetTable(): ListTable<PpeSet> {
 export function useItemTable(): ListTable<PpeItem> {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const today = useToday();
+  const getStatus = useItemStatusLookup();
 
   function renderTitle(item: PpeItem): ReactNode {
-    const { tone, detail } = getItemStatus(item, today);
+    const { tone, detail } = getStatus(item);
     return (
       <TitleCell
         leading={<PpeTypeTile type={item.type} tone={tone} />}
@@ -94,7 +93,7 @@ export function useItemTable(): ListTable<PpeItem> {
       {
         label: t('ppe.fields.condition'),
         flex: 1.1,
-        renderCell: item => <StatusBadge {...getItemStatus(item, today)} />,
+        renderCell: item => <StatusBadge {...getStatus(item)} />,
       },
     ],
   };

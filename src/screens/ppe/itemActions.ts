@@ -1,4 +1,6 @@
+import type { Member } from '../../services/members';
 import type { PpeEvent, PpeEventType, PpeItem } from '../../services/ppe';
+import { canManageItem } from './permissions';
 
 /** The events that can be recorded for `item`, the most likely first. */
 export function listPossibleEvents(item: PpeItem, history: PpeEvent[] | undefined): PpeEventType[] {
@@ -9,4 +11,11 @@ export function listPossibleEvents(item: PpeItem, history: PpeEvent[] | undefine
   }
   if (item.retirementStatus === 'overdue') return ['retired', 'disposed'];
   return history?.every(event => event.type !== 'disposed') ? ['disposed'] : [];
+}
+
+/** A routine inspection would leave an item that is due in the due list. */
+export function proposeInspectionLevel(viewer: Member, item: PpeItem): 'routine' | 'advanced' {
+  return item.inspectionStatus !== 'current' && canManageItem(viewer, item)
+    ? 'advanced'
+    : 'routine';
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button';
+import { FactRow } from '../../components/common/FactRow';
 import { TwoColumns } from '../../components/common/TwoColumns';
 import { useBuilding, useUpdateBuilding } from '../../hooks/buildings';
+import { useOpenDeficiencies } from '../../hooks/deficiencies';
 import { useMembership } from '../../hooks/useMembership';
 import { QueryScreen } from '../../layout/QueryScreen';
 import { Screen } from '../../layout/Screen';
@@ -11,6 +12,7 @@ import type { Building } from '../../services/buildings';
 import { canEditPrevention } from '../../utils/preventionPermissions';
 import { joinDetails } from '../../utils/text';
 import { DeficiencySection } from '../inspections/components/DeficiencySection';
+import { InspectButton } from '../inspections/components/InspectButton';
 import { InspectionHistory } from '../inspections/components/InspectionHistory';
 import { ArchivedNotice } from './components/ArchivedNotice';
 import { BuildingDetails } from './components/BuildingDetails';
@@ -24,13 +26,13 @@ import { RiskBadge } from './components/RiskBadge';
 import { SummaryCard } from './components/SummaryCard';
 import { listInspectionFacts } from './inspectionFacts';
 
-function BuildingContent({ building }: { building: Building }): ReactNode {
+function BuildingView({ building }: { building: Building }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canEdit = canEditPrevention(useMembership().member);
   const updateBuilding = useUpdateBuilding();
   const { id, address, dueStatus } = building;
-  const hasDeficiencies = building.openDeficiencyCount > 0;
+  const hasDeficiencies = useOpenDeficiencies({ targetType: 'building', targetId: id }).length > 0;
 
   return (
     <Screen
@@ -47,13 +49,10 @@ function BuildingContent({ building }: { building: Building }): ReactNode {
       footer={
         canEdit &&
         !building.archived && (
-          <Button
-            size="large"
-            icon="clipboard-check-outline"
-            label={t(hasDeficiencies ? 'prevention.buildings.reinspect' : 'inspections.record')}
-            onPress={() =>
-              navigation.navigate('NewInspection', { targetType: 'building', targetIds: id })
-            }
+          <InspectButton
+            targetType="building"
+            targetIds={[id]}
+            label={hasDeficiencies ? t('prevention.buildings.reinspect') : undefined}
           />
         )
       }
@@ -69,8 +68,9 @@ function BuildingContent({ building }: { building: Building }): ReactNode {
                   <InspectionDueBadge dueStatus={dueStatus} />
                 </>
               }
-              facts={listInspectionFacts(building)}
-            />
+            >
+              <FactRow facts={listInspectionFacts(building)} />
+            </SummaryCard>
             <DeficiencySection targetType="building" targetId={id} canResolve={canEdit} />
             {canEdit && hasDeficiencies && <NoticeCard building={building} />}
             <BuildingPlans buildingId={id} />
@@ -94,7 +94,7 @@ export default function BuildingScreen(): ReactNode {
   const query = useBuilding(useRouteParams<'Building'>().buildingId);
   return (
     <QueryScreen title={t('prevention.buildings.title')} query={query}>
-      {building => <BuildingContent building={building} />}
+      {building => <BuildingView building={building} />}
     </QueryScreen>
   );
 }

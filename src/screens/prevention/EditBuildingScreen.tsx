@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBuilding, useUpdateBuilding } from '../../hooks/buildings';
+import { EditRecordScreen } from '../../layout/EditRecordScreen';
 import { QueryScreen } from '../../layout/QueryScreen';
 import { useRouteParams } from '../../navigation/hooks';
 import { buildingFormSchema, toBuildingFormValues } from './buildingForm';
 import { BuildingFields } from './components/BuildingFields';
-import { EditRecordScreen } from './components/EditRecordScreen';
 
 export default function EditBuildingScreen(): ReactNode {
   const { t } = useTranslation();

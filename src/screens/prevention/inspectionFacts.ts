@@ -1,3 +1,4 @@
+import type { Fact } from '../../components/common/FactRow';
 import { i18n } from '../../i18n';
 import type { Building } from '../../services/buildings';
 import { formatDate } from '../../utils/dateFormat';
@@ -5,7 +6,7 @@ import { formatDate } from '../../utils/dateFormat';
 export function listInspectionFacts({
   lastInspection,
   nextInspection,
-}: Pick<Building, 'lastInspection' | 'nextInspection'>): { label: string; value: string }[] {
+}: Pick<Building, 'lastInspection' | 'nextInspection'>): Fact[] {
   return [
     {
       label: i18n.t('prevention.fields.lastInspection'),
@@ -16,5 +17,5 @@ export function listInspectionFacts({
 }
 
 export function formatDueDate(date: string | null): string {
-  return date ? formatDate(date) : i18n.t('prevention.dueStatuses.unscheduled');
+  return date ? formatDate(date) : i18n.t('prevention.dueNow');
 }

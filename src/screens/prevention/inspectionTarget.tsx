@@ -51,7 +51,7 @@ export const buildingInspectionTarget: InspectionTargetDefinition = {
   listChecklistCategories: () =>
     buildOptions(BUILDING_USES, use => i18n.t(`prevention.uses.${use}`)),
   describeDetails: ({ visitOutcome }) =>
-    visitOutcome
+    visitOutcome && visitOutcome !== 'completed'
       ? [
           {
             icon: 'door',

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResponsePlan, useUpdateResponsePlan } from '../../hooks/responsePlans';
+import { EditRecordScreen } from '../../layout/EditRecordScreen';
 import { QueryScreen } from '../../layout/QueryScreen';
 import { useRouteParams } from '../../navigation/hooks';
-import { EditRecordScreen } from '../prevention/components/EditRecordScreen';
 import { PlanFields } from './components/PlanFields';
 import { planFormSchema, toPlanFormValues } from './planForm';
 

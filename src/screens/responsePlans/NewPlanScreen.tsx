@@ -11,7 +11,7 @@ import type { Building } from '../../services/buildings';
 import { showToast } from '../../services/toast';
 import { addMonths } from '../../utils/calendarDate';
 import { PlanFields } from './components/PlanFields';
-import { planFormSchema, toPlanFormValues } from './planForm';
+import { linkBuilding, planFormSchema, toPlanFormValues } from './planForm';
 
 const DEFAULT_REVIEW_MONTHS = 12;
 
@@ -20,14 +20,10 @@ function NewPlanForm({ building }: { building?: Building }): ReactNode {
   const navigation = useAppNavigation();
   const createPlan = useCreateResponsePlan();
   const reviewDate = addMonths(useToday(), DEFAULT_REVIEW_MONTHS);
+  const blankValues = toPlanFormValues({ reviewDate });
   const form = useForm({
     schema: planFormSchema,
-    initialValues: toPlanFormValues({
-      building,
-      title: building?.name,
-      contacts: building?.contacts,
-      reviewDate,
-    }),
+    initialValues: building ? linkBuilding(blankValues, building) : blankValues,
     onSubmit: async values => {
       const { id } = await createPlan.mutateAsync(values);
       showToast({ message: t('prevention.plans.added') });

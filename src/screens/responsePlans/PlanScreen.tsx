@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/common/Card';
+import { FactRow } from '../../components/common/FactRow';
 import { Section } from '../../components/common/Section';
 import { TwoColumns } from '../../components/common/TwoColumns';
 import { useResponsePlan } from '../../hooks/responsePlans';
@@ -16,14 +17,13 @@ import { BuildingRow } from '../prevention/components/BuildingRow';
 import { ContactSection } from '../prevention/components/ContactSection';
 import { RiskBadge } from '../prevention/components/RiskBadge';
 import { SummaryCard } from '../prevention/components/SummaryCard';
-import { formatDueDate } from '../prevention/inspectionFacts';
 import { NearestWaterPoints } from './components/NearestWaterPoints';
 import { PlanActions } from './components/PlanActions';
 import { PlanFiles } from './components/PlanFiles';
 import { PlanSections } from './components/PlanSections';
 import { ReviewBadge } from './components/ReviewBadge';
 
-function PlanContent({ plan }: { plan: ResponsePlan }): ReactNode {
+function PlanView({ plan }: { plan: ResponsePlan }): ReactNode {
   const { t } = useTranslation();
   const { building, reviewDate } = plan;
 
@@ -40,18 +40,6 @@ function PlanContent({ plan }: { plan: ResponsePlan }): ReactNode {
             <PlanSections plan={plan} />
             <PlanFiles plan={plan} />
             <ContactSection contacts={plan.contacts} />
-            <SummaryCard
-              badges={
-                <>
-                  <RiskBadge riskLevel={building.riskLevel} />
-                  {plan.reviewOverdue && <ReviewBadge />}
-                </>
-              }
-              facts={[
-                { label: t('prevention.plans.updatedAt'), value: formatDate(plan.updatedAt) },
-                { label: t('prevention.plans.reviewDate'), value: formatDueDate(reviewDate) },
-              ]}
-            />
           </>
         }
         second={
@@ -65,6 +53,24 @@ function PlanContent({ plan }: { plan: ResponsePlan }): ReactNode {
                 ))}
               </CardList>
             </Section>
+            <SummaryCard
+              badges={
+                <>
+                  <RiskBadge riskLevel={building.riskLevel} />
+                  {plan.reviewOverdue && <ReviewBadge />}
+                </>
+              }
+            >
+              <FactRow
+                facts={[
+                  { label: t('prevention.plans.updatedAt'), value: formatDate(plan.updatedAt) },
+                  reviewDate !== null && {
+                    label: t('prevention.plans.reviewDate'),
+                    value: formatDate(reviewDate),
+                  },
+                ]}
+              />
+            </SummaryCard>
           </>
         }
       />
@@ -77,7 +83,7 @@ export default function PlanScreen(): ReactNode {
   const query = useResponsePlan(useRouteParams<'ResponsePlan'>().planId);
   return (
     <QueryScreen title={t('prevention.plans.title')} query={query}>
-      {plan => <PlanContent plan={plan} />}
+      {plan => <PlanView plan={plan} />}
     </QueryScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Building } from '../../services/buildings';
 import type { ResponsePlan } from '../../services/responsePlans';
 import { allowEmptyField, dateField, nameField, notesField } from '../../utils/validation';
 import { contactsField } from '../prevention/formFields';
@@ -29,11 +30,13 @@ export const planFormSchema = z
     return { ...fields, buildingId, linkedBuildingIds };
   });
 
+export type PlanFormValues = z.input<typeof planFormSchema>;
+
 export function toPlanFormValues({
   building,
   linkedBuildings = [],
   ...plan
-}: Partial<ResponsePlan>): z.input<typeof planFormSchema> {
+}: Partial<ResponsePlan>): PlanFormValues {
   return {
     title: plan.title ?? '',
     buildings: building ? [building, ...linkedBuildings] : [],
@@ -48,5 +51,18 @@ export function toPlanFormValues({
     contacts: plan.contacts ?? [],
     fileKeys: plan.fileKeys ?? [],
     reviewDate: plan.reviewDate ?? '',
+  };
+}
+
+/** The main building proposes the title and the contacts, unless they were entered. */
+export function linkBuilding(values: PlanFormValues, building: Building): PlanFormValues {
+  const { buildings, title, contacts } = values;
+  if (buildings.some(({ id }) => id === building.id)) return values;
+  if (buildings.length > 0) return { ...values, buildings: [...buildings, building] };
+  return {
+    ...values,
+    buildings: [building],
+    title: title || building.name || building.address,
+    contacts: contacts.length > 0 ? contacts : building.contacts,
   };
 }

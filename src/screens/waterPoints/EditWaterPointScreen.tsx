@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateWaterPoint, useWaterPoint } from '../../hooks/waterPoints';
+import { EditRecordScreen } from '../../layout/EditRecordScreen';
 import { QueryScreen } from '../../layout/QueryScreen';
 import { useRouteParams } from '../../navigation/hooks';
 import { formatWaterPointName } from '../../utils/waterPointFormat';
-import { EditRecordScreen } from '../prevention/components/EditRecordScreen';
 import { WaterPointFields } from './components/WaterPointFields';
 import { toWaterPointFormValues, waterPointFormSchema } from './waterPointForm';
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button';
 import { TwoColumns } from '../../components/common/TwoColumns';
 import { WaterPointMap } from '../../components/map/WaterPointMap';
 import { useMembership } from '../../hooks/useMembership';
@@ -12,7 +11,9 @@ import type { WaterPoint } from '../../services/waterPoints';
 import { canInspectWaterPoint } from '../../utils/preventionPermissions';
 import { formatWaterPointName } from '../../utils/waterPointFormat';
 import { DeficiencySection } from '../inspections/components/DeficiencySection';
+import { InspectButton } from '../inspections/components/InspectButton';
 import { InspectionHistory } from '../inspections/components/InspectionHistory';
+import { PendingFailureNotice } from '../inspections/components/PendingFailureNotice';
 import { ArchivedNotice } from '../prevention/components/ArchivedNotice';
 import { DetailsSection } from '../prevention/components/DetailsSection';
 import { RecordActions } from '../prevention/components/RecordActions';
@@ -20,7 +21,7 @@ import { FlowTestSection } from './components/FlowTestSection';
 import { ReturnToServiceButton } from './components/ReturnToServiceButton';
 import { WaterPointSummary } from './components/WaterPointSummary';
 
-function WaterPointContent({ waterPoint }: { waterPoint: WaterPoint }): ReactNode {
+function WaterPointView({ waterPoint }: { waterPoint: WaterPoint }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const updateWaterPoint = useUpdateWaterPoint();
@@ -40,27 +41,18 @@ function WaterPointContent({ waterPoint }: { waterPoint: WaterPoint }): ReactNod
           onEdit={() => navigation.navigate('EditWaterPoint', { waterPointId: id })}
         />
       }
-      footer={
-        canInspect && (
-          <Button
-            size="large"
-            icon="clipboard-check-outline"
-            label={t('inspections.record')}
-            onPress={() =>
-              navigation.navigate('NewInspection', { targetType: 'water_point', targetIds: id })
-            }
-          />
-        )
-      }
+      footer={canInspect && <InspectButton targetType="water_point" targetIds={[id]} />}
     >
       {archived && <ArchivedNotice />}
       <TwoColumns
         first={
           <>
             <WaterPointSummary waterPoint={waterPoint} />
+            <PendingFailureNotice targetId={id} />
             {canInspect && waterPoint.status !== 'usable' && (
               <ReturnToServiceButton waterPoint={waterPoint} />
             )}
+            <DeficiencySection targetType="water_point" targetId={id} canResolve={canInspect} />
             <WaterPointMap waterPoints={[waterPoint]} />
             <DetailsSection
               record={waterPoint}
@@ -76,7 +68,6 @@ function WaterPointContent({ waterPoint }: { waterPoint: WaterPoint }): ReactNod
         }
         second={
           <>
-            <DeficiencySection targetType="water_point" targetId={id} canResolve={canInspect} />
             <InspectionHistory targetType="water_point" targetId={id} />
             <FlowTestSection waterPointId={id} canAdd={canInspect} />
           </>
@@ -91,7 +82,7 @@ export default function WaterPointScreen(): ReactNode {
   const query = useWaterPoint(useRouteParams<'WaterPoint'>().waterPointId);
   return (
     <QueryScreen title={t('waterPoints.title')} query={query}>
-      {waterPoint => <WaterPointContent waterPoint={waterPoint} />}
+      {waterPoint => <WaterPointView waterPoint={waterPoint} />}
     </QueryScreen>
   );
 }

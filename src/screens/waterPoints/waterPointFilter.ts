@@ -1,5 +1,6 @@
 import type { QueryParameters } from '../../services/apiTypes';
 import type { WaterPoint } from '../../services/waterPoints';
+import { sortByNextInspection } from '../../utils/buildingFilter';
 import { joinDetails, matchesSearch } from '../../utils/text';
 
 export const WATER_POINT_VIEWS = ['all', 'due', 'unusable'] as const;
@@ -29,13 +30,10 @@ export function filterWaterPoints(
   const matchingPoints = points.filter(
     point =>
       isInView(point, view) &&
-      (!stationId || point.stationId === stationId) &&
+      (!stationId || point.stationId === null || point.stationId === stationId) &&
       (!kind || point.kind === kind) &&
       (!status || point.status === status) &&
       (!search || matchesSearch(joinDetails(point.number, point.address), search)),
   );
-  if (view !== 'due') return matchingPoints;
-  const getDueTime = (point: WaterPoint): number =>
-    Date.parse(point.nextInspection ?? '9999-12-31');
-  return matchingPoints.sort((first, second) => getDueTime(first) - getDueTime(second));
+  return view === 'due' ? sortByNextInspection(matchingPoints) : matchingPoints;
 }

@@ -23,7 +23,12 @@ export function AssetAttentionBadge({ asset }: { asset: Asset }): ReactNode {
   const { t } = useTranslation();
   const { status, archived, dueStatus, openDeficiencyCount: count } = asset;
   if (archived || status === 'out_of_service') return <AssetStatusBadge asset={asset} />;
-  if (isMaintenanceDue(asset)) return <DueStatusBadge dueStatus={dueStatus} />;
+  if (isMaintenanceDue(asset)) {
+    const label = t(`assets.dueStatuses.${dueStatus}`);
+    return (
+      <StatusBadge tone={DUE_APPEARANCES[dueStatus].tone} icon="wrench-outline" label={label} />
+    );
+  }
   if (count === 0) return <AssetStatusBadge asset={asset} />;
   return (
     <StatusBadge

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Row } from '../../../components/common/Row';
-import { Text } from '../../../components/common/Text';
-import { TONE_COLORS } from '../../../constants/colors';
+import { FactRow } from '../../../components/common/FactRow';
 import { DUE_APPEARANCES } from '../../../constants/assets';
+import { TONE_COLORS } from '../../../constants/colors';
 import type { Asset } from '../../../services/assets';
 import { isMaintenanceDue } from '../../../utils/assetFilter';
 import { formatDate } from '../../../utils/dateFormat';
@@ -14,19 +12,18 @@ export function AssetDates({ asset }: { asset: Asset }): ReactNode {
   const { lastInspection, nextDue, dueStatus } = asset;
   const dueColor = TONE_COLORS[DUE_APPEARANCES[dueStatus].tone].foreground;
   return (
-    <Row>
-      <View>
-        <Text variant="caption">{t('assets.fields.lastInspection')}</Text>
-        <Text variant="secondaryStrong">
-          {lastInspection ? formatDate(lastInspection) : t('assets.neverInspected')}
-        </Text>
-      </View>
-      <View>
-        <Text variant="caption">{t('assets.fields.nextDue')}</Text>
-        <Text variant="secondaryStrong" color={isMaintenanceDue(asset) ? dueColor : undefined}>
-          {nextDue ? formatDate(nextDue) : t('assets.dueStatuses.unscheduled')}
-        </Text>
-      </View>
-    </Row>
+    <FactRow
+      facts={[
+        {
+          label: t('assets.fields.lastInspection'),
+          value: lastInspection ? formatDate(lastInspection) : t('assets.neverInspected'),
+        },
+        {
+          label: t('assets.fields.nextDue'),
+          value: nextDue ? formatDate(nextDue) : t('assets.dueStatuses.unscheduled'),
+          color: isMaintenanceDue(asset) ? dueColor : undefined,
+        },
+      ]}
+    />
   );
 }

@@ -5,7 +5,6 @@ import { PhotoThumbnail } from '../../../components/media/PhotoThumbnail';
 import { ASSET_ICONS } from '../../../constants/assets';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { Asset } from '../../../services/assets';
-import { joinDetails } from '../../../utils/text';
 import { describeAsset } from '../assetText';
 import { AssetAttentionBadge } from './AssetBadges';
 
@@ -30,7 +29,7 @@ export function AssetRow({
     <ListRow
       leading={<AssetTile asset={asset} />}
       title={asset.name}
-      subtitle={joinDetails(stationName, describeAsset(asset))}
+      subtitle={stationName ?? describeAsset(asset)}
       trailing={<AssetAttentionBadge asset={asset} />}
       onPress={() => navigation.navigate('Asset', { assetId: asset.id })}
     />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../../components/common/Chip';
+import { ChipScroller } from '../../../components/common/ChipScroller';
 import { SearchBar } from '../../../components/common/SearchBar';
 import { FilterButton } from '../../../components/FilterButton';
 import { StationFilter } from '../../../components/StationFilter';
@@ -57,12 +57,7 @@ export function AssetToolbar({
           ]}
         />
       </SearchBar>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
+      <ChipScroller>
         <StationFilter />
         {shortcuts.map(({ name, value, label }) => (
           <Chip
@@ -74,11 +69,7 @@ export function AssetToolbar({
             }
           />
         ))}
-      </ScrollView>
+      </ChipScroller>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { gap: 8 },
-});

@@ -8,35 +8,31 @@ import { NotesField } from '../../../components/forms/NotesField';
 import { TextField } from '../../../components/forms/TextField';
 import { useUpdateDeficiency } from '../../../hooks/deficiencies';
 import { useForm } from '../../../hooks/useForm';
-import type { Deficiency } from '../../../services/deficiencies';
 import { showToast } from '../../../services/toast';
 import { buildOptions } from '../../../utils/options';
 import { allowEmptyField, dateField, notesField } from '../../../utils/validation';
 import { getDeficiencyTitle } from '../inspectionText';
+import { DeficiencyLinks, type DeficiencySheetProps } from './DeficiencyLinks';
 import { DeficiencySummary } from './DeficiencySummary';
 
 const STATUSES = ['open', 'resolved'] as const;
 
 const deficiencyFormSchema = z.object({
   status: z.enum(STATUSES),
+  description: notesField,
   resolution: notesField,
   codeReference: z.string().trim().max(120),
   deadline: allowEmptyField(dateField),
 });
 
-export function DeficiencyFormSheet({
-  deficiency,
-  onClose,
-}: {
-  deficiency: Deficiency;
-  onClose(): void;
-}): ReactNode {
+export function DeficiencyFormSheet(props: DeficiencySheetProps): ReactNode {
+  const { deficiency, onClose } = props;
   const { t } = useTranslation();
   const updateDeficiency = useUpdateDeficiency();
-  const { id, status, resolution, codeReference, deadline } = deficiency;
+  const { id, status, description, resolution, codeReference, deadline } = deficiency;
   const form = useForm({
     schema: deficiencyFormSchema,
-    initialValues: { status, resolution, codeReference, deadline: deadline ?? '' },
+    initialValues: { status, description, resolution, codeReference, deadline: deadline ?? '' },
     onSubmit: async changes => {
       await updateDeficiency.mutateAsync({ ...changes, id });
       onClose();
@@ -46,7 +42,7 @@ export function DeficiencyFormSheet({
 
   return (
     <FormSheet title={getDeficiencyTitle(deficiency)} form={form} onClose={onClose}>
-      <DeficiencySummary deficiency={deficiency} onLeave={onClose} />
+      <DeficiencySummary deficiency={deficiency} hidesDescription={form.values.status === 'open'} />
       <ChoiceField
         name="status"
         label={t('inspections.fields.status')}
@@ -56,19 +52,23 @@ export function DeficiencyFormSheet({
         <NotesField name="resolution" label={t('inspections.fields.resolution')} isOptional />
       ) : (
         <>
+          <NotesField name="description" label={t('inspections.fields.description')} isOptional />
           <DateTimeField
             name="deadline"
             mode="date"
             label={t('inspections.fields.deadline')}
             isOptional
           />
-          <TextField
-            name="codeReference"
-            label={t('inspections.fields.codeReference')}
-            isOptional
-          />
+          {deficiency.targetType === 'building' && (
+            <TextField
+              name="codeReference"
+              label={t('inspections.fields.codeReference')}
+              isOptional
+            />
+          )}
         </>
       )}
+      <DeficiencyLinks {...props} />
     </FormSheet>
   );
 }

@@ -8,6 +8,7 @@ import type { Deficiency } from '../../../services/deficiencies';
 import { describeDeficiencyProgress, getDeficiencyTitle } from '../inspectionText';
 import { DeficiencyBadge } from './DeficiencyBadge';
 import { DeficiencyFormSheet } from './DeficiencyFormSheet';
+import { DeficiencyLinks } from './DeficiencyLinks';
 import { DeficiencySummary } from './DeficiencySummary';
 
 interface DeficiencyRowProps {
@@ -26,11 +27,7 @@ export function DeficiencyRow({
   const { id, status, severity, description, targetName } = deficiency;
   const [photoKey] = deficiency.photoKeys;
   const title = getDeficiencyTitle(deficiency);
-  const subtitleLines = [
-    showsTarget && targetName,
-    description,
-    describeDeficiencyProgress(deficiency),
-  ];
+  const subtitleLines = [showsTarget && title, description, describeDeficiencyProgress(deficiency)];
   const closeSheet = (): void => setOpenId(undefined);
 
   return (
@@ -46,17 +43,22 @@ export function DeficiencyRow({
             />
           )
         }
-        title={title}
+        title={showsTarget ? targetName : title}
         subtitle={subtitleLines.filter(Boolean).join('\n')}
         trailing={<DeficiencyBadge deficiency={deficiency} />}
         onPress={() => setOpenId(id)}
       />
       {openId === id && canResolve && (
-        <DeficiencyFormSheet deficiency={deficiency} onClose={closeSheet} />
+        <DeficiencyFormSheet
+          deficiency={deficiency}
+          showsTarget={showsTarget}
+          onClose={closeSheet}
+        />
       )}
       {openId === id && !canResolve && (
         <Sheet title={title} onClose={closeSheet}>
-          <DeficiencySummary deficiency={deficiency} onLeave={closeSheet} />
+          <DeficiencySummary deficiency={deficiency} />
+          <DeficiencyLinks deficiency={deficiency} showsTarget={showsTarget} onClose={closeSheet} />
         </Sheet>
       )}
     </>

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, CardList } from '../../../components/common/Card';
-import { DetailRow } from '../../../components/common/DetailRow';
+import { Card } from '../../../components/common/Card';
+import { DetailsText } from '../../../components/common/DetailsText';
 import { Text } from '../../../components/common/Text';
 import { PhotoGallery } from '../../../components/media/PhotoGallery';
-import { useAppNavigation } from '../../../navigation/hooks';
 import type { Deficiency } from '../../../services/deficiencies';
 import { formatDate } from '../../../utils/dateFormat';
 import { joinDetails } from '../../../utils/text';
@@ -13,46 +12,32 @@ import { DeficiencyBadge } from './DeficiencyBadge';
 
 interface DeficiencySummaryProps {
   deficiency: Deficiency;
-  /** Called before another screen opens. */
-  onLeave(): void;
+  /** For a form that has its own description field. */
+  hidesDescription?: boolean;
 }
 
-export function DeficiencySummary({ deficiency, onLeave }: DeficiencySummaryProps): ReactNode {
+export function DeficiencySummary({
+  deficiency,
+  hidesDescription,
+}: DeficiencySummaryProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { inspectionId, description, severity, codeReference, photoKeys, resolverName } =
-    deficiency;
-  const badgeShowsSeverity = deficiency.status === 'open' && !deficiency.overdue;
-
-  function openInspection(): void {
-    onLeave();
-    navigation.navigate('Inspection', { inspectionId });
-  }
+  const { status, description, severity, codeReference, photoKeys, repeatedOn } = deficiency;
+  const badgeShowsSeverity = status === 'open' && !deficiency.overdue;
+  const details = joinDetails(
+    !badgeShowsSeverity && t(`inspections.severities.${severity}`),
+    codeReference,
+    repeatedOn && t('inspections.deficiencies.repeatedOn', { date: formatDate(repeatedOn) }),
+    describeDeficiencyProgress(deficiency),
+    deficiency.resolverName,
+    status === 'resolved' && deficiency.resolution,
+  );
 
   return (
-    <>
-      <Card>
-        <DeficiencyBadge deficiency={deficiency} />
-        {description ? <Text>{description}</Text> : null}
-        <Text variant="secondary">
-          {joinDetails(
-            !badgeShowsSeverity && t(`inspections.severities.${severity}`),
-            codeReference,
-            describeDeficiencyProgress(deficiency),
-            resolverName,
-            deficiency.status === 'resolved' && deficiency.resolution,
-          )}
-        </Text>
-        {photoKeys.length > 0 && <PhotoGallery photoKeys={photoKeys} />}
-      </Card>
-      <CardList>
-        <DetailRow
-          icon="clipboard-check-outline"
-          value={deficiency.targetName}
-          label={t('inspections.deficiencies.foundOn', { date: formatDate(deficiency.foundOn) })}
-          onPress={openInspection}
-        />
-      </CardList>
-    </>
+    <Card>
+      <DeficiencyBadge deficiency={deficiency} />
+      {description !== '' && !hidesDescription && <Text>{description}</Text>}
+      {details !== '' && <DetailsText>{details}</DetailsText>}
+      {photoKeys.length > 0 && <PhotoGallery photoKeys={photoKeys} />}
+    </Card>
   );
 }

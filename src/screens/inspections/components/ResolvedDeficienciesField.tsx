@@ -4,7 +4,7 @@ import { CardList } from '../../../components/common/Card';
 import { ListRow } from '../../../components/common/ListRow';
 import { OptionRow } from '../../../components/common/OptionRow';
 import { Section } from '../../../components/common/Section';
-import { useTargetDeficiencies } from '../../../hooks/deficiencies';
+import { useOpenDeficiencies } from '../../../hooks/deficiencies';
 import { useFormField } from '../../../hooks/useFormField';
 import type { TargetReference } from '../../../services/inspections';
 import { toggleValue } from '../../../utils/options';
@@ -18,17 +18,14 @@ export function ResolvedDeficienciesField({
 }: TargetReference & { isReadOnly?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { value: resolvedIds, setValue } = useFormField<string[]>('resolvedDeficiencyIds');
-  const { data: deficiencies = [] } = useTargetDeficiencies(reference);
-  const options = deficiencies
-    .filter(({ status }) => status === 'open')
-    .map(deficiency => ({
-      value: deficiency.id,
-      label: getDeficiencyTitle(deficiency),
-      description: joinDetails(
-        t(`inspections.severities.${deficiency.severity}`),
-        deficiency.description,
-      ),
-    }));
+  const options = useOpenDeficiencies(reference).map(deficiency => ({
+    value: deficiency.id,
+    label: getDeficiencyTitle(deficiency),
+    description: joinDetails(
+      t(`inspections.severities.${deficiency.severity}`),
+      deficiency.description,
+    ),
+  }));
   if (options.length === 0) return null;
 
   return (

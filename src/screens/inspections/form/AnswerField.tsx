@@ -8,10 +8,12 @@ import { AddPhotoButton } from '../../../components/media/AddPhotoButton';
 import { NotesInput } from '../../../components/media/NotesInput';
 import { PhotoInput } from '../../../components/media/PhotoInput';
 import { useFormField } from '../../../hooks/useFormField';
+import type { Deficiency } from '../../../services/deficiencies';
 import type { InspectionTarget } from '../targetDefinition';
 import { AnswerButtons } from './AnswerButtons';
-import { isUnanswered, type Answer } from './answers';
+import { isUnanswered, listItemDeficiencies, type Answer, type AnswerStatus } from './answers';
 import { DefectFields } from './DefectFields';
+import { KnownDeficiencyNotice } from './KnownDeficiencyNotice';
 
 function AnswerNoteInput({ name, label }: { name: string; label: string }): ReactNode {
   const { t } = useTranslation();
@@ -36,12 +38,22 @@ function AnswerNoteInput({ name, label }: { name: string; label: string }): Reac
 interface AnswerFieldProps {
   name: string;
   target: InspectionTarget;
+  /** The target's open deficiencies, on any item. */
+  knownDeficiencies: Deficiency[];
   ref: Ref<View>;
+  onChange(changes: Partial<Answer>): void;
 }
 
-export function AnswerField({ name, target, ref }: AnswerFieldProps): ReactNode {
+export function AnswerField({
+  name,
+  target,
+  knownDeficiencies,
+  ref,
+  onChange,
+}: AnswerFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { value: answer, setValue } = useFormField<Answer>(name);
+  const { value: answer } = useFormField<Answer>(name);
+  const deficiencies = listItemDeficiencies(answer, knownDeficiencies);
   const hasNote = answer.note !== '' || answer.photoKeys.length > 0;
   const [isNoteOpen, setIsNoteOpen] = useState(hasNote);
   const isDefect = answer.status === 'defect';
@@ -49,6 +61,12 @@ export function AnswerField({ name, target, ref }: AnswerFieldProps): ReactNode 
   const noteInput = showsNote && (
     <AnswerNoteInput name={name} label={t('inspections.form.itemNote', { item: answer.item })} />
   );
+
+  function selectStatus(status: AnswerStatus): void {
+    const inheritsMajor =
+      isUnanswered(answer) && deficiencies.some(({ severity }) => severity === 'major');
+    onChange({ status, severity: inheritsMajor ? 'major' : answer.severity });
+  }
 
   return (
     <View ref={ref} collapsable={false} style={styles.item}>
@@ -67,14 +85,17 @@ export function AnswerField({ name, target, ref }: AnswerFieldProps): ReactNode 
           </View>
         )}
       </View>
-      <AnswerButtons answer={answer} onSelect={status => setValue({ ...answer, status })} />
+      {deficiencies.map(deficiency => (
+        <KnownDeficiencyNotice key={deficiency.id} deficiency={deficiency} />
+      ))}
+      <AnswerButtons answer={answer} onSelect={selectStatus} />
       {answer.unit !== '' && answer.status !== 'not_applicable' && (
         <TextField
           name={`${name}.value`}
           label={t('inspections.form.reading', { unit: answer.unit })}
           {...SIGNED_NUMBER_INPUT_PROPS}
           onChangeText={value =>
-            setValue({ ...answer, value, status: isUnanswered(answer) ? 'pass' : answer.status })
+            onChange({ value, status: isUnanswered(answer) ? 'pass' : answer.status })
           }
         />
       )}

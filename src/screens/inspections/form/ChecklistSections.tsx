@@ -1,26 +1,25 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { CardList } from '../../../components/common/Card';
 import { Text } from '../../../components/common/Text';
 import { TOUCH_TARGET } from '../../../constants/dimensions';
-import type { InspectionTarget } from '../targetDefinition';
-import { AnswerField } from './AnswerField';
-import { isUnanswered, type Answer } from './answers';
+import type { Deficiency } from '../../../services/deficiencies';
+import { canPassInBulk, passRemainingItems, type Answer } from './answers';
 
 interface ChecklistSectionsProps {
   answers: Answer[];
-  target: InspectionTarget;
-  registerItem(index: number, view: View | null): void;
-  onPassSection(section: string): void;
+  openDeficiencies: Deficiency[];
+  renderItem(index: number): ReactElement;
+  onChange(answers: Answer[]): void;
 }
 
 export function ChecklistSections({
   answers,
-  target,
-  registerItem,
-  onPassSection,
+  openDeficiencies,
+  renderItem,
+  onChange,
 }: ChecklistSectionsProps): ReactNode {
   const { t } = useTranslation();
   const sections = [...new Set(answers.map(answer => answer.section))];
@@ -30,7 +29,9 @@ export function ChecklistSections({
         <Text role="heading" aria-level={2} variant="bodyStrong" style={styles.title}>
           {section}
         </Text>
-        {answers.some(answer => answer.section === section && isUnanswered(answer)) && (
+        {answers.some(
+          answer => answer.section === section && canPassInBulk(answer, openDeficiencies),
+        ) && (
           <Button
             variant="text"
             size="large"
@@ -38,22 +39,12 @@ export function ChecklistSections({
             label={t('inspections.form.passAll')}
             accessibilityLabel={`${t('inspections.form.passAll')}, ${section}`}
             style={styles.passButton}
-            onPress={() => onPassSection(section)}
+            onPress={() => onChange(passRemainingItems(answers, section, openDeficiencies))}
           />
         )}
       </View>
       <CardList>
-        {answers.map(
-          (answer, index) =>
-            answer.section === section && (
-              <AnswerField
-                key={index}
-                ref={view => registerItem(index, view)}
-                name={`answers.${index}`}
-                target={target}
-              />
-            ),
-        )}
+        {answers.map((answer, index) => answer.section === section && renderItem(index))}
       </CardList>
     </View>
   ));

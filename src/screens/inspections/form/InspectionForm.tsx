@@ -8,15 +8,18 @@ import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { FormSection } from '../../../components/forms/FormSection';
 import { NotesField } from '../../../components/forms/NotesField';
 import { PhotoField } from '../../../components/forms/PhotoField';
+import { useOpenDeficiencies } from '../../../hooks/deficiencies';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { Screen } from '../../../layout/Screen';
 import { ResolvedDeficienciesField } from '../components/ResolvedDeficienciesField';
-import { isUnanswered, passRemainingItems, type Answer } from './answers';
+import { AnswerField } from './AnswerField';
+import { isUnanswered, updateAnswer, type Answer } from './answers';
 import { ChecklistPicker } from './ChecklistPicker';
 import { ChecklistSections } from './ChecklistSections';
 import { useDraftAutosave } from './draftHooks';
 import { FormFooter } from './FormFooter';
 import { FormProgress } from './FormProgress';
+import { applyAnswers } from './formValues';
 import { ResultFields } from './ResultFields';
 import { useInspectionForm, type InspectionFormOptions } from './useInspectionForm';
 import { useItemScroll } from './useItemScroll';
@@ -40,11 +43,20 @@ export function InspectionForm({
   const answers = hasChecklist ? form.values.answers : [];
   const draftStatus = useDraftAutosave(reference.targetId, form.values);
   const { scrollRef, contentRef, registerItem, scrollToItem } = useItemScroll();
-  const voiceEntry = useVoiceEntry(answers, answerAndAdvance);
+  const knownDeficiencies = useOpenDeficiencies(reference);
+  const openDeficiencies = knownDeficiencies.filter(
+    ({ id }) => !form.values.resolvedDeficiencyIds.includes(id),
+  );
+  const voiceEntry = useVoiceEntry(answers, openDeficiencies, answerAndAdvance);
   useDiscardGuard(draftStatus === 'failed' && !form.isSubmitting);
 
+  function setAnswers(updatedAnswers: Answer[]): void {
+    const resolvable = target.canResolveDeficiencies ? knownDeficiencies : [];
+    void form.setValues(applyAnswers(form.values, updatedAnswers, resolvable));
+  }
+
   function answerAndAdvance(updatedAnswers: Answer[]): void {
-    void form.setFieldValue('answers', updatedAnswers);
+    setAnswers(updatedAnswers);
     scrollToItem(updatedAnswers.findIndex(isUnanswered));
   }
 
@@ -90,9 +102,18 @@ export function InspectionForm({
           )}
           <ChecklistSections
             answers={answers}
-            target={target}
-            registerItem={registerItem}
-            onPassSection={section => answerAndAdvance(passRemainingItems(answers, section))}
+            openDeficiencies={openDeficiencies}
+            onChange={answerAndAdvance}
+            renderItem={index => (
+              <AnswerField
+                key={index}
+                ref={view => registerItem(index, view)}
+                name={`answers.${index}`}
+                target={target}
+                knownDeficiencies={knownDeficiencies}
+                onChange={changes => setAnswers(updateAnswer(answers, index, changes))}
+              />
+            )}
           />
           <FormSection title={t('inspections.form.conclusion')}>
             <NotesField name="notes" label={t('inspections.fields.notes')} isOptional />

@@ -1,5 +1,5 @@
 import type { Checklist } from '../../../services/checklists';
-import type { Severity } from '../../../services/deficiencies';
+import type { Deficiency, Severity } from '../../../services/deficiencies';
 import type { InspectionResult } from '../../../services/inspections';
 
 export type AnswerStatus = 'pass' | 'defect' | 'not_applicable';
@@ -68,9 +68,32 @@ export function buildAnswers(
   ];
 }
 
-export function passRemainingItems(answers: Answer[], section: string): Answer[] {
+export function updateAnswer(answers: Answer[], index: number, changes: Partial<Answer>): Answer[] {
+  return answers.map((answer, otherIndex) =>
+    otherIndex === index ? { ...answer, ...changes } : answer,
+  );
+}
+
+export function listItemDeficiencies(answer: Answer, deficiencies: Deficiency[]): Deficiency[] {
+  return deficiencies.filter(
+    ({ item, section }) => item === answer.item && (section === null || section === answer.section),
+  );
+}
+
+/** An item that has an open deficiency takes an answer of its own. */
+export function canPassInBulk(answer: Answer, openDeficiencies: Deficiency[]): boolean {
+  return isUnanswered(answer) && listItemDeficiencies(answer, openDeficiencies).length === 0;
+}
+
+export function passRemainingItems(
+  answers: Answer[],
+  section: string,
+  openDeficiencies: Deficiency[],
+): Answer[] {
   return answers.map(answer =>
-    answer.section === section && isUnanswered(answer) ? { ...answer, status: 'pass' } : answer,
+    answer.section === section && canPassInBulk(answer, openDeficiencies)
+      ? { ...answer, status: 'pass' }
+      : answer,
   );
 }
 

@@ -32,6 +32,16 @@ const answerSchema = z.object({
   deadline: allowEmptyField(dateField),
 });
 
+/** The form hides these inputs, so an error in one could not be corrected. */
+function clearHiddenInputs(answer: Answer): Answer {
+  return {
+    ...answer,
+    value: answer.status === 'not_applicable' ? '' : answer.value,
+    codeReference: answer.status === 'defect' ? answer.codeReference : '',
+    deadline: answer.status === 'defect' ? answer.deadline : '',
+  };
+}
+
 function toChecklistAnswer(answer: z.output<typeof answerSchema>): ChecklistAnswer {
   const { section, item, unit, status, value, severity, note, photoKeys, codeReference } = answer;
   return {
@@ -40,7 +50,7 @@ function toChecklistAnswer(answer: z.output<typeof answerSchema>): ChecklistAnsw
     ok: status === 'not_applicable' ? null : status === 'pass',
     note,
     photoKeys,
-    ...(value !== null && status !== 'not_applicable' && { value, unit }),
+    ...(value !== null && { value, unit }),
     ...(status === 'defect' && { severity, codeReference, deadline: answer.deadline ?? undefined }),
   };
 }
@@ -62,7 +72,7 @@ export function createFormSchema(
         .transform((details): unknown => details)
         .pipe(detailsSchema),
       checklistName: z.string(),
-      answers: z.array(answerSchema),
+      answers: z.array(z.custom<Answer>().transform(clearHiddenInputs).pipe(answerSchema)),
       chosenResult: z.enum(INSPECTION_RESULTS),
       notes: notesField,
       photoKeys: z.array(z.string()),

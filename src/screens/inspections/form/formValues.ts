@@ -1,9 +1,10 @@
 import { v4 as createUuid } from 'uuid';
 import type { Checklist } from '../../../services/checklists';
+import type { Deficiency } from '../../../services/deficiencies';
 import type { InspectionResult } from '../../../services/inspections';
 import type { CalendarDate } from '../../../utils/calendarDate';
 import type { DetailValues } from '../targetDefinition';
-import { buildAnswers, type Answer } from './answers';
+import { buildAnswers, listItemDeficiencies, type Answer } from './answers';
 
 export interface InspectionFormValues {
   /** Stored with the draft, so that saving it twice gives one inspection. */
@@ -55,4 +56,22 @@ export function applyChecklist(
     checklistName: checklist?.name ?? '',
     answers: buildAnswers(checklist, values.answers),
   };
+}
+
+/** Passing an item ticks its `deficiencies` as corrected, and withdrawing the pass unticks them. */
+export function applyAnswers(
+  values: InspectionFormValues,
+  answers: Answer[],
+  deficiencies: Deficiency[],
+): InspectionFormValues {
+  const resolvedIds = new Set(values.resolvedDeficiencyIds);
+  for (const [index, answer] of answers.entries()) {
+    const isPassed = answer.status === 'pass';
+    const wasPassed = values.answers[index]?.status === 'pass';
+    for (const { id } of listItemDeficiencies(answer, deficiencies)) {
+      if (isPassed && !wasPassed) resolvedIds.add(id);
+      if (wasPassed && !isPassed) resolvedIds.delete(id);
+    }
+  }
+  return { ...values, answers, resolvedDeficiencyIds: [...resolvedIds] };
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDictation } from '../../../hooks/useDictation';
 import { getLanguage } from '../../../i18n';
+import type { Deficiency } from '../../../services/deficiencies';
 import { isUnanswered, type Answer } from './answers';
 import { applyVoiceCommand, parseVoiceCommand } from './voiceCommand';
 
@@ -11,6 +12,7 @@ export type VoiceEntry = ReturnType<typeof useDictation> & {
 
 export function useVoiceEntry(
   answers: Answer[],
+  openDeficiencies: Deficiency[],
   onChange: (answers: Answer[]) => void,
 ): VoiceEntry {
   const [rejectedPhrase, setRejectedPhrase] = useState('');
@@ -18,7 +20,7 @@ export function useVoiceEntry(
 
   function handlePhrase(phrase: string): void {
     const command = parseVoiceCommand(phrase, getLanguage());
-    const updatedAnswers = command && applyVoiceCommand(answers, command);
+    const updatedAnswers = command && applyVoiceCommand(answers, command, openDeficiencies);
     setRejectedPhrase(updatedAnswers ? '' : phrase);
     if (!updatedAnswers) return;
     onChange(updatedAnswers);

@@ -1,7 +1,7 @@
 import type { Language } from '../../../i18n';
-import type { Severity } from '../../../services/deficiencies';
+import type { Deficiency, Severity } from '../../../services/deficiencies';
 import { capitalizeFirstLetter, normalizeSearchText } from '../../../utils/text';
-import { isUnanswered, passRemainingItems, type Answer } from './answers';
+import { isUnanswered, passRemainingItems, updateAnswer, type Answer } from './answers';
 
 const KEYWORD_COMMANDS = ['pass', 'not_applicable', 'pass_section', 'undo'] as const;
 
@@ -81,28 +81,32 @@ export function parseVoiceCommand(phrase: string, language: Language): VoiceComm
 }
 
 /** Answers the first unanswered item. Undefined when the command does not apply to it. */
-export function applyVoiceCommand(answers: Answer[], command: VoiceCommand): Answer[] | undefined {
+export function applyVoiceCommand(
+  answers: Answer[],
+  command: VoiceCommand,
+  openDeficiencies: Deficiency[] = [],
+): Answer[] | undefined {
   const currentIndex = answers.findIndex(isUnanswered);
   const current = answers[currentIndex];
   if (!current) return undefined;
-  const updateAnswer = (changes: Partial<Answer>, changedIndex = currentIndex): Answer[] =>
-    answers.map((answer, index) => (index === changedIndex ? { ...answer, ...changes } : answer));
+  const updateCurrent = (changes: Partial<Answer>): Answer[] =>
+    updateAnswer(answers, currentIndex, changes);
 
   switch (command.type) {
     case 'pass':
     case 'not_applicable':
-      return updateAnswer({ status: command.type });
+      return updateCurrent({ status: command.type });
     case 'defect':
-      return updateAnswer({
+      return updateCurrent({
         status: 'defect',
         severity: command.severity,
         note: command.note || current.note,
       });
     case 'reading':
-      return current.unit ? updateAnswer({ status: 'pass', value: command.value }) : undefined;
+      return current.unit ? updateCurrent({ status: 'pass', value: command.value }) : undefined;
     case 'pass_section':
-      return passRemainingItems(answers, current.section);
+      return passRemainingItems(answers, current.section, openDeficiencies);
     case 'undo':
-      return updateAnswer({ status: 'unanswered' }, currentIndex - 1);
+      return updateAnswer(answers, currentIndex - 1, { status: 'unanswered' });
   }
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/common/Notice';
+import { Text } from '../../../components/common/Text';
 import { MultipleChoiceField } from '../../../components/forms/ChoiceField';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { useRecordPpeEvents } from '../../../hooks/ppe';
@@ -10,6 +11,7 @@ import { useMembership } from '../../../hooks/useMembership';
 import type { PpeEventType, PpeItem } from '../../../services/ppe';
 import { showToast } from '../../../services/toast';
 import { canManageStation } from '../../../utils/permissions';
+import { ResolvedDeficienciesField } from '../../inspections/components/ResolvedDeficienciesField';
 import { createEventFormSchema, getDefaultEventDetails } from '../eventForm';
 import { getItemName } from '../itemStatus';
 import { EventFields } from './EventFields';
@@ -27,6 +29,7 @@ export function EventSheet({ type, items, memberId = '', onClose }: EventSheetPr
   const { t } = useTranslation();
   const { member: viewer } = useMembership();
   const recordEvents = useRecordPpeEvents();
+  const onlyItem = items.length === 1 ? items[0] : undefined;
   const form = useForm({
     schema: createEventFormSchema(type),
     initialValues: {
@@ -34,6 +37,7 @@ export function EventSheet({ type, items, memberId = '', onClose }: EventSheetPr
       itemIds: items.map(item => item.id),
       date: useToday(),
       memberId,
+      resolvedDeficiencyIds: [],
       stationId: items[0]?.stationIds.find(id => canManageStation(viewer, id)) ?? '',
     },
     onSubmit: async values => {
@@ -50,8 +54,9 @@ export function EventSheet({ type, items, memberId = '', onClose }: EventSheetPr
 
   return (
     <FormSheet title={t(`ppe.actions.${type}`)} form={form} onClose={onClose}>
+      {onlyItem && <Text variant="bodyStrong">{getItemName(onlyItem)}</Text>}
       {type === 'retired' && <Notice tone="warning" message={t('ppe.notices.retirementIsFinal')} />}
-      {type === 'repaired' && items.some(item => item.status === 'repair') && (
+      {type === 'repaired' && onlyItem?.status === 'repair' && (
         <Notice tone="info" message={t('ppe.notices.returnsToService')} />
       )}
       {items.length > 1 && (
@@ -60,6 +65,9 @@ export function EventSheet({ type, items, memberId = '', onClose }: EventSheetPr
           label={t('ppe.fields.items')}
           options={items.map(item => ({ value: item.id, label: getChoiceLabel(item) }))}
         />
+      )}
+      {type === 'repaired' && onlyItem && (
+        <ResolvedDeficienciesField targetType="ppe" targetId={onlyItem.id} />
       )}
       <EventFields type={type} />
     </FormSheet>

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../components/common/IconButton';
 import { SearchBar } from '../../../components/common/SearchBar';
 import { EmptyState } from '../../../components/EmptyState';
 import { FilterButton } from '../../../components/FilterButton';
@@ -13,10 +12,10 @@ import { Screen } from '../../../layout/Screen';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { PpeQuery, PpeType } from '../../../services/ppe';
 import { buildOptions } from '../../../utils/options';
-import { ImportButton } from '../../imports/components/ImportButton';
 import { useImportAction } from '../../imports/useImportAction';
 import { ScanButton } from '../../labels/components/ScanButton';
 import { ItemList, SetList } from './InventoryLists';
+import { InventoryMenu } from './InventoryMenu';
 import { ViewChips, type InventoryView } from './ViewChips';
 
 /** The department's PPE, for officers and administrators. */
@@ -66,13 +65,8 @@ export function Inventory(): ReactNode {
       addAction={{ label: t('ppe.add'), onPress: addItem }}
       headerActions={
         <>
-          <IconButton
-            icon="chart-bar"
-            label={t('ppe.retirements.title')}
-            onPress={() => navigation.navigate('PpeRetirements')}
-          />
-          <ImportButton entityType="ppe" />
           <ScanButton />
+          <InventoryMenu />
         </>
       }
       toolbar={

@@ -36,7 +36,7 @@ export function ItemMenu({
           },
           ...eventActions,
           item.status !== 'retired' && {
-            label: t('ppe.printLabel'),
+            label: t('labels.printOne'),
             icon: 'qrcode',
             onPress: () => navigation.navigate('Labels', { targetType: 'ppe', id: item.id }),
           },

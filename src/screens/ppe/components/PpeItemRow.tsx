@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/common/ListRow';
 import { StatusBadge } from '../../../components/common/StatusBadge';
-import { useToday } from '../../../hooks/useDepartmentTime';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { PpeItem } from '../../../services/ppe';
 import { joinDetails } from '../../../utils/text';
-import { getItemStatus } from '../itemStatus';
+import { useItemStatusLookup } from '../useItemStatusLookup';
 import { PpeTypeTile } from './PpeTypeTile';
 
 export function PpeItemRow({
@@ -19,7 +18,8 @@ export function PpeItemRow({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { detail, ...badge } = getItemStatus(item, useToday());
+  const getStatus = useItemStatusLookup();
+  const { detail, ...badge } = getStatus(item);
   const isCompact = useLayoutSize() === 'compact';
   const identification = joinDetails(item.serial, item.size);
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../../components/common/Chip';
+import { ChipScroller } from '../../../components/common/ChipScroller';
 import type { PpeSummary } from '../../../services/ppe';
 import { formatNumber } from '../../../utils/numberFormat';
 import { joinDetails } from '../../../utils/text';
@@ -32,12 +32,7 @@ export function ViewChips({ value, summary, onChange }: ViewChipsProps): ReactNo
     repair: summary?.repairCount,
   };
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.chips}
-    >
+    <ChipScroller>
       {VIEWS.map(view => {
         const count = counts[view] ?? 0;
         return (
@@ -49,10 +44,6 @@ export function ViewChips({ value, summary, onChange }: ViewChipsProps): ReactNo
           />
         );
       })}
-    </ScrollView>
+    </ChipScroller>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { gap: 8 },
-});

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryList } from '../../../components/QueryList';
-import { useDeficiencies } from '../../../hooks/deficiencies';
+import { useBuildingDeficiencies } from '../../../hooks/deficiencies';
 import { useMembership } from '../../../hooks/useMembership';
 import { canEditPrevention } from '../../../utils/preventionPermissions';
 import { DeficiencyRow } from '../../inspections/components/DeficiencyRow';
@@ -10,7 +10,7 @@ import { DeficiencyRow } from '../../inspections/components/DeficiencyRow';
 export function BuildingDeficiencyList({ search }: { search: string }): ReactNode {
   const { t } = useTranslation();
   const canResolve = canEditPrevention(useMembership().member);
-  const query = useDeficiencies({ targetType: 'building', search });
+  const query = useBuildingDeficiencies(search);
   return (
     <QueryList
       query={query}

@@ -1,19 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../../components/common/Card';
-import type { IconName } from '../../../components/common/Icon';
 import { Section } from '../../../components/common/Section';
 import { useStationNameLookup } from '../../../hooks/stations';
 import type { Building } from '../../../services/buildings';
 import type { WaterPoint } from '../../../services/waterPoints';
 import { formatCoordinates, getCoordinates } from '../../../utils/coordinates';
-import { NoteRow } from './NoteRow';
-
-interface Detail {
-  icon: IconName;
-  label: string;
-  text: string;
-}
+import { NoteRow, type Note } from './NoteRow';
 
 /** `rows`, then the record's station and coordinates. Rows without text are left out. */
 export function DetailsSection({
@@ -21,12 +14,12 @@ export function DetailsSection({
   rows,
 }: {
   record: Building | WaterPoint;
-  rows: Detail[];
+  rows: Note[];
 }): ReactNode {
   const { t } = useTranslation();
   const getStationName = useStationNameLookup();
   const coordinates = getCoordinates(record);
-  const allRows: Detail[] = [
+  const allRows: Note[] = [
     ...rows,
     {
       icon: 'fire-station',

@@ -3,25 +3,32 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../../components/common/Icon';
 import { IconTile } from '../../../components/common/IconTile';
 import { Text } from '../../../components/common/Text';
+import { TONE_COLORS } from '../../../constants/colors';
+import { useAppTheme } from '../../../hooks/useAppTheme';
 
-/** A titled paragraph in a CardList. */
-export function NoteRow({
-  icon,
-  label,
-  text,
-}: {
+export interface Note {
   icon: IconName;
   label: string;
   text: string;
-}): ReactNode {
+  isHazard?: boolean;
+}
+
+/** A titled paragraph in a CardList. */
+export function NoteRow({ icon, label, text, isHazard }: Note): ReactNode {
+  const { colors } = useAppTheme();
+  const tone = isHazard ? 'error' : 'neutral';
+  const { foreground, background } = TONE_COLORS[tone];
+
   return (
-    <View style={styles.row}>
-      <IconTile icon={icon} />
+    <View style={[styles.row, isHazard && { backgroundColor: colors[background] }]}>
+      <IconTile icon={icon} tone={tone} />
       <View style={styles.text}>
-        <Text variant="secondaryStrong" color="onSurfaceVariant">
+        <Text variant="secondaryStrong" color={foreground}>
           {label}
         </Text>
-        <Text selectable>{text}</Text>
+        <Text selectable variant={isHazard ? 'bodyStrong' : 'body'}>
+          {text}
+        </Text>
       </View>
     </View>
   );

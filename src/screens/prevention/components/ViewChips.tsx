@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { ChipGroup } from '../../../components/common/Chip';
+import { ChipScroller } from '../../../components/common/ChipScroller';
 import { useAppNavigation, useRouteParams } from '../../../navigation/hooks';
 import type { PreventionView } from '../../../navigation/routes/prevention';
 import type { Option } from '../../../utils/options';
@@ -24,17 +24,13 @@ export function ViewChips({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-    >
+    <ChipScroller>
       <ChipGroup
         label={t('prevention.views')}
         options={options}
         selectedValues={[view]}
         onPress={value => navigation.setParams({ view: value })}
       />
-    </ScrollView>
+    </ChipScroller>
   );
 }

@@ -6,6 +6,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { QueryList } from '../../../components/QueryList';
 import { useBuildings } from '../../../hooks/buildings';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useAppNavigation } from '../../../navigation/hooks';
 import type { Building } from '../../../services/buildings';
 import { BuildingRow } from '../../prevention/components/BuildingRow';
 
@@ -16,8 +17,14 @@ interface BuildingPickerSheetProps {
 
 export function BuildingPickerSheet({ onSelect, onClose }: BuildingPickerSheetProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const [search, setSearch] = useState('');
   const query = useBuildings({ search: useDebouncedValue(search) });
+  function addBuilding(): void {
+    onClose();
+    navigation.navigate('NewBuilding');
+  }
+
   return (
     <Sheet title={t('prevention.plans.linkBuilding')} containsList onClose={onClose}>
       <SearchBar
@@ -36,6 +43,7 @@ export function BuildingPickerSheet({ onSelect, onClose }: BuildingPickerSheetPr
             icon="office-building-outline"
             title={t('prevention.buildings.emptyTitle')}
             message={t('prevention.plans.buildingRequired')}
+            action={{ label: t('prevention.buildings.addFirst'), onPress: addBuilding }}
           />
         }
       />

@@ -1,3 +1,4 @@
+import { useFormikContext } from 'formik';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
@@ -6,8 +7,9 @@ import { IconButton } from '../../../components/common/IconButton';
 import { ListRow } from '../../../components/common/ListRow';
 import { Field } from '../../../components/forms/Field';
 import { useFormField } from '../../../hooks/useFormField';
+import type { Building } from '../../../services/buildings';
 import { joinDetails } from '../../../utils/text';
-import type { PlanFormBuilding } from '../planForm';
+import { linkBuilding, type PlanFormBuilding, type PlanFormValues } from '../planForm';
 import { BuildingPickerSheet } from './BuildingPickerSheet';
 
 export function PlanBuildingsField(): ReactNode {
@@ -17,11 +19,12 @@ export function PlanBuildingsField(): ReactNode {
     error,
     setValue: setBuildings,
   } = useFormField<PlanFormBuilding[]>('buildings');
+  const { setValues } = useFormikContext<PlanFormValues>();
   const [isPicking, setIsPicking] = useState(false);
 
-  function addBuilding(building: PlanFormBuilding): void {
+  function addBuilding(building: Building): void {
     setIsPicking(false);
-    if (!buildings.some(({ id }) => id === building.id)) setBuildings([...buildings, building]);
+    void setValues(values => linkBuilding(values, building));
   }
 
   return (

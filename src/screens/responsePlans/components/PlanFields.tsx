@@ -14,8 +14,8 @@ export function PlanFields(): ReactNode {
   return (
     <>
       <FormSection title={t('prevention.plans.title')}>
-        <TextField name="title" label={t('prevention.plans.titleField')} />
         <PlanBuildingsField />
+        <TextField name="title" label={t('prevention.plans.titleField')} />
         <DocumentsField name="fileKeys" label={t('prevention.plans.files')} isOptional />
         <DateTimeField
           name="reviewDate"

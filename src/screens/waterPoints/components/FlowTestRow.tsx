@@ -7,6 +7,7 @@ import { useDeleteFlowTest } from '../../../hooks/waterPoints';
 import type { FlowTest } from '../../../services/waterPoints';
 import { confirmAction } from '../../../store/confirmationStore';
 import { formatDate } from '../../../utils/dateFormat';
+import { formatNumber } from '../../../utils/numberFormat';
 import { canEditPrevention } from '../../../utils/preventionPermissions';
 import { joinDetails } from '../../../utils/text';
 import { formatFlow } from '../../../utils/waterPointFormat';
@@ -40,9 +41,9 @@ export function FlowTestRow({
         date,
         flowTest.testerName,
         staticPressureKpa !== null &&
-          t('waterPoints.flowTests.staticValue', { value: staticPressureKpa }),
+          t('waterPoints.flowTests.staticValue', { value: formatNumber(staticPressureKpa) }),
         residualPressureKpa !== null &&
-          t('waterPoints.flowTests.residualValue', { value: residualPressureKpa }),
+          t('waterPoints.flowTests.residualValue', { value: formatNumber(residualPressureKpa) }),
         flowTest.notes,
       )}
       trailing={<FlowClassBadge flowClass={flowTest.flowClass} />}

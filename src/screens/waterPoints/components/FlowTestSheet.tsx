@@ -18,7 +18,6 @@ import { flowField } from '../waterPointForm';
 
 const pressureField = allowEmptyField(createNumberField(z.int().min(0).max(5000)));
 const flowTestSchema = z.object({
-  date: dateField,
   flowLpm: flowField,
   staticPressureKpa: pressureField,
   residualPressureKpa: pressureField,
@@ -36,7 +35,9 @@ export function FlowTestSheet({
   const today = useToday();
   const createFlowTest = useCreateFlowTest(waterPointId);
   const form = useForm({
-    schema: flowTestSchema,
+    schema: flowTestSchema.extend({
+      date: dateField.refine(date => date <= today, t('waterPoints.flowTests.dateInFuture')),
+    }),
     initialValues: {
       date: today,
       flowLpm: '',

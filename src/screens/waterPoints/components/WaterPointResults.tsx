@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { VirtualList } from '../../../components/common/VirtualList';
-import { NoMatchState } from '../../../components/EmptyState';
 import { WaterPointMap } from '../../../components/map/WaterPointMap';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useAppNavigation } from '../../../navigation/hooks';
@@ -22,7 +21,6 @@ export function WaterPointResults({
 }: WaterPointResultsProps): ReactNode {
   const navigation = useAppNavigation();
   const pullToRefresh = usePullToRefresh();
-  if (waterPoints.length === 0) return <NoMatchState />;
   return (
     <View style={styles.panes}>
       {showsList && (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FactRow } from '../../../components/common/FactRow';
 import type { WaterPoint } from '../../../services/waterPoints';
 import { formatFlow, formatVolume } from '../../../utils/waterPointFormat';
 import { InspectionDueBadge } from '../../prevention/components/InspectionDueBadge';
@@ -20,18 +21,25 @@ export function WaterPointSummary({ waterPoint }: { waterPoint: WaterPoint }): R
           {dueStatus !== 'current' && <InspectionDueBadge dueStatus={dueStatus} />}
         </>
       }
-      facts={[
-        { label: t('waterPoints.fields.flow'), value: formatFlow(flowLpm) },
-        {
-          label: t('waterPoints.fields.volume'),
-          value: volumeLitres === null ? '–' : formatVolume(volumeLitres),
-        },
-        ...listInspectionFacts(waterPoint),
-        kind === 'dry_hydrant' && {
-          label: t('waterPoints.flowTests.next'),
-          value: formatDueDate(nextFlowTest),
-        },
-      ]}
-    />
+    >
+      <FactRow
+        facts={[
+          {
+            label: t('waterPoints.fields.flow'),
+            value: flowLpm === null ? t('waterPoints.unknown') : formatFlow(flowLpm),
+          },
+          volumeLitres !== null && {
+            label: t('waterPoints.fields.volume'),
+            value: formatVolume(volumeLitres),
+          },
+          kind === 'dry_hydrant' && {
+            label: t('waterPoints.flowTests.next'),
+            value: formatDueDate(nextFlowTest),
+            color: waterPoint.flowTestDue ? 'warning' : undefined,
+          },
+        ]}
+      />
+      <FactRow facts={listInspectionFacts(waterPoint)} />
+    </SummaryCard>
   );
 }

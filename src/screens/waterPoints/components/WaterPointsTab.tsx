@@ -2,11 +2,13 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/common/IconButton';
 import { SearchBar } from '../../../components/common/SearchBar';
+import { NoMatchState } from '../../../components/EmptyState';
 import { QueryView } from '../../../components/QueryView';
 import { ListSkeleton } from '../../../components/skeletons/ListSkeleton';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useWaterPoints } from '../../../hooks/waterPoints';
+import type { WaterPoint } from '../../../services/waterPoints';
 import { formatNumber } from '../../../utils/numberFormat';
 import { buildOptions } from '../../../utils/options';
 import { joinDetails } from '../../../utils/text';
@@ -27,10 +29,11 @@ export function WaterPointsTab(): ReactNode {
   const { t } = useTranslation();
   const view = usePreventionView(WATER_POINT_VIEWS);
   const isExpanded = useLayoutSize() === 'expanded';
-  const [showsMap, setShowsMap] = useState(view === 'all');
+  const [prefersMap, setPrefersMap] = useState<boolean>();
   const [typedSearch, setTypedSearch] = useState('');
   const [filters, setFilters] = useState<WaterPointFilters>({});
   const search = useDebouncedValue(typedSearch);
+  const showsMap = prefersMap ?? (view === 'all' && search === '');
   const query = useWaterPoints(filters.archived);
   const matchingPoints = useMemo(
     () => filterWaterPoints(query.data ?? [], { ...filters, search, view }),
@@ -40,6 +43,20 @@ export function WaterPointsTab(): ReactNode {
   function getViewLabel(name: WaterPointView): string {
     const count = name === 'all' ? 0 : query.data?.filter(point => isInView(point, name)).length;
     return joinDetails(t(`waterPoints.views.${name}`), count ? formatNumber(count) : '');
+  }
+
+  function renderResults(allPoints: WaterPoint[]): ReactNode {
+    if (matchingPoints.length > 0) {
+      return (
+        <WaterPointResults
+          waterPoints={matchingPoints}
+          showsList={isExpanded || !showsMap}
+          showsMap={isExpanded || showsMap}
+        />
+      );
+    }
+    if (search !== '' || Object.values(filters).some(Boolean)) return <NoMatchState />;
+    return <NoWaterPointState view={allPoints.length === 0 ? 'all' : view} />;
   }
 
   return (
@@ -56,7 +73,7 @@ export function WaterPointsTab(): ReactNode {
               isOutlined
               icon={showsMap ? 'format-list-bulleted' : 'map-outline'}
               label={t(showsMap ? 'waterPoints.showList' : 'waterPoints.showMap')}
-              onPress={() => setShowsMap(!showsMap)}
+              onPress={() => setPrefersMap(!showsMap)}
             />
           )}
         </SearchBar>
@@ -64,17 +81,7 @@ export function WaterPointsTab(): ReactNode {
       chips={<ViewChips view={view} options={buildOptions(WATER_POINT_VIEWS, getViewLabel)} />}
     >
       <QueryView query={query} skeleton={<ListSkeleton rowCount={6} />}>
-        {allPoints =>
-          allPoints.length === 0 && !filters.archived ? (
-            <NoWaterPointState />
-          ) : (
-            <WaterPointResults
-              waterPoints={matchingPoints}
-              showsList={isExpanded || !showsMap}
-              showsMap={isExpanded || showsMap}
-            />
-          )
-        }
+        {renderResults}
       </QueryView>
     </TabLayout>
   );

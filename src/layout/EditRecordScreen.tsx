@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { useForm } from '../../../hooks/useForm';
-import { FormScreen } from '../../../layout/FormScreen';
-import { useAppNavigation } from '../../../navigation/hooks';
-import { showToast } from '../../../services/toast';
+import { useForm } from '../hooks/useForm';
+import { FormScreen } from './FormScreen';
+import { useAppNavigation } from '../navigation/hooks';
+import { showToast } from '../services/toast';
 
 interface VersionedRecord {
   id: string;
