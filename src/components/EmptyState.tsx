@@ -59,13 +59,14 @@ export function NoMatchState(): ReactNode {
   );
 }
 
-export function NotFoundState(): ReactNode {
+export function NotFoundState({ action }: { action?: Action }): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState
       icon="map-marker-question-outline"
       title={t('common.states.notFoundTitle')}
       message={t('common.states.notFoundMessage')}
+      action={action}
     />
   );
 }

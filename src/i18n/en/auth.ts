@@ -18,6 +18,5 @@ export const auth: typeof french = {
   codeResent: 'A new code was sent',
   changeEmail: 'Change email',
   signOut: 'Sign out',
-  language: 'Language',
   errors: { invalid_code: 'This code is incorrect or expired' },
 };

@@ -44,6 +44,7 @@ export const common: typeof french = {
   navigation: {
     label: 'Main navigation',
     home: 'Home',
+    goHome: 'Go to Home',
     more: 'More',
     groups: {
       schedule: 'Schedule',

@@ -16,6 +16,5 @@ export const auth = {
   codeResent: 'Un nouveau code a été envoyé',
   changeEmail: 'Changer de courriel',
   signOut: 'Se déconnecter',
-  language: 'Langue',
   errors: { invalid_code: 'Ce code est incorrect ou expiré' },
 };

@@ -42,6 +42,7 @@ export const common = {
   navigation: {
     label: 'Navigation principale',
     home: 'Accueil',
+    goHome: 'Aller à l’accueil',
     more: 'Plus',
     groups: {
       schedule: 'Horaire',

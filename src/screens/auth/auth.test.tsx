@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createRefusal } from '../../../dev/fakes/recordStore';
+import { buildDashboard } from '../../../dev/fixtures/dashboard';
+import { pressButtons } from '../../../dev/testing/pressButtons';
 import { advanceTime, createTestDevice } from '../../../dev/testing/renderApp';
 
 async function openCodeStep() {
@@ -15,7 +17,7 @@ async function openCodeStep() {
 }
 
 async function openWelcomeScreen({ canCreateDepartment = true } = {}) {
-  const device = createTestDevice();
+  const device = createTestDevice({ role: 'admin', member: { displayName: 'Hélène Bergeron' } });
   device.account.canCreateDepartment = canCreateDepartment;
   const memberships = device.account.memberships.splice(0);
   await device.renderApp();
@@ -37,6 +39,12 @@ test('an incorrect code is explained', async () => {
   const { user, codeInput } = await openCodeStep();
   await user.paste(codeInput, '000000');
   expect(await screen.findByText('Ce code est incorrect ou expiré')).toBeOnTheScreen();
+});
+
+test('going back from the code keeps the address for correction', async () => {
+  const { user } = await openCodeStep();
+  await user.press(screen.getByRole('button', { name: 'Changer de courriel' }));
+  expect(screen.getByLabelText('Courriel')).toHaveDisplayValue('lea@tocsin.test');
 });
 
 test('an unreachable server keeps the address and offers a retry', async () => {
@@ -77,16 +85,32 @@ test('creating a department is not offered when the server has closed it', async
   expect(screen.queryByRole('button', { name: 'Créer un service' })).toBeNull();
 });
 
-test('a new account creates a department and enters it', async () => {
+async function createDepartment() {
   const { api, user, grantMembership } = await openWelcomeScreen();
+  const data = { upcomingShifts: { totalCount: 0, items: [] } };
+  api.handle('get', '/dashboard', () => buildDashboard({ data }));
   await user.press(screen.getByRole('button', { name: 'Créer un service' }));
   await user.paste(screen.getByLabelText('Nom du service'), 'SSI du Lac');
   await user.paste(screen.getByLabelText('Nom de la première caserne'), 'Caserne 1');
   await user.paste(screen.getByLabelText('Votre nom'), 'Hélène Bergeron');
   grantMembership();
   await user.press(screen.getByRole('button', { name: 'Créer le service' }));
-  expect(await screen.findByRole('link', { name: 'Accueil' })).toBeOnTheScreen();
+  return { api, user };
+}
+
+test('a new account creates a department and sees an empty dashboard', async () => {
+  const { api } = await createDepartment();
+  expect(await screen.findByText('Aucun quart à venir.')).toBeOnTheScreen();
   expect(api.listRequests('post', '/departments')).toMatchObject([
     { body: { name: 'SSI du Lac', province: 'QC', stationName: 'Caserne 1' } },
+  ]);
+});
+
+test('the personnel list of a new department holds only its administrator', async () => {
+  const { user } = await createDepartment();
+  await user.press(await screen.findByRole('link', { name: 'Plus' }));
+  await pressButtons('Personnel');
+  expect(await screen.findAllByRole('button', { name: 'Caserne 1' })).toEqual([
+    screen.getByRole('button', { name: 'Hélène Bergeron' }),
   ]);
 });

@@ -21,12 +21,17 @@ const emailFormSchema = z.object({
     .pipe(z.string({ error: () => i18n.t('auth.serverUrlInvalid') })),
 });
 
-export function EmailStep({ onCodeSent }: { onCodeSent(email: string): void }): ReactNode {
+interface EmailStepProps {
+  initialEmail: string;
+  onCodeSent(email: string): void;
+}
+
+export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNode {
   const { t } = useTranslation();
   const { canChangeServer, defaultServerUrl, SignInFooter } = getPlatform();
   const form = useForm({
     schema: emailFormSchema,
-    initialValues: { email: '', serverUrl: getServerUrl() },
+    initialValues: { email: initialEmail, serverUrl: getServerUrl() },
     onSubmit: async ({ email, serverUrl }) => {
       useSessionStore.setState({
         customServerUrl: serverUrl === defaultServerUrl ? null : serverUrl,
