@@ -10,7 +10,8 @@ import { ErrorState } from './ErrorState';
 import { QueryView } from './QueryView';
 import { ListSkeleton } from './skeletons/ListSkeleton';
 import type { ListTable } from './table/columns';
-import { CellRow, LabelRow } from './table/RowLayouts';
+import { CellRow } from './table/RowLayouts';
+import { TableHeader } from './table/SortControls';
 
 interface QueryListProps<Item> extends Pick<
   VirtualListProps<Item>,
@@ -26,10 +27,12 @@ interface QueryListProps<Item> extends Pick<
 
 function buildTableProps<Item>({
   columns,
+  sort,
+  onSort,
   onPressRow,
 }: ListTable<Item>): Pick<VirtualListProps<Item>, 'cardHeader' | 'renderRow'> {
   return {
-    cardHeader: <LabelRow columns={columns} />,
+    cardHeader: <TableHeader columns={columns} sort={sort} onSort={onSort} />,
     renderRow: item => (
       <Touchable onPress={() => onPressRow(item)}>
         <CellRow columns={columns} row={item} />

@@ -40,7 +40,7 @@ export function DataTable<Row extends { id: string }>({
   const pullToRefresh = usePullToRefresh();
   const [sort, setSort] = useState(initialSort);
   const sortedRows = useMemo(() => sortRows(rows, columns, sort), [rows, columns, sort]);
-  const sortProps = { columns, sort, onChange: setSort };
+  const sortProps = { columns, sort, onSort: setSort };
   const RowLayout = showsCards ? CardRow<Row> : CellRow<Row>;
 
   const items: (Row | typeof HEADER_ITEM)[] = [...sortedRows];

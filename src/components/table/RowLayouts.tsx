@@ -22,18 +22,6 @@ export function CellRow<Row>({ columns, row }: { columns: Column<Row>[]; row: Ro
   );
 }
 
-export function LabelRow<Row>({ columns }: { columns: Column<Row>[] }): ReactNode {
-  return (
-    <View style={styles.row}>
-      {columns.map(({ label, flex }) => (
-        <Text key={label} variant="label" color="onSurfaceVariant" style={{ flex }}>
-          {label}
-        </Text>
-      ))}
-    </View>
-  );
-}
-
 export function CardRow<Row>({ columns, row, highlightedKey }: RowLayoutProps<Row>): ReactNode {
   const [titleColumn, ...otherColumns] = columns;
   return (

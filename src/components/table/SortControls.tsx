@@ -6,65 +6,82 @@ import { Icon, type IconName } from '../common/Icon';
 import { SelectChip } from '../common/SelectChip';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { getNextSort, type TableColumn, type TableSort } from './columns';
-
-interface SortControlProps<Row> {
-  columns: TableColumn<Row>[];
-  sort: TableSort;
-  onChange(sort: TableSort): void;
-}
+import {
+  getNextSort,
+  type Column,
+  type SortState,
+  type TableColumn,
+  type TableSort,
+} from './columns';
 
 function getSortIcon(sort: TableSort): IconName {
   return sort.isDescending ? 'arrow-down' : 'arrow-up';
 }
 
-export function TableHeader<Row>({ columns, sort, onChange }: SortControlProps<Row>): ReactNode {
+function HeaderCell<Row>({ column, sort, onSort }: SortState & { column: Column<Row> }): ReactNode {
   const { t } = useTranslation();
-  const sortedLabelKey = sort.isDescending ? 'reports.table.descending' : 'reports.table.ascending';
+  const { key, label, flex, isNumeric } = column;
+  const isSorted = sort !== undefined && sort.key === key;
+  const cellStyle = [styles.cell, { flex }, isNumeric && styles.numericCell];
+  const content = (
+    <>
+      <Text
+        variant="label"
+        color={isSorted ? 'onSurface' : 'onSurfaceVariant'}
+        style={[styles.label, isNumeric && styles.numericLabel]}
+      >
+        {label}
+      </Text>
+      {isSorted && <Icon name={getSortIcon(sort)} size={14} color="onSurface" />}
+    </>
+  );
+  if (key === undefined || !onSort) return <View style={cellStyle}>{content}</View>;
+
+  const direction = sort?.isDescending ? 'descending' : 'ascending';
+  return (
+    <Touchable
+      aria-label={t(`common.sort.${isSorted ? direction : 'sortByColumn'}`, { column: label })}
+      style={cellStyle}
+      onPress={() => onSort(getNextSort(sort, key, isNumeric))}
+    >
+      {content}
+      {!isSorted && !isNumeric && <Icon name="unfold-more-horizontal" size={14} color="outline" />}
+    </Touchable>
+  );
+}
+
+export function TableHeader<Row>({
+  columns,
+  sort,
+  onSort,
+}: SortState & { columns: Column<Row>[] }): ReactNode {
   return (
     <View style={styles.header}>
-      {columns.map(column => (
-        <Touchable
-          key={column.key}
-          aria-label={t(column.key === sort.key ? sortedLabelKey : 'reports.table.sortByColumn', {
-            column: column.label,
-          })}
-          style={[styles.cell, { flex: column.flex }, column.isNumeric && styles.numericCell]}
-          onPress={() => onChange(getNextSort(sort, column))}
-        >
-          <Text
-            variant="label"
-            color="onSurfaceVariant"
-            style={[styles.label, column.isNumeric && styles.numericLabel]}
-          >
-            {column.label}
-          </Text>
-          {column.key === sort.key && <Icon name={getSortIcon(sort)} size={14} />}
-        </Touchable>
+      {columns.map((column, index) => (
+        <HeaderCell key={index} column={column} sort={sort} onSort={onSort} />
       ))}
     </View>
   );
 }
 
 /** Replaces the header when rows are shown as cards. */
-export function SortButton<Row>({ columns, sort, onChange }: SortControlProps<Row>): ReactNode {
+export function SortButton<Row>({
+  columns,
+  sort,
+  onSort,
+}: Required<SortState> & { columns: TableColumn<Row>[] }): ReactNode {
   const { t } = useTranslation();
   const findColumn = (key: string): TableColumn<Row> | undefined =>
     columns.find(column => column.key === key);
 
-  function selectColumn(key: string): void {
-    const column = findColumn(key);
-    if (column) onChange(getNextSort(sort, column));
-  }
-
   return (
     <SelectChip
-      label={t('reports.table.sortedBy', { column: findColumn(sort.key)?.label })}
+      label={t('common.sort.sortedBy', { column: findColumn(sort.key)?.label })}
       trailingIcon={getSortIcon(sort)}
-      title={t('reports.table.sortBy')}
+      title={t('common.sort.sortBy')}
       options={columns.map(({ key, label }) => ({ value: key, label }))}
       value={sort.key}
-      onSelect={selectColumn}
+      onSelect={key => onSort(getNextSort(sort, key, findColumn(key)?.isNumeric))}
     />
   );
 }

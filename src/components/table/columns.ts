@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
-export interface Column<Row> {
+export interface Column<Row, Key extends string = string> {
+  /** Makes the column sortable. */
+  key?: Key;
   label: string;
   /** Aligned to the right, and sorted from the greatest value first. */
   isNumeric?: boolean;
@@ -9,9 +11,25 @@ export interface Column<Row> {
   renderCell(row: Row): ReactNode;
 }
 
+export interface TableSort<Key extends string = string> {
+  key: Key;
+  isDescending: boolean;
+}
+
+export interface SortState<Key extends string = string> {
+  sort?: TableSort<Key>;
+  /** Absent while the order cannot be changed. */
+  onSort?(sort: TableSort<Key>): void;
+}
+
+export interface ServerSort<Key extends string> extends SortState<Key> {
+  /** The parameters to add to the list's request. */
+  sortQuery?: { sort: Key; order: 'asc' | 'desc' };
+}
+
 /** How a list is shown on a desktop. */
-export interface ListTable<Row> {
-  columns: Column<Row>[];
+export interface ListTable<Row, Key extends string = string> extends ServerSort<Key> {
+  columns: Column<Row, Key>[];
   onPressRow(row: Row): void;
 }
 
@@ -21,19 +39,15 @@ export interface TableColumn<Row> extends Column<Row> {
   getSortValue(row: Row): string | number | null;
 }
 
-export interface TableSort {
-  key: string;
-  isDescending: boolean;
-}
-
 const collator = new Intl.Collator('fr-CA', { numeric: true });
 
 /** Reverses the order of the sorted column, or starts sorting by another one. */
-export function getNextSort<Row>(sort: TableSort, column: TableColumn<Row>): TableSort {
-  return {
-    key: column.key,
-    isDescending: sort.key === column.key ? !sort.isDescending : column.isNumeric,
-  };
+export function getNextSort(
+  sort: TableSort | undefined,
+  key: string,
+  isNumeric = false,
+): TableSort {
+  return { key, isDescending: sort?.key === key ? !sort.isDescending : isNumeric };
 }
 
 /** Rows without a value come last in both directions. */

@@ -54,6 +54,13 @@ export const common: typeof french = {
       management: 'Management',
     },
   },
+  sort: {
+    sortBy: 'Sort by',
+    sortByColumn: 'Sort by {{column}}',
+    sortedBy: 'Sort: {{column}}',
+    ascending: '{{column}}, ascending',
+    descending: '{{column}}, descending',
+  },
   states: {
     noMatchTitle: 'No results',
     noMatchMessage: 'Try another word or remove a filter.',

@@ -36,11 +36,6 @@ export const reports: typeof french = {
   },
   table: {
     total: 'Total',
-    sortBy: 'Sort by',
-    sortByColumn: 'Sort by {{column}}',
-    sortedBy: 'Sort: {{column}}',
-    ascending: '{{column}}, ascending',
-    descending: '{{column}}, descending',
   },
   errors: {
     report_too_large_for_pdf:

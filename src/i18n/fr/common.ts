@@ -52,6 +52,13 @@ export const common = {
       management: 'Gestion',
     },
   },
+  sort: {
+    sortBy: 'Trier par',
+    sortByColumn: 'Trier par {{column}}',
+    sortedBy: 'Tri : {{column}}',
+    ascending: '{{column}}, ordre croissant',
+    descending: '{{column}}, ordre décroissant',
+  },
   states: {
     noMatchTitle: 'Aucun résultat',
     noMatchMessage: 'Essayez un autre mot ou retirez un filtre.',

@@ -34,11 +34,6 @@ export const reports = {
   },
   table: {
     total: 'Total',
-    sortBy: 'Trier par',
-    sortByColumn: 'Trier par {{column}}',
-    sortedBy: 'Tri : {{column}}',
-    ascending: '{{column}}, ordre croissant',
-    descending: '{{column}}, ordre décroissant',
   },
   errors: {
     report_too_large_for_pdf:

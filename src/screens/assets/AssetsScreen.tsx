@@ -29,9 +29,14 @@ export default function AssetsScreen(): ReactNode {
   const maintenanceDue = useRouteParams<'Assets'>()?.maintenanceDue;
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState<AssetFilters>({ maintenanceDue });
-  const assets = useAssets({ ...filters, stationId, search: useDebouncedValue(search) });
-  const pendingInspections = usePendingInspections();
   const table = useAssetTable();
+  const assets = useAssets({
+    ...filters,
+    ...table.sortQuery,
+    stationId,
+    search: useDebouncedValue(search),
+  });
+  const pendingInspections = usePendingInspections();
   const openNewAsset = (): void => navigation.navigate('NewAsset');
 
   return (
@@ -73,7 +78,7 @@ export default function AssetsScreen(): ReactNode {
         query={assets}
         table={table}
         isFiltered={search !== '' || Object.values(filters).some(Boolean)}
-        getGroupTitle={({ kind }) => t(`assets.groups.${kind}`)}
+        getGroupTitle={table.sortQuery ? undefined : ({ kind }) => t(`assets.groups.${kind}`)}
         renderRow={asset => (
           <AssetRow
             asset={applyPendingToAsset(asset, pendingInspections)}

@@ -19,12 +19,13 @@ export default function MembersScreen(): ReactNode {
   const isAdministrator = useMembership().member.role === 'admin';
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState<MemberFilters>({});
+  const table = useMemberTable();
   const members = useMembers({
     ...filters,
+    ...table.sortQuery,
     active: filters.active ?? 'true',
     search: useDebouncedValue(search),
   });
-  const table = useMemberTable();
   const inviteAction = isAdministrator
     ? { label: t('members.invite'), onPress: () => navigation.navigate('NewMember') }
     : undefined;

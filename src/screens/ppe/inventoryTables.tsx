@@ -4,12 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { StatusBadge } from '../../components/common/StatusBadge';
 import { TextCell, TitleCell } from '../../components/table/Cells';
 import type { ListTable } from '../../components/table/columns';
+import { useServerSort } from '../../components/table/useServerSort';
 import { PPE_TYPES } from '../../constants/ppe';
 import { useAppNavigation } from '../../navigation/hooks';
+import type { Schemas } from '../../services/apiTypes';
 import type { PpeItem, PpeSet } from '../../services/ppe';
 import { formatDate } from '../../utils/dateFormat';
 import { PpeTypeTile } from './components/PpeTypeTile';
 import { useItemStatusLookup } from './useItemStatusLookup';
+
+type SortKey = Schemas['PpeSortKey'];
 
 /** One row per member and one column per type. An item in good standing shows only its serial number. */
 export function useSetTable(): ListTable<PpeSet> {
@@ -50,7 +54,7 @@ export function useSetTable(): ListTable<PpeSet> {
   };
 }
 
-export function useItemTable(): ListTable<PpeItem> {
+export function useItemTable(): ListTable<PpeItem, SortKey> {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const getStatus = useItemStatusLookup();
@@ -67,30 +71,36 @@ export function useItemTable(): ListTable<PpeItem> {
   }
 
   return {
+    ...useServerSort<SortKey>(),
     onPressRow: ({ id }) => navigation.navigate('PpeItem', { itemId: id }),
     columns: [
-      { label: t('ppe.fields.type'), flex: 2, renderCell: renderTitle },
+      { key: 'type', label: t('ppe.fields.type'), flex: 2, renderCell: renderTitle },
       {
+        key: 'memberName',
         label: t('ppe.fields.wearer'),
         flex: 1.4,
         renderCell: ({ memberName }) => <TextCell text={memberName ?? t('ppe.unissued')} />,
       },
       {
+        key: 'serial',
         label: t('ppe.fields.serial'),
         flex: 1.2,
         renderCell: ({ serial }) => <TextCell text={serial} />,
       },
       {
+        key: 'size',
         label: t('ppe.fields.size'),
         flex: 0.6,
         renderCell: ({ size }) => <TextCell text={size} />,
       },
       {
+        key: 'retirementDate',
         label: t('ppe.fields.retirementDate'),
         flex: 1.2,
         renderCell: ({ retirementDate }) => <TextCell text={formatDate(retirementDate)} />,
       },
       {
+        key: 'status',
         label: t('ppe.fields.condition'),
         flex: 1.1,
         renderCell: item => <StatusBadge {...getStatus(item)} />,

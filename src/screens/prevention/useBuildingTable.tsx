@@ -1,19 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { TextCell, TitleCell } from '../../components/table/Cells';
 import type { ListTable } from '../../components/table/columns';
+import { useServerSort } from '../../components/table/useServerSort';
 import { useAppNavigation } from '../../navigation/hooks';
+import type { Schemas } from '../../services/apiTypes';
 import type { Building } from '../../services/buildings';
 import { formatDate } from '../../utils/dateFormat';
 import { BuildingTile } from './components/BuildingRow';
 import { InspectionDueBadge } from './components/InspectionDueBadge';
 
-export function useBuildingTable(): ListTable<Building> {
+type SortKey = Schemas['BuildingSortKey'];
+
+export function useBuildingTable(): ListTable<Building, SortKey> {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return {
+    ...useServerSort<SortKey>(),
     onPressRow: ({ id }) => navigation.navigate('Building', { buildingId: id }),
     columns: [
       {
+        key: 'address',
         label: t('prevention.fields.address'),
         flex: 2.4,
         renderCell: building => (
@@ -25,11 +31,13 @@ export function useBuildingTable(): ListTable<Building> {
         ),
       },
       {
+        key: 'riskLevel',
         label: t('prevention.fields.riskLevel'),
         flex: 1.1,
         renderCell: ({ riskLevel }) => <TextCell text={t(`prevention.riskLevels.${riskLevel}`)} />,
       },
       {
+        key: 'openDeficiencyCount',
         label: t('prevention.buildings.views.deficiencies'),
         flex: 0.9,
         renderCell: ({ openDeficiencyCount: count }) => (
@@ -40,6 +48,7 @@ export function useBuildingTable(): ListTable<Building> {
         ),
       },
       {
+        key: 'nextInspection',
         label: t('prevention.fields.nextInspection'),
         flex: 1.2,
         renderCell: ({ nextInspection }) => (

@@ -46,12 +46,13 @@ export function ItemList({
 }): ReactNode {
   const { t } = useTranslation();
   const isTable = useIsWideEnough('table');
+  const table = useItemTable();
   return (
     <QueryList
-      query={usePpeItems(query)}
+      query={usePpeItems({ ...query, ...table.sortQuery })}
       emptyState={emptyState}
       isFiltered={Boolean(query.search || query.type)}
-      table={useItemTable()}
+      table={table}
       getGroupTitle={isTable ? undefined : item => item.memberName ?? t('ppe.unissued')}
       renderRow={item => <PpeItemRow item={item} showsSerial />}
     />

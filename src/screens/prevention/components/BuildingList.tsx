@@ -21,8 +21,12 @@ export function BuildingList({ filters, showsDueOnly }: BuildingListProps): Reac
   const importAction = useImportAction('building');
   const navigation = useAppNavigation();
   const canEdit = canEditPrevention(useMembership().member);
-  const query = useBuildings({ ...filters, due: showsDueOnly ? 'true' : undefined });
   const table = useBuildingTable();
+  const query = useBuildings({
+    ...filters,
+    ...table.sortQuery,
+    due: showsDueOnly ? 'true' : undefined,
+  });
   const addAction = {
     label: t('prevention.buildings.addFirst'),
     onPress: () => navigation.navigate('NewBuilding'),
