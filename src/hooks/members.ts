@@ -14,7 +14,6 @@ import {
   type MemberQuery,
   type MemberUpdate,
   type NewMember,
-  type OwnProfileChanges,
 } from '../services/members';
 import { fetchAllPages } from '../services/pagination';
 import { FORM_MUTATION, queryClient } from '../services/queryClient';
@@ -67,10 +66,6 @@ export function useCreateMember(): Mutation<NewMember, Member> {
 
 export function useUpdateMember(): Mutation<MemberUpdate, Member> {
   return useMutation({ mutationFn: updateMember, meta: FORM_MUTATION });
-}
-
-export function useUpdateOwnProfile(): Mutation<OwnProfileChanges, Member> {
-  return useMutation({ mutationFn: updateOwnProfile });
 }
 
 export function useInviteMember(): Mutation<string, Member> {

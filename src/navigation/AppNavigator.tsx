@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { useAccountRefresh } from '../hooks/useAccountRefresh';
 import { useAppTheme } from '../hooks/useAppTheme';
+import { useLanguageSync } from '../hooks/useLanguageSync';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useNotifications } from '../hooks/useNotifications';
 import { useOfflineSupport } from '../hooks/useOfflineSupport';
@@ -36,6 +37,7 @@ function findActiveDestination(stack: readonly { name: string }[]): string | und
 /** Work that lasts as long as a member is signed in. */
 function BackgroundTasks(): ReactNode {
   useAccountRefresh();
+  useLanguageSync();
   useOfflineSupport();
   useNotifications();
   return null;

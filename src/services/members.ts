@@ -8,7 +8,7 @@ export type Member = Schemas['Member'];
 export type Role = Schemas['Role'];
 export type NewMember = Schemas['NewMember'];
 export type MemberUpdate = Schemas['MemberChanges'] & { id: string };
-export type OwnProfileChanges = Schemas['OwnProfileChanges'];
+type OwnProfileChanges = Schemas['OwnProfileChanges'];
 export type MemberQuery = QueryParameters<'get', '/members'>;
 
 export function listMembers(query: MemberQuery): Promise<Page<Member>> {

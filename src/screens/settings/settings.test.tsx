@@ -26,6 +26,16 @@ describe('settings', () => {
     expect(api.listRequests('patch', '/me/profile')).toMatchObject([{ body: { language: 'en' } }]);
   });
 
+  test('a language chosen offline reaches the profile on reconnection', async () => {
+    const { api, pressText } = await openScreen('/settings');
+    api.isReachable = false;
+    await pressText('Langue');
+    await pressText('English');
+    api.isReachable = true;
+    await advanceTime(10_000);
+    expect(api.listRequests('patch', '/me/profile')).toMatchObject([{ body: { language: 'en' } }]);
+  });
+
   test('the dark theme applies at once', async () => {
     const { pressText } = await openScreen('/settings');
     await pressText('Thème');

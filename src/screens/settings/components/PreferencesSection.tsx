@@ -6,8 +6,8 @@ import { ListRow } from '../../../components/common/ListRow';
 import { Section } from '../../../components/common/Section';
 import { SwitchRow } from '../../../components/common/SwitchRow';
 import { LANGUAGE_OPTIONS } from '../../../constants/languages';
-import { useUpdateOwnProfile } from '../../../hooks/members';
 import { useDictationStatus } from '../../../hooks/useDictation';
+import { useMembership } from '../../../hooks/useMembership';
 import type { Language } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useDictationStore } from '../../../store/dictationStore';
@@ -22,15 +22,13 @@ export function PreferencesSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const preferences = usePreferencesStore();
-  const updateOwnProfile = useUpdateOwnProfile();
+  const memberId = useMembership().member.id;
   const permission = useNotificationStatusStore(state => state.permission);
   const isDictationEnabled = useDictationStore(state => state.isEnabled);
   const dictationStatus = useDictationStatus() ?? 'available';
 
   function changeLanguage(language: Language): void {
-    usePreferencesStore.setState({ language });
-    // The server writes alerts and emails in the profile's language.
-    updateOwnProfile.mutate({ language });
+    usePreferencesStore.setState({ language, pendingLanguageChange: { memberId, language } });
   }
 
   return (
