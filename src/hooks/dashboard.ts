@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useMutation,
@@ -30,9 +31,15 @@ export function createDashboardQuery(stationId: string | undefined): QueryDefini
   };
 }
 
+/** Home stays mounted under every screen. While covered, it refetches only on its return. */
 export function useDashboard(): UseQueryResult<Dashboard> {
   const { stationId } = useStationFilter();
-  return useQuery({ ...createDashboardQuery(stationId), placeholderData: keepPreviousData });
+  const isFocused = useIsFocused();
+  return useQuery({
+    ...createDashboardQuery(stationId),
+    subscribed: isFocused,
+    placeholderData: keepPreviousData,
+  });
 }
 
 export function useSaveWidgets(): Mutation<WidgetName[], void> {

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildDashboard } from '../../../dev/fixtures/dashboard';
+import { createNotificationDevice } from '../../../dev/testing/notificationDevice';
 import { pressButtons } from '../../../dev/testing/pressButtons';
 import { createTestDevice } from '../../../dev/testing/renderApp';
 
@@ -41,6 +42,17 @@ test('choosing a station reloads the widgets for it', async () => {
   await waitFor(() =>
     expect(api.listRequests('get', '/dashboard').at(-1).query).toEqual({ stationId: 'station-2' }),
   );
+});
+
+test('a covered dashboard refetches an announced change only on its return', async () => {
+  const { api, user, connectApp, announceChange } = createNotificationDevice();
+  const countRequests = () => api.listRequests('get', '/dashboard').length;
+  await connectApp('/');
+  await user.press(screen.getByRole('link', { name: 'Plus' }));
+  await announceChange('shifts');
+  const coveredCount = countRequests();
+  await user.press(screen.getByRole('link', { name: 'Accueil' }));
+  expect([coveredCount, countRequests()]).toEqual([1, 2]);
 });
 
 test.each([

@@ -4,17 +4,21 @@ import { getOrCreatePushToken } from '../../store/pushStore';
 import { callApi } from '../apiClient';
 import type { Schemas } from '../apiTypes';
 import { getApiUrl } from '../httpClient';
+import { queryClient } from '../queryClient';
 import { reloadAccount } from '../session';
 import { reportUnexpectedError } from './errors';
 import {
   discardChangedTopics,
   flushChangedTopics,
-  invalidateUnwatchedQueries,
   recordChangedTopic,
+  subscribeToMutations,
 } from './liveUpdates';
 import { openReconnectingSocket } from './reconnectingSocket';
 import { synchronizeReminders } from './reminders';
 import { receiveMissedAlerts, receivePush, removeSettledAlerts } from './tray';
+
+/** Keeps the refetch after the first connection from competing with the first screen. */
+const STARTUP_REFETCH_DELAY_MS = 1000;
 
 async function createLiveUrl(): Promise<string> {
   const pushToken = getOrCreatePushToken();
@@ -34,20 +38,26 @@ async function handleLiveEvent(event: Schemas['LiveEvent']): Promise<void> {
   await removeSettledAlerts();
 }
 
+/** Covers the changes that were announced while no connection was open. */
+function refetchMissedChanges(): void {
+  void queryClient.invalidateQueries();
+}
+
 /** Keeps queries and notifications current until the returned function is called. */
 export function openLiveConnection(): () => void {
-  let isFirstConnection = true;
+  let startupRefetchTimer: ReturnType<typeof setTimeout> | undefined;
   const socket = openReconnectingSocket({
     createUrl: createLiveUrl,
     onOpen: () => {
-      void invalidateUnwatchedQueries(isFirstConnection);
-      isFirstConnection = false;
+      if (startupRefetchTimer) refetchMissedChanges();
+      else startupRefetchTimer = setTimeout(refetchMissedChanges, STARTUP_REFETCH_DELAY_MS);
       receiveMissedAlerts().catch(reportUnexpectedError);
       synchronizeReminders();
     },
     onMessage: data => void handleLiveEvent(JSON.parse(data)).catch(reportUnexpectedError),
   });
 
+  const unsubscribeFromMutations = subscribeToMutations();
   const unsubscribeFromFocus = focusManager.subscribe(isFocused => {
     if (!isFocused) return;
     flushChangedTopics();
@@ -59,6 +69,8 @@ export function openLiveConnection(): () => void {
   });
 
   return () => {
+    clearTimeout(startupRefetchTimer);
+    unsubscribeFromMutations();
     unsubscribeFromFocus();
     unsubscribeFromConnection();
     discardChangedTopics();

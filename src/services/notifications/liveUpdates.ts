@@ -4,8 +4,6 @@ import { synchronizeReminders } from './reminders';
 
 /** One transaction announces several topics. Waiting this long refetches each query once. */
 const INVALIDATION_DELAY_MS = 30;
-/** Data this recent was loaded while the first connection was opening. */
-const STARTUP_DATA_MAX_AGE_MS = 3000;
 
 const changedTopics = new Set<string>();
 let flushTimer: ReturnType<typeof setTimeout> | undefined;
@@ -16,10 +14,16 @@ export function discardChangedTopics(): void {
   changedTopics.clear();
 }
 
-export function flushChangedTopics(): void {
-  void invalidateTopics(new Set(changedTopics));
-  if (changedTopics.has('shifts')) synchronizeReminders();
+/** Empties the batch, and updates the reminders that it outdates. */
+function takeChangedTopics(): Set<string> {
+  const topics = new Set(changedTopics);
   discardChangedTopics();
+  if (topics.has('shifts')) synchronizeReminders();
+  return topics;
+}
+
+export function flushChangedTopics(): void {
+  void invalidateTopics(takeChangedTopics());
 }
 
 /** In the background, topics wait for the next focus, which saves the battery and mobile data. */
@@ -29,11 +33,9 @@ export function recordChangedTopic(topic: string): void {
     flushTimer ??= setTimeout(flushChangedTopics, INVALIDATION_DELAY_MS);
 }
 
-/** Covers the changes that were announced while no connection was open. */
-export function invalidateUnwatchedQueries(isFirstConnection: boolean): Promise<void> {
-  if (!isFirstConnection) return queryClient.invalidateQueries();
-  return queryClient.invalidateQueries(
-    { predicate: ({ state }) => Date.now() - state.dataUpdatedAt > STARTUP_DATA_MAX_AGE_MS },
-    { cancelRefetch: false },
-  );
+/** A successful mutation refetches every query, which covers the topics announced until then. */
+export function subscribeToMutations(): () => void {
+  return queryClient.getMutationCache().subscribe(event => {
+    if (event.type === 'updated' && event.action.type === 'success') takeChangedTopics();
+  });
 }

@@ -1,8 +1,10 @@
+import { MutationObserver } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { createRefusal } from '../../../dev/fakes/recordStore';
 import { buildAlert, seedUnreadAlerts, SHIFT_REMINDER } from '../../../dev/fixtures/alerts';
 import { createNotificationDevice } from '../../../dev/testing/notificationDevice';
 import { advanceTime } from '../../../dev/testing/renderApp';
+import { queryClient } from '../queryClient';
 import { signOut } from '../session';
 
 const OFFER = buildAlert();
@@ -15,9 +17,24 @@ async function connectDevice(options = {}) {
 }
 
 describe('live connection', () => {
-  test('the first connection does not refetch what was just loaded', async () => {
+  test('the first connection leaves the network to the first screen', async () => {
     const { countAccountRequests } = await connectDevice();
     expect(countAccountRequests()).toBe(1);
+  });
+
+  test('what was loaded before the first connection is refetched a second later', async () => {
+    const { countAccountRequests } = await connectDevice();
+    await advanceTime(1000);
+    expect(countAccountRequests()).toBe(2);
+  });
+
+  test('a save and the change that it announces refetch once', async () => {
+    const { platform, countAccountRequests } = await connectDevice();
+    const mutationFn = async () =>
+      platform.sockets[0].emitEvent('message', { type: 'changed', topic: 'members' });
+    await act(() => new MutationObserver(queryClient, { mutationFn }).mutate());
+    await advanceTime(100);
+    expect(countAccountRequests()).toBe(2);
   });
 
   test('an announced change refetches the queries on its topic', async () => {
@@ -41,8 +58,9 @@ describe('live connection', () => {
     const { emitSocketEvent, countAccountRequests } = await connectDevice();
     await emitSocketEvent('close');
     await advanceTime(1000);
+    const disconnectedCount = countAccountRequests();
     await emitSocketEvent('open');
-    expect(countAccountRequests()).toBe(2);
+    expect(countAccountRequests()).toBe(disconnectedCount + 1);
   });
 
   test('a connection without heartbeats is replaced', async () => {
