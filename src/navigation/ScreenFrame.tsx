@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotPermittedState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
+import { LazyBoundary } from '../components/LazyBoundary';
 import { ListSkeleton } from '../components/skeletons/ListSkeleton';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useMembership } from '../hooks/useMembership';
@@ -10,7 +11,6 @@ import { BottomBar } from '../layout/BottomBar';
 import { ErrorBoundary } from '../layout/ErrorBoundary';
 import { Screen } from '../layout/Screen';
 import { ScreenFrameContext } from '../layout/screenFrameContext';
-import { LazyScreenBoundary } from './LazyScreenBoundary';
 import { isRoutePermitted, type NavigationItem, type RouteDefinition } from './routeDefinition';
 import { openDestination, useNavigationItems } from './useNavigationItems';
 
@@ -63,8 +63,8 @@ export function ScreenFrame({ routeName, definition, children }: ScreenFrameProp
           </Screen>
         )}
       >
-        <LazyScreenBoundary
-          screenName={routeName}
+        <LazyBoundary
+          name={routeName}
           isNeeded={isFocused}
           fallback={
             <Screen title={title}>
@@ -79,7 +79,7 @@ export function ScreenFrame({ routeName, definition, children }: ScreenFrameProp
               <NotPermittedState />
             </Screen>
           )}
-        </LazyScreenBoundary>
+        </LazyBoundary>
       </ErrorBoundary>
       {frame.hasBottomBar && <TabBar routeName={tabRouteName} />}
     </ScreenFrameContext>

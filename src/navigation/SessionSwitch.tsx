@@ -1,8 +1,8 @@
 import { lazy, useState, type ReactNode } from 'react';
+import { LazyBoundary } from '../components/LazyBoundary';
 import { MembershipContext } from '../hooks/useMembership';
 import { selectMembership, useSessionStore } from '../store/sessionStore';
 import { AppNavigator } from './AppNavigator';
-import { LazyScreenBoundary } from './LazyScreenBoundary';
 
 const SignInScreen = lazy(() => import('../screens/auth/SignInScreen'));
 const WelcomeScreen = lazy(() => import('../screens/auth/WelcomeScreen'));
@@ -18,9 +18,9 @@ export function SessionSwitch(): ReactNode {
   if (!isRestored) return null;
   if (!membership) {
     return (
-      <LazyScreenBoundary screenName="SignIn">
+      <LazyBoundary name="SignIn">
         {email ? <WelcomeScreen email={email} /> : <SignInScreen />}
-      </LazyScreenBoundary>
+      </LazyBoundary>
     );
   }
   return (

@@ -1,14 +1,13 @@
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { lazy, type ReactNode } from 'react';
 import { closeThenRun } from '../../platform/modalDismissal';
 import type { Option } from '../../utils/options';
-import { joinDetails, matchesSearch } from '../../utils/text';
-import { NoMatchState } from '../EmptyState';
+import { LazyBoundary } from '../LazyBoundary';
 import { Menu, type MenuProps } from './Menu';
 import { OptionRow } from './OptionRow';
-import { SearchBar } from './SearchBar';
 import { Sheet } from './Sheet';
-import { VirtualList } from './VirtualList';
+
+/** Keeps the list library out of the browser's first load. */
+const SearchableOptionList = lazy(() => import('./SearchableOptionList'));
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 10;
 
@@ -27,9 +26,6 @@ export function SelectSheet<Value extends string>({
   anchorRef,
   onClose,
 }: SelectionProps<Value> & MenuProps): ReactNode {
-  const { t } = useTranslation();
-  const [search, setSearch] = useState('');
-
   function renderOption(option: Option<Value>): ReactNode {
     return (
       <OptionRow
@@ -51,15 +47,9 @@ export function SelectSheet<Value extends string>({
   }
   return (
     <Sheet title={title} onClose={onClose} containsList>
-      <SearchBar value={search} placeholder={t('common.search')} onChange={setSearch} />
-      <VirtualList
-        items={options.filter(option =>
-          matchesSearch(joinDetails(option.label, option.description), search),
-        )}
-        getKey={option => option.value}
-        renderRow={renderOption}
-        ListEmptyComponent={NoMatchState}
-      />
+      <LazyBoundary name="SearchableOptionList">
+        <SearchableOptionList options={options} renderOption={renderOption} />
+      </LazyBoundary>
     </Sheet>
   );
 }

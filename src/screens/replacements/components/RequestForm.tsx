@@ -24,7 +24,12 @@ interface RequestFormProps {
   onClose(): void;
 }
 
-export function RequestForm({ shiftId, target, period, onClose }: RequestFormProps): ReactNode {
+export default function RequestForm({
+  shiftId,
+  target,
+  period,
+  onClose,
+}: RequestFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const colleagueOptions = useColleagueOptions(shiftId, target);

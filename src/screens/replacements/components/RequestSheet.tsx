@@ -1,11 +1,14 @@
-import type { ReactNode } from 'react';
+import { lazy, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/common/Notice';
 import { Sheet } from '../../../components/common/Sheet';
+import { LazyBoundary } from '../../../components/LazyBoundary';
 import { QueryView } from '../../../components/QueryView';
 import { useShiftReplacements } from '../../../hooks/replacements';
 import type { RequestTarget } from '../useRequestTargets';
-import { RequestForm } from './RequestForm';
+
+/** Keeps the form libraries out of the browser's first load. */
+const RequestForm = lazy(() => import('./RequestForm'));
 
 export function RequestSheet({
   shiftId,
@@ -29,5 +32,9 @@ export function RequestSheet({
     );
   }
   const target = assignment ? { assignmentId: assignment.id } : { slotId };
-  return <RequestForm shiftId={shiftId} target={target} period={period} onClose={onClose} />;
+  return (
+    <LazyBoundary name="RequestForm">
+      <RequestForm shiftId={shiftId} target={target} period={period} onClose={onClose} />
+    </LazyBoundary>
+  );
 }

@@ -1,0 +1,32 @@
+import { Suspense, useDeferredValue, useEffect, type ReactNode } from 'react';
+
+const loadedNames = new Set<string>();
+
+interface LazyBoundaryProps {
+  /** Identifies the lazy component, whose later mounts are not deferred. */
+  name: string;
+  /** False postpones the first load, as for the screen under a deep link. */
+  isNeeded?: boolean;
+  fallback?: ReactNode;
+  children: ReactNode;
+}
+
+/**
+ * Shows a lazy component as soon as its code has loaded. React keeps a Suspense fallback for at least
+ * 300 ms, so the first load suspends in a deferred render, which leaves the previous output shown.
+ */
+export function LazyBoundary({
+  name,
+  isNeeded = true,
+  fallback,
+  children,
+}: LazyBoundaryProps): ReactNode {
+  const isLoaded = loadedNames.has(name);
+  const showsChildren = useDeferredValue(isLoaded || isNeeded, isLoaded);
+
+  useEffect(() => {
+    if (showsChildren) loadedNames.add(name);
+  }, [showsChildren, name]);
+
+  return <Suspense fallback={fallback}>{showsChildren ? children : fallback}</Suspense>;
+}
