@@ -1,10 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
+import { Text } from '../../components/common/Text';
 import { QueryView } from '../../components/QueryView';
 import { StationFilter } from '../../components/StationFilter';
 import { useDashboard } from '../../hooks/dashboard';
+import { useStationOptions } from '../../hooks/stations';
 import { useToday } from '../../hooks/useDepartmentTime';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useMembership } from '../../hooks/useMembership';
 import { Screen } from '../../layout/Screen';
 import { formatDay } from '../../utils/dateFormat';
@@ -16,22 +20,31 @@ import { WidgetGrid } from './components/WidgetGrid';
 
 export default function DashboardScreen(): ReactNode {
   const { t } = useTranslation();
-  const today = useToday();
+  const date = capitalizeFirstLetter(formatDay(useToday()));
   const [firstName] = useMembership().member.displayName.split(' ');
   const dashboardQuery = useDashboard();
   const [isCustomizing, setIsCustomizing] = useState(false);
+  const isCompact = useLayoutSize() === 'compact';
+  // A phone has no room for the station filter beside the greeting.
+  const hasFilterRow = useStationOptions().length > 1 && isCompact;
 
   return (
     <Screen
       title={t('dashboard.greeting', { name: firstName })}
-      overline={capitalizeFirstLetter(formatDay(today))}
+      overline={hasFilterRow ? undefined : date}
       headerActions={
         <>
-          <StationFilter />
+          {!hasFilterRow && <StationFilter />}
           <AlertBellButton />
         </>
       }
     >
+      {hasFilterRow && (
+        <View style={styles.filterRow}>
+          <Text color="onSurfaceVariant">{date}</Text>
+          <StationFilter />
+        </View>
+      )}
       <NotificationBanner />
       <QueryView query={dashboardQuery}>
         {dashboard => (
@@ -52,3 +65,13 @@ export default function DashboardScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  filterRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginBottom: -4,
+  },
+});
