@@ -1,4 +1,5 @@
 import { usePreferencesStore } from '../store/preferencesStore';
+import type { Membership } from '../store/sessionStore';
 import { useStations } from './stations';
 import { useMembership } from './useMembership';
 
@@ -8,15 +9,23 @@ interface StationFilter {
   setStationId(stationId: string | undefined): void;
 }
 
-/** The filter that all screens share. It starts on the member's own station, unless they serve all. */
+/** The last choice on this device. It starts on the member's own station, unless they serve all. */
+export function getSelectedStationId(
+  member: Membership['member'],
+  { stationIdsByMember } = usePreferencesStore.getState(),
+): string | undefined {
+  const storedId = stationIdsByMember[member.id];
+  if (storedId !== undefined) return storedId ?? undefined;
+  const servesOneStation =
+    member.stationIds.length === 1 && ['officer', 'firefighter'].includes(member.role);
+  return servesOneStation ? member.stationIds[0] : undefined;
+}
+
+/** The filter that all screens share. */
 export function useStationFilter(): StationFilter {
   const { member } = useMembership();
   const { data: stations } = useStations();
-  const stored = usePreferencesStore(state => state.stationIdsByMember[member.id]);
-  const servesOneStation =
-    member.stationIds.length === 1 && ['officer', 'firefighter'].includes(member.role);
-  const defaultId = servesOneStation ? member.stationIds[0] : undefined;
-  const selectedId = stored === undefined ? defaultId : (stored ?? undefined);
+  const selectedId = usePreferencesStore(state => getSelectedStationId(member, state));
   const isArchived = stations?.some(station => station.id === selectedId && station.archived);
 
   return {

@@ -1,4 +1,5 @@
 import { i18n } from '../i18n';
+import { getPlatform } from '../platform';
 import { useDictationStore } from '../store/dictationStore';
 import { useNotificationStore } from '../store/notificationStore';
 import { usePreferencesStore } from '../store/preferencesStore';
@@ -8,8 +9,8 @@ import { startCrashReporting } from './crashReporting';
 import { startNotifications } from './notifications/startup';
 import { startOfflineSupport } from './offline/startup';
 
-/** Restores the stored state. The app renders nothing until this resolves. */
-export async function startServices(): Promise<void> {
+/** Restores the stored state, then runs `prefetch`. The app renders nothing until this resolves. */
+export async function startServices(prefetch: () => Promise<void>): Promise<void> {
   usePreferencesStore.subscribe(({ language }, previous) => {
     if (language !== previous.language) void i18n.changeLanguage(language);
   });
@@ -23,6 +24,6 @@ export async function startServices(): Promise<void> {
     useSessionStore.persist.rehydrate(),
   ]);
   await i18n.changeLanguage(usePreferencesStore.getState().language);
-  await startOfflineSupport();
+  await Promise.all([startOfflineSupport(), prefetch().catch(getPlatform().reportError)]);
   useSessionStore.setState({ isRestored: true });
 }

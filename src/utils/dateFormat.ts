@@ -76,6 +76,17 @@ export function formatDateRange(from: CalendarDate, to: CalendarDate): string {
   });
 }
 
+/** `10 au 16 janv.`, or `31 janv.–6 févr.` across two months. */
+export function formatShortDateRange(from: CalendarDate, to: CalendarDate): string {
+  if (from.slice(0, 7) !== to.slice(0, 7)) {
+    return [from, to].map(date => formatWithPatterns(date, 'D MMM', 'MMM D')).join('–');
+  }
+  return i18n.t('common.dateRange', {
+    from: formatWithPatterns(from, 'D', 'MMM D'),
+    to: formatWithPatterns(to, 'D MMM', 'D'),
+  });
+}
+
 /** `18 h à 6 h`, or `5 au 8 février` for date-times more than a day apart. */
 export function formatTimeRange(start: string, end: string): string {
   if (start.includes('T') && isMultiDay(start, end)) {

@@ -31,6 +31,11 @@ export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** `M. Gagnon` for "Marc Gagnon". */
+export function abbreviateFirstName(name: string): string {
+  return name.replace(/^(\S)\S*\s+(?=\S)/u, '$1. ');
+}
+
 export function getInitials(name: string): string {
   const [first, ...others] = name.trim().split(/\s+/);
   return [first, others.at(-1)]

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { TEXT_VARIANTS, type TextVariant } from '../../constants/typography';
-import { useAppTheme } from '../../hooks/useAppTheme';
+import { createThemedStyles } from '../../hooks/useAppTheme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -11,15 +11,15 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color, style, ...props }: TextProps): ReactNode {
-  const { colors } = useAppTheme();
+  const colorStyles = useColorStyles();
   const defaultColor =
     variant === 'secondary' || variant === 'caption' ? 'onSurfaceVariant' : 'onSurface';
   return (
-    <NativeText
-      {...props}
-      style={[styles[variant], { color: colors[color ?? defaultColor] }, style]}
-    />
+    <NativeText {...props} style={[styles[variant], colorStyles[color ?? defaultColor], style]} />
   );
 }
 
 const styles = StyleSheet.create(TEXT_VARIANTS);
+const useColorStyles = createThemedStyles(colors =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -1,22 +1,24 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type ScrollView } from 'react-native';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useMembership } from '../../hooks/useMembership';
 import { Screen } from '../../layout/Screen';
-import { formatDateRange, formatMonth } from '../../utils/dateFormat';
+import { formatDateRange, formatMonth, formatShortDateRange } from '../../utils/dateFormat';
 import { OFFICER_ROLES } from '../../utils/permissions';
 import { capitalizeFirstLetter } from '../../utils/text';
 import { FillMonthButton } from '../planning/components/FillMonthButton';
-import { countVacancies } from '../shifts/shiftAppearance';
 import { AddShiftSheet } from './components/AddShiftSheet';
-import { CalendarContent } from './components/CalendarContent';
-import { CalendarToolbar, PeriodButtons, VacancyBadge } from './components/CalendarControls';
+import { CalendarToolbar, PeriodButtons } from './components/CalendarControls';
+import { MonthView } from './components/MonthView';
+import { WeekGrid } from './components/WeekGrid';
+import { WeekView } from './components/WeekView';
 import { DragArea } from './gestures/DragArea';
 import { SwipeArea } from './gestures/SwipeArea';
 import { StationLabelProvider } from './StationLabelProvider';
 import { useCalendarDays } from './useCalendarDays';
 import { useCalendarState } from './useCalendarState';
+import { useHasDayPanel } from './useHasDayPanel';
 
 const MIN_WIDTH_FOR_SINGLE_ROW_HEADER = 1400;
 
@@ -27,51 +29,62 @@ export default function CalendarScreen(): ReactNode {
   const isCompact = layoutSize === 'compact';
   const isOfficer = OFFICER_ROLES.includes(useMembership().member.role);
   const [isAdding, setIsAdding] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
   const calendar = useCalendarState();
   const calendarDays = useCalendarDays(calendar);
+  const hasDayPanel = useHasDayPanel(calendar.view);
 
   const { view, filter, period, selectedDate, selectDate } = calendar;
-  const title =
-    view === 'month' ? formatMonth(period.from) : formatDateRange(period.from, period.to);
-  const fillButton = isOfficer && <FillMonthButton date={selectedDate} />;
-  const toolbar = <CalendarToolbar calendar={calendar}>{!isCompact && fillButton}</CalendarToolbar>;
+  const formatWeek = isCompact ? formatShortDateRange : formatDateRange;
+  const title = view === 'month' ? formatMonth(period.from) : formatWeek(period.from, period.to);
+  const controls = (
+    <CalendarToolbar calendar={calendar}>
+      {isOfficer && !isCompact && <FillMonthButton date={selectedDate} />}
+    </CalendarToolbar>
+  );
+  const weekStrip = isCompact && view === 'week' && (
+    <SwipeArea onSwipe={calendar.changePeriod}>
+      <WeekGrid days={calendarDays.days} onSelect={selectDate} />
+    </SwipeArea>
+  );
   const onAdd = isOfficer ? (): void => setIsAdding(true) : undefined;
+  const viewProps = { ...calendarDays, calendar, onAdd };
 
   return (
     <StationLabelProvider>
-      <DragArea view={view}>
+      <DragArea hasDayPanel={hasDayPanel}>
         <Screen
           title={capitalizeFirstLetter(title)}
           subtitle={filter && t(`shifts.calendar.filters.${filter}`)}
           width="full"
+          containsList={hasDayPanel}
           addAction={
             onAdd && {
               label: t(layoutSize === 'medium' ? 'common.add' : 'shifts.add'),
               onPress: onAdd,
             }
           }
-          toolbar={!hasSingleRowHeader && toolbar}
+          scrollRef={scrollRef}
+          toolbar={
+            !hasSingleRowHeader && (
+              <>
+                {controls}
+                {weekStrip}
+              </>
+            )
+          }
           headerActions={
             <>
               <PeriodButtons calendar={calendar} />
-              {hasSingleRowHeader && toolbar}
+              {hasSingleRowHeader && controls}
             </>
           }
         >
-          <SwipeArea onSwipe={calendar.changePeriod}>
-            <CalendarContent
-              {...calendarDays}
-              calendar={calendar}
-              dayHeader={
-                isCompact ? (
-                  fillButton
-                ) : (
-                  <VacancyBadge count={countVacancies(...calendarDays.periodShifts)} />
-                )
-              }
-              onAdd={onAdd}
-            />
-          </SwipeArea>
+          {view === 'month' ? (
+            <MonthView {...viewProps} />
+          ) : (
+            <WeekView {...viewProps} scrollRef={scrollRef} />
+          )}
         </Screen>
         {isAdding && (
           <AddShiftSheet

@@ -9,7 +9,7 @@ import {
   DAY_TEMPLATE,
 } from '../../../dev/fixtures/shifts';
 import { advanceTime, createTestDevice } from '../../../dev/testing/renderApp';
-import * as pills from './components/Pills';
+import * as pills from './components/ShiftPill';
 
 async function openCalendar({ shifts = [buildShift()], path = '/calendar', ...options } = {}) {
   const device = createTestDevice({ role: 'officer', ...options });
@@ -57,7 +57,7 @@ test('a shift added from a template shows 0 of 4 in the month and in the week', 
 
   expect(await screen.findByText('0 sur 4')).toBeOnTheScreen();
   await user.press(screen.getByRole('tab', { name: 'Semaine' }));
-  expect(screen.getByText('17 au 23 janvier')).toBeOnTheScreen();
+  expect(screen.getByText('17 au 23 janv.')).toBeOnTheScreen();
   expect(screen.getByText('0 sur 4')).toBeOnTheScreen();
 });
 
@@ -148,10 +148,47 @@ test('the understaffed filter hides full shifts', async () => {
   expect(screen.queryByText('1 sur 1')).not.toBeOnTheScreen();
 });
 
+test('a filter without a match offers to show every shift', async () => {
+  const { pressButton } = await openCalendar({ path: '/calendar?filter=cancelled' });
+
+  await pressButton('Voir tous les quarts');
+
+  expect(screen.getByText('0 sur 4')).toBeOnTheScreen();
+});
+
+test("a phone's week lists the days before the selected one", async () => {
+  await openCalendar({ path: '/calendar?view=week&date=2027-01-16' });
+
+  expect(screen.getByRole('heading', { name: 'Dimanche 10 janvier' })).toBeOnTheScreen();
+});
+
+test('the segments of an on-call block join into one bar', async () => {
+  const [start, middle, end] = [12, 13, 14].map(day => `2027-01-${day}T06:00:00-05:00`);
+  const segment = { type: 'on_call', block: { start, end } };
+  const shifts = [
+    buildShift({ ...segment, start, end: middle }),
+    buildShift({ ...segment, id: 'shift-2', start: middle, end }),
+  ];
+
+  await openCalendar({ shifts, width: 1440 });
+
+  const [first, second] = screen.getAllByLabelText(/^12 au 14 janvier/);
+  expect(first).toHaveStyle({ borderTopRightRadius: 0 });
+  expect(second).toHaveStyle({ borderTopLeftRadius: 0 });
+});
+
+test('a link to the calendar requests its month once', async () => {
+  const { api } = await openCalendar({ path: '/calendar?date=2027-03-10&filter=mine' });
+
+  const requests = api.listRequests('get', '/shifts');
+
+  expect(requests.filter(({ query }) => query.from === '2027-02-28')).toHaveLength(1);
+});
+
 test("the week starts on the department's first day", async () => {
   await openCalendar({ path: '/calendar?view=week', department: { weekStartDay: 1 } });
 
-  expect(screen.getByText('11 au 17 janvier')).toBeOnTheScreen();
+  expect(screen.getByText('11 au 17 janv.')).toBeOnTheScreen();
 });
 
 test('a link with an invalid date opens the current month', async () => {

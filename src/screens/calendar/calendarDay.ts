@@ -1,4 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
+import type { ColorName } from '../../constants/colors';
+import type { DayAvailability } from '../../hooks/availability';
 import { i18n } from '../../i18n';
 import type { ShiftSummary } from '../../services/shifts';
 import type { TrainingSession } from '../../services/trainingSessions';
@@ -18,12 +20,25 @@ export interface CalendarDay {
   isInPeriod: boolean;
   shifts: ShiftSummary[];
   sessions: TrainingSession[];
-  availability: { isAvailable: boolean; label: string } | undefined;
+  availability: (DayAvailability & { isOnLeave?: boolean }) | undefined;
 }
 
 export interface DayCellProps {
   day: CalendarDay;
   onSelect(date: CalendarDate): void;
+}
+
+export interface DayGridProps extends Pick<DayCellProps, 'onSelect'> {
+  days: CalendarDay[];
+}
+
+export function getDayOfMonth({ date }: CalendarDay): number {
+  return Number(date.slice(-2));
+}
+
+export function getAvailabilityColor({ availability }: CalendarDay): ColorName {
+  if (availability?.isOnLeave) return 'info';
+  return availability?.isAvailable ? 'success' : 'onSurfaceVariant';
 }
 
 /** For `memo`: days are rebuilt on each render, and only those whose content changed should render. */

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { getUsableData, type QueryState } from '../../components/QueryView';
 import { useAvailabilityOverlay } from '../../hooks/availability';
 import { buildShiftsQuery, useShifts } from '../../hooks/shifts';
@@ -11,13 +11,13 @@ import { addMonths, countDaysBetween, getMonthRange, listDates } from '../../uti
 import { getMonthGridPeriod, isInPeriod } from '../../utils/calendarPeriod';
 import { countVacancies } from '../shifts/shiftAppearance';
 import type { CalendarDay } from './calendarDay';
-import type { CalendarState, ShiftFilter } from './useCalendarState';
+import type { ShiftFilter } from './calendarParams';
+import { getShiftScope } from './calendarQueries';
+import type { CalendarState } from './useCalendarState';
 
 export interface CalendarDays {
   query: QueryState<ShiftSummary[]>;
   days: CalendarDay[];
-  /** The shifts that start in the period and match the filter. */
-  periodShifts: ShiftSummary[];
 }
 
 function matchesFilter(shift: ShiftSummary, filter: ShiftFilter | undefined): boolean {
@@ -38,9 +38,10 @@ export function useCalendarDays({
   const { member, department } = useMembership();
   const { weekStartDay } = department;
   const stationFilter = useStationFilter();
-  // A member's own shifts include the replacements that they took at other stations.
-  const memberId = filter === 'mine' ? member.id : undefined;
-  const stationId = filter === 'mine' ? undefined : stationFilter.stationId;
+  const { memberId, stationId } = getShiftScope(filter, {
+    memberId: member.id,
+    stationId: stationFilter.stationId,
+  });
   const monthStart = getMonthRange(selectedDate).from;
   const grid = getMonthGridPeriod(monthStart, weekStartDay);
 
@@ -61,14 +62,22 @@ export function useCalendarDays({
 
   const shifts = (getUsableData(query) ?? []).filter(shift => matchesFilter(shift, filter));
   const { from, to } = view === 'month' ? grid : period;
-  const days = listDates(from, countDaysBetween(from, to) + 1).map(date => ({
+  const emptyDays = useMemo(
+    () =>
+      listDates(from, countDaysBetween(from, to) + 1).map(date => ({
+        date,
+        availability: date < today ? undefined : getAvailability(date),
+      })),
+    [from, to, today, getAvailability],
+  );
+  const days = emptyDays.map(({ date, availability }) => ({
     date,
     isToday: date === today,
     isSelected: date === selectedDate,
     isInPeriod: isInPeriod(date, period),
     shifts: shifts.filter(({ start }) => start.startsWith(date)),
     sessions: filter ? [] : sessions.filter(({ start }) => start.startsWith(date)),
-    availability: date < today ? undefined : getAvailability(date),
+    availability,
   }));
-  return { query, days, periodShifts: days.flatMap(day => (day.isInPeriod ? day.shifts : [])) };
+  return { query, days };
 }

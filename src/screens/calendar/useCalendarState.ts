@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useToday } from '../../hooks/useDepartmentTime';
 import { useMembership } from '../../hooks/useMembership';
 import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
-import { isCalendarDate, type CalendarDate } from '../../utils/calendarDate';
+import type { CalendarDate } from '../../utils/calendarDate';
 import {
   addPeriods,
   getPeriod,
@@ -10,30 +10,24 @@ import {
   type CalendarPeriod,
   type CalendarView,
 } from '../../utils/calendarPeriod';
+import { parseCalendarParams, type CalendarParams, type ShiftFilter } from './calendarParams';
 
-export const SHIFT_FILTERS = ['mine', 'understaffed', 'cancelled'] as const;
-export type ShiftFilter = (typeof SHIFT_FILTERS)[number];
-
-export interface CalendarState {
-  view: CalendarView;
+export interface CalendarState extends CalendarParams {
   today: CalendarDate;
-  selectedDate: CalendarDate;
   period: CalendarPeriod;
-  filter: ShiftFilter | undefined;
   selectDate(date: CalendarDate): void;
   changePeriod(periodCount: number): void;
   setView(view: CalendarView): void;
   setFilter(filter: ShiftFilter | undefined): void;
 }
 
-/** The state lives in the route's parameters. An invalid one is replaced by its default. */
+/** The state lives in the route's parameters. */
 export function useCalendarState(): CalendarState {
   const navigation = useAppNavigation();
   const params = useRouteParams<'Calendar'>();
   const { weekStartDay } = useMembership().department;
   const today = useToday();
-  const view = params?.view === 'week' ? 'week' : 'month';
-  const selectedDate = params?.date && isCalendarDate(params.date) ? params.date : today;
+  const { view, selectedDate, filter } = parseCalendarParams(params, today);
   const selectDate = useCallback(
     (date: CalendarDate) => navigation.setParams({ date }),
     [navigation],
@@ -49,10 +43,10 @@ export function useCalendarState(): CalendarState {
     today,
     selectedDate,
     period: getPeriod(view, selectedDate, weekStartDay),
-    filter: SHIFT_FILTERS.find(filter => filter === params?.filter),
+    filter,
     selectDate,
     changePeriod,
     setView: newView => navigation.setParams({ view: newView }),
-    setFilter: filter => navigation.setParams({ filter }),
+    setFilter: newFilter => navigation.setParams({ filter: newFilter }),
   };
 }

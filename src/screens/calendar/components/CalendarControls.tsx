@@ -5,12 +5,12 @@ import { Chip } from '../../../components/common/Chip';
 import { IconButton } from '../../../components/common/IconButton';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { SelectSheet } from '../../../components/common/SelectSheet';
-import { StatusBadge } from '../../../components/common/StatusBadge';
 import { StationFilter } from '../../../components/StationFilter';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { CALENDAR_VIEWS, isInPeriod } from '../../../utils/calendarPeriod';
 import { buildOptions } from '../../../utils/options';
-import { SHIFT_FILTERS, type CalendarState } from '../useCalendarState';
+import { SHIFT_FILTERS } from '../calendarParams';
+import type { CalendarState } from '../useCalendarState';
 
 export function PeriodButtons({ calendar }: { calendar: CalendarState }): ReactNode {
   const { t } = useTranslation();
@@ -34,18 +34,6 @@ export function PeriodButtons({ calendar }: { calendar: CalendarState }): ReactN
       />
       {!isCompact && <Chip {...todayAction} />}
     </View>
-  );
-}
-
-export function VacancyBadge({ count }: { count: number }): ReactNode {
-  const { t } = useTranslation();
-  if (count === 0) return null;
-  return (
-    <StatusBadge
-      tone="warning"
-      icon="alert-outline"
-      label={t('shifts.calendar.monthVacancyCount', { count })}
-    />
   );
 }
 
@@ -110,5 +98,5 @@ const styles = StyleSheet.create({
   filters: { flexShrink: 1 },
   // Cancels the icon buttons' padding, so that each row fits 360 dp.
   flush: { marginHorizontal: -14 },
-  flushRight: { marginRight: -14 },
+  flushRight: { marginRight: -8 },
 });

@@ -9,11 +9,13 @@ import { formatTimeRange } from '../../../utils/dateFormat';
 import { joinDetails } from '../../../utils/text';
 import { StaffingBadge } from '../../shifts/components/ShiftBadges';
 import { countVacancies, formatStaffing, getShiftIcon } from '../../shifts/shiftAppearance';
-import { DraggableShift } from '../gestures/DraggableShift';
+import { useDragContext } from '../gestures/dragContext';
+import { DragSource } from '../gestures/DragSource';
 import { useStationLabel } from '../useStationLabel';
 
 export function CalendarShiftRow({ shift }: { shift: ShiftSummary }): ReactNode {
   const { t } = useTranslation();
+  const { canDragShift, openShift } = useDragContext();
   const getSkillName = useSkillNameLookup();
   const stationLabel = useStationLabel(shift.stationId);
   const { isMine, type } = shift;
@@ -34,17 +36,15 @@ export function CalendarShiftRow({ shift }: { shift: ShiftSummary }): ReactNode 
     <StaffingBadge shift={shift} />
   );
 
-  return (
-    <DraggableShift shift={shift}>
-      {onPress => (
-        <ListRow
-          leading={<IconTile icon={getShiftIcon(shift)} tone={isMine ? 'info' : 'neutral'} />}
-          title={formatTimeRange(start, end)}
-          subtitle={subtitle}
-          trailing={badge}
-          onPress={onPress}
-        />
-      )}
-    </DraggableShift>
+  const row = (
+    <ListRow
+      leading={<IconTile icon={getShiftIcon(shift)} tone={isMine ? 'info' : 'neutral'} />}
+      title={formatTimeRange(start, end)}
+      subtitle={subtitle}
+      trailing={badge}
+      onPress={() => openShift(shift)}
+    />
   );
+
+  return canDragShift(shift) ? <DragSource shift={shift}>{row}</DragSource> : row;
 }

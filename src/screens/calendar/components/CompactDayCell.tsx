@@ -1,21 +1,20 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
-import { Touchable } from '../../../components/common/Touchable';
 import type { ColorName } from '../../../constants/colors';
 import { RADIUS } from '../../../constants/dimensions';
 import { useAppTheme } from '../../../hooks/useAppTheme';
-import { parseWallClock } from '../../../utils/calendarDate';
 import { countVacancies } from '../../shifts/shiftAppearance';
 import {
   arePropsDeepEqual,
   describeDay,
+  getDayOfMonth,
   type CalendarDay,
   type DayCellProps,
 } from '../calendarDay';
 import { useDropTarget } from '../gestures/dragContext';
-import { AvailabilityMark, VacancyMark } from './DayMarks';
+import { OwnStatusMark, TrainingMark, VacancyMark } from './DayMarks';
+import { GridButton } from './GridButton';
 
 function getNumberColor(day: CalendarDay, hasOwnShift: boolean): ColorName {
   if (day.isSelected) return 'surface';
@@ -34,11 +33,7 @@ export const CompactDayCell = memo(function CompactDayCell({
 
   return (
     <View ref={dropTargetRef} collapsable={false} testID={`day-${day.date}`} style={styles.cell}>
-      <Touchable
-        aria-label={describeDay(day)}
-        style={styles.touchable}
-        onPress={() => onSelect(day.date)}
-      >
+      <GridButton label={describeDay(day)} style={styles.button} onPress={() => onSelect(day.date)}>
         <View
           style={[
             styles.number,
@@ -53,22 +48,22 @@ export const CompactDayCell = memo(function CompactDayCell({
             maxFontSizeMultiplier={1.3}
             style={styles.numberText}
           >
-            {parseWallClock(day.date).date()}
+            {getDayOfMonth(day)}
           </Text>
         </View>
         <View style={styles.marks}>
           {vacancyCount > 0 && <VacancyMark count={vacancyCount} />}
-          {day.sessions.length > 0 && <Icon name="school-outline" size={13} />}
-          {day.availability?.isAvailable && <AvailabilityMark />}
+          {day.sessions.length > 0 && <TrainingMark />}
+          <OwnStatusMark day={day} />
         </View>
-      </Touchable>
+      </GridButton>
     </View>
   );
 }, arePropsDeepEqual);
 
 const styles = StyleSheet.create({
   cell: { alignSelf: 'stretch' },
-  touchable: { alignItems: 'center', gap: 1, paddingTop: 2, borderRadius: RADIUS.control },
+  button: { alignItems: 'center', gap: 1, paddingTop: 2, borderRadius: RADIUS.control },
   number: {
     width: 32,
     height: 32,

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Touchable } from '../../../components/common/Touchable';
-import { useAppTheme } from '../../../hooks/useAppTheme';
-import { describeDay, type DayCellProps } from '../calendarDay';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Text } from '../../../components/common/Text';
+import { createThemedStyles } from '../../../hooks/useAppTheme';
+import { describeDay, getDayOfMonth, type DayCellProps } from '../calendarDay';
 import { useDropTarget } from '../gestures/dragContext';
-import { DayHeading } from './DayMarks';
+import { OwnStatusMark } from './DayMarks';
+import { GridButton } from './GridButton';
+
+export const CELL_PADDING = 5;
 
 interface DayFrameProps extends DayCellProps {
   style: StyleProp<ViewStyle>;
@@ -13,44 +16,66 @@ interface DayFrameProps extends DayCellProps {
 
 /** A wide cell or column. Its button lies under `children`, since pressables cannot be nested. */
 export function DayFrame({ day, onSelect, style, children }: DayFrameProps): ReactNode {
-  const { colors } = useAppTheme();
+  const styles = useStyles();
   const dropTargetRef = useDropTarget(day.date);
   return (
     <View
       ref={dropTargetRef}
       collapsable={false}
       testID={`day-${day.date}`}
-      style={[
-        styles.frame,
-        { borderColor: colors.outlineVariant },
-        !day.isInPeriod && { backgroundColor: colors.background },
-        style,
-      ]}
+      style={[styles.frame, !day.isInPeriod && styles.adjacentMonth, style]}
     >
-      <Touchable
-        aria-label={describeDay(day)}
-        style={[
-          styles.button,
-          day.isSelected && { boxShadow: `inset 0 0 0 2px ${colors.onSurface}` },
-        ]}
+      <GridButton
+        label={describeDay(day)}
+        style={[styles.button, day.isSelected && styles.selected]}
         onPress={() => onSelect(day.date)}
       >
-        <DayHeading day={day} />
-      </Touchable>
+        <Text
+          variant="label"
+          color={day.isInPeriod ? 'onSurface' : 'onSurfaceVariant'}
+          maxFontSizeMultiplier={1.1}
+          style={[styles.number, day.isToday && styles.today]}
+        >
+          {getDayOfMonth(day)}
+        </Text>
+        <OwnStatusMark day={day} />
+      </GridButton>
       {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   frame: {
     flexGrow: 1,
     alignSelf: 'stretch',
     gap: 3,
-    padding: 5,
+    padding: CELL_PADDING,
     paddingTop: 32,
     borderTopWidth: 1,
     borderRightWidth: 1,
+    borderColor: colors.outlineVariant,
   },
-  button: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, borderRadius: 8 },
-});
+  adjacentMonth: { backgroundColor: colors.background },
+  button: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'flex-start',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: CELL_PADDING,
+  },
+  selected: { borderRadius: 8, boxShadow: `inset 0 0 0 2px ${colors.onSurface}` },
+  number: { minWidth: 24, lineHeight: 24, textAlign: 'center' },
+  today: {
+    color: colors.onPrimary,
+    backgroundColor: colors.primary,
+    borderRadius: 12,
+    overflow: 'hidden',
+  },
+}));

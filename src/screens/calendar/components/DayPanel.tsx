@@ -1,47 +1,49 @@
-import type { ReactNode } from 'react';
+import { lazy, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../../components/common/Section';
+import { LazyBoundary } from '../../../components/LazyBoundary';
 import { QueryView } from '../../../components/QueryView';
+import { ListSkeleton } from '../../../components/skeletons/ListSkeleton';
 import { useShift } from '../../../hooks/shifts';
 import { useAppNavigation, useRouteParams } from '../../../navigation/hooks';
-import type { Shift, ShiftSummary } from '../../../services/shifts';
+import type { ShiftSummary } from '../../../services/shifts';
 import { formatTimeRange } from '../../../utils/dateFormat';
 import { joinDetails } from '../../../utils/text';
-import { ShiftRequestButtons } from '../../replacements/components/ShiftRequestButtons';
-import { useRequestTargets } from '../../replacements/useRequestTargets';
-import { CandidateSection } from '../../shifts/components/CandidateSection';
-import { CrewList } from '../../shifts/components/CrewList';
 import { countVacancies } from '../../shifts/shiftAppearance';
 import type { CalendarDay } from '../calendarDay';
+import { useStationLabel } from '../useStationLabel';
 import { DaySection } from './DaySection';
 
-function StaffingActions({ shift }: { shift: Shift }): ReactNode {
-  const requestTargets = useRequestTargets(shift);
-  return (
-    <>
-      <ShiftRequestButtons isSecondary targets={requestTargets} />
-      <CandidateSection shift={shift} />
-    </>
-  );
-}
+const CrewPreview = lazy(() => import('./CrewPreview'));
 
-function CrewPreview({ shift: { id, teamName, start, end } }: { shift: ShiftSummary }): ReactNode {
+function CrewSection({
+  shift: { id, stationId, teamName, start, end },
+}: {
+  shift: ShiftSummary;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const stationLabel = useStationLabel(stationId);
   const shiftQuery = useShift(id);
   return (
-    <>
-      <Section
-        title={joinDetails(teamName ?? t('shifts.crew.title'), formatTimeRange(start, end))}
-        action={{
-          label: t('shifts.calendar.details'),
-          onPress: () => navigation.navigate('Shift', { shiftId: id }),
-        }}
-      >
-        <QueryView query={shiftQuery}>{shift => <CrewList shift={shift} />}</QueryView>
-      </Section>
-      {shiftQuery.data && <StaffingActions shift={shiftQuery.data} />}
-    </>
+    <Section
+      title={joinDetails(
+        stationLabel ?? teamName ?? t('shifts.crew.title'),
+        formatTimeRange(start, end),
+      )}
+      action={{
+        label: t('shifts.calendar.details'),
+        onPress: () => navigation.navigate('Shift', { shiftId: id }),
+      }}
+    >
+      <QueryView query={shiftQuery}>
+        {shift => (
+          <LazyBoundary name="CrewPreview" fallback={<ListSkeleton />}>
+            <CrewPreview shift={shift} />
+          </LazyBoundary>
+        )}
+      </QueryView>
+    </Section>
   );
 }
 
@@ -57,7 +59,7 @@ export function DayPanel({ day }: { day: CalendarDay }): ReactNode {
   return (
     <>
       <DaySection day={day} />
-      {shift && <CrewPreview key={shift.id} shift={shift} />}
+      {shift && <CrewSection key={shift.id} shift={shift} />}
     </>
   );
 }

@@ -7,7 +7,12 @@ import { formatDay } from '../../../utils/dateFormat';
 import { capitalizeFirstLetter } from '../../../utils/text';
 import { countVacancies } from '../../shifts/shiftAppearance';
 import { TrainingSessionRow } from '../../training/components/TrainingSessionRow';
-import { arePropsDeepEqual, MAX_LISTED_SHIFT_COUNT, type CalendarDay } from '../calendarDay';
+import {
+  arePropsDeepEqual,
+  getAvailabilityColor,
+  MAX_LISTED_SHIFT_COUNT,
+  type CalendarDay,
+} from '../calendarDay';
 import { CalendarShiftRow } from './CalendarShiftRow';
 import { OverflowHint } from './OverflowHint';
 
@@ -21,7 +26,7 @@ export const DaySection = memo(function DaySection({ day }: { day: CalendarDay }
     <Section
       title={capitalizeFirstLetter(formatDay(date))}
       detail={availability?.label ?? vacancies}
-      detailColor={availability?.isAvailable ? 'success' : undefined}
+      detailColor={getAvailabilityColor(day)}
     >
       {shifts.length + sessions.length === 0 ? (
         <Card>

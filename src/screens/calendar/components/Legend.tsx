@@ -4,31 +4,42 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/common/Text';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import type { CalendarDay } from '../calendarDay';
-import { AvailabilityMark, VacancyMark } from './DayMarks';
+import { AvailabilityMark, LeaveMark, TrainingMark, VacancyMark } from './DayMarks';
+
+function LegendEntry({ mark, label }: { mark: ReactNode; label: string }): ReactNode {
+  return (
+    <View style={styles.entry}>
+      {mark}
+      <Text variant="caption">{label}</Text>
+    </View>
+  );
+}
 
 export function Legend({ days }: { days: CalendarDay[] }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const ownShiftColors = {
+    backgroundColor: colors.infoContainer,
+    borderColor: colors.infoSecondary,
+  };
   return (
     <View aria-hidden style={[styles.legend, { borderColor: colors.outlineVariant }]}>
-      <View style={styles.entry}>
-        <View
-          style={[
-            styles.ownShiftMark,
-            { backgroundColor: colors.infoContainer, borderColor: colors.infoSecondary },
-          ]}
-        />
-        <Text variant="caption">{t('shifts.own.shift')}</Text>
-      </View>
-      <View style={styles.entry}>
-        <VacancyMark count={1} />
-        <Text variant="caption">{t('shifts.calendar.filters.understaffed')}</Text>
-      </View>
+      <LegendEntry
+        mark={<View style={[styles.ownShiftMark, ownShiftColors]} />}
+        label={t('shifts.own.shift')}
+      />
+      <LegendEntry
+        mark={<VacancyMark count={1} />}
+        label={t('shifts.calendar.filters.understaffed')}
+      />
+      {days.some(({ sessions }) => sessions.length > 0) && (
+        <LegendEntry mark={<TrainingMark />} label={t('shifts.calendar.training')} />
+      )}
       {days.some(({ availability }) => availability?.isAvailable) && (
-        <View style={styles.entry}>
-          <AvailabilityMark />
-          <Text variant="caption">{t('shifts.calendar.available')}</Text>
-        </View>
+        <LegendEntry mark={<AvailabilityMark />} label={t('shifts.calendar.available')} />
+      )}
+      {days.some(({ availability }) => availability?.isOnLeave) && (
+        <LegendEntry mark={<LeaveMark />} label={t('leaves.leave')} />
       )}
     </View>
   );
@@ -39,10 +50,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: 16,
+    columnGap: 14,
+    rowGap: 2,
     padding: 8,
     borderTopWidth: 1,
   },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   ownShiftMark: { width: 14, height: 14, borderWidth: 1, borderRadius: 4 },
 });

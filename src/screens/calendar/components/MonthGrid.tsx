@@ -1,73 +1,74 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Calendar } from 'react-native-calendars';
-import { Card } from '../../../components/common/Card';
+import { createContext, memo, useContext, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Calendar, type DateData } from 'react-native-calendars';
 import { useIsWideEnough } from '../../../hooks/useLayoutSize';
 import { useMembership } from '../../../hooks/useMembership';
 import type { CalendarDate } from '../../../utils/calendarDate';
-import type { CalendarDay, DayCellProps } from '../calendarDay';
+import type { DayGridProps } from '../calendarDay';
+import { useGridHeight } from '../useGridHeight';
 import { CompactDayCell } from './CompactDayCell';
+import { GridCard } from './GridCard';
 import { Legend } from './Legend';
-import { WeekdayHeader } from './WeekdayHeader';
 import { WideDayCell } from './WideDayCell';
 
 const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
-const HEIGHT_AROUND_GRID = 132;
-const MAX_GRID_HEIGHT = 768;
 
-interface MonthGridProps {
-  monthStart: CalendarDate;
-  days: CalendarDay[];
-  onSelect(date: CalendarDate): void;
-}
+/** Brings new data to the cells without rendering the library's grid again. */
+const CellsContext = createContext<Record<CalendarDate, ReactNode>>({});
 
-/** The library compares markings deeply, and renders only the days whose marking changed. */
-interface DayProps {
-  marking?: { selected?: boolean; cell?: DayCellProps & { minHeight: number } };
-}
-
-function CompactDay({ marking }: DayProps): ReactNode {
-  return marking?.cell && <CompactDayCell {...marking.cell} />;
-}
-
-function WideDay({ marking }: DayProps): ReactNode {
-  return marking?.cell && <WideDayCell {...marking.cell} />;
+function Day({ date }: { date?: DateData }): ReactNode {
+  const cells = useContext(CellsContext);
+  return date && cells[date.dateString];
 }
 
 function EmptyHeader(): ReactNode {
   return null;
 }
 
-export function MonthGrid({ monthStart, days, onSelect }: MonthGridProps): ReactNode {
+const Weeks = memo(function Weeks({ monthStart }: { monthStart: CalendarDate }): ReactNode {
   const { weekStartDay } = useMembership().department;
+  return (
+    <Calendar
+      // A mounted Calendar shows the previous month for one frame, and announces it in English.
+      key={monthStart}
+      current={monthStart}
+      firstDay={weekStartDay}
+      dayComponent={Day}
+      customHeader={EmptyHeader}
+      theme={THEME}
+      style={styles.weeks}
+    />
+  );
+});
+
+export function MonthGrid({
+  monthStart,
+  days,
+  onSelect,
+}: DayGridProps & { monthStart: CalendarDate }): ReactNode {
   const isCompact = !useIsWideEnough('twoColumns');
-  const gridHeight = Math.min(useWindowDimensions().height - HEIGHT_AROUND_GRID, MAX_GRID_HEIGHT);
-  const minHeight = Math.floor(gridHeight / (days.length / 7));
-  const markings = Object.fromEntries(
-    days.map(day => [day.date, { selected: day.isSelected, cell: { day, onSelect, minHeight } }]),
+  const minHeight = Math.floor(useGridHeight() / (days.length / 7));
+  const cells = Object.fromEntries(
+    days.map(day => [
+      day.date,
+      isCompact ? (
+        <CompactDayCell day={day} onSelect={onSelect} />
+      ) : (
+        <WideDayCell day={day} onSelect={onSelect} minHeight={minHeight} />
+      ),
+    ]),
   );
 
   return (
-    <Card style={styles.card}>
-      <WeekdayHeader days={days} />
-      <Calendar
-        // A mounted Calendar shows the previous month for one frame, and announces it in English.
-        key={monthStart}
-        current={monthStart}
-        firstDay={weekStartDay}
-        markedDates={markings}
-        dayComponent={isCompact ? CompactDay : WideDay}
-        customHeader={EmptyHeader}
-        theme={THEME}
-        style={styles.calendar}
-      />
+    <GridCard days={days} hasCompactCells={isCompact}>
+      <CellsContext value={cells}>
+        <Weeks monthStart={monthStart} />
+      </CellsContext>
       {isCompact && <Legend days={days} />}
-    </Card>
+    </GridCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0, overflow: 'hidden' },
-  // The negative margin hides the last column's border under the card's.
-  calendar: { paddingLeft: 0, paddingRight: 0, marginRight: -1 },
+  weeks: { paddingLeft: 0, paddingRight: 0 },
 });

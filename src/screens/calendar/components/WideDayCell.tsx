@@ -4,54 +4,78 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/common/Text';
 import type { ShiftSummary } from '../../../services/shifts';
 import { getShiftTone } from '../../shifts/shiftAppearance';
-import type { DayCellProps } from '../calendarDay';
-import { DraggableShift } from '../gestures/DraggableShift';
-import { DayFrame } from './DayFrame';
-import { SessionPill, ShiftPill } from './Pills';
+import { arePropsDeepEqual, type DayCellProps } from '../calendarDay';
+import { CELL_PADDING, DayFrame } from './DayFrame';
+import { SessionPill } from './SessionPill';
+import { ShiftPill } from './ShiftPill';
 
 const MAX_PILL_COUNT = 3;
 
-/** When some must be hidden, the member's own shifts and those with a vacancy stay. */
+/**
+ * When some must be hidden, the member's own shifts and those with a vacancy stay. The segments of
+ * on-call blocks come first, so that they line up from day to day.
+ */
 function selectVisibleShifts(shifts: ShiftSummary[]): ShiftSummary[] {
-  const visibleShifts = [
-    ...shifts.filter(shift => getShiftTone(shift) !== 'neutral'),
-    ...shifts.filter(shift => getShiftTone(shift) === 'neutral'),
+  const ordered = [...shifts.filter(({ block }) => block), ...shifts.filter(({ block }) => !block)];
+  const visible = [
+    ...ordered.filter(shift => getShiftTone(shift) !== 'neutral'),
+    ...ordered.filter(shift => getShiftTone(shift) === 'neutral'),
   ].slice(0, MAX_PILL_COUNT);
-  return shifts.filter(shift => visibleShifts.includes(shift));
+  return ordered.filter(shift => visible.includes(shift));
 }
 
-const DraggablePill = memo(function DraggablePill({ shift }: { shift: ShiftSummary }): ReactNode {
-  return (
-    <DraggableShift shift={shift}>
-      {onPress => <ShiftPill shift={shift} onPress={onPress} />}
-    </DraggableShift>
-  );
+/** The segments of a block extend to the cell's edges, which joins them into one bar. */
+const MonthPill = memo(function MonthPill({ shift }: { shift: ShiftSummary }): ReactNode {
+  const { block, start, end } = shift;
+  const style = block && [
+    block.start !== start && styles.joinsPrevious,
+    block.end !== end && styles.joinsNext,
+  ];
+  return <ShiftPill shift={shift} style={style} />;
 });
 
-export function WideDayCell({
+function HiddenShiftCount({ count }: { count: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.hiddenCount}>
+      <Text variant="caption">{t('shifts.calendar.hiddenCount', { count })}</Text>
+    </View>
+  );
+}
+
+export const WideDayCell = memo(function WideDayCell({
   day,
   onSelect,
   minHeight,
 }: DayCellProps & { minHeight: number }): ReactNode {
-  const { t } = useTranslation();
   const hiddenCount = day.shifts.length - MAX_PILL_COUNT;
   return (
     <DayFrame day={day} onSelect={onSelect} style={{ minHeight }}>
       {selectVisibleShifts(day.shifts).map(shift => (
-        <DraggablePill key={shift.id} shift={shift} />
+        <MonthPill key={shift.id} shift={shift} />
       ))}
       {day.sessions.map(session => (
         <SessionPill key={session.id} session={session} />
       ))}
-      {hiddenCount > 0 && (
-        <View style={styles.overflow}>
-          <Text variant="caption">{t('shifts.calendar.hiddenCount', { count: hiddenCount })}</Text>
-        </View>
-      )}
+      {hiddenCount > 0 && <HiddenShiftCount count={hiddenCount} />}
     </DayFrame>
   );
-}
+}, arePropsDeepEqual);
 
 const styles = StyleSheet.create({
-  overflow: { paddingHorizontal: 6, pointerEvents: 'none' },
+  joinsPrevious: {
+    marginLeft: -CELL_PADDING - 1,
+    paddingLeft: 2 * CELL_PADDING + 1,
+    borderLeftWidth: 0,
+    borderTopLeftRadius: 0,
+    borderBottomLeftRadius: 0,
+  },
+  joinsNext: {
+    marginRight: -CELL_PADDING,
+    paddingRight: 2 * CELL_PADDING,
+    borderRightWidth: 0,
+    borderTopRightRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+  hiddenCount: { paddingHorizontal: 6, pointerEvents: 'none' },
 });

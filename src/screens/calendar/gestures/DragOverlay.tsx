@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAppTheme } from '../../../hooks/useAppTheme';
-import { ShiftPill } from '../components/Pills';
+import { ShiftPillPreview } from '../components/ShiftPill';
 import type { DragController } from './dragController';
 
 /** Outlines the day under the pointer, and draws the dragged shift above the finger. */
@@ -34,7 +34,7 @@ export function DragOverlay({ controller }: { controller: DragController }): Rea
               { transform: controller.pointerPosition.getTranslateTransform() },
             ]}
           >
-            <ShiftPill shift={shift} />
+            <ShiftPillPreview shift={shift} />
           </Animated.View>
         </View>
       )}

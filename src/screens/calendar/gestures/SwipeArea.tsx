@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 
 const ACTIVATION_DISTANCE = 24;
@@ -24,7 +24,13 @@ export function SwipeArea({ onSwipe, children }: SwipeAreaProps): ReactNode {
     });
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false}>{children}</View>
+      <View collapsable={false} style={styles.stack}>
+        {children}
+      </View>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  stack: { gap: 16 },
+});

@@ -6,6 +6,7 @@ import type { DragController } from './dragController';
 
 export interface DragContextValue {
   controller: DragController;
+  canDragShift(shift: ShiftSummary): boolean;
   openShift(shift: ShiftSummary): void;
   dropShift(shift: ShiftSummary, date: CalendarDate): void;
 }

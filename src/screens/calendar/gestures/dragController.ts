@@ -33,6 +33,8 @@ export interface DragController {
   moveDrag(pointer: Pointer): void;
   /** Returns the date under the pointer. */
   endDrag(pointer: Pointer): CalendarDate | undefined;
+  /** Returns the shift that was last dragged, once. */
+  clearLastDrag(): ShiftSummary | undefined;
 }
 
 function findTarget(
@@ -51,6 +53,7 @@ export function createDragController(): DragController {
   const overlayRef: ViewRef = { current: null };
   const datesByRef = new Map<ViewRef, CalendarDate>();
   let targets: DropTarget[] = [];
+  let lastDraggedShift: ShiftSummary | undefined;
 
   function moveDrag(pointer: Pointer): void {
     pointerPosition.setValue({ x: pointer.absoluteX, y: pointer.absoluteY });
@@ -69,6 +72,7 @@ export function createDragController(): DragController {
     },
     // Views are measured at each start, because scrolling moves them without a layout event.
     startDrag: (shift, pointer) => {
+      lastDraggedShift = shift;
       targets = [];
       for (const [ref, date] of datesByRef) {
         ref.current?.measureInWindow((x, y, width, height) =>
@@ -82,6 +86,11 @@ export function createDragController(): DragController {
     endDrag: pointer => {
       store.setState({ shift: undefined, target: undefined });
       return findTarget(targets, pointer)?.date;
+    },
+    clearLastDrag: () => {
+      const shift = lastDraggedShift;
+      lastDraggedShift = undefined;
+      return shift;
     },
   };
 }
