@@ -5,6 +5,7 @@ import {
   deactivateMember,
   getMember,
   inviteMember,
+  inviteMembers,
   listMembers,
   reactivateMember,
   revokeInvitation,
@@ -33,6 +34,14 @@ export function useActiveMembers(): UseQueryResult<Member[]> {
 /** Former members too. */
 export function useAllMembers(): UseQueryResult<Member[]> {
   return useQuery({ queryKey: ['members', 'all'], queryFn: () => fetchAllPages(listMembers) });
+}
+
+export function useInvitableMembers(): UseQueryResult<Member[]> {
+  return useQuery({
+    queryKey: ['members', 'invitable'],
+    queryFn: () =>
+      fetchAllPages(page => listMembers({ ...page, active: 'true', isInvitable: 'true' })),
+  });
 }
 
 export function createMemberListQuery(query: MemberQuery): PagedQueryDefinition<Member> {
@@ -70,6 +79,10 @@ export function useUpdateMember(): Mutation<MemberUpdate, Member> {
 
 export function useInviteMember(): Mutation<string, Member> {
   return useMutation({ mutationFn: inviteMember });
+}
+
+export function useInviteMembers(): Mutation<string[], void> {
+  return useMutation({ mutationFn: inviteMembers, meta: FORM_MUTATION });
 }
 
 export function useRevokeInvitation(): Mutation<string, Member> {

@@ -15,11 +15,11 @@ export function useSkillNameLookup(): (code: string) => string {
   return code => skills?.find(skill => skill.code === code)?.name ?? '';
 }
 
-/** Each value is a skill's code. */
-export function useSkillOptions(): Option[] {
+/** Each value is a skill's code. An archived skill is listed only if it is among `selectedCodes`. */
+export function useSkillOptions(selectedCodes: string[] = []): Option[] {
   const { data: skills = [] } = useSkills();
   return skills
-    .filter(skill => !skill.archived)
+    .filter(skill => !skill.archived || selectedCodes.includes(skill.code))
     .map(({ code, name }) => ({ value: code, label: name }));
 }
 

@@ -20,10 +20,11 @@ export function useStationNameLookup(): (id: string) => string {
   return id => stations?.find(station => station.id === id)?.name ?? '';
 }
 
-export function useStationOptions(): Option[] {
+/** An archived station is listed only if it is among `selectedIds`, so that it can be removed. */
+export function useStationOptions(selectedIds: string[] = []): Option[] {
   const { data: stations = [] } = useStations();
   return stations
-    .filter(station => !station.archived)
+    .filter(station => !station.archived || selectedIds.includes(station.id))
     .map(({ id, name }) => ({ value: id, label: name }));
 }
 

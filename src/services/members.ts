@@ -35,6 +35,10 @@ export function inviteMember(id: string): Promise<Member> {
   return callApi('post', '/members/{id}/invitation', { path: { id } });
 }
 
+export function inviteMembers(memberIds: string[]): Promise<void> {
+  return callApi('post', '/invitations', { body: { memberIds } });
+}
+
 export function revokeInvitation(id: string): Promise<Member> {
   return callApi('delete', '/members/{id}/invitation', { path: { id } });
 }

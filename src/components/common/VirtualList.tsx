@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { RADIUS } from '../../constants/dimensions';
@@ -15,6 +15,7 @@ export interface VirtualListProps<Item> extends Pick<
   | 'onRefresh'
   | 'refreshing'
 > {
+  ref?: Ref<FlashListRef<Item>>;
   items: Item[];
   getKey(item: Item): string;
   renderRow(item: Item): ReactNode;

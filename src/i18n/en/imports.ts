@@ -134,11 +134,7 @@ export const imports: typeof french = {
     message: 'You can import this file again without creating duplicates.',
     restart: 'Import another file',
     notInvited: 'No invitation sent',
-    notInvitedHint: 'You can also invite each member from their profile.',
-    invite_one: 'Invite {{count, number}} member',
-    invite_other: 'Invite {{count, number}} members',
-    invited_one: '{{count, number}} invitation sent',
-    invited_other: '{{count, number}} invitations sent',
+    notInvitedHint: 'You can also send them later, from Personnel.',
   },
   errors: {
     import_answer_required: 'Answer the questions of the Columns step first',

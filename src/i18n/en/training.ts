@@ -126,8 +126,6 @@ export const training: typeof french = {
     edit: 'Edit attendance',
     toRecord: 'To record',
     members: 'Members present',
-    selectAll: 'Select all',
-    selectNone: 'Clear all',
     hint: 'Each selected member receives these hours and the certification.',
     count_one: '{{count}} present',
     count_other: '{{count}} present',

@@ -133,11 +133,7 @@ export const imports = {
     message: 'Vous pourrez réimporter ce fichier sans créer de doublon.',
     restart: 'Importer un autre fichier',
     notInvited: 'Aucune invitation envoyée',
-    notInvitedHint: 'Vous pouvez aussi inviter chaque membre depuis sa fiche.',
-    invite_one: 'Inviter {{count, number}} membre',
-    invite_other: 'Inviter {{count, number}} membres',
-    invited_one: '{{count, number}} invitation envoyée',
-    invited_other: '{{count, number}} invitations envoyées',
+    notInvitedHint: 'Vous pourrez aussi les envoyer plus tard, depuis Personnel.',
   },
   errors: {
     import_answer_required: 'Répondez d’abord aux questions de l’étape Colonnes',

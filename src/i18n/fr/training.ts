@@ -124,8 +124,6 @@ export const training = {
     edit: 'Modifier les présences',
     toRecord: 'À saisir',
     members: 'Membres présents',
-    selectAll: 'Tout cocher',
-    selectNone: 'Tout décocher',
     hint: 'Chaque membre coché reçoit ces heures et sa certification.',
     count_one: '{{count}} présent',
     count_other: '{{count}} présents',

@@ -5,6 +5,7 @@ import type { RouteTable } from '../routeDefinition';
 export type MemberRouteParams = {
   Members: undefined;
   NewMember: undefined;
+  InviteMembers: undefined;
   Member: { memberId: string };
   EditMember: { memberId: string };
 };
@@ -18,6 +19,11 @@ export const memberRoutes: RouteTable<MemberRouteParams> = {
   NewMember: {
     path: 'members/new',
     component: lazy(() => import('../../screens/members/NewMemberScreen')),
+    roles: ADMIN_ROLES,
+  },
+  InviteMembers: {
+    path: 'members/invitations',
+    component: lazy(() => import('../../screens/members/InviteMembersScreen')),
     roles: ADMIN_ROLES,
   },
   Member: {

@@ -33,7 +33,7 @@ function EditMemberForm({ member }: { member: Member }): ReactNode {
       form={form}
       submitLabel={t('common.save')}
     >
-      <MemberFields />
+      <MemberFields hasAccount={member.authSubject !== null} />
     </FormScreen>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TwoColumns } from '../../components/common/TwoColumns';
 import { useMember } from '../../hooks/members';
 import { useMembership } from '../../hooks/useMembership';
 import { QueryScreen } from '../../layout/QueryScreen';
@@ -8,9 +7,7 @@ import { Screen } from '../../layout/Screen';
 import { useRouteParams } from '../../navigation/hooks';
 import { AccessNotice } from './components/AccessNotice';
 import { MemberActions } from './components/MemberActions';
-import { MemberCard } from './components/MemberCard';
-import { MemberDetails } from './components/MemberDetails';
-import { MemberRecords } from './components/MemberRecords';
+import { MemberSections } from './components/MemberSections';
 
 export default function MemberScreen(): ReactNode {
   const { t } = useTranslation();
@@ -23,15 +20,7 @@ export default function MemberScreen(): ReactNode {
       {member => (
         <Screen title={title} headerActions={<MemberActions member={member} />}>
           {viewer.role === 'admin' && <AccessNotice member={member} />}
-          <TwoColumns
-            first={
-              <>
-                <MemberCard member={member} />
-                <MemberDetails member={member} />
-              </>
-            }
-            second={<MemberRecords member={member} />}
-          />
+          <MemberSections member={member} />
         </Screen>
       )}
     </QueryScreen>

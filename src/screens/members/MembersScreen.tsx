@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchBar } from '../../components/common/SearchBar';
-import { EmptyState } from '../../components/EmptyState';
+import { NoMatchState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
 import { useMembers } from '../../hooks/members';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../navigation/hooks';
 import { ImportButton } from '../imports/components/ImportButton';
 import { MemberFilterButton, type MemberFilters } from './components/MemberFilterButton';
 import { MemberRow } from './components/MemberRow';
+import { SetupPrompt } from './components/SetupPrompt';
 import { useMemberTable } from './useMemberTable';
 
 export default function MembersScreen(): ReactNode {
@@ -20,11 +21,13 @@ export default function MembersScreen(): ReactNode {
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState<MemberFilters>({});
   const table = useMemberTable();
+  const debouncedSearch = useDebouncedValue(search);
+  const isFiltered = debouncedSearch !== '' || Object.values(filters).some(Boolean);
   const members = useMembers({
     ...filters,
     ...table.sortQuery,
     active: filters.active ?? 'true',
-    search: useDebouncedValue(search),
+    search: debouncedSearch,
   });
   const inviteAction = isAdministrator
     ? { label: t('members.invite'), onPress: () => navigation.navigate('NewMember') }
@@ -45,14 +48,14 @@ export default function MembersScreen(): ReactNode {
       <QueryList
         query={members}
         table={table}
-        isFiltered={search !== '' || Object.values(filters).some(Boolean)}
-        emptyState={
-          <EmptyState
-            icon="account-group-outline"
-            title={t('members.emptyTitle')}
-            message={t('members.emptyMessage')}
-            action={inviteAction}
-          />
+        emptyState={<NoMatchState />}
+        ListHeaderComponent={
+          inviteAction && !isFiltered ? (
+            <SetupPrompt
+              isOnlyMember={members.data?.length === 1 && !members.isPlaceholderData}
+              inviteAction={inviteAction}
+            />
+          ) : null
         }
         renderRow={member => (
           <MemberRow

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createRefusal } from '../../../dev/fakes/recordStore';
 import { buildMember } from '../../../dev/fixtures/personnel';
+import { EXPIRING_CERTIFICATION } from '../../../dev/fixtures/training';
 import { createTestDevice } from '../../../dev/testing/renderApp';
 
 async function openInvitationForm() {
@@ -59,11 +60,50 @@ test('a list that failed to load can be retried', async () => {
   expect(await screen.findByText('Léa Tremblay')).toBeOnTheScreen();
 });
 
+test("a new department's list leads to the import", async () => {
+  const { user, renderApp } = createTestDevice({ role: 'admin' });
+  await renderApp('/members');
+  await user.press(await screen.findByRole('button', { name: 'Importer un fichier Excel' }));
+  expect(await screen.findByText('Importer le personnel')).toBeOnTheScreen();
+});
+
+test('the members who have no access are invited together', async () => {
+  const { api, user, renderApp } = createTestDevice({ role: 'admin' });
+  const memberIds = ['member-2', 'member-3'];
+  api.seed(
+    '/members',
+    memberIds.map(id => buildMember({ id, authSubject: null })),
+  );
+  api.handle('post', '/invitations', () => undefined);
+  await renderApp('/members');
+  for (const name of ['Inviter', 'Tout cocher', 'Inviter 2 membres']) {
+    await user.press(await screen.findByRole('button', { name }));
+  }
+  await screen.findByText('2 invitations envoyées');
+  expect(api.listRequests('post', '/invitations')).toMatchObject([{ body: { memberIds } }]);
+});
+
+test('a member edits their phone number from their own profile', async () => {
+  const { api, member, user, renderApp } = createTestDevice();
+  api.handle('get', '/members/{id}/hours', () => new Promise(() => {}));
+  api.handle('patch', '/me/profile', () => member);
+  await renderApp(`/members/${member.id}`);
+  await user.press(await screen.findByRole('button', { name: 'Téléphone' }));
+  await user.paste(screen.getByLabelText('Téléphone'), '819 555-0199');
+  await user.press(screen.getByRole('button', { name: 'Enregistrer' }));
+  await waitFor(() =>
+    expect(api.listRequests('patch', '/me/profile')).toMatchObject([
+      { body: { phone: '819 555-0199' } },
+    ]),
+  );
+});
+
 describe('profile', () => {
-  async function openProfile(role, fields = {}) {
+  async function openProfile(role, fields = {}, certifications = []) {
     const device = createTestDevice({ role });
     const colleague = buildMember({ id: 'member-2', displayName: 'Noah Bouchard', ...fields });
     device.api.seed('/members', [device.member, colleague]);
+    device.api.seed('/certifications', certifications);
     device.api.handle('get', '/members/{id}/hours', () => new Promise(() => {}));
     await device.renderApp('/members/member-2');
     await screen.findByText('Noah Bouchard');
@@ -78,6 +118,19 @@ describe('profile', () => {
   test("shows a member's private records to their officer", async () => {
     await openProfile('officer');
     expect(screen.getByText('Certifications')).toBeOnTheScreen();
+  });
+
+  test('marks a skill whose certification has expired as suspended', async () => {
+    const expired = { ...EXPIRING_CERTIFICATION, status: 'expired', linkedSkill: 'firefighter_1' };
+    await openProfile('officer', { skills: ['firefighter_1'] }, [expired]);
+    expect(await screen.findByText('Pompier I (suspendue)')).toBeOnTheScreen();
+  });
+
+  test("warns that a new email ends the current address's access", async () => {
+    const { user } = await openProfile('admin');
+    await user.press(screen.getByRole('button', { name: 'Modifier' }));
+    await user.paste(await screen.findByLabelText('Courriel'), 'noe@tocsin.test');
+    expect(await screen.findByText(/perdra son accès/)).toBeOnTheScreen();
   });
 
   test('calls the number without its extension', async () => {

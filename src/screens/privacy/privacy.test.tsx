@@ -65,6 +65,7 @@ test('an administrator anonymizes a former member after a confirmation', async (
     week: MONTH_HOURS,
     month: MONTH_HOURS,
     year: MONTH_HOURS,
+    trainingHours: { month: 0, year: 3 },
   }));
   api.handle('post', '/members/{id}/anonymize', () => {
     api.handle('get', '/members/{id}', () => ({ ...formerMember, anonymized: true }));

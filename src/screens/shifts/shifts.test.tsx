@@ -182,6 +182,7 @@ test("a member's profile shows their attendance rate", async () => {
     week: MONTH_HOURS,
     month: MONTH_HOURS,
     year: MONTH_HOURS,
+    trainingHours: { month: 0, year: 3 },
   }));
 
   await renderApp('/members/member-1');

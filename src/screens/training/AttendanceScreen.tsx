@@ -15,7 +15,7 @@ import { QueryScreen } from '../../layout/QueryScreen';
 import { useRouteParams } from '../../navigation/hooks';
 import type { TrainingSessionDetail } from '../../services/trainingSessions';
 import { canManageMember } from '../../utils/permissions';
-import { AttendeePicker } from './components/AttendeePicker';
+import { MemberPicker } from '../members/components/MemberPicker';
 import { useAttendanceForm } from './useAttendanceForm';
 
 function AttendanceForm({ session }: { session?: TrainingSessionDetail }): ReactNode {
@@ -37,7 +37,11 @@ function AttendanceForm({ session }: { session?: TrainingSessionDetail }): React
     >
       <QueryView query={membersQuery}>
         {() => (
-          <AttendeePicker members={members} initialStationId={session?.stationId ?? stationId}>
+          <MemberPicker
+            title={t('training.attendance.members')}
+            members={members}
+            initialStationId={session?.stationId ?? stationId}
+          >
             <FormSection title={session?.courseName ?? t('training.title')}>
               {!session && (
                 <SelectField
@@ -54,7 +58,7 @@ function AttendanceForm({ session }: { session?: TrainingSessionDetail }): React
                 inputMode="decimal"
               />
             </FormSection>
-          </AttendeePicker>
+          </MemberPicker>
         )}
       </QueryView>
     </FormScreen>

@@ -3,7 +3,7 @@ import { ApiError, assertCurrentVersion, requireFound } from '../../http/errors.
 import type { TimeRange } from '../../time/duration.ts';
 import { getWallClockMinutes, resolveInstant } from '../../time/zonedTime.ts';
 import { assertCanManageStation, assertCanViewPrivateRecords } from '../auth/permissions.ts';
-import { findMembers } from '../members/service.ts';
+import { getMembers } from '../members/service.ts';
 import {
   deleteActivityRow,
   insertActivity,
@@ -37,10 +37,8 @@ async function saveAttendees(
   activityId: string,
   memberIds: string[],
 ): Promise<void> {
-  const members = await findMembers(context, { ids: memberIds });
-  const membersById = new Map(members.map(member => [member.id, member]));
-  for (const id of memberIds) {
-    assertCanViewPrivateRecords(context.actor, requireFound(membersById.get(id), 'member', id));
+  for (const member of await getMembers(context, memberIds)) {
+    assertCanViewPrivateRecords(context.actor, member);
   }
   await replaceAttendees(context.db, context.actor, activityId, memberIds);
 }

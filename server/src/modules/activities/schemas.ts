@@ -9,6 +9,7 @@ import {
   searchSchema,
   versionSchema,
 } from '../../http/schemas.ts';
+import { memberIdsSchema } from '../members/schemas.ts';
 
 export const activitySchema = z
   .object({
@@ -42,8 +43,6 @@ export const activityDetailSchema = activitySchema
     isLocked: z.boolean(),
   })
   .meta({ id: 'ActivityDetail' });
-
-const memberIdsSchema = z.array(idSchema).max(1000);
 
 export const newActivitySchema = z
   .object({

@@ -6,6 +6,7 @@ import { resolveDateRange } from '../../time/zonedTime.ts';
 import { listActivityMinutes, sumActivityHours } from '../activities/service.ts';
 import { assertCanViewPrivateRecords } from '../auth/permissions.ts';
 import { getMember } from '../members/service.ts';
+import { getTrainingHours } from '../training/recordService.ts';
 import { selectMinuteTotals } from './readQueries.ts';
 import type { HoursTotals, MemberHours } from './schemas.ts';
 
@@ -50,9 +51,14 @@ export async function getMemberHours(
   const today = getToday(context);
   const weekStart = getWeekStart(today, context.department.weekStartDay);
   const year = today.slice(0, 4);
-  return {
+  const totals = {
     week: await getHoursTotals(context, memberId, weekStart, addDays(weekStart, 6)),
     month: await getMonthHours(context, memberId),
     year: await getHoursTotals(context, memberId, `${year}-01-01`, `${year}-12-31`),
   };
+  const trainingHours = {
+    month: await getTrainingHours(context, memberId, totals.month),
+    year: await getTrainingHours(context, memberId, totals.year),
+  };
+  return { ...totals, trainingHours };
 }

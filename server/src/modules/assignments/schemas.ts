@@ -70,7 +70,12 @@ export const hoursTotalsSchema = activityHoursSchema
   .meta({ id: 'HoursTotals' });
 
 export const memberHoursSchema = z
-  .object({ week: hoursTotalsSchema, month: hoursTotalsSchema, year: hoursTotalsSchema })
+  .object({
+    week: hoursTotalsSchema,
+    month: hoursTotalsSchema,
+    year: hoursTotalsSchema,
+    trainingHours: z.object({ month: z.number(), year: z.number() }),
+  })
   .meta({ id: 'MemberHours' });
 
 export type Assignment = z.infer<typeof assignmentSchema>;

@@ -1,7 +1,6 @@
 import type { MemberContext } from '../../context.ts';
 import { resolveOutdatedAlerts } from '../certifications/alertService.ts';
-import { inviteMember } from '../members/invitationService.ts';
-import { findMembers } from '../members/service.ts';
+import { inviteMembers } from '../members/invitationService.ts';
 import { enqueueRematch } from '../replacements/jobTypes.ts';
 import { runImportTask } from './importProcessClient.ts';
 import { insertBatch, lockDepartmentImports, updateImportRow } from './queries.ts';
@@ -42,12 +41,7 @@ export async function getImportProgress(
   return { progress: Number(content?.toString() ?? 0) };
 }
 
-/** Invites the members that the import created, except those already invited or signed in. */
 export async function inviteImportedMembers(context: MemberContext, id: string): Promise<void> {
   const { result } = await getImport(context, id);
-  const ids = result?.invitableMemberIds ?? [];
-  for (const member of await findMembers(context, { ids, active: true })) {
-    if (member.email && !member.invitedAt && !member.authSubject)
-      await inviteMember(context, member.id);
-  }
+  await inviteMembers(context, result?.invitableMemberIds ?? []);
 }

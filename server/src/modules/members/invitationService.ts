@@ -6,7 +6,7 @@ import { defineJobType, enqueueJob } from '../../jobs/job.ts';
 import { composeInvitationMail } from './messages.ts';
 import { linkInvitedMembers, selectMembers, updateMemberRow } from './queries.ts';
 import type { Member } from './schemas.ts';
-import { getMember } from './service.ts';
+import { getMember, getMembers } from './service.ts';
 
 /** Lets the largest departments invite a whole import in one request. */
 const DEPARTMENT_LIMIT: RateLimit = {
@@ -44,6 +44,13 @@ export async function inviteMember(context: MemberContext, id: string): Promise<
     { key: id },
   );
   return getMember(context, id);
+}
+
+/** Skips the members who cannot be invited or already are, so that a retry sends nothing twice. */
+export async function inviteMembers(context: MemberContext, ids: string[]): Promise<void> {
+  for (const { id, email, active, invitedAt, authSubject } of await getMembers(context, ids)) {
+    if (email && active && !invitedAt && !authSubject) await inviteMember(context, id);
+  }
 }
 
 export async function revokeInvitation(context: DepartmentContext, id: string): Promise<Member> {

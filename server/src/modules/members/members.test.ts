@@ -68,6 +68,30 @@ describe('invitation', () => {
   });
 });
 
+describe('a member whose invitation is not sent', () => {
+  let member;
+
+  beforeEach(async () => {
+    member = await expectSuccess(postMember({ email: createEmail() }));
+    await expectSuccess(admin.delete(`/members/${member.id}/invitation`));
+    await server.runDueJobs();
+  });
+
+  test('is the only one listed as invitable', async () => {
+    await postMember({ displayName: 'Sans courriel' });
+    await postMember({ displayName: 'Déjà invitée', email: createEmail() });
+    expect(await listNames('isInvitable=true')).toEqual(['Noah Bouchard']);
+  });
+
+  test('gets one email from a group invitation that is sent twice', async () => {
+    for (let attempt = 0; attempt < 2; attempt++) {
+      await expectSuccess(admin.post('/invitations', { memberIds: [member.id, admin.id] }));
+      await server.runDueJobs();
+    }
+    expect(server.mailer.messages.filter(({ to }) => to === member.email)).toHaveLength(1);
+  });
+});
+
 describe('list', () => {
   test('search ignores accents, case and word order', async () => {
     await postMember({ displayName: 'Émile Côté' });

@@ -50,6 +50,10 @@ function buildMemberQuery(
   if (search) query = query.where(matchesSearch('searchText', search));
   if (employment) query = query.where('employment', '=', employment);
   if (active !== undefined) query = query.where('active', '=', active);
+  if (filter.isInvitable !== undefined) {
+    const isInvitable = sql`(email IS NOT NULL AND account_id IS NULL AND invited_at IS NULL)`;
+    query = query.where(isInvitable, '=', filter.isInvitable);
+  }
   if (rank)
     query = query.where(
       'rankId',

@@ -1,10 +1,11 @@
 import { createPageSchema } from '../../db/pagination.ts';
-import { defineRoute, type Route } from '../../http/route.ts';
+import { defineRoute, noContentSchema, type Route } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { ADMIN_ROLES, ALL_ROLES } from '../auth/permissions.ts';
 import { createAndInviteMember, updateMember, updateOwnProfile } from './editService.ts';
-import { inviteMember, revokeInvitation } from './invitationService.ts';
+import { inviteMember, inviteMembers, revokeInvitation } from './invitationService.ts';
 import {
+  invitationsSchema,
   memberChangesSchema,
   memberListQuerySchema,
   memberSchema,
@@ -69,6 +70,16 @@ export const memberRoutes: Route[] = [
     params: idParamsSchema,
     response: memberSchema,
     handle: (context, { params }) => inviteMember(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'inviteMembers',
+    method: 'post',
+    path: '/invitations',
+    roles: ADMIN_ROLES,
+    body: invitationsSchema,
+    status: 204,
+    response: noContentSchema,
+    handle: (context, { body }) => inviteMembers(context, body.memberIds),
   }),
   defineRoute({
     operationId: 'revokeInvitation',

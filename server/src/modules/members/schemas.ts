@@ -70,6 +70,10 @@ export const ownProfileChangesSchema = newMemberSchema
   .pick({ phone: true, language: true })
   .meta({ id: 'OwnProfileChanges' });
 
+export const memberIdsSchema = z.array(idSchema).max(1000);
+
+export const invitationsSchema = z.object({ memberIds: memberIdsSchema.min(1) });
+
 export const memberListQuerySchema = pageQuerySchema.extend({
   sort: z
     .enum(['displayName', 'rank', 'role', 'station', 'employment'])
@@ -82,6 +86,9 @@ export const memberListQuerySchema = pageQuerySchema.extend({
   skill: skillCodeSchema.optional(),
   employment: employmentSchema.optional(),
   active: booleanQuerySchema.optional(),
+  isInvitable: booleanQuerySchema
+    .optional()
+    .describe('Has an email, but no account or pending invitation'),
 });
 
 export type Member = z.infer<typeof memberSchema>;

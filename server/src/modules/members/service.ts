@@ -21,6 +21,14 @@ export async function getMember({ db }: DepartmentContext, id: string): Promise<
   return requireFound(member, 'member', id);
 }
 
+/** Throws 404 if any of `ids` is unknown. */
+export async function getMembers({ db }: DepartmentContext, ids: string[]): Promise<Member[]> {
+  const membersById = new Map(
+    (await selectMembers(db, { ids })).map(member => [member.id, member]),
+  );
+  return [...new Set(ids)].map(id => requireFound(membersById.get(id), 'member', id));
+}
+
 /** Serializes concurrent changes to these members. Lock order: shift, request, member. */
 export function lockMembers({ db }: DepartmentContext, ids: string[]): Promise<void> {
   return lockMemberRows(db, ids);

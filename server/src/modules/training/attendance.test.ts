@@ -31,6 +31,12 @@ describe('attendance sheet', () => {
     expect((await admin.get('/certifications')).body.items).toMatchObject([expected, expected]);
   });
 
+  test("adds its hours to the attendee's profile", async () => {
+    await saveSheet([member]);
+    const { trainingHours } = await expectSuccess(member.get(`/members/${member.id}/hours`));
+    expect(trainingHours).toEqual({ month: 3, year: 3 });
+  });
+
   test('renews an expired certification', async () => {
     await addCertification(department, member, { expiresOn: '2026-12-01' });
     await saveSheet([member]);

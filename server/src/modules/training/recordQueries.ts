@@ -1,4 +1,10 @@
-import type { Insertable, Kysely, Selectable, SelectQueryBuilder } from 'kysely';
+import {
+  sql,
+  type Insertable,
+  type Kysely,
+  type Selectable,
+  type SelectQueryBuilder,
+} from 'kysely';
 import { isInMemberScope, type MemberScope } from '../../db/memberScope.ts';
 import { selectPage, type Page } from '../../db/pagination.ts';
 import type { DB, TrainingRecords } from '../../db/schema.generated.ts';
@@ -47,6 +53,20 @@ export function selectRecordsInPeriod(
     .where('completedOn', '>=', from)
     .where('completedOn', '<=', to)
     .execute();
+}
+
+export async function selectTrainingHours(
+  db: Kysely<DB>,
+  memberId: string,
+  { from, to }: { from: CalendarDate; to: CalendarDate },
+): Promise<number> {
+  const { total } = await db
+    .selectFrom('trainingRecords')
+    .select(sql<number>`coalesce(sum(hours), 0)`.as('total'))
+    .where(eb => eb.and({ memberId, deleted: false }))
+    .where(eb => eb.between('completedOn', from, to))
+    .executeTakeFirstOrThrow();
+  return total;
 }
 
 export function selectRecordPage(

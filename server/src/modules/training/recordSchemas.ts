@@ -2,8 +2,7 @@ import { z } from 'zod';
 import { pageQuerySchema } from '../../db/pagination.ts';
 import { editedAtSchema } from '../../http/queuedWrite.ts';
 import { calendarDateSchema, idSchema } from '../../http/schemas.ts';
-
-const memberIdsSchema = z.array(idSchema).max(1000);
+import { memberIdsSchema } from '../members/schemas.ts';
 
 const completionSchema = z.object({
   courseId: idSchema,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { MemberContext } from '../../context.ts';
+import type { DepartmentContext, MemberContext } from '../../context.ts';
 import type { Page } from '../../db/pagination.ts';
 import { ApiError, assertPermitted, requireFound } from '../../http/errors.ts';
 import { resolveEditedAt, type WriteResult } from '../../http/queuedWrite.ts';
@@ -7,12 +7,13 @@ import type { CalendarDate } from '../../time/calendarDate.ts';
 import { getToday } from '../../time/today.ts';
 import { assertCanViewPrivateRecords, canManageMember } from '../auth/permissions.ts';
 import { applyTrainingRecords } from '../certifications/editService.ts';
-import { findMembers, getMember } from '../members/service.ts';
+import { getMember, getMembers } from '../members/service.ts';
 import { getCourse } from './courseService.ts';
 import {
   selectRecordPage,
   selectRecordsInPeriod,
   selectSheetRecords,
+  selectTrainingHours,
   updateRecordAsDeleted,
   upsertRecords,
 } from './recordQueries.ts';
@@ -25,12 +26,10 @@ import type {
 } from './recordSchemas.ts';
 
 async function assertCanRecordTraining(context: MemberContext, ids: string[]): Promise<void> {
-  const members = await findMembers(context, { ids });
-  const membersById = new Map(members.map(member => [member.id, member]));
-  for (const id of ids) {
+  for (const member of await getMembers(context, ids)) {
     assertPermitted(
-      canManageMember(context.actor, requireFound(membersById.get(id), 'member', id)),
-      `Member ${context.actor.id} cannot record the training of member ${id}`,
+      canManageMember(context.actor, member),
+      `Member ${context.actor.id} cannot record the training of member ${member.id}`,
     );
   }
 }
@@ -49,6 +48,15 @@ export function findTrainingRecords(
   { stationId, ...period }: { from: CalendarDate; to: CalendarDate; stationId?: string },
 ): Promise<TrainingRecord[]> {
   return selectRecordsInPeriod(db, { actor, stationId }, period);
+}
+
+/** Checks no permission. */
+export function getTrainingHours(
+  { db }: DepartmentContext,
+  memberId: string,
+  period: { from: CalendarDate; to: CalendarDate },
+): Promise<number> {
+  return selectTrainingHours(db, memberId, period);
 }
 
 /**

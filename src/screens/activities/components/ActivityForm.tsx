@@ -12,7 +12,7 @@ import { showToast } from '../../../services/toast';
 import { canManageMember } from '../../../utils/permissions';
 import { resolveTimeRange, timeRangeFields } from '../../../utils/timeRangeForm';
 import { notesField, requireField } from '../../../utils/validation';
-import { AttendeePicker } from '../../training/components/AttendeePicker';
+import { MemberPicker } from '../../members/components/MemberPicker';
 
 const activityFormSchema = z.object({
   ...timeRangeFields,
@@ -64,12 +64,12 @@ export function ActivityForm({
     >
       <QueryView query={membersQuery}>
         {members => (
-          <AttendeePicker
+          <MemberPicker
+            title={t('training.attendance.members')}
             members={members.filter(member => canManageMember(viewer, member))}
-            initialStationId={undefined}
           >
             {fields}
-          </AttendeePicker>
+          </MemberPicker>
         )}
       </QueryView>
     </FormScreen>

@@ -32,7 +32,8 @@ interface ResultStepProps {
 function InvitationNotice({ importId, count }: { importId: string; count: number }): ReactNode {
   const { t } = useTranslation();
   const { mutate: inviteMembers, isPending, isSuccess } = useInviteImportedMembers();
-  if (isSuccess) return <Notice tone="success" message={t('imports.result.invited', { count })} />;
+  if (isSuccess)
+    return <Notice tone="success" message={t('members.invitations.sent', { count })} />;
   return (
     <Card>
       <View>
@@ -42,7 +43,7 @@ function InvitationNotice({ importId, count }: { importId: string; count: number
       <Button
         variant="outlined"
         icon="email-outline"
-        label={t('imports.result.invite', { count })}
+        label={t('members.invitations.submit', { count })}
         isBusy={isPending}
         onPress={() => inviteMembers(importId)}
       />

@@ -30,12 +30,7 @@ export function NewDocumentSheet({
     },
   });
   return (
-    <FormSheet
-      title={t('media.documents.add')}
-      form={form}
-      submitLabel={t('common.save')}
-      onClose={onClose}
-    >
+    <FormSheet title={t('media.documents.add')} form={form} onClose={onClose}>
       <TextField name="title" label={t('media.documents.titleField')} />
       <DocumentField
         name="documentKey"

@@ -20,7 +20,8 @@ export function ProfilePhoto({ member, size = 72 }: { member: Member; size?: num
   const changePhoto = useChangeMemberPhoto();
   const [isOpen, setIsOpen] = useState(false);
   const avatar = <Avatar name={member.displayName} photoKey={member.photoKey} size={size} />;
-  if (viewer.id !== member.id && viewer.role !== 'admin') return avatar;
+  const canEdit = viewer.id === member.id || (viewer.role === 'admin' && !member.anonymized);
+  if (!canEdit) return avatar;
 
   function savePhoto(photoKey: string | null): void {
     setIsOpen(false);

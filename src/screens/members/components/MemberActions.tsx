@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '../../../components/common/ActionMenu';
 import { IconButton } from '../../../components/common/IconButton';
@@ -9,7 +9,6 @@ import type { Member } from '../../../services/members';
 import { showToast } from '../../../services/toast';
 import { confirmAction } from '../../../store/confirmationStore';
 import { useAnonymizeAction } from '../../privacy/useAnonymizeAction';
-import { OwnPhoneSheet } from './OwnPhoneSheet';
 
 export function MemberActions({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
@@ -18,9 +17,8 @@ export function MemberActions({ member }: { member: Member }): ReactNode {
   const revokeInvitation = useRevokeInvitation();
   const deactivateMember = useDeactivateMember();
   const anonymizeAction = useAnonymizeAction(member);
-  const [isEditingPhone, setIsEditingPhone] = useState(false);
-  const isAdministrator = viewer.role === 'admin';
   const isOwnProfile = viewer.id === member.id;
+  if (viewer.role !== 'admin' || member.anonymized) return null;
 
   async function confirmDeactivation(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -33,49 +31,32 @@ export function MemberActions({ member }: { member: Member }): ReactNode {
 
   return (
     <>
-      {isAdministrator && !member.anonymized && (
-        <IconButton
-          icon="pencil-outline"
-          label={t('common.edit')}
-          onPress={() => navigation.navigate('EditMember', { memberId: member.id })}
-        />
-      )}
+      <IconButton
+        icon="pencil-outline"
+        label={t('common.edit')}
+        onPress={() => navigation.navigate('EditMember', { memberId: member.id })}
+      />
       <ActionMenu
         title={member.displayName}
         actions={[
-          isOwnProfile && {
-            icon: 'phone-outline',
-            label: t('members.profile.editPhone'),
-            onPress: () => setIsEditingPhone(true),
+          member.invitedAt !== null && {
+            icon: 'email-remove-outline',
+            label: t('members.profile.revokeInvitation'),
+            onPress: () =>
+              revokeInvitation.mutate(member.id, {
+                onSuccess: () => showToast({ message: t('members.profile.invitationRevoked') }),
+              }),
           },
-          isOwnProfile && {
-            icon: 'swap-horizontal',
-            label: t('departments.switchTitle'),
-            onPress: () => navigation.navigate('Departments'),
-          },
-          isAdministrator &&
-            member.invitedAt !== null && {
-              icon: 'email-remove-outline',
-              label: t('members.profile.revokeInvitation'),
-              onPress: () =>
-                revokeInvitation.mutate(member.id, {
-                  onSuccess: () => showToast({ message: t('members.profile.invitationRevoked') }),
-                }),
-            },
-          isAdministrator &&
-            member.active &&
+          member.active &&
             !isOwnProfile && {
               icon: 'account-off-outline',
               label: t('members.profile.deactivate'),
               isDestructive: true,
               onPress: () => void confirmDeactivation(),
             },
-          isAdministrator && !member.active && !member.anonymized && anonymizeAction,
+          !member.active && anonymizeAction,
         ]}
       />
-      {isEditingPhone && (
-        <OwnPhoneSheet phone={member.phone} onClose={() => setIsEditingPhone(false)} />
-      )}
     </>
   );
 }

@@ -3,19 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
+import { DetailsText } from '../../../components/common/DetailsText';
 import { Row } from '../../../components/common/Row';
-import { StatusBadge } from '../../../components/common/StatusBadge';
 import { Text } from '../../../components/common/Text';
-import { useSkillNameLookup } from '../../../hooks/skills';
 import { useMembership } from '../../../hooks/useMembership';
 import { callPhoneNumber, textPhoneNumber } from '../../../services/contactLinks';
 import type { Member } from '../../../services/members';
 import { joinDetails } from '../../../utils/text';
 import { ProfilePhoto } from '../../memberDocuments/components/ProfilePhoto';
+import { MemberSkills } from './MemberSkills';
 
 export function MemberCard({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
-  const getSkillName = useSkillNameLookup();
   const isOwnProfile = useMembership().member.id === member.id;
   const { phone } = member;
 
@@ -27,19 +26,12 @@ export function MemberCard({ member }: { member: Member }): ReactNode {
           <Text variant="figure" maxFontSizeMultiplier={1.4}>
             {member.displayName}
           </Text>
-          <Text variant="secondary">
+          <DetailsText>
             {joinDetails(member.rank, t(`members.employments.${member.employment}`))}
-          </Text>
+          </DetailsText>
         </View>
       </View>
-      <View role="group" aria-label={t('members.fields.skills')} style={styles.skills}>
-        {member.skills.map(code => (
-          <StatusBadge key={code} tone="neutral" icon="check" label={getSkillName(code)} />
-        ))}
-        {member.skills.length === 0 && (
-          <Text variant="secondary">{t('members.profile.noSkills')}</Text>
-        )}
-      </View>
+      <MemberSkills member={member} />
       {phone !== null && !isOwnProfile && (
         <Row>
           <Button
@@ -63,5 +55,4 @@ export function MemberCard({ member }: { member: Member }): ReactNode {
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: 16 },
   names: { flex: 1 },
-  skills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

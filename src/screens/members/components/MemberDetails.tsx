@@ -3,18 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { CardList } from '../../../components/common/Card';
 import { DetailRow } from '../../../components/common/DetailRow';
 import { useStationNameLookup } from '../../../hooks/stations';
+import { useMembership } from '../../../hooks/useMembership';
 import { callPhoneNumber, composeEmail } from '../../../services/contactLinks';
 import type { Member } from '../../../services/members';
 import { formatDate } from '../../../utils/dateFormat';
+import { OwnPhoneRow } from './OwnPhoneRow';
 
 export function MemberDetails({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
   const getStationName = useStationNameLookup();
+  const isOwnProfile = useMembership().member.id === member.id;
   const { phone, email, stationIds, role, employeeNumber, hireDate, rank, rankDate } = member;
 
   return (
     <CardList>
-      {phone && (
+      {isOwnProfile && <OwnPhoneRow phone={phone} />}
+      {phone && !isOwnProfile && (
         <DetailRow
           icon="phone-outline"
           label={t('members.fields.phone')}
@@ -27,7 +31,7 @@ export function MemberDetails({ member }: { member: Member }): ReactNode {
           icon="email-outline"
           label={t('members.fields.email')}
           value={email}
-          onPress={() => composeEmail(email)}
+          onPress={isOwnProfile ? undefined : () => composeEmail(email)}
         />
       )}
       <DetailRow

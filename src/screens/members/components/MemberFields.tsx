@@ -1,6 +1,7 @@
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/common/Notice';
 import { ChoiceField, MultipleChoiceField } from '../../../components/forms/ChoiceField';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { FormSection } from '../../../components/forms/FormSection';
@@ -14,12 +15,12 @@ import { useStationOptions } from '../../../hooks/stations';
 import { buildOptions } from '../../../utils/options';
 import type { MemberFormValues } from '../memberForm';
 
-export function MemberFields(): ReactNode {
+export function MemberFields({ hasAccount }: { hasAccount?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { values } = useFormikContext<MemberFormValues>();
+  const { values, initialValues } = useFormikContext<MemberFormValues>();
   const rankOptions = useRankOptions();
-  const stationOptions = useStationOptions();
-  const skillOptions = useSkillOptions();
+  const stationOptions = useStationOptions(initialValues.stationIds);
+  const skillOptions = useSkillOptions(initialValues.skills);
 
   return (
     <>
@@ -36,6 +37,9 @@ export function MemberFields(): ReactNode {
           isOptional
           {...EMAIL_INPUT_PROPS}
         />
+        {hasAccount && values.email !== initialValues.email && (
+          <Notice tone="warning" message={t('members.fields.emailChange')} />
+        )}
         <TextField name="phone" label={t('members.fields.phone')} isOptional inputMode="tel" />
         <ChoiceField
           name="language"

@@ -7,9 +7,28 @@ import { Text } from '../../../components/common/Text';
 import { QueryView } from '../../../components/QueryView';
 import { useMemberHours } from '../../../hooks/assignments';
 import { useAppNavigation } from '../../../navigation/hooks';
+import type { MemberHours } from '../../../services/assignments';
 import { formatMonthName } from '../../../utils/dateFormat';
 import { formatHours, formatPercentage } from '../../../utils/numberFormat';
 import { formatHoursBreakdown, HoursSummary } from './HoursSummary';
+
+interface OtherHours {
+  category: 'incidentHours' | 'trainingHours' | 'otherActivityHours';
+  month: number;
+  year: number;
+}
+
+function listOtherHours({ month, year, trainingHours }: MemberHours): OtherHours[] {
+  return [
+    { category: 'incidentHours', month: month.incidentHours, year: year.incidentHours },
+    { category: 'trainingHours', ...trainingHours },
+    {
+      category: 'otherActivityHours',
+      month: month.otherActivityHours,
+      year: year.otherActivityHours,
+    },
+  ];
+}
 
 /** For viewers who may read the member's private records. */
 export function MemberHoursSection({ memberId }: { memberId: string }): ReactNode {
@@ -39,15 +58,15 @@ export function MemberHoursSection({ memberId }: { memberId: string }): ReactNod
                 trailing={<Text variant="heading">{formatHours(hours[period].hoursWorked)}</Text>}
               />
             ))}
-            {(['incidentHours', 'otherActivityHours'] as const).map(category => (
+            {listOtherHours(hours).map(({ category, month, year }) => (
               <ListRow
                 key={category}
                 title={t(`timesheets.categories.${category}`)}
                 subtitle={t('activities.yearAndMonth', {
-                  hours: formatHours(hours.month[category]),
+                  hours: formatHours(month),
                   month: formatMonthName(hours.month.from),
                 })}
-                trailing={<Text variant="heading">{formatHours(hours.year[category])}</Text>}
+                trailing={<Text variant="heading">{formatHours(year)}</Text>}
               />
             ))}
             <ListRow

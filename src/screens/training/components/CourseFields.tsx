@@ -13,9 +13,9 @@ import type { CourseFormValues } from '../courseForm';
 
 export function CourseFields(): ReactNode {
   const { t } = useTranslation();
-  const { values } = useFormikContext<CourseFormValues>();
+  const { values, initialValues } = useFormikContext<CourseFormValues>();
   const { data: ranks = [] } = useRanks();
-  const skillOptions = useSkillOptions();
+  const skillOptions = useSkillOptions([initialValues.linkedSkill, ...initialValues.scopeSkills]);
 
   return (
     <>

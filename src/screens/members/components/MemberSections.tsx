@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { TwoColumns } from '../../../components/common/TwoColumns';
 import { useMembership } from '../../../hooks/useMembership';
 import type { Member } from '../../../services/members';
 import { canViewPrivateRecords } from '../../../utils/permissions';
@@ -8,21 +9,38 @@ import { MemberHoursSection } from '../../shifts/components/MemberHoursSection';
 import { UpcomingShiftsSection } from '../../shifts/components/UpcomingShiftsSection';
 import { CertificationsSection } from '../../training/components/CertificationsSection';
 import { TrainingRecordsSection } from '../../training/components/TrainingRecordsSection';
+import { MemberCard } from './MemberCard';
+import { MemberDetails } from './MemberDetails';
 
-export function MemberRecords({ member }: { member: Member }): ReactNode {
+export function MemberSections({ member }: { member: Member }): ReactNode {
   const { member: viewer } = useMembership();
-  return (
+  const identity = (
     <>
-      {member.active && <UpcomingShiftsSection memberId={member.id} />}
-      {canViewPrivateRecords(viewer, member) && (
+      <MemberCard member={member} />
+      <MemberDetails member={member} />
+    </>
+  );
+  const shifts = member.active && <UpcomingShiftsSection memberId={member.id} />;
+  if (!canViewPrivateRecords(viewer, member))
+    return <TwoColumns first={identity} second={shifts} />;
+
+  return (
+    <TwoColumns
+      first={
         <>
+          {identity}
+          {shifts}
           <MemberHoursSection memberId={member.id} />
+        </>
+      }
+      second={
+        <>
           <CertificationsSection member={member} />
           <TrainingRecordsSection member={member} />
           <MemberPpeSection member={member} />
-          <MemberDocumentsSection member={member} />
+          {!member.anonymized && <MemberDocumentsSection member={member} />}
         </>
-      )}
-    </>
+      }
+    />
   );
 }

@@ -1,4 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useFormikContext } from 'formik';
+import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../../components/common/Notice';
@@ -14,49 +16,75 @@ import type { Member } from '../../../services/members';
 import { toggleValue } from '../../../utils/options';
 import { joinDetails, matchesSearch } from '../../../utils/text';
 
-interface AttendeePickerProps {
+interface MemberPickerProps {
+  title: string;
   members: Member[];
-  initialStationId: string | undefined;
+  /** The property shown under each name. */
+  detailKey?: 'rank' | 'email';
+  initialStationId?: string;
   /** The fields that scroll above the list. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
-/** Edits the form's `memberIds` in a virtualized list. */
-export function AttendeePicker({
+/** `Screen` scrolls to a form's first error, but cannot when the form is inside a list. */
+function useListErrorScroll(): RefObject<FlashListRef<Member> | null> {
+  const listRef = useRef<FlashListRef<Member>>(null);
+  const { submitCount, isSubmitting, errors } = useFormikContext<{ memberIds: string[] }>();
+  const handledSubmitCount = useRef(0);
+  useEffect(() => {
+    if (isSubmitting || submitCount === handledSubmitCount.current) return;
+    handledSubmitCount.current = submitCount;
+    const { memberIds: selectionError, ...fieldErrors } = errors;
+    if (Object.keys(fieldErrors).length > 0) listRef.current?.scrollToTop();
+    else if (selectionError) void listRef.current?.scrollToIndex({ index: 0, viewPosition: 0.5 });
+  }, [submitCount, isSubmitting, errors]);
+  return listRef;
+}
+
+/** Edits the form's `memberIds` in a virtualized list. Its initial members come first. */
+export function MemberPicker({
+  title,
   members,
+  detailKey = 'rank',
   initialStationId,
   children,
-}: AttendeePickerProps): ReactNode {
+}: MemberPickerProps): ReactNode {
   const { t } = useTranslation();
   const { value: selectedIds, error, setValue } = useFormField<string[]>('memberIds');
+  const listRef = useListErrorScroll();
   const stationOptions = useManagedStationOptions();
+  const [initialIds] = useState(selectedIds);
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState<{ stationId?: string }>({ stationId: initialStationId });
   const stationId = stationOptions.length > 1 ? filters.stationId : undefined;
 
-  const listedMembers = members.filter(
-    member =>
-      matchesSearch(joinDetails(member.displayName, member.employeeNumber), search) &&
-      (!stationId || member.stationIds.includes(stationId) || selectedIds.includes(member.id)),
-  );
+  const listedMembers = [
+    ...members.filter(({ id }) => initialIds.includes(id)),
+    ...members.filter(
+      ({ id, stationIds }) =>
+        !initialIds.includes(id) &&
+        (!stationId || stationIds.includes(stationId) || selectedIds.includes(id)),
+    ),
+  ].filter(member => matchesSearch(joinDetails(member.displayName, member.employeeNumber), search));
   const listedIds = listedMembers.map(member => member.id);
   const unlistedIds = selectedIds.filter(id => !listedIds.includes(id));
   const bulkAction = listedIds.every(id => selectedIds.includes(id))
-    ? { label: t('training.attendance.selectNone'), onPress: () => setValue(unlistedIds) }
+    ? { label: t('members.picker.selectNone'), onPress: () => setValue(unlistedIds) }
     : {
-        label: t('training.attendance.selectAll'),
+        label: t('members.picker.selectAll'),
         onPress: () => setValue([...unlistedIds, ...listedIds]),
       };
 
   return (
     <VirtualList
+      ref={listRef}
       items={listedMembers}
       getKey={member => member.id}
       ListEmptyComponent={NoMatchState}
       ListHeaderComponent={
         <View style={styles.header}>
           {children}
-          <Section title={t('training.attendance.members')} action={bulkAction}>
+          <Section title={title} action={listedIds.length > 0 ? bulkAction : undefined}>
             {error !== undefined && <Notice tone="error" message={error} />}
             <SearchBar
               value={search}
@@ -76,10 +104,10 @@ export function AttendeePicker({
           </Section>
         </View>
       }
-      renderRow={({ id, displayName, rank }) => (
+      renderRow={({ id, displayName, [detailKey]: detail }) => (
         <OptionRow
           role="checkbox"
-          option={{ value: id, label: displayName, description: rank ?? undefined }}
+          option={{ value: id, label: displayName, description: detail ?? undefined }}
           isSelected={selectedIds.includes(id)}
           onPress={() => setValue(toggleValue(selectedIds, id))}
         />

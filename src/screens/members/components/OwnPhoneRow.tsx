@@ -1,5 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Icon } from '../../../components/common/Icon';
+import { IconTile } from '../../../components/common/IconTile';
+import { ListRow } from '../../../components/common/ListRow';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { TextField } from '../../../components/forms/TextField';
 import { useUpdateOwnPhone } from '../../../hooks/members';
@@ -8,13 +11,7 @@ import { memberFormSchema } from '../memberForm';
 
 const phoneFormSchema = memberFormSchema.pick({ phone: true });
 
-export function OwnPhoneSheet({
-  phone,
-  onClose,
-}: {
-  phone: string | null;
-  onClose(): void;
-}): ReactNode {
+function OwnPhoneSheet({ phone, onClose }: { phone: string | null; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const updatePhone = useUpdateOwnPhone();
   const form = useForm({
@@ -31,5 +28,22 @@ export function OwnPhoneSheet({
         autoComplete="tel"
       />
     </FormSheet>
+  );
+}
+
+export function OwnPhoneRow({ phone }: { phone: string | null }): ReactNode {
+  const { t } = useTranslation();
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon="phone-outline" />}
+        title={phone ?? t('members.profile.addPhone')}
+        subtitle={t('members.fields.phone')}
+        trailing={<Icon name="pencil-outline" />}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && <OwnPhoneSheet phone={phone} onClose={() => setIsEditing(false)} />}
+    </>
   );
 }
