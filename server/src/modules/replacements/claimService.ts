@@ -21,7 +21,10 @@ import {
   type TargetPart,
 } from './targetService.ts';
 
-interface Vacancy extends Omit<ShiftReplacements['vacancies'][number], 'isClaimable'> {
+interface Vacancy extends Omit<
+  ShiftReplacements['vacancies'][number],
+  'isClaimable' | 'ownExclusionReasons'
+> {
   parts: TargetPart[];
   request: RequestRecord | undefined;
 }
@@ -56,8 +59,12 @@ async function evaluateVacancies(
   const period = getEnclosingRange(vacancies);
   const snapshot = await loadEligibilitySnapshot(context, period, { ids: [context.actor.id] });
   return vacancies.map(vacancy => {
-    const { eligible } = evaluateCandidates(snapshot, { ...vacancy, stationId, type });
-    return { ...vacancy, isClaimable: vacancy.start > context.now && eligible.length > 0 };
+    const { eligible, excluded } = evaluateCandidates(snapshot, { ...vacancy, stationId, type });
+    return {
+      ...vacancy,
+      isClaimable: vacancy.start > context.now && eligible.length > 0,
+      ownExclusionReasons: excluded[0]?.reasons ?? [],
+    };
   });
 }
 

@@ -32,6 +32,22 @@ test('an offered vacant slot goes to the member who accepts', async () => {
   expect(await scenario.listCoverage(shift)).toEqual([[member.id, '08:00', '20:00']]);
 });
 
+test('the officer who offers a vacant slot gets no offer', async () => {
+  const eligibleOfficer = await scenario.addOperator({ role: 'officer' });
+  const { slots } = await addShift(scenario, PUMP_SLOT);
+  const request = await expectSuccess(
+    eligibleOfficer.post('/replacements', { slotId: slots[0].id }),
+  );
+  expect(request.offeredTo).toEqual([member.id]);
+});
+
+test('a vacant slot gives the reason why the member cannot claim it', async () => {
+  const partTimer = await scenario.addOperator({ employment: 'part_time' });
+  const { id } = await addShift(scenario, PUMP_SLOT);
+  const { vacancies } = await expectSuccess(partTimer.get(`/shifts/${id}/replacements`));
+  expect(vacancies).toMatchObject([{ isClaimable: false, ownExclusionReasons: ['unavailable'] }]);
+});
+
 test('a filled slot cannot be offered', async () => {
   const response = officer.post('/replacements', { slotId: scenario.assignment.slotId });
   await expectRefusal(response, 409, 'nothing_to_replace');

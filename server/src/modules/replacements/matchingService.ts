@@ -80,7 +80,10 @@ async function waitForRematch(
 async function runMatching(context: DepartmentContext, request: RequestRecord): Promise<void> {
   const { eligible, excluded } = await findCandidates(context, toOpening(request));
   const recipientIds = new Set(request.offers.map(({ memberId }) => memberId));
-  const candidates = eligible.filter(({ memberId }) => !recipientIds.has(memberId));
+  // An officer who offers a vacant slot is its requester, and can claim it instead.
+  const candidates = eligible.filter(
+    ({ memberId }) => !recipientIds.has(memberId) && memberId !== request.requesterId,
+  );
   const batch = chooseBatch(request, candidates);
   const leavingMemberId = request.assignmentId && request.requesterId;
   const evaluation = {

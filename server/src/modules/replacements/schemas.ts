@@ -134,6 +134,7 @@ export const shiftReplacementsSchema = z
           start: instantSchema,
           end: instantSchema,
           isClaimable: z.boolean(),
+          ownExclusionReasons: z.array(exclusionReasonSchema),
         })
         .meta({ id: 'Vacancy' }),
     ),
