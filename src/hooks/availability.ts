@@ -8,22 +8,18 @@ import {
   type AvailabilityGridQuery,
   type AvailabilityGridRow,
 } from '../services/availability';
-import { formatHoursOfDay, joinWithAnd } from '../utils/availabilityFormat';
-import {
-  getDaysRange,
-  isSameEntry,
-  listDayRanges,
-  listOccurrences,
-  resolveOccurrences,
-  toLocalRange,
-  type AvailabilityEntry,
-} from '../utils/availabilityRanges';
+import { formatHoursOfDay } from '../utils/availabilityFormat';
+import { isSameEntry, listDayRanges, type AvailabilityEntry } from '../utils/availabilityRanges';
+import { resolveEntries } from '../utils/availabilityResolution';
 import {
   addDays,
   countDaysBetween,
   toCalendarDate,
   type CalendarDate,
 } from '../utils/calendarDate';
+import { joinWithAnd } from '../utils/listFormat';
+import { getDaysRange, toLocalRange } from '../utils/localRange';
+import { useOwnLeaves } from './leaves';
 import type { QueryDefinition } from './queryTypes';
 import { usePendingWrites } from './writeQueue';
 
@@ -44,6 +40,7 @@ type OwnAvailability = Pick<UseQueryResult, 'error' | 'refetch'> & {
 
 export interface DayAvailability {
   isAvailable: boolean;
+  isOnLeave?: boolean;
   label: string;
 }
 
@@ -81,10 +78,14 @@ export function useAvailabilityOverlay(
 ): (date: CalendarDate) => DayAvailability | undefined {
   const { t } = useTranslation();
   const { data: entries } = useOwnAvailability();
+  const { data: leaves } = useOwnLeaves();
   return useMemo(() => {
     const period = getDaysRange(addDays(from, -1), countDaysBetween(from, to) + 3);
-    const ranges = resolveOccurrences(listOccurrences(entries ?? [], period));
+    const ranges = resolveEntries(entries ?? [], period);
     return date => {
+      if (leaves?.some(({ startsOn, endsOn }) => startsOn <= date && date <= endsOn)) {
+        return { isAvailable: false, isOnLeave: true, label: t('availability.status.on_leave') };
+      }
       const dayRanges = listDayRanges(ranges, date);
       if (dayRanges.length === 0) return undefined;
       const isAvailable = dayRanges.some(range => range.available);
@@ -96,7 +97,7 @@ export function useAvailabilityOverlay(
       );
       return { isAvailable, label: `${status} ${joinWithAnd(hours)}` };
     };
-  }, [entries, from, to, t]);
+  }, [entries, leaves, from, to, t]);
 }
 
 export function useAvailabilityGrid(
@@ -105,7 +106,7 @@ export function useAvailabilityGrid(
   return useQuery({
     queryKey: ['availability', 'grid', query],
     queryFn: () => getAvailabilityGrid(query),
-    meta: { topics: ['members'] },
+    meta: { topics: ['members', 'shifts', 'leaves'] },
   });
 }
 

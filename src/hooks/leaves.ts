@@ -2,6 +2,7 @@ import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-quer
 import {
   getLeave,
   listLeaves,
+  listOwnApprovedLeaves,
   requestLeave,
   runLeaveAction,
   type Leave,
@@ -11,7 +12,8 @@ import {
   type NewLeave,
 } from '../services/leaves';
 import { FORM_MUTATION } from '../services/queryClient';
-import type { Mutation } from './queryTypes';
+import { refetchAfterConflict } from './conflicts';
+import type { Mutation, QueryDefinition } from './queryTypes';
 import { usePagedQuery, type PagedQuery, type PagedQueryDefinition } from './usePagedQuery';
 
 export function buildLeavesQuery(query: LeaveQuery): PagedQueryDefinition<Leave> {
@@ -19,6 +21,16 @@ export function buildLeavesQuery(query: LeaveQuery): PagedQueryDefinition<Leave>
     queryKey: ['leaves', 'list', query],
     fetchPage: cursor => listLeaves({ ...query, cursor }),
   };
+}
+
+export const ownLeavesQuery: QueryDefinition<Leave[]> = {
+  queryKey: ['leaves', 'own'],
+  queryFn: listOwnApprovedLeaves,
+};
+
+/** The member's approved leaves that are not over. */
+export function useOwnLeaves(): UseQueryResult<Leave[]> {
+  return useQuery(ownLeavesQuery);
 }
 
 export function useLeaves(query: LeaveQuery): PagedQuery<Leave> {
@@ -38,5 +50,8 @@ export function useRequestLeave(): Mutation<NewLeave, LeaveDetail> {
 }
 
 export function useLeaveAction(id: string): Mutation<LeaveAction, LeaveDetail> {
-  return useMutation({ mutationFn: action => runLeaveAction(id, action) });
+  return useMutation({
+    mutationFn: action => runLeaveAction(id, action),
+    onError: error => refetchAfterConflict(error, 'leaves'),
+  });
 }

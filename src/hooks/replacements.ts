@@ -1,8 +1,7 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { i18n } from '../i18n';
-import { hasErrorStatus } from '../services/apiError';
 import type { CandidateEvaluation } from '../services/eligibility';
-import { FORM_MUTATION, invalidateTopics } from '../services/queryClient';
+import { FORM_MUTATION } from '../services/queryClient';
 import {
   assignReplacement,
   claimSlot,
@@ -20,6 +19,7 @@ import {
   type ShiftReplacements,
 } from '../services/replacements';
 import { showToast } from '../services/toast';
+import { refetchAfterConflict } from './conflicts';
 import { ELIGIBILITY_META } from './eligibility';
 import type { Mutation, QueryDefinition } from './queryTypes';
 import { usePagedQuery, type PagedQuery, type PagedQueryDefinition } from './usePagedQuery';
@@ -78,9 +78,7 @@ function useRequestMutation<Input>(
   return useMutation({
     mutationFn,
     onSuccess: () => showToast({ message: i18n.t(`replacements.results.${name}`) }),
-    onError: error => {
-      if (hasErrorStatus(error, 409)) void invalidateTopics(new Set(['replacements']));
-    },
+    onError: error => refetchAfterConflict(error, 'replacements'),
   });
 }
 

@@ -15,12 +15,8 @@ import {
   type ShiftUpdate,
   type UpcomingShifts,
 } from '../services/shifts';
-import {
-  addDays,
-  countDaysBetween,
-  toCalendarDate,
-  type CalendarDate,
-} from '../utils/calendarDate';
+import { countDaysBetween, toCalendarDate, type CalendarDate } from '../utils/calendarDate';
+import { moveRange } from '../utils/localRange';
 import type { Mutation, QueryDefinition } from './queryTypes';
 
 const LIST_KEY = ['shifts', 'list'] as const;
@@ -63,9 +59,7 @@ export function useCreateOnCallBlock(): Mutation<NewOnCallBlock, Shift> {
 
 function moveToDate(shift: ShiftSummary, date: CalendarDate): ShiftSummary {
   const dayCount = countDaysBetween(toCalendarDate(shift.start), date);
-  const moveDateTime = (dateTime: string): string =>
-    `${addDays(toCalendarDate(dateTime), dayCount)}${dateTime.slice(10)}`;
-  return { ...shift, start: moveDateTime(shift.start), end: moveDateTime(shift.end) };
+  return { ...shift, ...moveRange(shift, dayCount) };
 }
 
 /** A new `date` shows in the cached lists at once, and is rolled back if the request fails. */

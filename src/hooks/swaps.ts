@@ -10,6 +10,7 @@ import {
   type SwapAction,
   type SwapOptions,
 } from '../services/swaps';
+import { refetchAfterConflict } from './conflicts';
 import { ELIGIBILITY_META } from './eligibility';
 import type { Mutation, QueryDefinition } from './queryTypes';
 import { useStationFilter } from './useStationFilter';
@@ -46,5 +47,8 @@ export function useProposeSwap(): Mutation<NewSwap, Swap> {
 }
 
 export function useSwapAction(id: string): Mutation<SwapAction, Swap> {
-  return useMutation({ mutationFn: action => runSwapAction(id, action) });
+  return useMutation({
+    mutationFn: action => runSwapAction(id, action),
+    onError: error => refetchAfterConflict(error, 'swaps'),
+  });
 }

@@ -1,5 +1,6 @@
 import { callApi } from './apiClient';
 import type { Page, QueryParameters, Schemas } from './apiTypes';
+import { fetchAllPages } from './pagination';
 
 export type Leave = Schemas['Leave'];
 export type LeaveDetail = Schemas['LeaveDetail'];
@@ -9,6 +10,11 @@ export type LeaveQuery = QueryParameters<'get', '/leaves'>;
 
 export function listLeaves(query: LeaveQuery): Promise<Page<Leave>> {
   return callApi('get', '/leaves', { query });
+}
+
+export async function listOwnApprovedLeaves(): Promise<Leave[]> {
+  const leaves = await fetchAllPages(page => listLeaves({ ...page, own: 'true', active: 'true' }));
+  return leaves.filter(({ status }) => status === 'approved');
 }
 
 export function getLeave(id: string): Promise<LeaveDetail> {

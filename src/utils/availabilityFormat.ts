@@ -1,24 +1,12 @@
 import { i18n } from '../i18n';
-import {
-  getDurationMinutes,
-  MINUTES_PER_DAY,
-  type AvailabilityDraft,
-  type LocalRange,
-} from './availabilityRanges';
+import type { AvailabilityDraft } from './availabilityRanges';
 import { formatDate, formatDateTime, formatDay, formatTime, formatWeekday } from './dateFormat';
+import { joinWithAnd } from './listFormat';
+import { getDurationMinutes, MINUTES_PER_DAY, type LocalRange } from './localRange';
 import { capitalizeFirstLetter, joinDetails } from './text';
 
 export function preventLineBreaks(text: string): string {
   return text.replace(/ /g, '\u00a0');
-}
-
-/** `lundi, mardi et jeudi` */
-export function joinWithAnd(items: string[]): string {
-  if (items.length < 2) return items.join('');
-  return i18n.t('availability.format.list', {
-    others: items.slice(0, -1).join(', '),
-    last: items.at(-1),
-  });
 }
 
 /** `de 18 h à 6 h` or `toute la journée`, for a range of at most one day. */

@@ -10,8 +10,9 @@ import { Field, type FieldProps } from './Field';
 export function DateTimeField({
   name,
   mode,
+  onChange,
   ...fieldProps
-}: FieldProps & { mode: 'date' | 'time' }): ReactNode {
+}: FieldProps & { mode: 'date' | 'time'; onChange?(value: string): void }): ReactNode {
   const { t } = useTranslation();
   // A ref, because Formik validates a change before the next render.
   const isTextUnreadable = useRef(false);
@@ -30,6 +31,7 @@ export function DateTimeField({
     isTextUnreadable.current = newValue === undefined;
     if (newValue !== undefined) setBlurError(undefined);
     setValue(newValue ?? '');
+    onChange?.(newValue ?? '');
   }
 
   return (

@@ -1,3 +1,4 @@
+import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -23,9 +24,22 @@ export function validatePeriod(
 /** Holds the dates `startsOn` and `endsOn`, both included. */
 export function PeriodFields(): ReactNode {
   const { t } = useTranslation();
+  const { values, setValues } = useFormikContext<{ startsOn: string; endsOn: string }>();
+
+  /** One day then takes one choice, and the second picker opens on the right month. */
+  function updateEndDate(startsOn: string): void {
+    const followsStart = values.endsOn < startsOn || values.endsOn === values.startsOn;
+    if (followsStart) void setValues({ ...values, startsOn, endsOn: startsOn });
+  }
+
   return (
     <>
-      <DateTimeField name="startsOn" mode="date" label={t('common.firstDay')} />
+      <DateTimeField
+        name="startsOn"
+        mode="date"
+        label={t('common.firstDay')}
+        onChange={updateEndDate}
+      />
       <DateTimeField name="endsOn" mode="date" label={t('common.lastDay')} />
     </>
   );

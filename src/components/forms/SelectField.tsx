@@ -15,14 +15,20 @@ import { Field, type FieldProps } from './Field';
 export function SelectField({
   name,
   options,
+  onChange,
   ...fieldProps
-}: FieldProps & { options: Option[] }): ReactNode {
+}: FieldProps & { options: Option[]; onChange?(value: string): void }): ReactNode {
   const { t } = useTranslation();
   const { value, error, setValue } = useFormField<string>(name);
   const [isOpen, setIsOpen] = useState(false);
   const { label, isOptional } = fieldProps;
   const selected = options.find(option => option.value === value);
   const text = selected?.label ?? t('common.choose');
+
+  function selectValue(newValue: string): void {
+    setValue(newValue);
+    if (newValue !== value) onChange?.(newValue);
+  }
 
   function openSheet(): void {
     Keyboard.dismiss();
@@ -44,7 +50,7 @@ export function SelectField({
           title={label}
           options={isOptional ? [{ value: '', label: t('common.none') }, ...options] : options}
           value={value}
-          onSelect={setValue}
+          onSelect={selectValue}
           onClose={() => setIsOpen(false)}
         />
       )}

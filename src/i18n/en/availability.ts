@@ -13,16 +13,23 @@ export const availability: typeof french = {
     part_time:
       'Tap a box to go from Available to No, then to clear it. You are offered only the shifts for which you are available.',
     full_time:
-      'As a full-time member, you can get offers outside your shifts. Mark No when you do not want any.',
+      'As a full-time member, you can get offers outside your shifts. Tap the blocks where you want none.',
   },
   status: {
     available: 'Available',
     unavailable: 'Unavailable',
     partial: 'Partly',
     unset: 'Not entered',
+    on_leave: 'On leave',
     assigned: 'On duty',
   },
-  cell: { available: 'Available', unavailable: 'No', partial: 'Partly', assigned: 'My shift' },
+  cell: {
+    available: 'Available',
+    unavailable: 'No',
+    partial: 'Partly',
+    assigned: 'My shift',
+    on_leave: 'On leave',
+  },
   format: {
     allDay: 'all day',
     everyDay: 'every day',
@@ -39,7 +46,7 @@ export const availability: typeof french = {
     startTime: 'Start',
     endTime: 'End',
     endDate: 'End date',
-    endDateHint: 'For several days, such as a vacation.',
+    endDateHint: 'For several days. To give up your shifts too, request leave.',
     endsNextDay: 'The next day',
     weekdays: 'Days',
     from: 'Starting on',

@@ -28,12 +28,20 @@ export const leaves: typeof french = {
     cancelled: 'Cancelled the leave',
   },
   actions: { approve: 'Approve', refuse: 'Refuse', cancel: 'Cancel the leave' },
-  cancellation: {
-    title: 'Cancel this leave?',
-    message:
-      'Its open replacement requests end. A shift that was already accepted stays with the replacement.',
-    confirm: 'Confirm the cancellation',
-    keep: 'Keep the leave',
+  confirmations: {
+    cancel: {
+      title: 'Cancel this leave?',
+      message:
+        'Its open replacement requests end. A shift that was already accepted stays with the replacement.',
+      confirm: 'Confirm the cancellation',
+      keep: 'Keep the leave',
+    },
+    refuse: {
+      title: 'Refuse this leave?',
+      message: '{{name}} keeps their shifts, and is notified.',
+      confirm: 'Refuse the leave',
+      keep: 'Decide later',
+    },
   },
   shifts: {
     title: 'Affected shifts',
@@ -43,7 +51,12 @@ export const leaves: typeof french = {
       approved: 'A shift stays on the schedule until someone accepts it.',
     },
   },
-  form: { title: 'Request leave', member: 'Member', submit: 'Send the request' },
+  form: {
+    title: 'Request leave',
+    member: 'Member',
+    submit: 'Send the request',
+    sent: 'Request sent to the officers',
+  },
   errors: {
     leave_closed: 'This leave has already been handled',
     leave_in_past: 'These dates are in the past',

@@ -1,7 +1,8 @@
 import type { readiness as french } from '../fr/readiness';
 
 export const readiness: typeof french = {
-  subtitle: '{{stationName}} · next 14 days',
+  navigationLabel: 'Readiness',
+  subtitle: 'Next 14 days',
   now: 'Right now',
   issues: {
     vehicle: 'Out of service',

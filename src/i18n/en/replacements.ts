@@ -31,7 +31,7 @@ export const replacements: typeof french = {
   actions: {
     accept: 'Accept',
     decline: 'Decline',
-    withdraw: 'Withdraw',
+    withdraw: 'Withdraw the request',
     approve: 'Approve',
     assign: 'Assign',
     widen: 'Offer to other stations',
@@ -78,12 +78,13 @@ export const replacements: typeof french = {
       cancelled: 'No cancelled request',
     },
     emptyMessages: {
-      active: 'To request a replacement, open one of your shifts in the schedule.',
+      active: 'Can’t make it? Your shift will be offered to available colleagues.',
       filled: 'A request appears here as soon as a replacement is found.',
       expired: 'A request appears here if nobody accepts it before its deadline.',
       cancelled: 'A request appears here if it is withdrawn or its shift is cancelled.',
     },
-    openCalendar: 'View the schedule',
+    chooseShift: 'Which shift do you want to give up?',
+    openCalendar: 'View all my shifts',
   },
   offer: {
     title: 'Replacement offer',
@@ -93,7 +94,6 @@ export const replacements: typeof french = {
     crewTitles: { shift: 'Station crew', on_call: 'On-call crew' },
     crew: 'With {{names}}',
     noCrew: 'No other member yet',
-    nameList: '{{others}} and {{last}}',
     recipients_one: 'Offered only to you for now.',
     recipients_other: 'Offered to {{count}} people. The first to accept gets the shift.',
     connectionRequired: 'Connection required to answer',
@@ -123,7 +123,8 @@ export const replacements: typeof french = {
     weeklyHours: 'Already scheduled that week',
     rank: 'Rank',
     preferenceRule: 'A colleague named in the request gets the offer before the others.',
-    excluded: 'You are not eligible',
+    excluded: 'This shift cannot be offered to you',
+    waiting: 'You get the offer if nobody accepts before your turn.',
   },
   request: {
     title: 'Replacement request',
@@ -183,16 +184,22 @@ export const replacements: typeof french = {
   form: {
     assignment: {
       title: 'Request replacement',
-      hint: 'The shift stays on the schedule until someone accepts.',
       submit: 'Send the request',
     },
     slot: {
       title: 'Offer the slot',
-      hint: 'Eligible members are notified, five at a time.',
       submit: 'Send the offers',
     },
     coverage: 'Period',
     coverages: { whole: 'Whole shift', partial: 'Part of it' },
+    hints: {
+      own: 'The shift stays yours until someone accepts.',
+      member: '{{name}} keeps the shift until someone accepts.',
+      slot: 'Eligible members are notified, five at a time.',
+    },
+    deadlineKinds: { default: 'Just before the start', custom: 'Earlier' },
+    deadlineDate: 'Deadline date',
+    deadlineTime: 'Deadline time',
     outsideShift: 'This time is outside the shift.',
     preferredMember: 'Offer first to',
     reason: 'Reason',
@@ -200,6 +207,7 @@ export const replacements: typeof french = {
   },
   claim: {
     title: 'You are eligible',
+    unavailable: 'To take a slot, first mark yourself available.',
     confirmTitle: 'Take this slot?',
     confirmMessage: 'The shift on {{day}}, {{times}}, will be added to your schedule.',
     confirm: 'Take the slot',

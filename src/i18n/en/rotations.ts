@@ -10,6 +10,7 @@ export const rotations: typeof french = {
     rotations: 'A rotation repeats your shift templates, so that a month fills in a few taps.',
     teams: 'A team’s members are assigned together to the shifts of its rotation.',
   },
+  createTeam: 'Create the team',
   editNotice: 'Shifts already scheduled do not change.',
   delete: 'Delete “{{name}}”',
   everyDay: 'Every day',

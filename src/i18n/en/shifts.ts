@@ -2,7 +2,7 @@ import type { shifts as french } from '../fr/shifts';
 
 export const shifts: typeof french = {
   title: 'Shift',
-  blockTitle: 'On-call duty',
+  onCallTitle: 'On-call duty',
   types: { shift: 'Station duty', on_call: 'On call' },
   own: { shift: 'My shift', on_call: 'I’m on call' },
   statuses: {

@@ -16,6 +16,7 @@ export const swaps: typeof french = {
     optionCount_other: '{{count}} options',
     search: 'Colleague or day',
     submit: 'Send the proposal',
+    backToShift: 'Back to the shift',
     emptyTitle: 'No swap is possible',
     emptyMessage:
       'Each member must be eligible for the other’s shift. Add availability, or request a replacement instead.',

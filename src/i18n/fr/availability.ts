@@ -11,13 +11,14 @@ export const availability = {
     part_time:
       'Touchez une case pour passer de Disponible à Non, puis l’effacer. On vous offre seulement les quarts où vous êtes disponible.',
     full_time:
-      'À temps plein, vous pouvez recevoir des offres en dehors de vos quarts. Marquez Non les moments où vous n’en voulez pas.',
+      'À temps plein, vous pouvez recevoir des offres en dehors de vos quarts. Touchez les cases où vous n’en voulez pas.',
   },
   status: {
     available: 'Disponible',
     unavailable: 'Non disponible',
     partial: 'En partie',
     unset: 'Non indiqué',
+    on_leave: 'En congé',
     assigned: 'En service',
   },
   cell: {
@@ -25,6 +26,7 @@ export const availability = {
     unavailable: 'Non',
     partial: 'En partie',
     assigned: 'Mon quart',
+    on_leave: 'En congé',
   },
   format: {
     allDay: 'toute la journée',
@@ -42,7 +44,7 @@ export const availability = {
     startTime: 'Début',
     endTime: 'Fin',
     endDate: 'Date de fin',
-    endDateHint: 'Pour plusieurs jours, comme des vacances.',
+    endDateHint: 'Pour plusieurs jours. Pour céder aussi vos quarts, demandez un congé.',
     endsNextDay: 'Le lendemain',
     weekdays: 'Jours',
     from: 'À partir du',

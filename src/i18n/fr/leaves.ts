@@ -21,12 +21,20 @@ export const leaves = {
     cancelled: 'A annulé le congé',
   },
   actions: { approve: 'Approuver', refuse: 'Refuser', cancel: 'Annuler le congé' },
-  cancellation: {
-    title: 'Annuler ce congé?',
-    message:
-      'Ses demandes de remplacement en cours prennent fin. Un quart déjà accepté reste au remplaçant.',
-    confirm: 'Confirmer l’annulation',
-    keep: 'Garder le congé',
+  confirmations: {
+    cancel: {
+      title: 'Annuler ce congé?',
+      message:
+        'Ses demandes de remplacement en cours prennent fin. Un quart déjà accepté reste au remplaçant.',
+      confirm: 'Confirmer l’annulation',
+      keep: 'Garder le congé',
+    },
+    refuse: {
+      title: 'Refuser ce congé?',
+      message: '{{name}} garde ses quarts, et reçoit un avis.',
+      confirm: 'Refuser le congé',
+      keep: 'Décider plus tard',
+    },
   },
   shifts: {
     title: 'Quarts touchés',
@@ -36,7 +44,12 @@ export const leaves = {
       approved: 'Un quart reste à l’horaire tant que personne ne l’a accepté.',
     },
   },
-  form: { title: 'Demander un congé', member: 'Membre', submit: 'Envoyer la demande' },
+  form: {
+    title: 'Demander un congé',
+    member: 'Membre',
+    submit: 'Envoyer la demande',
+    sent: 'Demande envoyée aux officiers',
+  },
   errors: {
     leave_closed: 'Ce congé a déjà été traité',
     leave_in_past: 'Ces dates sont déjà passées',

@@ -1,5 +1,6 @@
 export const readiness = {
-  subtitle: '{{stationName}} · 14 prochains jours',
+  navigationLabel: 'Préparation',
+  subtitle: '14 prochains jours',
   now: 'En ce moment',
   issues: {
     vehicle: 'Hors service',

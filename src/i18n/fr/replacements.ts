@@ -29,7 +29,7 @@ export const replacements = {
   actions: {
     accept: 'Accepter',
     decline: 'Refuser',
-    withdraw: 'Retirer',
+    withdraw: 'Retirer la demande',
     approve: 'Approuver',
     assign: 'Affecter',
     widen: 'Offrir aux autres casernes',
@@ -76,12 +76,13 @@ export const replacements = {
       cancelled: 'Aucune demande annulée',
     },
     emptyMessages: {
-      active: 'Pour demander un remplacement, ouvrez un de vos quarts dans l’horaire.',
+      active: 'Un empêchement? Votre quart sera offert aux collègues disponibles.',
       filled: 'Une demande s’affiche ici dès qu’un remplaçant est trouvé.',
       expired: 'Une demande s’affiche ici si personne ne l’accepte avant son échéance.',
       cancelled: 'Une demande s’affiche ici si elle est retirée ou si son quart est annulé.',
     },
-    openCalendar: 'Voir l’horaire',
+    chooseShift: 'Quel quart voulez-vous céder?',
+    openCalendar: 'Voir tous mes quarts',
   },
   offer: {
     title: 'Offre de remplacement',
@@ -91,7 +92,6 @@ export const replacements = {
     crewTitles: { shift: 'Équipe en caserne', on_call: 'Équipe de garde externe' },
     crew: 'Avec {{names}}',
     noCrew: 'Aucun autre membre pour le moment',
-    nameList: '{{others}} et {{last}}',
     recipients_one: 'Offert à vous seulement pour le moment.',
     recipients_other: 'Offert à {{count}} personnes. La première qui accepte obtient le quart.',
     connectionRequired: 'Connexion Internet requise pour répondre',
@@ -121,7 +121,8 @@ export const replacements = {
     weeklyHours: 'Déjà prévues cette semaine-là',
     rank: 'Grade',
     preferenceRule: 'Un collègue nommé dans la demande reçoit l’offre avant les autres.',
-    excluded: 'Vous n’êtes pas admissible',
+    excluded: 'Ce quart ne peut pas vous être offert',
+    waiting: 'L’offre vous parviendra si personne n’accepte avant votre tour.',
   },
   request: {
     title: 'Demande de remplacement',
@@ -181,16 +182,22 @@ export const replacements = {
   form: {
     assignment: {
       title: 'Demander un remplacement',
-      hint: 'Le quart reste à l’horaire tant que personne n’a accepté.',
       submit: 'Envoyer la demande',
     },
     slot: {
       title: 'Offrir le poste',
-      hint: 'Les membres admissibles sont avisés, cinq à la fois.',
       submit: 'Envoyer les offres',
     },
     coverage: 'Période',
     coverages: { whole: 'Tout le quart', partial: 'Une partie' },
+    hints: {
+      own: 'Le quart reste le vôtre tant que personne n’a accepté.',
+      member: '{{name}} garde son quart tant que personne n’a accepté.',
+      slot: 'Les membres admissibles sont avisés, cinq à la fois.',
+    },
+    deadlineKinds: { default: 'Juste avant le début', custom: 'Plus tôt' },
+    deadlineDate: 'Date limite',
+    deadlineTime: 'Heure limite',
     outsideShift: 'Cette heure est hors du quart.',
     preferredMember: 'Offrir d’abord à',
     reason: 'Motif',
@@ -198,6 +205,7 @@ export const replacements = {
   },
   claim: {
     title: 'Vous êtes admissible',
+    unavailable: 'Pour prendre un poste, dites-vous d’abord disponible.',
     confirmTitle: 'Prendre ce poste?',
     confirmMessage: 'Le quart du {{day}}, de {{times}}, sera ajouté à votre horaire.',
     confirm: 'Prendre le poste',

@@ -8,6 +8,7 @@ export const rotations = {
     rotations: 'Une rotation répète vos modèles de quart, pour remplir un mois en quelques gestes.',
     teams: 'Les membres d’une équipe sont affectés ensemble aux quarts de sa rotation.',
   },
+  createTeam: 'Créer l’équipe',
   editNotice: 'Les quarts déjà à l’horaire ne changent pas.',
   delete: 'Supprimer «\u00a0{{name}}\u00a0»',
   everyDay: 'Tous les jours',

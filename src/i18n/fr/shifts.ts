@@ -1,6 +1,6 @@
 export const shifts = {
   title: 'Quart',
-  blockTitle: 'Garde',
+  onCallTitle: 'Garde',
   types: { shift: 'En caserne', on_call: 'Garde externe' },
   own: { shift: 'Mon quart', on_call: 'Ma garde' },
   statuses: {

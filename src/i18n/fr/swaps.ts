@@ -14,6 +14,7 @@ export const swaps = {
     optionCount_other: '{{count}} possibles',
     search: 'Collègue ou jour',
     submit: 'Envoyer la proposition',
+    backToShift: 'Revenir au quart',
     emptyTitle: 'Aucun échange possible',
     emptyMessage:
       'Chaque membre doit être admissible au quart de l’autre. Ajoutez des disponibilités, ou demandez plutôt un remplacement.',

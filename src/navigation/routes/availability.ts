@@ -5,7 +5,7 @@ import type { RouteTable } from '../routeDefinition';
 export type AvailabilityRouteParams = {
   Availability: { date?: string } | undefined;
   WeeklyAvailability: undefined;
-  TeamAvailability: { date?: string } | undefined;
+  TeamAvailability: { date?: string; stationId?: string } | undefined;
   AvailabilityDeadlines: undefined;
   AvailabilityDeadline: { deadlineId: string };
 };

@@ -1,70 +1,62 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/common/Chip';
-import { SelectSheet } from '../../components/common/SelectSheet';
-import { EmptyState } from '../../components/EmptyState';
+import { useWindowDimensions } from 'react-native';
+import { NoStationState } from '../../components/NoStationState';
 import { QueryView } from '../../components/QueryView';
+import { StationChip } from '../../components/StationChip';
 import { useManagedStationOptions, useStations } from '../../hooks/stations';
-import { useStationFilter } from '../../hooks/useStationFilter';
 import { Screen } from '../../layout/Screen';
+import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
 import { DeadlineSummary } from '../availabilityDeadlines/components/DeadlineSummary';
+import { useDefaultStationId } from '../shifts/useDefaultStationId';
 import { StationAvailability } from './components/StationAvailability';
 import { WeekSelector } from './components/WeekSelector';
 
+/** A shorter window, or larger text, leaves too few rows under a pinned deadline summary. */
+const MIN_HEIGHT_FOR_PINNED_SUMMARY = 600;
+
 export default function TeamAvailabilityScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const stationsQuery = useStations();
   const stationOptions = useManagedStationOptions();
-  // The shared filter can be "all stations", or a station that the member does not manage.
-  const [stationId, setStationId] = useState(useStationFilter().stationId);
-  const [isSelectingStation, setIsSelectingStation] = useState(false);
-  const station = stationOptions.find(({ value }) => value === stationId) ?? stationOptions[0];
+  const stationId = useDefaultStationId(useRouteParams<'TeamAvailability'>()?.stationId);
+  const { height, fontScale } = useWindowDimensions();
+  const isSummaryPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_SUMMARY;
+  const deadlineSummary = stationId !== '' && <DeadlineSummary stationId={stationId} />;
 
   return (
     <Screen
       title={t('availability.team.title')}
-      subtitle={stationOptions.length === 1 ? station?.label : undefined}
+      subtitle={stationOptions.length === 1 ? stationOptions[0]?.label : undefined}
       width="full"
       containsList
       toolbar={
         <>
-          {station && <DeadlineSummary stationId={station.value} />}
+          {isSummaryPinned && deadlineSummary}
           <WeekSelector />
         </>
       }
       headerActions={
-        station &&
-        stationOptions.length > 1 && (
-          <Chip
-            label={station.label}
-            trailingIcon="chevron-down"
-            onPress={() => setIsSelectingStation(true)}
-          />
-        )
+        <StationChip
+          options={stationOptions}
+          stationId={stationId}
+          onChange={id => navigation.setParams({ stationId: id })}
+        />
       }
     >
       <QueryView query={stationsQuery}>
         {() =>
-          station ? (
-            <StationAvailability stationId={station.value} />
+          stationId === '' ? (
+            <NoStationState />
           ) : (
-            <EmptyState
-              icon="fire-station"
-              title={t('availability.team.noStationTitle')}
-              message={t('availability.team.noStationMessage')}
+            <StationAvailability
+              stationId={stationId}
+              footer={!isSummaryPinned && deadlineSummary}
             />
           )
         }
       </QueryView>
-      {isSelectingStation && (
-        <SelectSheet
-          title={t('common.station')}
-          options={stationOptions}
-          value={station?.value}
-          onSelect={setStationId}
-          onClose={() => setIsSelectingStation(false)}
-        />
-      )}
     </Screen>
   );
 }

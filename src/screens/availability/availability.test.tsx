@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createRefusal } from '../../../dev/fakes/recordStore';
 import { buildAvailability } from '../../../dev/fixtures/availability';
+import { PENDING_LEAVE } from '../../../dev/fixtures/leaves';
 import { buildMember } from '../../../dev/fixtures/personnel';
 import { buildStaffedShift, DAY_TEMPLATE } from '../../../dev/fixtures/shifts';
 import { setIsOnline } from '../../../dev/testing/connection';
@@ -21,12 +22,16 @@ const WEEKLY_FRIDAY_NIGHT = buildAvailability({
   weeklyRepeat: true,
 });
 
-async function openAvailability(entries = [], path = '/availability') {
-  const device = createTestDevice();
+async function openAvailability(
+  entries = [],
+  { path = '/availability', leaves = [], member = {} } = {},
+) {
+  const device = createTestDevice({ member });
   const { api, user } = device;
   api.seed('/shift-templates', [DAY_TEMPLATE, NIGHT_TEMPLATE]);
   api.seed('/shifts', [buildStaffedShift()]);
   api.seed('/availability', entries);
+  api.seed('/leaves', leaves);
   await device.renderApp(path);
   return {
     ...device,
@@ -77,6 +82,32 @@ test('a block shows the member’s own shift', async () => {
   await openAvailability();
 
   expect(await screen.findByText('Mon quart')).toBeOnTheScreen();
+});
+
+test.each([
+  ['approved', 'En congé'],
+  ['pending', 'Disponible'],
+])('a block during a leave that is %s reads "%s"', async (status, expected) => {
+  await openAvailability([buildAvailability()], { leaves: [{ ...PENDING_LEAVE, status }] });
+  await screen.findByText('Mon quart');
+
+  expect(await readCellStatus()).toBe(expected);
+});
+
+test('a tap on a block during a leave opens the leave', async () => {
+  const { press } = await openAvailability([], {
+    leaves: [{ ...PENDING_LEAVE, status: 'approved' }],
+  });
+  await press(/^Vendredi 15 janvier, de 18.*En congé/);
+
+  expect(await screen.findByText(PENDING_LEAVE.reason)).toBeOnTheScreen();
+});
+
+test('one tap makes a full-time member unavailable', async () => {
+  const { press } = await openAvailability([], { member: { employment: 'full_time' } });
+  await press(FRIDAY_NIGHT);
+
+  expect(await readCellStatus()).toBe('Non disponible');
 });
 
 test('a tap on a weekly block makes an exception, and a second tap removes it', async () => {
@@ -156,7 +187,7 @@ test('copying the previous week repeats its blocks', async () => {
 });
 
 test('a repeat on two weekdays is listed as one', async () => {
-  const { press } = await openAvailability([], '/availability/weekly');
+  const { press } = await openAvailability([], { path: '/availability/weekly' });
   await press('Ajouter une première répétition');
   await press('Lundi', 'checkbox');
   await press('Mardi', 'checkbox');
@@ -166,7 +197,7 @@ test('a repeat on two weekdays is listed as one', async () => {
 });
 
 test('changing the weekday of a repeat removes the previous one', async () => {
-  const { press } = await openAvailability([WEEKLY_FRIDAY_NIGHT], '/availability/weekly');
+  const { press } = await openAvailability([WEEKLY_FRIDAY_NIGHT], { path: '/availability/weekly' });
   await press(/Vendredi, de 18/);
   await press('Vendredi', 'checkbox');
   await press('Samedi', 'checkbox');
@@ -176,16 +207,42 @@ test('changing the weekday of a repeat removes the previous one', async () => {
   expect(screen.queryByText(/Vendredi/)).toBeNull();
 });
 
-test('the team grid counts a full-time member without an entry as available', async () => {
-  const { api, renderApp } = createTestDevice({ role: 'officer' });
-  const members = [buildMember(), buildMember({ id: 'member-2', employment: 'full_time' })];
-  api.seed(
-    '/availability/grid',
-    members.map(member => ({ member, available: [], unavailable: [] })),
-  );
-  await renderApp('/availability/team');
+describe('the team grid', () => {
+  const FRIDAY = { start: '2027-01-15T00:00:00-05:00', end: '2027-01-16T00:00:00-05:00' };
 
-  expect(await screen.findAllByLabelText(/· 1 disponible$/)).toHaveLength(7);
+  async function openGrid(...rows) {
+    const { api, renderApp } = createTestDevice({ role: 'officer' });
+    const emptyRow = {
+      member: buildMember(),
+      available: [],
+      unavailable: [],
+      leaves: [],
+      assigned: [],
+    };
+    api.seed(
+      '/availability/grid',
+      rows.map(row => ({ ...emptyRow, ...row })),
+    );
+    await renderApp('/availability/team');
+  }
+
+  test('counts only a full-time member as available without an entry', async () => {
+    await openGrid({}, { member: buildMember({ id: 'member-2', employment: 'full_time' }) });
+
+    expect(await screen.findAllByLabelText(/· 1 disponible$/)).toHaveLength(7);
+  });
+
+  test('shows an available member who has an assignment as on duty', async () => {
+    await openGrid({ available: [FRIDAY], assigned: [FRIDAY] });
+
+    expect(await screen.findByLabelText(/Vendredi 15 janvier.*En service$/)).toBeOnTheScreen();
+  });
+
+  test('distinguishes leave from unavailability', async () => {
+    await openGrid({ unavailable: [FRIDAY], leaves: [FRIDAY] });
+
+    expect(await screen.findByLabelText(/Vendredi 15 janvier.*En congé$/)).toBeOnTheScreen();
+  });
 });
 
 test('a firefighter cannot open the team grid', async () => {

@@ -1,13 +1,8 @@
 import { z } from 'zod';
 import { i18n } from '../../i18n';
-import {
-  buildRange,
-  getDurationMinutes,
-  MINUTES_PER_DAY,
-  type AvailabilityDraft,
-  type AvailabilityRange,
-} from '../../utils/availabilityRanges';
+import type { AvailabilityDraft, AvailabilityRange } from '../../utils/availabilityRanges';
 import { listDates, toCalendarDate } from '../../utils/calendarDate';
+import { buildRange, getDurationMinutes, MINUTES_PER_DAY } from '../../utils/localRange';
 import { allowEmptyField, dateField, timeField } from '../../utils/validation';
 import { getWeekdayIndex } from './weeklyGroups';
 

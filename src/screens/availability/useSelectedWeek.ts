@@ -1,7 +1,7 @@
 import { useToday } from '../../hooks/useDepartmentTime';
 import { useMembership } from '../../hooks/useMembership';
 import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
-import { addDays, getWeekStart, type CalendarDate } from '../../utils/calendarDate';
+import { getWeekStart, isCalendarDate, type CalendarDate } from '../../utils/calendarDate';
 
 interface SelectedWeek {
   weekStart: CalendarDate;
@@ -15,7 +15,7 @@ export function useSelectedWeek(): SelectedWeek {
   const { weekStartDay } = useMembership().department;
   const today = useToday();
   const date = useRouteParams<'Availability' | 'TeamAvailability'>()?.date ?? today;
-  const isValidDate = date.startsWith('20') && addDays(date, 0) === date;
+  const isValidDate = date.startsWith('20') && isCalendarDate(date);
   return {
     weekStart: getWeekStart(isValidDate ? date : today, weekStartDay),
     currentWeekStart: getWeekStart(today, weekStartDay),

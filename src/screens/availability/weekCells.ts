@@ -1,28 +1,29 @@
 import type { AvailabilityChanges } from '../../services/availability';
+import type { Leave } from '../../services/leaves';
+import type { Member } from '../../services/members';
 import type { ShiftSummary } from '../../services/shifts';
+import { getCoverage, type AvailabilityEntry, type Coverage } from '../../utils/availabilityRanges';
+import { listOccurrences, resolveEntries } from '../../utils/availabilityResolution';
+import { countDaysBetween, listDates, type CalendarDate } from '../../utils/calendarDate';
 import {
   buildRange,
-  getCoverage,
   getDaysRange,
   isSameRange,
-  listOccurrences,
   rangesOverlap,
-  resolveOccurrences,
   toLocalRange,
-  type AvailabilityEntry,
-  type Coverage,
   type LocalRange,
-} from '../../utils/availabilityRanges';
-import { listDates, type CalendarDate } from '../../utils/calendarDate';
+} from '../../utils/localRange';
 import type { Block } from './blocks';
 
-export type CellStatus = Coverage | 'assigned';
+export type CellStatus = Coverage | 'assigned' | 'on_leave';
 
 export interface Cell {
   date: CalendarDate;
   block: Block;
   range: LocalRange;
   coverage: Coverage;
+  /** What `coverage` would be without `entry`. */
+  inheritedCoverage: Coverage;
   /** The occurrences that overlap `range`. */
   occurrences: AvailabilityEntry[];
   /** The one-off entry with exactly this range, which a tap edits. */
@@ -33,23 +34,31 @@ export function listWeekCells(
   weekStart: CalendarDate,
   blocks: Block[],
   entries: AvailabilityEntry[],
+  employment: Member['employment'],
 ): Cell[] {
-  const weekOccurrences = listOccurrences(entries, getDaysRange(weekStart, 8));
-  const resolvedRanges = resolveOccurrences(weekOccurrences);
   return listDates(weekStart, 7).flatMap(date =>
     blocks.map(block => {
       const range = buildRange(date, block);
-      const occurrences = weekOccurrences.filter(occurrence => rangesOverlap(occurrence, range));
+      const occurrences = listOccurrences(entries, range);
       const entry = occurrences.find(other => !other.weeklyRepeat && isSameRange(other, range));
+      const otherOccurrences = occurrences.filter(other => other !== entry);
       return {
         date,
         block,
         range,
-        coverage: getCoverage(range, resolvedRanges),
+        coverage: getCoverage(range, resolveEntries(occurrences, range), employment),
+        inheritedCoverage: getCoverage(range, resolveEntries(otherOccurrences, range), employment),
         occurrences,
         entry,
       };
     }),
+  );
+}
+
+/** Any overlap makes the member ineligible for the whole block. */
+export function findLeaveOverlapping(range: LocalRange, leaves: Leave[]): Leave | undefined {
+  return leaves.find(({ startsOn, endsOn }) =>
+    rangesOverlap(range, getDaysRange(startsOn, countDaysBetween(startsOn, endsOn) + 1)),
   );
 }
 
@@ -68,14 +77,10 @@ export function findBlockingEntry({ occurrences, entry }: Cell): AvailabilityEnt
   return occurrences.find(other => other !== entry && !other.weeklyRepeat && !other.available);
 }
 
-/** Cycles through available, unavailable and no entry, skipping what a weekly repeat already says. */
-export function getNextValue({ range, occurrences, entry }: Cell): boolean | undefined {
-  const inherited = getCoverage(
-    range,
-    resolveOccurrences(occurrences.filter(other => other !== entry)),
-  );
-  if (!entry) return inherited !== 'available';
-  return entry.available && inherited !== 'unavailable' ? false : undefined;
+/** Cycles through available, unavailable and no entry, skipping the value that the cell inherits. */
+export function getNextValue({ entry, inheritedCoverage }: Cell): boolean | undefined {
+  if (!entry) return inheritedCoverage !== 'available';
+  return entry.available && inheritedCoverage !== 'unavailable' ? false : undefined;
 }
 
 /** Gives each cell's entry the value from `getValue`. Undefined deletes the entry. */

@@ -1,20 +1,15 @@
 import { formatRange, formatWeeklyRanges } from '../../utils/availabilityFormat';
+import type { AvailabilityEntry } from '../../utils/availabilityRanges';
 import {
-  getDurationMinutes,
-  isSameRange,
-  MINUTES_PER_DAY,
-  moveRange,
-  type AvailabilityEntry,
-  type LocalRange,
-} from '../../utils/availabilityRanges';
-import { countDaysBetween, parseWallClock, type CalendarDate } from '../../utils/calendarDate';
+  countDaysBetween,
+  isMultiDay,
+  parseWallClock,
+  type CalendarDate,
+} from '../../utils/calendarDate';
+import { isSameRange, moveRange } from '../../utils/localRange';
 
 /** Weekly entries that differ by weekday only, earliest first. The user edits them as one repeat. */
 export type WeeklyGroup = [AvailabilityEntry, ...AvailabilityEntry[]];
-
-export function spansSeveralDays(range: LocalRange): boolean {
-  return getDurationMinutes(range) > MINUTES_PER_DAY;
-}
 
 /** 0 is Monday, so that a weekend reads "Saturday and Sunday". */
 export function getWeekdayIndex(dateOrDateTime: string): number {
@@ -25,7 +20,7 @@ function belongsToGroup(entry: AvailabilityEntry, [first]: WeeklyGroup): boolean
   const dayCount = countDaysBetween(first.start, entry.start);
   return (
     dayCount < 7 &&
-    !spansSeveralDays(entry) &&
+    !isMultiDay(entry.start, entry.end) &&
     entry.available === first.available &&
     (entry.repeatUntil ?? null) === (first.repeatUntil ?? null) &&
     isSameRange(entry, moveRange(first, dayCount))
@@ -45,7 +40,8 @@ export function listWeeklyGroups(entries: AvailabilityEntry[], today: CalendarDa
 }
 
 export function formatWeeklyGroup(group: WeeklyGroup): string {
-  if (spansSeveralDays(group[0])) return formatRange(group[0]);
+  const [first] = group;
+  if (isMultiDay(first.start, first.end)) return formatRange(first);
   const entries: WeeklyGroup = [...group];
   return formatWeeklyRanges(
     entries.sort((a, b) => getWeekdayIndex(a.start) - getWeekdayIndex(b.start)),

@@ -15,7 +15,12 @@ export default function DeadlinesScreen(): ReactNode {
   const addAction = { label: t('availabilityDeadlines.add'), onPress: () => setIsAdding(true) };
 
   return (
-    <Screen title={t('availabilityDeadlines.title')} addAction={addAction} containsList>
+    <Screen
+      title={t('availabilityDeadlines.title')}
+      width="narrow"
+      addAction={addAction}
+      containsList
+    >
       <QueryList
         query={query}
         getGroupTitle={({ dueOn }) => t('availabilityDeadlines.due', { date: formatDay(dueOn) })}

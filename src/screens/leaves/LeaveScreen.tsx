@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardList } from '../../components/common/Card';
 import { DetailRow } from '../../components/common/DetailRow';
+import { DetailsText } from '../../components/common/DetailsText';
 import { Text } from '../../components/common/Text';
 import { useLeave } from '../../hooks/leaves';
 import { QueryScreen } from '../../layout/QueryScreen';
@@ -31,9 +32,9 @@ function LeaveDetails({ leave }: { leave: LeaveDetail }): ReactNode {
       <View>
         <Text color="onSurfaceVariant">{leave.memberName}</Text>
         <Text variant="title">{formatLeaveDates(leave)}</Text>
-        <Text variant="secondary">
+        <DetailsText>
           {joinDetails(formatLeaveDuration(leave), t('leaves.returnDate', { date: returnDate }))}
-        </Text>
+        </DetailsText>
       </View>
       <CardList>
         {reason !== '' && (

@@ -11,6 +11,7 @@ import { useForm } from '../../hooks/useForm';
 import { useMembership } from '../../hooks/useMembership';
 import { FormScreen } from '../../layout/FormScreen';
 import { useAppNavigation } from '../../navigation/hooks';
+import { showToast } from '../../services/toast';
 import { canViewPrivateRecords } from '../../utils/permissions';
 import { dateField, notesField } from '../../utils/validation';
 
@@ -32,6 +33,7 @@ export default function NewLeaveScreen(): ReactNode {
     initialValues: { memberId: member.id, startsOn: '', endsOn: '', reason: '' },
     onSubmit: async values => {
       const { id } = await requestLeave.mutateAsync(values);
+      showToast({ message: t('leaves.form.sent') });
       navigation.replace('Leave', { leaveId: id });
     },
   });

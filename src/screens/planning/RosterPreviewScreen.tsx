@@ -4,15 +4,19 @@ import { Button } from '../../components/common/Button';
 import { Row } from '../../components/common/Row';
 import { getUsableData, QueryView } from '../../components/QueryView';
 import { useApplyRoster, useRosterPreview } from '../../hooks/planning';
+import { useStationNameLookup } from '../../hooks/stations';
 import { Screen } from '../../layout/Screen';
 import { useAppNavigation } from '../../navigation/hooks';
+import { formatMonth } from '../../utils/dateFormat';
+import { capitalizeFirstLetter, joinDetails } from '../../utils/text';
 import { PreviewList } from './components/PreviewList';
 import { usePlannedMonth } from './usePlannedMonth';
 
 export default function RosterPreviewScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { period, label } = usePlannedMonth();
+  const getStationName = useStationNameLookup();
+  const period = usePlannedMonth();
   const previewQuery = useRosterPreview(period);
   const applyRoster = useApplyRoster();
   const assignments = getUsableData(previewQuery)?.assignments ?? [];
@@ -27,26 +31,30 @@ export default function RosterPreviewScreen(): ReactNode {
   return (
     <Screen
       title={t('planning.preview.title')}
-      subtitle={label}
+      subtitle={joinDetails(
+        capitalizeFirstLetter(formatMonth(period.from)),
+        getStationName(period.stationId),
+      )}
       width="narrow"
       backIcon="close"
       containsList
       footer={
-        <Row>
-          <Button
-            size="large"
-            variant="outlined"
-            label={t('common.discard.confirm')}
-            onPress={navigation.goBack}
-          />
-          <Button
-            size="large"
-            label={t('planning.preview.apply')}
-            disabled={assignments.length === 0}
-            isBusy={applyRoster.isPending}
-            onPress={applyPreview}
-          />
-        </Row>
+        assignments.length > 0 && (
+          <Row>
+            <Button
+              size="large"
+              variant="outlined"
+              label={t('common.discard.confirm')}
+              onPress={navigation.goBack}
+            />
+            <Button
+              size="large"
+              label={t('planning.preview.apply')}
+              isBusy={applyRoster.isPending}
+              onPress={applyPreview}
+            />
+          </Row>
+        )
       }
     >
       <QueryView query={previewQuery}>{preview => <PreviewList preview={preview} />}</QueryView>

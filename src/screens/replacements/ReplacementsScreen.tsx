@@ -8,6 +8,7 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useStationFilter } from '../../hooks/useStationFilter';
 import { Screen } from '../../layout/Screen';
 import { buildOptions } from '../../utils/options';
+import { OwnShiftSheet } from './components/OwnShiftSheet';
 import { LIST_TABS, ReplacementList, type ListTab } from './components/ReplacementList';
 import { ReplacementPane } from './components/ReplacementPane';
 
@@ -17,6 +18,11 @@ export default function ReplacementsScreen(): ReactNode {
   const { stationId } = useStationFilter();
   const [tab, setTab] = useState<ListTab>('active');
   const [selectedId, setSelectedId] = useState<string>();
+  const [isChoosingShift, setIsChoosingShift] = useState(false);
+  const addAction = {
+    label: t('replacements.form.assignment.title'),
+    onPress: () => setIsChoosingShift(true),
+  };
   const query = useReplacements(
     tab === 'active' ? { active: 'true', stationId } : { status: tab, stationId },
   );
@@ -30,6 +36,7 @@ export default function ReplacementsScreen(): ReactNode {
     <Screen
       title={t('replacements.title')}
       headerActions={<StationFilter />}
+      addAction={addAction}
       containsList
       toolbar={
         <SegmentedControl<ListTab>
@@ -43,10 +50,11 @@ export default function ReplacementsScreen(): ReactNode {
     >
       <View style={styles.columns}>
         <View style={styles.list}>
-          <ReplacementList tab={tab} query={query} selection={selection} />
+          <ReplacementList tab={tab} query={query} addAction={addAction} selection={selection} />
         </View>
         {selection && <ReplacementPane key={selection.id} replacementId={selection.id} />}
       </View>
+      {isChoosingShift && <OwnShiftSheet onClose={() => setIsChoosingShift(false)} />}
     </Screen>
   );
 }

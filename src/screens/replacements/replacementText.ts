@@ -2,6 +2,7 @@ import { i18n } from '../../i18n';
 import type { Replacement } from '../../services/replacements';
 import { countDaysBetween, toCalendarDate, type CalendarDate } from '../../utils/calendarDate';
 import { formatDayAndMonth, formatShortWeekday, formatTime } from '../../utils/dateFormat';
+import { joinWithAnd } from '../../utils/listFormat';
 
 const EVENING_START = '17:00';
 
@@ -24,10 +25,7 @@ export function formatDeadline(deadline: string, today: CalendarDate): string {
 
 /** `M. Gagnon, S. Roy et É. Côté` */
 export function formatCrewNames(names: string[]): string {
-  const shortNames = names.map(name => name.replace(/^(.)\S*\s+/u, '$1.\u00a0'));
-  const last = shortNames.pop() ?? '';
-  if (shortNames.length === 0) return last;
-  return i18n.t('replacements.offer.nameList', { others: shortNames.join(', '), last });
+  return joinWithAnd(names.map(name => name.replace(/^(.)\S*\s+/u, '$1.\u00a0')));
 }
 
 /** Who needs a replacement, and who gives it once the request is filled. */

@@ -1,38 +1,51 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { createRefusal } from '../../../dev/fakes/recordStore';
 import { buildReplacement, DECLINED_OFFER } from '../../../dev/fixtures/replacements';
 import { buildShift, buildShiftTimes, buildStaffedShift } from '../../../dev/fixtures/shifts';
-import { advanceTime, createTestDevice } from '../../../dev/testing/renderApp';
-import { createRequestSchema, getInitialRequestValues } from './requestForm';
+import { pressButtons } from '../../../dev/testing/pressButtons';
+import { createTestDevice } from '../../../dev/testing/renderApp';
 
 const DETAIL_PATH = '/replacements/replacement-1';
 const SHIFT_PATH = '/shifts/shift-1';
+const THURSDAY = buildShiftTimes('2027-01-14');
+const BLOCK = { start: '2027-02-05T18:00:00-05:00', end: '2027-02-08T06:00:00-05:00' };
+const VACANCY = {
+  ...THURSDAY,
+  slotId: 'slot-1',
+  skill: null,
+  isClaimable: true,
+  ownExclusionReasons: [],
+};
 
-async function openScreen(path, { role = 'firefighter', request = {}, shift = buildShift() } = {}) {
-  const { api, user, renderApp } = createTestDevice({ role });
+async function openScreen(
+  path,
+  {
+    role = 'firefighter',
+    request = {},
+    shift = buildShift(),
+    shiftRequests = [],
+    vacancies = [],
+  } = {},
+) {
+  const { api, renderApp } = createTestDevice({ role });
   const replacement = buildReplacement(request);
-  const vacancy = { ...buildShiftTimes('2027-01-14'), slotId: 'slot-1', skill: null };
   api.seed('/replacements', [replacement]);
   api.seed('/shifts', [shift]);
   api.handle('post', '/replacements', () => replacement);
   api.handle('get', '/slots/{id}/candidates', () => ({ eligible: [], excluded: [] }));
-  api.handle('get', '/shifts/{id}/replacements', () => ({
-    requests: [],
-    vacancies: shift.filledCount === 0 ? [{ ...vacancy, isClaimable: true }] : [],
-  }));
+  api.handle('get', '/shifts/{id}/replacements', () => ({ requests: shiftRequests, vacancies }));
+  api.handle('get', '/members/{id}/upcoming-shifts', () => ({ totalCount: 1, items: [shift] }));
   await renderApp(path);
-  return {
-    api,
-    async pressButtons(...names) {
-      for (const name of names) await user.press(await screen.findByRole('button', { name }));
-      await advanceTime();
-    },
-  };
+  return api;
+}
+
+async function selectChoice(name) {
+  await userEvent.press(await screen.findByRole('checkbox', { name }));
 }
 
 describe('an offer', () => {
   test('is accepted from the list in one tap', async () => {
-    const { api, pressButtons } = await openScreen('/replacements');
+    const api = await openScreen('/replacements');
     await pressButtons('Accepter');
     expect(api.listRequests('post', '/replacements/{id}/accept')).toHaveLength(1);
   });
@@ -41,7 +54,7 @@ describe('an offer', () => {
     ['already_filled', 'Déjà comblé'],
     ['not_eligible', 'Vous n’êtes pas admissible · Déjà en service'],
   ])('refused with %s shows "%s"', async (code, expected) => {
-    const { api, pressButtons } = await openScreen('/replacements');
+    const api = await openScreen('/replacements');
     const refusal = createRefusal(409, code, { reason: 'overlap' });
     api.handle('post', '/replacements/{id}/accept', () => Promise.reject(refusal));
     await pressButtons('Accepter');
@@ -49,7 +62,7 @@ describe('an offer', () => {
   });
 
   test('needs a connection', async () => {
-    const { api, pressButtons } = await openScreen('/replacements');
+    const api = await openScreen('/replacements');
     await screen.findByText('Remplacement offert');
     api.isReachable = false;
     await pressButtons('Accepter');
@@ -63,7 +76,7 @@ describe('an offer', () => {
   });
 
   test("explains the member's position", async () => {
-    const { pressButtons } = await openScreen(DETAIL_PATH, {
+    await openScreen(DETAIL_PATH, {
       request: { ownRanking: DECLINED_OFFER },
     });
     await pressButtons('Pourquoi moi?');
@@ -92,13 +105,13 @@ describe('an officer', () => {
 
   test('approves a request', async () => {
     const request = { status: 'open', awaitingApproval: true };
-    const { api, pressButtons } = await openAsOfficer(DETAIL_PATH, request);
+    const api = await openAsOfficer(DETAIL_PATH, request);
     await pressButtons('Approuver');
     expect(api.listRequests('post', '/replacements/{id}/approve')).toHaveLength(1);
   });
 
   test('assigns a replacement directly', async () => {
-    const { api, pressButtons } = await openAsOfficer(DETAIL_PATH, {});
+    const api = await openAsOfficer(DETAIL_PATH, {});
     api.handle('get', '/replacements/{id}/candidates', () => ({
       eligible: [DECLINED_OFFER],
       excluded: [],
@@ -109,49 +122,106 @@ describe('an officer', () => {
     ]);
   });
 
-  test('offers a vacant slot', async () => {
-    const { api, pressButtons } = await openAsOfficer(SHIFT_PATH, {});
-    await pressButtons('Offrir le poste', 'Envoyer les offres');
+  test('offers the vacant slot that they choose', async () => {
+    const vacancies = [
+      { ...VACANCY, skill: 'officer' },
+      { ...VACANCY, slotId: 'slot-2' },
+    ];
+    const api = await openScreen(SHIFT_PATH, { role: 'officer', vacancies });
+    await pressButtons('Offrir le poste');
+    await selectChoice('Tout membre');
+    await pressButtons('Envoyer les offres');
     expect(api.listRequests('post', '/replacements')).toMatchObject([
-      { body: { slotId: 'slot-1' } },
+      { body: { slotId: 'slot-2' } },
     ]);
+  });
+
+  test("opens a member's active request instead of filing another", async () => {
+    const shift = buildStaffedShift({ memberId: 'member-2' }, THURSDAY);
+    const shiftRequests = [buildReplacement({ ...THURSDAY, requesterId: 'member-2' })];
+    await openScreen(SHIFT_PATH, { role: 'officer', shift, shiftRequests });
+    await pressButtons(/Léa Tremblay/, 'Voir la demande');
+    expect(await screen.findByText('Suivi de la demande')).toBeOnTheScreen();
   });
 });
 
-describe('on a shift', () => {
-  test('a member requests a replacement in two taps', async () => {
-    const shift = buildStaffedShift({}, buildShiftTimes('2027-01-14'));
-    const { api, pressButtons } = await openScreen(SHIFT_PATH, { shift });
-    await pressButtons('Demander un remplacement', 'Envoyer la demande');
-    const [{ body }] = api.listRequests('post', '/replacements');
-    expect(body).toEqual({ assignmentId: 'assignment-1', reason: '' });
+describe('a request', () => {
+  const shift = buildStaffedShift({}, THURSDAY);
+  const segment = { start: BLOCK.start, end: '2027-02-06T18:00:00-05:00' };
+  const block = buildStaffedShift(
+    { blockRange: BLOCK },
+    { ...segment, type: 'on_call', block: BLOCK },
+  );
+
+  async function submitRequest(api) {
+    await pressButtons('Envoyer la demande');
+    return api.listRequests('post', '/replacements')[0].body;
+  }
+
+  test('takes two taps from the shift', async () => {
+    const api = await openScreen(SHIFT_PATH, { shift });
+    await pressButtons('Demander un remplacement');
+    expect(await submitRequest(api)).toEqual({ assignmentId: 'assignment-1', reason: '' });
   });
 
-  test('an eligible member claims a vacant slot', async () => {
-    const { api, pressButtons } = await openScreen(SHIFT_PATH);
+  test('shows as offered once it is sent', async () => {
+    await openScreen(SHIFT_PATH, { shift, request: { ownOffer: null, offerCount: 1 } });
+    await pressButtons('Demander un remplacement', 'Envoyer la demande');
+    expect(await screen.findByText('Offerte à 1 personne')).toBeOnTheScreen();
+  });
+
+  test("can start from the list, with one of the member's shifts", async () => {
+    await openScreen('/replacements', { shift });
+    await pressButtons('Demander un remplacement', /1 sur 1/);
+    expect(await screen.findByText('Proposer un échange')).toBeOnTheScreen();
+    expect(screen.queryByText('Quel quart voulez-vous céder?')).toBeNull();
+  });
+
+  test('carries the deadline that the member chooses', async () => {
+    const api = await openScreen(SHIFT_PATH, { shift });
+    await pressButtons('Demander un remplacement');
+    await selectChoice('Plus tôt');
+    fireEvent.changeText(screen.getByLabelText('Heure limite'), '20:00');
+    expect(await submitRequest(api)).toMatchObject({ deadline: '2027-01-13T20:00' });
+  });
+
+  test('for part of an on-call block can span several days', async () => {
+    const api = await openScreen(SHIFT_PATH, { shift: block });
+    await pressButtons('Demander un remplacement');
+    await selectChoice('Une partie');
+    fireEvent.changeText(screen.getByLabelText('Date de début'), '2027-02-06');
+    expect(await submitRequest(api)).toMatchObject({
+      start: '2027-02-06T18:00',
+      end: '2027-02-08T06:00',
+    });
+  });
+
+  test('is limited to its segment when another part of the block is requested', async () => {
+    const lastNight = { start: '2027-02-07T18:00:00-05:00', end: BLOCK.end };
+    const shiftRequests = [buildReplacement({ ...lastNight, requesterId: 'member-1' })];
+    const api = await openScreen(SHIFT_PATH, { shift: block, shiftRequests });
+    await pressButtons('Demander un remplacement');
+    expect(await submitRequest(api)).toMatchObject(segment);
+  });
+});
+
+describe('a vacant slot', () => {
+  test('is claimed by an eligible member', async () => {
+    const api = await openScreen(SHIFT_PATH, { vacancies: [VACANCY] });
     await pressButtons('Prendre', 'Prendre le poste');
     expect(api.listRequests('post', '/slots/{id}/claim')).toMatchObject([
       { path: { id: 'slot-1' } },
     ]);
   });
-});
 
-describe('a partial request on a night shift', () => {
-  const night = buildReplacement();
-  const valuesDuringShift = getInitialRequestValues(night, '2027-01-12T23:40');
-
-  test('that has started begins 30 to 60 minutes later, on the correct date', () => {
-    expect(createRequestSchema(night).parse(valuesDuringShift)).toMatchObject({
-      start: '2027-01-13T00:30',
-      end: '2027-01-13T06:00',
-    });
+  test('is listed once among identical ones', async () => {
+    await openScreen(SHIFT_PATH, { vacancies: [VACANCY, { ...VACANCY, slotId: 'slot-2' }] });
+    expect(await screen.findAllByRole('button', { name: 'Prendre' })).toHaveLength(1);
   });
 
-  test('cannot end after the shift', () => {
-    const { error } = createRequestSchema(night).safeParse({
-      ...valuesDuringShift,
-      endTime: '07:00',
-    });
-    expect(error.issues).toMatchObject([{ path: ['endTime'] }]);
+  test('tells an unavailable member how to claim it', async () => {
+    const vacancies = [{ ...VACANCY, isClaimable: false, ownExclusionReasons: ['unavailable'] }];
+    await openScreen(SHIFT_PATH, { vacancies });
+    expect(await screen.findByText(/dites-vous d’abord disponible/)).toBeOnTheScreen();
   });
 });

@@ -2,75 +2,123 @@ import { z } from 'zod';
 import { i18n } from '../../i18n';
 import type { NewReplacement } from '../../services/replacements';
 import { addDays, isMultiDay, parseWallClock, toCalendarDate } from '../../utils/calendarDate';
-import { dateField, notesField, timeField } from '../../utils/validation';
+import { buildRange, hasStarted, toLocalRange, type LocalRange } from '../../utils/localRange';
+import { toTimeRangeValues } from '../../utils/timeRangeForm';
+import { notesField } from '../../utils/validation';
 
-export interface Period {
-  start: string;
-  end: string;
-}
-
+export const COVERAGES = ['whole', 'partial'] as const;
+export const DEADLINE_KINDS = ['default', 'custom'] as const;
 const TIME_STEP_MINUTES = 30;
 
+// A hidden field must not block the submission, so dates and times are validated only while shown.
 const fieldsSchema = z.object({
-  coverage: z.enum(['whole', 'partial']),
-  startDate: dateField,
-  endDate: dateField,
-  startTime: timeField,
-  endTime: timeField,
+  coverage: z.enum(COVERAGES),
+  startDate: z.string(),
+  endDate: z.string(),
+  startTime: z.string(),
+  endTime: z.string(),
+  deadlineKind: z.enum(DEADLINE_KINDS),
+  deadlineDate: z.string(),
+  deadlineTime: z.string(),
   preferredMemberId: z.string(),
   reason: notesField,
 });
 
 type RequestFormValues = z.input<typeof fieldsSchema>;
 
-/** Only a multi-day period shows the dates. Otherwise they follow from `bounds`. */
-function resolveTimes(values: RequestFormValues, bounds: Period): Period {
-  const { startTime, endTime } = values;
-  if (isMultiDay(bounds.start, bounds.end)) {
-    return { start: `${values.startDate}T${startTime}`, end: `${values.endDate}T${endTime}` };
-  }
-  const isAfterMidnight = startTime < bounds.start.slice(11, 16);
-  const startDate = addDays(toCalendarDate(bounds.start), isAfterMidnight ? 1 : 0);
-  const endDate = addDays(startDate, endTime <= startTime ? 1 : 0);
-  return { start: `${startDate}T${startTime}`, end: `${endDate}T${endTime}` };
+interface FieldError {
+  field: keyof RequestFormValues;
+  message: string;
 }
 
-export function createRequestSchema(bounds: Period): z.ZodType<NewReplacement, RequestFormValues> {
-  const boundsStart = bounds.start.slice(0, 16);
-  const boundsEnd = bounds.end.slice(0, 16);
+/** Only multi-day `bounds` show the dates. Otherwise they follow from the times. */
+function resolveRange(values: RequestFormValues, bounds: LocalRange): LocalRange {
+  const { startDate, startTime, endDate, endTime } = values;
+  if (values.coverage === 'whole') return bounds;
+  if (isMultiDay(bounds.start, bounds.end)) {
+    return { start: `${startDate}T${startTime}`, end: `${endDate}T${endTime}` };
+  }
+  const isAfterMidnight = startTime < bounds.start.slice(11);
+  return buildRange(addDays(toCalendarDate(bounds.start), isAfterMidnight ? 1 : 0), values);
+}
+
+function resolveDeadline({
+  deadlineKind,
+  deadlineDate,
+  deadlineTime,
+}: RequestFormValues): string | undefined {
+  return deadlineKind === 'custom' ? `${deadlineDate}T${deadlineTime}` : undefined;
+}
+
+function findRequiredError(values: RequestFormValues): FieldError | undefined {
+  const fields: FieldError['field'][] = [];
+  if (values.coverage === 'partial') fields.push('startDate', 'endDate', 'startTime', 'endTime');
+  if (values.deadlineKind === 'custom') fields.push('deadlineDate', 'deadlineTime');
+  const field = fields.find(name => values[name] === '');
+  return field && { field, message: i18n.t('common.validation.required') };
+}
+
+function findRangeError({ start, end }: LocalRange, bounds: LocalRange): FieldError | undefined {
+  const message = i18n.t('replacements.form.outsideShift');
+  if (start < bounds.start || start >= bounds.end) return { field: 'startTime', message };
+  if (end > bounds.end) return { field: 'endTime', message };
+  if (start < end) return undefined;
+  return { field: 'endTime', message: i18n.t('shifts.errors.shift_ends_before_start') };
+}
+
+function findDeadlineError(
+  deadline: string | undefined,
+  { start }: LocalRange,
+  now: string,
+): FieldError | undefined {
+  if (deadline === undefined || (now < deadline && deadline <= start)) return undefined;
+  return {
+    field: 'deadlineTime',
+    message: i18n.t('replacements.errors.invalid_replacement_deadline'),
+  };
+}
+
+export function createRequestSchema(
+  period: LocalRange,
+  now: string,
+): z.ZodType<NewReplacement, RequestFormValues> {
+  const bounds = toLocalRange(period);
+
   return fieldsSchema
     .superRefine((values, context) => {
-      const { start, end } = resolveTimes(values, bounds);
-      const isStartValid = boundsStart <= start && start < boundsEnd;
-      const isEndValid = start < end && end <= boundsEnd;
-      if (values.coverage === 'whole' || (isStartValid && isEndValid)) return;
-      context.addIssue({
-        code: 'custom',
-        path: [isStartValid ? 'endTime' : 'startTime'],
-        message: i18n.t(
-          start < end ? 'replacements.form.outsideShift' : 'shifts.errors.shift_ends_before_start',
-        ),
-      });
+      const range = resolveRange(values, bounds);
+      const error =
+        findRequiredError(values) ??
+        findRangeError(range, bounds) ??
+        findDeadlineError(resolveDeadline(values), range, now);
+      if (error) context.addIssue({ code: 'custom', path: [error.field], message: error.message });
     })
     .transform(values => ({
       reason: values.reason,
+      deadline: resolveDeadline(values),
       preferredMemberId: values.preferredMemberId || undefined,
-      ...(values.coverage === 'partial' && resolveTimes(values, bounds)),
+      ...(values.coverage === 'partial' && resolveRange(values, bounds)),
     }));
 }
 
 /** A period that has started can only be replaced in part, by default 30 to 60 minutes from `now`. */
-export function getInitialRequestValues({ start, end }: Period, now: string): RequestFormValues {
-  const hasStarted = start.slice(0, 16) <= now;
+export function getInitialRequestValues(period: LocalRange, now: string): RequestFormValues {
+  const isInProgress = hasStarted(period, now);
   const wallClock = parseWallClock(now);
   const leadMinutes = 2 * TIME_STEP_MINUTES - (wallClock.minute() % TIME_STEP_MINUTES);
-  const initialStart = hasStarted ? wallClock.add(leadMinutes, 'minute').format() : start;
+  const start = isInProgress ? wallClock.add(leadMinutes, 'minute').format() : period.start;
+  const { date: startDate, startTime, endTime } = toTimeRangeValues({ start, end: period.end });
+  const previousDate = addDays(startDate, -1);
+
   return {
-    coverage: hasStarted ? 'partial' : 'whole',
-    startDate: toCalendarDate(initialStart),
-    startTime: initialStart.slice(11, 16),
-    endDate: toCalendarDate(end),
-    endTime: end.slice(11, 16),
+    coverage: isInProgress ? 'partial' : 'whole',
+    startDate,
+    startTime,
+    endDate: toCalendarDate(period.end),
+    endTime,
+    deadlineKind: 'default',
+    deadlineDate: previousDate < toCalendarDate(now) ? startDate : previousDate,
+    deadlineTime: '',
     preferredMemberId: '',
     reason: '',
   };

@@ -1,6 +1,7 @@
-import { useMembership } from '../../hooks/useMembership';
 import { useDepartmentNow } from '../../hooks/useDepartmentTime';
+import { useMembership } from '../../hooks/useMembership';
 import type { Replacement } from '../../services/replacements';
+import { hasEnded } from '../../utils/localRange';
 import { canManageStation } from '../../utils/permissions';
 import { getStage, isActiveRequest, type ReplacementStage } from './replacementStage';
 
@@ -19,7 +20,7 @@ const OFFICER_ACTIONS: Record<ReplacementStage, RequestAction[]> = {
 export function useRequestActions(replacement: Replacement): RequestAction[] {
   const { member } = useMembership();
   const now = useDepartmentNow();
-  if (replacement.end.slice(0, 16) <= now) return [];
+  if (hasEnded(replacement, now)) return [];
   if (canManageStation(member, replacement.stationId))
     return OFFICER_ACTIONS[getStage(replacement)];
   return replacement.requesterId === member.id && isActiveRequest(replacement) ? ['withdraw'] : [];

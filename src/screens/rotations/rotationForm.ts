@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { i18n } from '../../i18n';
 import type { Rotation, RotationInput } from '../../services/rotations';
+import type { CalendarDate } from '../../utils/calendarDate';
 import { createNumberField, dateField } from '../../utils/validation';
 
 export const PATTERNS = [
@@ -13,6 +14,7 @@ export const PATTERNS = [
 export const MAX_CYCLE_DAYS = 84;
 
 export interface RotationFormValues {
+  stationId: string;
   pattern: Rotation['pattern'];
   anchorDate: string;
   cycleDays: string;
@@ -97,18 +99,37 @@ export const rotationFormSchema: z.ZodType<RotationInput, RotationFormValues> = 
   .transform((values: RotationFormValues): unknown => values)
   .pipe(z.discriminatedUnion('pattern', [weeklySchema, teamPresetSchema, customSchema]));
 
-export function toRotationFormValues({
-  pattern,
-  anchorDate,
-  cycleDays,
-  templates,
-  teams,
-}: Rotation): RotationFormValues {
+export function takesOneTemplate(pattern: Rotation['pattern']): boolean {
+  return pattern === 'on_call_week' || pattern === 'twenty_four_hour';
+}
+
+export function getDefaultRotationValues(
+  stationId: string,
+  today: CalendarDate,
+): RotationFormValues {
   return {
+    stationId,
+    pattern: 'weekly',
+    anchorDate: today,
+    cycleDays: '14',
+    weekdays: ['0', '1', '2', '3', '4', '5', '6'],
+    templates: [],
+    teams: [],
+  };
+}
+
+/** The fields that the rotation's pattern does not show get their defaults. */
+export function toRotationFormValues(rotation: Rotation, today: CalendarDate): RotationFormValues {
+  const { stationId, pattern, anchorDate, cycleDays, templates, teams } = rotation;
+  const cycleValues =
+    pattern === 'weekly'
+      ? { weekdays: (templates[0]?.dayIndexes ?? []).map(String) }
+      : { anchorDate, cycleDays: String(cycleDays) };
+
+  return {
+    ...getDefaultRotationValues(stationId, today),
+    ...cycleValues,
     pattern,
-    anchorDate,
-    cycleDays: String(cycleDays),
-    weekdays: pattern === 'weekly' ? (templates[0]?.dayIndexes ?? []).map(String) : [],
     templates: templates.map(entry => ({ ...entry, dayIndexes: entry.dayIndexes.map(String) })),
     teams: teams.map(entry => ({ ...entry, offsetDays: String(entry.offsetDays) })),
   };

@@ -31,7 +31,8 @@ function ShiftDetail({ shift }: { shift: Shift }): ReactNode {
 
   return (
     <Screen
-      title={joinDetails(t(shift.block ? 'shifts.blockTitle' : 'shifts.title'), shift.name)}
+      title={t(shift.type === 'on_call' ? 'shifts.onCallTitle' : 'shifts.title')}
+      subtitle={shift.name ?? undefined}
       width="narrow"
       headerActions={
         <>

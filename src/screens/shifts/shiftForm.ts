@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { i18n } from '../../i18n';
 import type { Shift } from '../../services/shifts';
-import { addDays, parseWallClock, toCalendarDate } from '../../utils/calendarDate';
+import { parseWallClock } from '../../utils/calendarDate';
+import { buildRange } from '../../utils/localRange';
+import { endsNextDay, toTimeRangeValues } from '../../utils/timeRangeForm';
 import { allowEmptyField, dateField, nameField, timeField } from '../../utils/validation';
 
 export const SHIFT_TYPES = ['shift', 'on_call'] as const;
@@ -29,10 +31,6 @@ export const DEFAULT_SHIFT_FIELDS: Omit<ShiftFieldValues, 'stationId'> = {
   requiredSkills: [{ skill: null, count: 4 }],
 };
 
-export function endsNextDay({ startTime, endTime }: Times): boolean {
-  return endTime <= startTime;
-}
-
 /** Wall-clock hours. Equal times give 24. */
 export function getDurationHours(times: Times): number {
   const start = parseWallClock(`2000-01-01T${times.startTime}`);
@@ -48,9 +46,9 @@ export const shiftFormSchema = shiftFieldsSchema
     isDraft: z.boolean(),
   })
   .transform(({ date, endDate, startTime, endTime, ...fields }) => {
-    const impliedEndDate = endsNextDay({ startTime, endTime }) ? addDays(date, 1) : date;
-    const lastDate = fields.type === 'on_call' && endDate ? endDate : impliedEndDate;
-    return { ...fields, start: `${date}T${startTime}`, end: `${lastDate}T${endTime}` };
+    const { start, end } = buildRange(date, { startTime, endTime });
+    const hasEndDate = fields.type === 'on_call' && endDate !== null;
+    return { ...fields, start, end: hasEndDate ? `${endDate}T${endTime}` : end };
   })
   .refine(({ start, end }) => start < end, {
     path: ['endDate'],
@@ -62,10 +60,8 @@ export function toShiftFormValues(shift: Shift): z.input<typeof shiftFormSchema>
     name: shift.name ?? '',
     stationId: shift.stationId,
     type: shift.type,
-    date: toCalendarDate(shift.start),
+    ...toTimeRangeValues(shift),
     endDate: '',
-    startTime: shift.start.slice(11, 16),
-    endTime: shift.end.slice(11, 16),
     requiredSkills: shift.requiredSkills,
     isDraft: shift.status === 'planned',
   };

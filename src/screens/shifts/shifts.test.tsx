@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { createRefusal } from '../../../dev/fakes/recordStore';
 import {
   buildShift,
@@ -6,7 +6,8 @@ import {
   DAY_TEMPLATE,
   MONTH_HOURS,
 } from '../../../dev/fixtures/shifts';
-import { advanceTime, createTestDevice } from '../../../dev/testing/renderApp';
+import { pressButtons } from '../../../dev/testing/pressButtons';
+import { createTestDevice } from '../../../dev/testing/renderApp';
 
 const CANDIDATES = {
   eligible: [{ memberId: 'member-2', displayName: 'Noah Bouchard', position: 1, recentHours: 24 }],
@@ -29,16 +30,12 @@ async function openScreen(path, shift = buildShift(), member = {}) {
     api,
     fillField: async (label, text) => user.paste(await screen.findByLabelText(label), text),
     listBodies: (method, route) => api.listRequests(method, route).map(({ body }) => body),
-    async pressButtons(...names) {
-      for (const name of names) await user.press(await screen.findByRole('button', { name }));
-      await advanceTime();
-    },
   };
 }
 
 describe('assigning', () => {
   test('one tap assigns an eligible member to the first vacant slot', async () => {
-    const { pressButtons, listBodies } = await openScreen('/shifts/shift-1');
+    const { listBodies } = await openScreen('/shifts/shift-1');
 
     await pressButtons('Affecter Noah Bouchard');
 
@@ -48,7 +45,7 @@ describe('assigning', () => {
   });
 
   test('an ineligible member is assigned only after a warning', async () => {
-    const { pressButtons, listBodies } = await openScreen('/shifts/shift-1');
+    const { listBodies } = await openScreen('/shifts/shift-1');
 
     await pressButtons('2 membres non admissibles', 'Affecter Émile Côté');
     expect(listBodies('post', '/assignments')).toEqual([]);
@@ -58,7 +55,7 @@ describe('assigning', () => {
   });
 
   test('an overlap is shown as an error', async () => {
-    const { api, pressButtons } = await openScreen('/shifts/shift-1');
+    const { api } = await openScreen('/shifts/shift-1');
     api.handle('post', '/assignments', () =>
       Promise.reject(createRefusal(409, 'assignment_overlap')),
     );
@@ -78,7 +75,7 @@ describe('assigning', () => {
 
 describe('editing', () => {
   test('a custom shift whose end time is earlier than its start ends the next day', async () => {
-    const { api, fillField, pressButtons, listBodies } = await openScreen('/shifts/new');
+    const { api, fillField, listBodies } = await openScreen('/shifts/new');
     api.handle('post', '/shifts', () => buildShift());
 
     await fillField('Début', '19:00');
@@ -90,8 +87,21 @@ describe('editing', () => {
     ]);
   });
 
+  test('on-call duty with an end date is created as a block', async () => {
+    const { api, fillField, listBodies } = await openScreen('/shifts/new?date=2027-02-05');
+    api.handle('post', '/on-call-blocks', () => buildShift());
+
+    await userEvent.press(await screen.findByRole('checkbox', { name: 'Garde externe' }));
+    await fillField('Date de fin', '2027-02-08');
+    await pressButtons('Ajouter le quart');
+
+    expect(listBodies('post', '/on-call-blocks')).toMatchObject([
+      { start: '2027-02-05T06:00', end: '2027-02-08T18:00' },
+    ]);
+  });
+
   test('an edit carries the version that it is based on', async () => {
-    const { pressButtons, listBodies } = await openScreen('/shifts/shift-1/edit');
+    const { listBodies } = await openScreen('/shifts/shift-1/edit');
 
     await pressButtons(/Retirer un poste/, 'Enregistrer');
 
@@ -101,7 +111,7 @@ describe('editing', () => {
   });
 
   test('a shift can be moved without dragging', async () => {
-    const { fillField, pressButtons, listBodies } = await openScreen('/shifts/shift-1');
+    const { fillField, listBodies } = await openScreen('/shifts/shift-1');
 
     await pressButtons('Autres actions', 'Déplacer le quart');
     await fillField('Nouvelle date', '2027-01-14');
@@ -111,7 +121,7 @@ describe('editing', () => {
   });
 
   test('a shift is cancelled after a confirmation', async () => {
-    const { pressButtons } = await openScreen('/shifts/shift-1');
+    await openScreen('/shifts/shift-1');
 
     await pressButtons('Autres actions', 'Annuler le quart', 'Annuler le quart');
 
@@ -119,7 +129,7 @@ describe('editing', () => {
   });
 
   test('publishing a draft confirms it', async () => {
-    const { pressButtons } = await openScreen('/shifts/shift-1', buildShift({ status: 'planned' }));
+    await openScreen('/shifts/shift-1', buildShift({ status: 'planned' }));
 
     await pressButtons('Publier le quart');
 
@@ -131,13 +141,13 @@ describe('correcting hours', () => {
   async function enterHours() {
     const shift = buildStaffedShift({ status: 'worked', hoursWorked: 12 }, { status: 'completed' });
     const page = await openScreen('/shifts/shift-1', shift);
-    await page.pressButtons(/Léa Tremblay/, 'Corriger les heures');
+    await pressButtons(/Léa Tremblay/, 'Corriger les heures');
     await page.fillField('Heures travaillées', '9,5');
     return page;
   }
 
   test('a reason is required', async () => {
-    const { pressButtons } = await enterHours();
+    await enterHours();
 
     await pressButtons('Enregistrer');
 
@@ -145,7 +155,7 @@ describe('correcting hours', () => {
   });
 
   test('a decimal comma is accepted', async () => {
-    const { fillField, pressButtons, listBodies } = await enterHours();
+    const { fillField, listBodies } = await enterHours();
 
     await fillField('Motif', 'Départ hâtif');
     await pressButtons('Enregistrer');
@@ -158,7 +168,7 @@ describe('correcting hours', () => {
 
 describe('templates', () => {
   test('equal start and end times make a 24-hour template', async () => {
-    const { fillField, pressButtons, listBodies } = await openScreen('/shift-templates');
+    const { fillField, listBodies } = await openScreen('/shift-templates');
 
     await pressButtons(/4 postes/);
     await fillField('Fin', '06:00');
@@ -168,7 +178,7 @@ describe('templates', () => {
   });
 
   test('deleting the last template shows the first-use state', async () => {
-    const { pressButtons } = await openScreen('/shift-templates');
+    await openScreen('/shift-templates');
 
     await pressButtons('Supprimer le modèle Jour', 'Supprimer');
 

@@ -51,7 +51,7 @@ function SwapDetail({
         message={message}
         detail={t(`swaps.hints.${status}`)}
       />
-      <DutyPair offered={offered} requested={requested} />
+      <DutyPair offered={offered} requested={requested} hasLinks />
     </Screen>
   );
 }

@@ -33,7 +33,7 @@ export function CellButton({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { occurrences, range } = cell;
-  const hasEntry = status !== 'unset' && status !== 'assigned';
+  const hasEntry = status === cell.coverage && occurrences.length > 0;
   const isWeekly = hasEntry && occurrences.every(occurrence => occurrence.weeklyRepeat);
   const isPending = hasEntry && occurrences.some(occurrence => occurrence.isPending);
 

@@ -7,6 +7,7 @@ import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { useFormField } from '../../../hooks/useFormField';
 import type { AvailabilityEntry } from '../../../utils/availabilityRanges';
 import { buildOptions } from '../../../utils/options';
+import { endsNextDay } from '../../../utils/timeRangeForm';
 import { FORM_STATUSES } from '../availabilityForms';
 import { useAvailabilityEditor } from '../useAvailabilityEditor';
 
@@ -20,7 +21,7 @@ export function TimeFields({ hasEndDate = false }: { hasEndDate?: boolean }): Re
   const { t } = useTranslation();
   const startTime = useFormField<string>('startTime').value;
   const endTime = useFormField<string>('endTime').value;
-  const endsNextDay = !hasEndDate && endTime !== '' && endTime <= startTime;
+  const showsNextDay = !hasEndDate && endsNextDay({ startTime, endTime });
   return (
     <Row>
       <DateTimeField name="startTime" mode="time" label={t('availability.form.startTime')} />
@@ -28,7 +29,7 @@ export function TimeFields({ hasEndDate = false }: { hasEndDate?: boolean }): Re
         name="endTime"
         mode="time"
         label={t('availability.form.endTime')}
-        hint={endsNextDay ? t('availability.form.endsNextDay') : undefined}
+        hint={showsNextDay ? t('availability.form.endsNextDay') : undefined}
       />
     </Row>
   );

@@ -6,7 +6,8 @@ import { Notice } from '../../../components/common/Notice';
 import { Section } from '../../../components/common/Section';
 import { useDepartmentNow } from '../../../hooks/useDepartmentTime';
 import { formatRange } from '../../../utils/availabilityFormat';
-import { listOccurrences, type AvailabilityEntry } from '../../../utils/availabilityRanges';
+import type { AvailabilityEntry } from '../../../utils/availabilityRanges';
+import { listOccurrences } from '../../../utils/availabilityResolution';
 import { useAvailabilityEditor } from '../useAvailabilityEditor';
 import { EntryRow } from './EntryRow';
 

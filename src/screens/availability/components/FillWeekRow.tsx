@@ -3,13 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../../components/common/ActionMenu';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
-import {
-  getCoverage,
-  listOccurrences,
-  moveRange,
-  resolveOccurrences,
-  type AvailabilityEntry,
-} from '../../../utils/availabilityRanges';
+import { useMembership } from '../../../hooks/useMembership';
+import { getCoverage, type AvailabilityEntry } from '../../../utils/availabilityRanges';
+import { resolveEntries } from '../../../utils/availabilityResolution';
+import { moveRange } from '../../../utils/localRange';
 import { useAvailabilityEditor } from '../useAvailabilityEditor';
 import { buildCellChanges, type Cell } from '../weekCells';
 
@@ -21,6 +18,7 @@ interface FillWeekRowProps {
 
 export function FillWeekRow({ entries, cells }: FillWeekRowProps): ReactNode {
   const { t } = useTranslation();
+  const { employment } = useMembership().member;
   const { saveUndoableChanges } = useAvailabilityEditor();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -30,7 +28,7 @@ export function FillWeekRow({ entries, cells }: FillWeekRowProps): ReactNode {
 
   function getPreviousWeekValue(cell: Cell): boolean | undefined {
     const range = moveRange(cell.range, -7);
-    const coverage = getCoverage(range, resolveOccurrences(listOccurrences(entries, range)));
+    const coverage = getCoverage(range, resolveEntries(entries, range), employment);
     if (coverage === cell.coverage) return cell.entry?.available;
     return coverage === 'partial' || coverage === 'unset' ? undefined : coverage === 'available';
   }

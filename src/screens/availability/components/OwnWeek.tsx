@@ -10,13 +10,9 @@ import { useDepartmentNow } from '../../../hooks/useDepartmentTime';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useMembership } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/hooks';
-import {
-  getDaysRange,
-  rangesOverlap,
-  type AvailabilityDraft,
-  type AvailabilityEntry,
-} from '../../../utils/availabilityRanges';
+import type { AvailabilityDraft, AvailabilityEntry } from '../../../utils/availabilityRanges';
 import { toCalendarDate } from '../../../utils/calendarDate';
+import { getDaysRange, rangesOverlap } from '../../../utils/localRange';
 import { buildDefaultDraft } from '../availabilityForms';
 import { matchesBlock, type Block } from '../blocks';
 import { useSelectedWeek } from '../useSelectedWeek';
@@ -43,7 +39,7 @@ export function OwnWeek({
   const [draft, setDraft] = useState<AvailabilityDraft>();
 
   const today = toCalendarDate(now);
-  const cells = listWeekCells(weekStart, blocks, entries);
+  const cells = listWeekCells(weekStart, blocks, entries, member.employment);
   const editableCells = cells.filter(cell => cell.range.end > now);
   const weeklySummary = listWeeklyGroups(entries, today).map(formatWeeklyGroup).join('\n');
   const week = getDaysRange(weekStart, 7);

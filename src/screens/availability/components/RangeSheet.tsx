@@ -6,11 +6,10 @@ import { SwitchField } from '../../../components/forms/SwitchField';
 import { useOwnAvailability } from '../../../hooks/availability';
 import { useForm } from '../../../hooks/useForm';
 import type { AvailabilityDraft } from '../../../utils/availabilityRanges';
-import { toCalendarDate } from '../../../utils/calendarDate';
+import { isMultiDay, toCalendarDate } from '../../../utils/calendarDate';
 import { rangeFormSchema, toCommonFormValues } from '../availabilityForms';
 import { useAvailabilityEditor } from '../useAvailabilityEditor';
 import { useSelectedWeek } from '../useSelectedWeek';
-import { spansSeveralDays } from '../weeklyGroups';
 import { DeleteEntriesButton, RepeatUntilField, StatusField, TimeFields } from './EntryFields';
 
 export function RangeSheet({
@@ -28,7 +27,7 @@ export function RangeSheet({
     schema: rangeFormSchema,
     initialValues: {
       ...toCommonFormValues(draft),
-      endDate: spansSeveralDays(draft) ? toCalendarDate(draft.end) : '',
+      endDate: isMultiDay(draft.start, draft.end) ? toCalendarDate(draft.end) : '',
       weeklyRepeat: draft.weeklyRepeat,
     },
     onSubmit: async values => {

@@ -5,25 +5,27 @@ import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryView } from '../../../components/QueryView';
 import { ListSkeleton } from '../../../components/skeletons/ListSkeleton';
-import { getWeekShiftDates, useAvailabilityGrid } from '../../../hooks/availability';
-import { useShifts } from '../../../hooks/shifts';
+import { useAvailabilityGrid } from '../../../hooks/availability';
 import { useShiftTemplates } from '../../../hooks/shiftTemplates';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { addDays, listDates } from '../../../utils/calendarDate';
 import { listBlocks } from '../blocks';
-import { buildTeamRow } from '../teamRows';
 import { useSelectedWeek } from '../useSelectedWeek';
 import { TeamGrid } from './TeamGrid';
 
 const MAX_SIDE_BY_SIDE_BLOCK_COUNT = 2;
 
-export function StationAvailability({ stationId }: { stationId: string }): ReactNode {
+interface StationAvailabilityProps {
+  stationId: string;
+  footer: ReactNode;
+}
+
+export function StationAvailability({ stationId, footer }: StationAvailabilityProps): ReactNode {
   const { t } = useTranslation();
   const isExpanded = useLayoutSize() === 'expanded';
   const { weekStart } = useSelectedWeek();
   // The last night block ends on the eighth day.
   const query = useAvailabilityGrid({ stationId, from: weekStart, to: addDays(weekStart, 7) });
-  const { data: shifts = [] } = useShifts({ ...getWeekShiftDates(weekStart), stationId });
   const { data: templates = [] } = useShiftTemplates();
   const [blockKey, setBlockKey] = useState<string>();
 
@@ -58,7 +60,8 @@ export function StationAvailability({ stationId }: { stationId: string }): React
             <TeamGrid
               dates={listDates(weekStart, 7)}
               blocks={selectedBlock ? [selectedBlock] : blocks}
-              rows={rows.map(row => buildTeamRow(row, shifts))}
+              rows={rows}
+              footer={footer}
             />
           )
         }

@@ -5,7 +5,14 @@ import { Text } from '../../../components/common/Text';
 import type { CellStatus } from '../weekCells';
 import { StatusTile } from './StatusTile';
 
-const STATUSES: CellStatus[] = ['available', 'partial', 'unavailable', 'assigned', 'unset'];
+const STATUSES: CellStatus[] = [
+  'available',
+  'partial',
+  'unavailable',
+  'assigned',
+  'on_leave',
+  'unset',
+];
 
 export function StatusLegend(): ReactNode {
   const { t } = useTranslation();

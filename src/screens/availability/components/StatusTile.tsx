@@ -12,6 +12,7 @@ const STATUS_APPEARANCES: Record<CellStatus, StatusAppearance> = {
   unavailable: { tone: 'neutral', icon: 'close' },
   partial: { tone: 'warning', icon: 'circle-half-full' },
   assigned: { tone: 'info', icon: 'account' },
+  on_leave: { tone: 'neutral', icon: 'bag-suitcase-outline' },
   unset: { tone: 'neutral', icon: 'minus' },
 };
 

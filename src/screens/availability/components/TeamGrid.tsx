@@ -6,13 +6,14 @@ import { Icon } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
 import { VirtualList } from '../../../components/common/VirtualList';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
+import type { AvailabilityGridRow } from '../../../services/availability';
 import { formatRange } from '../../../utils/availabilityFormat';
-import { buildRange, type LocalRange } from '../../../utils/availabilityRanges';
 import type { CalendarDate } from '../../../utils/calendarDate';
 import { formatTime } from '../../../utils/dateFormat';
+import { buildRange, type LocalRange } from '../../../utils/localRange';
 import { joinDetails } from '../../../utils/text';
 import type { Block } from '../blocks';
-import type { TeamRow } from '../teamRows';
+import { getTeamCellStatus } from '../teamStatus';
 import { StatusLegend } from './StatusLegend';
 import { StatusTile } from './StatusTile';
 import { TeamGridRow } from './TeamGridRow';
@@ -20,15 +21,17 @@ import { TeamGridRow } from './TeamGridRow';
 interface TeamGridProps {
   dates: CalendarDate[];
   blocks: Block[];
-  rows: TeamRow[];
+  rows: AvailabilityGridRow[];
+  /** Shown after the legend. */
+  footer: ReactNode;
 }
 
-export function TeamGrid({ dates, blocks, rows }: TeamGridProps): ReactNode {
+export function TeamGrid({ dates, blocks, rows, footer }: TeamGridProps): ReactNode {
   const { t } = useTranslation();
   const pullToRefresh = usePullToRefresh();
 
   function renderTotal(block: Block, range: LocalRange): ReactNode {
-    const count = rows.filter(row => row.getStatus(range) === 'available').length;
+    const count = rows.filter(row => getTeamCellStatus(row, range) === 'available').length;
     const color = count > 0 ? 'success' : 'error';
     const label = joinDetails(formatRange(range), t('availability.team.availableCount', { count }));
     return (
@@ -44,10 +47,10 @@ export function TeamGrid({ dates, blocks, rows }: TeamGridProps): ReactNode {
     );
   }
 
-  function renderCell({ member, getStatus }: TeamRow, block: Block, range: LocalRange): ReactNode {
-    const status = getStatus(range);
+  function renderCell(row: AvailabilityGridRow, block: Block, range: LocalRange): ReactNode {
+    const status = getTeamCellStatus(row, range);
     const label = joinDetails(
-      member.displayName,
+      row.member.displayName,
       formatRange(range),
       t(`availability.status.${status}`),
     );
@@ -58,7 +61,7 @@ export function TeamGrid({ dates, blocks, rows }: TeamGridProps): ReactNode {
     );
   }
 
-  function renderRow(row: TeamRow): ReactNode {
+  function renderRow(row: AvailabilityGridRow): ReactNode {
     const { displayName, rank, employment } = row.member;
     return (
       <TeamGridRow
@@ -91,7 +94,12 @@ export function TeamGrid({ dates, blocks, rows }: TeamGridProps): ReactNode {
         items={rows}
         getKey={row => row.member.id}
         renderRow={renderRow}
-        ListFooterComponent={StatusLegend}
+        ListFooterComponent={
+          <View style={styles.footer}>
+            <StatusLegend />
+            {footer}
+          </View>
+        }
       />
     </>
   );
@@ -99,6 +107,7 @@ export function TeamGrid({ dates, blocks, rows }: TeamGridProps): ReactNode {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: 6 },
+  footer: { gap: 16 },
   total: { flex: 1, alignItems: 'center' },
   count: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   cell: { flex: 1 },

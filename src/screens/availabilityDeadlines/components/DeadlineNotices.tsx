@@ -4,6 +4,7 @@ import { Notice } from '../../../components/common/Notice';
 import { useConfirmAvailability, useDeadlines } from '../../../hooks/availabilityDeadlines';
 import { useToday } from '../../../hooks/useDepartmentTime';
 import type { Deadline } from '../../../services/availabilityDeadlines';
+import { preventLineBreaks } from '../../../utils/availabilityFormat';
 import { addDays } from '../../../utils/calendarDate';
 import { formatDateRange, formatDayAndMonth } from '../../../utils/dateFormat';
 import { useSelectedWeek } from '../../availability/useSelectedWeek';
@@ -23,7 +24,7 @@ function DeadlineNotice({
       tone={isOverdue ? 'warning' : 'info'}
       icon="calendar-clock-outline"
       message={t('availabilityDeadlines.notice.title', {
-        period: formatDateRange(startsOn, endsOn),
+        period: preventLineBreaks(formatDateRange(startsOn, endsOn)),
       })}
       detail={t(`availabilityDeadlines.${isOverdue ? 'overdue' : 'due'}`, {
         date: formatDayAndMonth(dueOn),

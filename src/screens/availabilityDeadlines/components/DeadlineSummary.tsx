@@ -16,7 +16,7 @@ export function DeadlineSummary({ stationId }: { stationId: string }): ReactNode
     other => other.stationId === stationId && other.startsOn >= today,
   );
   const detail = deadline
-    ? t('availabilityDeadlines.unansweredCount', { memberCount: countUnanswered(deadline) })
+    ? t('availabilityDeadlines.unansweredCount', { count: countUnanswered(deadline) })
     : t('availabilityDeadlines.emptyTitle');
   return (
     <Notice

@@ -4,11 +4,11 @@ import { z } from 'zod';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { PeriodFields, validatePeriod } from '../../../components/forms/PeriodFields';
-import { SelectField } from '../../../components/forms/SelectField';
+import { StationField } from '../../../components/forms/StationField';
 import { useCreateDeadline } from '../../../hooks/availabilityDeadlines';
-import { useManagedStationOptions } from '../../../hooks/stations';
 import { useToday } from '../../../hooks/useDepartmentTime';
 import { useForm } from '../../../hooks/useForm';
+import { showToast } from '../../../services/toast';
 import { addDays, addMonths, getMonthRange } from '../../../utils/calendarDate';
 import { dateField } from '../../../utils/validation';
 import { useDefaultStationId } from '../../shifts/useDefaultStationId';
@@ -26,7 +26,6 @@ const deadlineFormSchema = z
 
 export function NewDeadlineSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const stationOptions = useManagedStationOptions();
   const stationId = useDefaultStationId();
   const dueOn = addDays(useToday(), DEFAULT_ANSWER_DAY_COUNT);
   const { from, to } = getMonthRange(addMonths(dueOn, 1));
@@ -34,7 +33,11 @@ export function NewDeadlineSheet({ onClose }: { onClose(): void }): ReactNode {
   const form = useForm({
     schema: deadlineFormSchema,
     initialValues: { stationId, startsOn: from, endsOn: to, dueOn },
-    onSubmit: values => createDeadline.mutateAsync(values).then(onClose),
+    onSubmit: async values => {
+      const { respondents = [] } = await createDeadline.mutateAsync(values);
+      showToast({ message: t('availabilityDeadlines.sent', { count: respondents.length }) });
+      onClose();
+    },
   });
 
   return (
@@ -44,9 +47,7 @@ export function NewDeadlineSheet({ onClose }: { onClose(): void }): ReactNode {
       submitLabel={t('availabilityDeadlines.submit')}
       onClose={onClose}
     >
-      {stationOptions.length !== 1 && (
-        <SelectField name="stationId" label={t('common.station')} options={stationOptions} />
-      )}
+      <StationField />
       <PeriodFields />
       <DateTimeField
         name="dueOn"

@@ -2,14 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/common/Avatar';
-import { Card } from '../../../components/common/Card';
+import { Card, CardList } from '../../../components/common/Card';
 import { IconButton } from '../../../components/common/IconButton';
+import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
 import { MeterBar } from '../../../components/common/MeterBar';
 import { Text } from '../../../components/common/Text';
 import { VirtualList } from '../../../components/common/VirtualList';
 import { EmptyState } from '../../../components/EmptyState';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
+import { useAppNavigation } from '../../../navigation/hooks';
 import type { Deadline, Respondent } from '../../../services/availabilityDeadlines';
 import { textPhoneNumber } from '../../../services/contactLinks';
 import { formatDay } from '../../../utils/dateFormat';
@@ -39,8 +41,9 @@ function RespondentRow({ displayName: name, photoKey, phone, answer }: Responden
 
 export function RespondentList({ deadline }: { deadline: Deadline }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const pullToRefresh = usePullToRefresh();
-  const { respondents = [], dueOn } = deadline;
+  const { respondents = [], dueOn, startsOn, stationId } = deadline;
   const memberCount = respondents.length;
   const answerCount = memberCount - countUnanswered(deadline);
   const filterByAnswer = (answer: Respondent['answer']): Respondent[] =>
@@ -64,25 +67,34 @@ export function RespondentList({ deadline }: { deadline: Deadline }): ReactNode 
       getGroupDetail={({ answer }) => String(filterByAnswer(answer).length)}
       renderRow={respondent => <RespondentRow {...respondent} />}
       ListHeaderComponent={
-        <Card style={styles.progress}>
-          <View style={styles.figures}>
-            <Text variant="bodyStrong">{t('availabilityDeadlines.received')}</Text>
-            <Text variant="figure">
-              {t('availabilityDeadlines.progress', { answerCount, memberCount })}
+        <View style={styles.header}>
+          <Card>
+            <View style={styles.figures}>
+              <Text variant="bodyStrong">{t('availabilityDeadlines.received')}</Text>
+              <Text variant="figure">
+                {t('availabilityDeadlines.progress', { answerCount, memberCount })}
+              </Text>
+            </View>
+            <MeterBar segments={[{ value: answerCount, color: 'success' }]} total={memberCount} />
+            <Text variant="secondary">
+              {t('availabilityDeadlines.due', { date: formatDay(dueOn) })}
             </Text>
-          </View>
-          <MeterBar segments={[{ value: answerCount, color: 'success' }]} total={memberCount} />
-          <Text variant="secondary">
-            {t('availabilityDeadlines.due', { date: formatDay(dueOn) })}
-          </Text>
-        </Card>
+          </Card>
+          <CardList>
+            <ListRow
+              leading={<IconTile icon="account-group-outline" />}
+              title={t('availability.team.title')}
+              onPress={() => navigation.navigate('TeamAvailability', { date: startsOn, stationId })}
+            />
+          </CardList>
+        </View>
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  progress: { marginBottom: 16 },
+  header: { gap: 12, marginBottom: 16 },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

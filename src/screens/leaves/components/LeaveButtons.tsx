@@ -6,25 +6,26 @@ import type { LeaveAction, LeaveDetail } from '../../../services/leaves';
 import { confirmAction } from '../../../store/confirmationStore';
 
 export function LeaveButtons({
-  leave: { id, status, actions },
+  leave: { id, status, actions, memberName },
 }: {
   leave: LeaveDetail;
 }): ReactNode {
   const { t } = useTranslation();
   const runAction = useLeaveAction(id);
 
-  async function confirmCancellation(): Promise<void> {
+  async function confirmLeaveAction(action: 'cancel' | 'refuse'): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: t('leaves.cancellation.title'),
-      message: t('leaves.cancellation.message'),
-      confirmLabel: t('leaves.cancellation.confirm'),
-      cancelLabel: t('leaves.cancellation.keep'),
+      title: t(`leaves.confirmations.${action}.title`),
+      message: t(`leaves.confirmations.${action}.message`, { name: memberName }),
+      confirmLabel: t(`leaves.confirmations.${action}.confirm`),
+      cancelLabel: t(`leaves.confirmations.${action}.keep`),
     });
-    if (isConfirmed) runAction.mutate('cancel');
+    if (isConfirmed) runAction.mutate(action);
   }
 
   function startAction(action: LeaveAction): void {
-    if (action === 'cancel' && status === 'approved') void confirmCancellation();
+    if (action === 'refuse' || (action === 'cancel' && status === 'approved'))
+      void confirmLeaveAction(action);
     else runAction.mutate(action);
   }
 

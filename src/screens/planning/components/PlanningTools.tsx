@@ -6,15 +6,18 @@ import { DetailRow } from '../../../components/common/DetailRow';
 import { useFileExport } from '../../../components/media/useFileExport';
 import { useUndoPlanningRun } from '../../../hooks/planning';
 import { useAppNavigation } from '../../../navigation/hooks';
-import type { PlanningRun, StationPeriod } from '../../../services/planning';
+import type { PlanningRun, PlanningStatus, StationPeriod } from '../../../services/planning';
 import { showToast } from '../../../services/toast';
 
 interface PlanningToolsProps {
   period: StationPeriod;
-  lastRun: PlanningRun | undefined;
+  status: PlanningStatus;
 }
 
-export function PlanningTools({ period, lastRun }: PlanningToolsProps): ReactNode {
+export function PlanningTools({
+  period,
+  status: { lastRun, shiftCount },
+}: PlanningToolsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const undo = useUndoPlanningRun();
@@ -45,17 +48,31 @@ export function PlanningTools({ period, lastRun }: PlanningToolsProps): ReactNod
       )}
       <CardList>
         <DetailRow
+          icon="calendar-check-outline"
+          value={t('availabilityDeadlines.title')}
+          label={t('planning.availabilityHint')}
+          onPress={() => navigation.navigate('AvailabilityDeadlines')}
+        />
+        <DetailRow
           icon="account-group-outline"
           value={t('administration.rotations.title')}
           label={t('administration.rotations.description')}
           onPress={() => navigation.navigate('Rotations')}
         />
         <DetailRow
-          icon="printer-outline"
-          value={t('planning.print')}
-          label={t('planning.printHint')}
-          onPress={printMonth}
+          icon="clock-edit-outline"
+          value={t('administration.shiftTemplates.title')}
+          label={t('administration.shiftTemplates.description')}
+          onPress={() => navigation.navigate('ShiftTemplates')}
         />
+        {shiftCount > 0 && (
+          <DetailRow
+            icon="printer-outline"
+            value={t('planning.print')}
+            label={t('planning.printHint')}
+            onPress={printMonth}
+          />
+        )}
       </CardList>
       {exportDialog}
     </>

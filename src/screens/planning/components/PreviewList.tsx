@@ -43,7 +43,14 @@ export function PreviewList({ preview }: { preview: RosterPreview }): ReactNode 
             { label: t('planning.preview.remaining'), value: formatNumber(vacancies.length) },
           ]}
         />
-        <Text variant="secondary">{t('planning.preview.hint')}</Text>
+        {assignments.length > 0 && <Text variant="secondary">{t('planning.preview.hint')}</Text>}
+        {assignments.length === 0 && vacancies.length > 0 && (
+          <Notice
+            tone="warning"
+            message={t('planning.preview.noCandidate')}
+            detail={t('planning.preview.noCandidateHint')}
+          />
+        )}
         <SegmentedControl
           isFullWidth
           label={t('shifts.calendar.view')}

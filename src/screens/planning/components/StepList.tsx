@@ -10,7 +10,7 @@ export type Step = 'generate' | 'fill' | 'publish';
 
 interface StepListProps {
   status: PlanningStatus;
-  currentStep: string;
+  currentStep: string | undefined;
   onPress(step: Step): void;
 }
 

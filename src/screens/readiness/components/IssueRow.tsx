@@ -58,9 +58,14 @@ interface IssueRowProps {
   issue: ReadinessIssue;
   /** Adds the date and the station, in a list that is not grouped by them. */
   showsContext?: boolean;
+  showsDate?: boolean;
 }
 
-export function IssueRow({ issue, showsContext }: IssueRowProps): ReactNode {
+export function IssueRow({
+  issue,
+  showsContext,
+  showsDate = showsContext,
+}: IssueRowProps): ReactNode {
   const navigation = useAppNavigation();
   const getStationName = useStationNameLookup();
   const { title, detail } = useIssueText(issue);
@@ -69,7 +74,11 @@ export function IssueRow({ issue, showsContext }: IssueRowProps): ReactNode {
     <ListRow
       leading={<IconTile {...APPEARANCES[issue.kind]} />}
       title={title}
-      subtitle={showsContext ? joinDetails(detail, date, getStationName(issue.stationId)) : detail}
+      subtitle={joinDetails(
+        detail,
+        showsDate && date,
+        showsContext && getStationName(issue.stationId),
+      )}
       onPress={() => openIssue(navigation, issue)}
     />
   );

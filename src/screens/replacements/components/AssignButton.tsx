@@ -1,9 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
-import { SwitchRow } from '../../../components/common/SwitchRow';
 import { useAssignReplacement, useReplacementCandidates } from '../../../hooks/replacements';
-import { useStationOptions } from '../../../hooks/stations';
 import type { Replacement } from '../../../services/replacements';
 import { CandidateSheet } from '../../shifts/components/CandidateSheet';
 
@@ -17,14 +15,12 @@ function AssigneeSheet({ replacement, onClose }: AssigneeSheetProps): ReactNode 
   const [allStations, setAllStations] = useState(replacement.allStations);
   const query = useReplacementCandidates(replacement.id, allStations);
   const assignReplacement = useAssignReplacement(replacement.id);
-  const stationSwitch = useStationOptions().length > 1 && (
-    <SwitchRow label={t('common.allStations')} value={allStations} onChange={setAllStations} />
-  );
   return (
     <CandidateSheet
       title={t('replacements.request.assignTitle')}
       query={query}
-      footer={stationSwitch}
+      allStations={allStations}
+      onChangeAllStations={setAllStations}
       onAssign={memberId => assignReplacement.mutate(memberId, { onSuccess: onClose })}
       onClose={onClose}
     />

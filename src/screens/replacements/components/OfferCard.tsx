@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/common/Card';
+import { DetailsText } from '../../../components/common/DetailsText';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
-import { useSkillNameLookup } from '../../../hooks/skills';
-import { useStationNameLookup } from '../../../hooks/stations';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useToday } from '../../../hooks/useDepartmentTime';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { Replacement } from '../../../services/replacements';
 import { isMultiDay } from '../../../utils/calendarDate';
 import { formatDay, formatTimeRange, formatWeekdayTimeRange } from '../../../utils/dateFormat';
-import { capitalizeFirstLetter, joinDetails } from '../../../utils/text';
+import { capitalizeFirstLetter } from '../../../utils/text';
+import { useDutyDetails } from '../../shifts/useDutyDetails';
 import { formatRelativeDay } from '../replacementText';
 import { OfferButtons } from './OfferButtons';
 import { DeadlineBadge } from './ReplacementBadges';
@@ -21,9 +21,8 @@ import { DeadlineBadge } from './ReplacementBadges';
 export function OfferSummary({ replacement }: { replacement: Replacement }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const getStationName = useStationNameLookup();
-  const getSkillName = useSkillNameLookup();
-  const { id, start, end, deadline, stationId, skill, shiftType } = replacement;
+  const { id, start, end, deadline } = replacement;
+  const details = useDutyDetails({ ...replacement, type: replacement.shiftType });
   const startDay = formatRelativeDay(start, useToday()) ?? formatDay(start);
   const day = isMultiDay(start, end) ? formatWeekdayTimeRange(start, end) : startDay;
 
@@ -38,13 +37,7 @@ export function OfferSummary({ replacement }: { replacement: Replacement }): Rea
           <DeadlineBadge deadline={deadline} length="short" />
         </View>
         <Text variant="figure">{`${capitalizeFirstLetter(day)}, ${formatTimeRange(start, end)}`}</Text>
-        <Text variant="secondary">
-          {joinDetails(
-            getStationName(stationId),
-            skill && getSkillName(skill),
-            shiftType === 'on_call' && t('shifts.types.on_call'),
-          )}
-        </Text>
+        <DetailsText>{details}</DetailsText>
       </Touchable>
       <View style={styles.buttons}>
         <OfferButtons replacement={replacement} size="medium" />

@@ -10,7 +10,7 @@ import { RankingSheet } from './RankingSheet';
 export function OwnPositionCard({ replacement }: { replacement: ReplacementDetail }): ReactNode {
   const { t } = useTranslation();
   const [isExplaining, setIsExplaining] = useState(false);
-  const { ownRanking, ownExclusionReasons } = replacement;
+  const { ownOffer, ownRanking, ownExclusionReasons } = replacement;
 
   if (ownExclusionReasons.length > 0) {
     return (
@@ -32,7 +32,7 @@ export function OwnPositionCard({ replacement }: { replacement: ReplacementDetai
         <DetailRow
           icon="format-list-numbered"
           value={title}
-          label={formatRecentHours(ownRanking)}
+          label={ownOffer ? formatRecentHours(ownRanking) : t('replacements.ranking.waiting')}
           onPress={() => setIsExplaining(true)}
         />
       </CardList>

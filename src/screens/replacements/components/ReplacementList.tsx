@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { Action } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryList } from '../../../components/QueryList';
 import { usePendingSwaps } from '../../../hooks/swaps';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import type { PagedQuery } from '../../../hooks/usePagedQuery';
-import { useAppNavigation } from '../../../navigation/hooks';
 import type { Replacement } from '../../../services/replacements';
 import { formatMonth } from '../../../utils/dateFormat';
 import { capitalizeFirstLetter } from '../../../utils/text';
@@ -21,19 +21,20 @@ export type ListTab = (typeof LIST_TABS)[number];
 interface ReplacementListProps {
   tab: ListTab;
   query: PagedQuery<Replacement>;
+  addAction: Action;
   /** Set when a pane beside the list shows one request. */
   selection?: { id: string; onChange(id: string): void };
 }
 
-export function ReplacementList({ tab, query, selection }: ReplacementListProps): ReactNode {
+export function ReplacementList({
+  tab,
+  query,
+  addAction,
+  selection,
+}: ReplacementListProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const navigation = useAppNavigation();
   const { data: swaps = [] } = usePendingSwaps();
-  const calendarAction = {
-    label: t('replacements.list.openCalendar'),
-    onPress: () => navigation.navigate('Calendar'),
-  };
 
   function getGroupTitle(replacement: Replacement): string {
     if (needsAnswer(replacement)) return t('replacements.list.groups.ownOffers');
@@ -67,7 +68,7 @@ export function ReplacementList({ tab, query, selection }: ReplacementListProps)
           icon="swap-horizontal"
           title={t(`replacements.list.emptyTitles.${tab}`)}
           message={t(`replacements.list.emptyMessages.${tab}`)}
-          action={tab === 'active' ? calendarAction : undefined}
+          action={tab === 'active' ? addAction : undefined}
         />
       }
     />

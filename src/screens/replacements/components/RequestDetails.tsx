@@ -8,9 +8,11 @@ import { Section } from '../../../components/common/Section';
 import { Text } from '../../../components/common/Text';
 import { useSkillNameLookup } from '../../../hooks/skills';
 import { useStationNameLookup } from '../../../hooks/stations';
+import { useMembership } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { ReplacementDetail } from '../../../services/replacements';
 import { formatDateTime } from '../../../utils/dateFormat';
+import { canManageStation } from '../../../utils/permissions';
 import { joinDetails } from '../../../utils/text';
 import { isActiveRequest } from '../replacementStage';
 import { OwnPositionCard } from './OwnPositionCard';
@@ -21,9 +23,11 @@ import { WidenButton } from './WidenButton';
 export function RequestDetails({ replacement }: { replacement: ReplacementDetail }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { member } = useMembership();
   const getStationName = useStationNameLookup();
   const getSkillName = useSkillNameLookup();
   const { shiftId, shiftType, stationId, skill, requesterName, isPartial, reason } = replacement;
+  const isActive = isActiveRequest(replacement);
 
   return (
     <>
@@ -44,7 +48,7 @@ export function RequestDetails({ replacement }: { replacement: ReplacementDetail
           label={joinDetails(skill && getSkillName(skill), t(`shifts.types.${shiftType}`))}
           onPress={() => navigation.navigate('Shift', { shiftId })}
         />
-        {isActiveRequest(replacement) && (
+        {isActive && (
           <DetailRow
             icon="timer-outline"
             value={formatDateTime(replacement.deadline)}
@@ -59,7 +63,9 @@ export function RequestDetails({ replacement }: { replacement: ReplacementDetail
           </Card>
         </Section>
       ) : null}
-      <OwnPositionCard replacement={replacement} />
+      {isActive && !canManageStation(member, stationId) && (
+        <OwnPositionCard replacement={replacement} />
+      )}
     </>
   );
 }

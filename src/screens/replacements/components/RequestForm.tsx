@@ -1,9 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../components/common/Row';
-import { Text } from '../../../components/common/Text';
-import { ChoiceField } from '../../../components/forms/ChoiceField';
-import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { NotesField } from '../../../components/forms/NotesField';
 import { SelectField } from '../../../components/forms/SelectField';
@@ -11,17 +7,19 @@ import { useCreateReplacement } from '../../../hooks/replacements';
 import { useDepartmentNow } from '../../../hooks/useDepartmentTime';
 import { useForm } from '../../../hooks/useForm';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { isMultiDay } from '../../../utils/calendarDate';
-import { buildOptions } from '../../../utils/options';
-import { createRequestSchema, getInitialRequestValues, type Period } from '../requestForm';
-import { useColleagueOptions, type TargetIds } from '../useColleagueOptions';
+import type { LocalRange } from '../../../utils/localRange';
+import { createRequestSchema, getInitialRequestValues } from '../requestForm';
+import { useColleagueOptions, type TargetFields } from '../useColleagueOptions';
 import { PeriodHeading } from './PeriodHeading';
+import { CoverageFields, DeadlineFields } from './RequestFields';
 
 interface RequestFormProps {
   shiftId: string;
-  target: TargetIds;
-  period: Period;
+  target: TargetFields;
+  period: LocalRange;
   onClose(): void;
+  /** Shown between the period and the fields. */
+  children: ReactNode;
 }
 
 export default function RequestForm({
@@ -29,17 +27,19 @@ export default function RequestForm({
   target,
   period,
   onClose,
+  children,
 }: RequestFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const colleagueOptions = useColleagueOptions(shiftId, target);
   const createReplacement = useCreateReplacement();
+  const now = useDepartmentNow();
   const kind = target.assignmentId ? 'assignment' : 'slot';
   const form = useForm({
-    schema: createRequestSchema(period),
-    initialValues: getInitialRequestValues(period, useDepartmentNow()),
+    schema: createRequestSchema(period, now),
+    initialValues: getInitialRequestValues(period, now),
     onSubmit: async values => {
-      const { id } = await createReplacement.mutateAsync({ ...values, ...target });
+      const { id } = await createReplacement.mutateAsync({ ...target, ...values });
       onClose();
       navigation.navigate('Replacement', { replacementId: id, view: 'request' });
     },
@@ -53,26 +53,9 @@ export default function RequestForm({
       onClose={onClose}
     >
       <PeriodHeading period={period} variant="title" />
-      <Text variant="secondary">{t(`replacements.form.${kind}.hint`)}</Text>
-      <ChoiceField
-        name="coverage"
-        label={t('replacements.form.coverage')}
-        options={buildOptions(['whole', 'partial'] as const, value =>
-          t(`replacements.form.coverages.${value}`),
-        )}
-      />
-      {form.values.coverage === 'partial' && isMultiDay(period.start, period.end) && (
-        <Row>
-          <DateTimeField name="startDate" mode="date" label={t('shifts.fields.startDate')} />
-          <DateTimeField name="endDate" mode="date" label={t('shifts.fields.endDate')} />
-        </Row>
-      )}
-      {form.values.coverage === 'partial' && (
-        <Row>
-          <DateTimeField name="startTime" mode="time" label={t('shifts.fields.startTime')} />
-          <DateTimeField name="endTime" mode="time" label={t('shifts.fields.endTime')} />
-        </Row>
-      )}
+      {children}
+      <CoverageFields period={period} />
+      <DeadlineFields />
       {colleagueOptions.length > 0 && (
         <SelectField
           name="preferredMemberId"

@@ -1,19 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
-import { useShiftReplacements } from '../../../hooks/replacements';
 import { useAppNavigation } from '../../../navigation/hooks';
-import type { Replacement } from '../../../services/replacements';
-import type { RequestTarget } from '../useRequestTargets';
+import { useActiveRequest, type RequestTarget } from '../useRequestTargets';
 import { RequestSheet } from './RequestSheet';
-
-/** In an on-call block, a member's request may belong to another segment. */
-function isRequestOn(request: Replacement, { assignment, slotId }: RequestTarget): boolean {
-  if (request.assignmentId === null) return request.slotId === slotId;
-  if (!assignment?.blockRange) return request.assignmentId === assignment?.id;
-  const { start, end } = assignment.blockRange;
-  return request.requesterId === assignment.memberId && request.start < end && start < request.end;
-}
 
 /** Starts a request for an assignment or a vacant slot, or opens the one that is active. */
 function TargetButton({
@@ -26,10 +16,8 @@ function TargetButton({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
-  const { shiftId, assignment } = target;
-  const activeRequest = useShiftReplacements(shiftId).data?.requests.find(request =>
-    isRequestOn(request, target),
-  );
+  const { assignment } = target;
+  const activeRequest = useActiveRequest(target);
 
   return (
     <>

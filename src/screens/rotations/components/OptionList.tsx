@@ -5,20 +5,20 @@ import { OptionRow } from '../../../components/common/OptionRow';
 import { Field } from '../../../components/forms/Field';
 import type { Option } from '../../../utils/options';
 
-interface OptionListProps {
+interface OptionListProps<Value extends string> {
   label: string;
   hint?: string;
   error?: string;
   emptyMessage?: string;
   role?: 'radio' | 'checkbox';
-  options: Option[];
+  options: Option<Value>[];
   selectedValues: string[];
-  onPress(value: string): void;
+  onPress(value: Value): void;
   /** Shown between the label and the options. */
   children?: ReactNode;
 }
 
-export function OptionList({
+export function OptionList<Value extends string>({
   role = 'checkbox',
   emptyMessage = '',
   options,
@@ -26,7 +26,7 @@ export function OptionList({
   onPress,
   children,
   ...fieldProps
-}: OptionListProps): ReactNode {
+}: OptionListProps<Value>): ReactNode {
   return (
     <Field {...fieldProps}>
       {children}

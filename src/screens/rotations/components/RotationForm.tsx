@@ -1,10 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/common/Notice';
+import { StationField } from '../../../components/forms/StationField';
 import { useSaveRotation } from '../../../hooks/rotations';
 import { useForm } from '../../../hooks/useForm';
 import { FormScreen } from '../../../layout/FormScreen';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { PATTERNS, rotationFormSchema, type RotationFormValues } from '../rotationForm';
+import type { Rotation } from '../../../services/rotations';
+import { showToast } from '../../../services/toast';
+import {
+  PATTERNS,
+  rotationFormSchema,
+  takesOneTemplate,
+  type RotationFormValues,
+} from '../rotationForm';
 import { CycleFields } from './CycleFields';
 import { OptionList } from './OptionList';
 import { TeamsField } from './TeamsField';
@@ -13,18 +22,10 @@ import { TemplatesField } from './TemplatesField';
 interface RotationFormProps {
   /** Undefined for a new rotation. */
   id?: string;
-  stationId: string;
   initialValues: RotationFormValues;
-  /** Shown above the fields. */
-  children: ReactNode;
 }
 
-export function RotationForm({
-  id,
-  stationId,
-  initialValues,
-  children,
-}: RotationFormProps): ReactNode {
+export function RotationForm({ id, initialValues }: RotationFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const saveRotation = useSaveRotation();
@@ -33,10 +34,20 @@ export function RotationForm({
     initialValues,
     onSubmit: async input => {
       await saveRotation.mutateAsync({ ...input, id });
+      showToast({ message: t('common.saved') });
       navigation.goBack();
     },
   });
-  const { pattern } = form.values;
+  const { values } = form;
+
+  function selectStation(stationId: string): void {
+    void form.setValues({ ...values, stationId, templates: [], teams: [] });
+  }
+
+  function selectPattern(pattern: Rotation['pattern']): void {
+    const templates = takesOneTemplate(pattern) ? values.templates.slice(0, 1) : values.templates;
+    void form.setValues({ ...values, pattern, templates });
+  }
 
   return (
     <FormScreen
@@ -44,7 +55,11 @@ export function RotationForm({
       form={form}
       submitLabel={t('common.save')}
     >
-      {children}
+      {id ? (
+        <Notice tone="info" message={t('rotations.editNotice')} />
+      ) : (
+        <StationField onChange={selectStation} />
+      )}
       <OptionList
         role="radio"
         label={t('rotations.fields.pattern')}
@@ -53,12 +68,12 @@ export function RotationForm({
           label: t(`rotations.patterns.${value}.name`),
           description: t(`rotations.patterns.${value}.description`),
         }))}
-        selectedValues={[pattern]}
-        onPress={value => void form.setFieldValue('pattern', value)}
+        selectedValues={[values.pattern]}
+        onPress={selectPattern}
       />
-      <TemplatesField stationId={stationId} pattern={pattern} />
-      {pattern !== 'weekly' && <TeamsField stationId={stationId} />}
-      <CycleFields values={form.values} />
+      <TemplatesField stationId={values.stationId} pattern={values.pattern} />
+      {values.pattern !== 'weekly' && <TeamsField stationId={values.stationId} />}
+      <CycleFields values={values} />
     </FormScreen>
   );
 }

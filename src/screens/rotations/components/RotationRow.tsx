@@ -10,8 +10,8 @@ import type { Rotation } from '../../../services/rotations';
 import type { ShiftTemplate } from '../../../services/shiftTemplates';
 import { addDays } from '../../../utils/calendarDate';
 import { formatShortWeekday } from '../../../utils/dateFormat';
+import { joinWithAnd } from '../../../utils/listFormat';
 import { joinDetails } from '../../../utils/text';
-import { formatTemplateName } from '../../shiftTemplates/components/TemplateRow';
 
 function describeCycle({ pattern, anchorDate, cycleDays, templates, teams }: Rotation): string {
   if (pattern !== 'weekly') {
@@ -38,15 +38,16 @@ export function RotationRow({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const deleteRotation = useDeleteRotation();
-  const name = templates
-    .filter(({ id }) => rotation.templates.some(({ templateId }) => templateId === id))
-    .map(formatTemplateName)
-    .join(', ');
+  const ownTemplates = templates.filter(({ id }) =>
+    rotation.templates.some(({ templateId }) => templateId === id),
+  );
+  const name = joinWithAnd(ownTemplates.map(template => template.name));
+  const isOnCall = ownTemplates.every(({ type }) => type === 'on_call');
   return (
     <ListRow
       leading={<IconTile icon={rotation.teams.length > 0 ? 'account-sync-outline' : 'repeat'} />}
       title={name}
-      subtitle={describeCycle(rotation)}
+      subtitle={joinDetails(isOnCall && t('shifts.types.on_call'), describeCycle(rotation))}
       control={
         <DeleteRowButton
           label={t('rotations.delete', { name })}

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { SearchBar } from '../../../components/common/SearchBar';
 import { FormSheet } from '../../../components/forms/FormSheet';
-import { SelectField } from '../../../components/forms/SelectField';
+import { StationField } from '../../../components/forms/StationField';
 import { TextField } from '../../../components/forms/TextField';
 import { useActiveMembers } from '../../../hooks/members';
 import { useSkillNameLookup } from '../../../hooks/skills';
-import { useManagedStationOptions } from '../../../hooks/stations';
 import { useSaveTeam } from '../../../hooks/teams';
 import { useForm } from '../../../hooks/useForm';
 import type { Team } from '../../../services/teams';
@@ -26,21 +25,25 @@ const teamFormSchema = z.object({
 interface TeamSheetProps {
   /** A new team has no id, and its station can be chosen unless it is given. */
   team: Partial<Team>;
+  onSave?(teamId: string): void;
   onClose(): void;
 }
 
-export function TeamSheet({ team, onClose }: TeamSheetProps): ReactNode {
+export function TeamSheet({ team, onSave, onClose }: TeamSheetProps): ReactNode {
   const { t } = useTranslation();
   const { id, name = '', memberIds = [] } = team;
   const { data: members = [] } = useActiveMembers();
-  const stationOptions = useManagedStationOptions();
   const getSkillName = useSkillNameLookup();
   const saveTeam = useSaveTeam();
   const [search, setSearch] = useState('');
   const form = useForm({
     schema: teamFormSchema,
     initialValues: { name, memberIds, stationId: useDefaultStationId(team.stationId) },
-    onSubmit: values => saveTeam.mutateAsync({ ...values, id }).then(onClose),
+    onSubmit: async values => {
+      const saved = await saveTeam.mutateAsync({ ...values, id });
+      onSave?.(saved.id);
+      onClose();
+    },
   });
 
   const { stationId, memberIds: selectedIds } = form.values;
@@ -56,6 +59,7 @@ export function TeamSheet({ team, onClose }: TeamSheetProps): ReactNode {
   return (
     <FormSheet
       title={t(id ? 'rotations.edit.teams' : 'rotations.add.teams')}
+      submitLabel={t(id ? 'common.save' : 'rotations.createTeam')}
       form={form}
       onClose={onClose}
     >
@@ -64,8 +68,12 @@ export function TeamSheet({ team, onClose }: TeamSheetProps): ReactNode {
         label={t('administration.name')}
         placeholder={t('rotations.fields.teamPlaceholder')}
       />
-      {team.stationId === undefined && stationOptions.length > 1 && (
-        <SelectField name="stationId" label={t('common.station')} options={stationOptions} />
+      {team.stationId === undefined && (
+        <StationField
+          onChange={newId =>
+            void form.setValues({ ...form.values, stationId: newId, memberIds: [] })
+          }
+        />
       )}
       <OptionList
         label={t('rotations.memberCount', { count: selectedIds.length })}

@@ -50,7 +50,9 @@ export function TeamsField({ stationId }: { stationId: string }): ReactNode {
         label={t('rotations.add.teams')}
         onPress={() => setIsAdding(true)}
       />
-      {isAdding && <TeamSheet team={{ stationId }} onClose={() => setIsAdding(false)} />}
+      {isAdding && (
+        <TeamSheet team={{ stationId }} onSave={toggleTeam} onClose={() => setIsAdding(false)} />
+      )}
     </>
   );
 }

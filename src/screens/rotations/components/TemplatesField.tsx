@@ -6,10 +6,9 @@ import { useShiftTemplates } from '../../../hooks/shiftTemplates';
 import { useFormField } from '../../../hooks/useFormField';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { Rotation } from '../../../services/rotations';
-import { formatTimeRange } from '../../../utils/dateFormat';
 import { toggleValue } from '../../../utils/options';
-import { formatTemplateName } from '../../shiftTemplates/components/TemplateRow';
-import type { RotationFormValues } from '../rotationForm';
+import { formatTemplateDetails } from '../../shiftTemplates/templateText';
+import { takesOneTemplate, type RotationFormValues } from '../rotationForm';
 import { OptionList } from './OptionList';
 
 export function TemplatesField({
@@ -26,7 +25,7 @@ export function TemplatesField({
   } = useFormField<RotationFormValues['templates']>('templates');
   const templates = templatesQuery.data?.filter(template => template.stationId === stationId) ?? [];
   const selectedIds = entries.map(({ templateId }) => templateId);
-  const isSingleChoice = pattern === 'on_call_week' || pattern === 'twenty_four_hour';
+  const isSingleChoice = takesOneTemplate(pattern);
 
   /** The entries stay in order of start time, which puts a day before its night. */
   function selectTemplate(pressedId: string): void {
@@ -53,8 +52,8 @@ export function TemplatesField({
             emptyMessage={t('shifts.templates.emptyTitle')}
             options={templates.map(template => ({
               value: template.id,
-              label: formatTemplateName(template),
-              description: formatTimeRange(template.startTime, template.endTime),
+              label: template.name,
+              description: formatTemplateDetails(template),
             }))}
             selectedValues={selectedIds}
             onPress={selectTemplate}

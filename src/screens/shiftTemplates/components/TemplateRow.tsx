@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
-import { i18n } from '../../../i18n';
 import type { ShiftTemplate } from '../../../services/shiftTemplates';
-import { formatTimeRange } from '../../../utils/dateFormat';
 import { joinDetails } from '../../../utils/text';
 import { countSlots, getShiftIcon } from '../../shifts/shiftAppearance';
+import { formatTemplateDetails } from '../templateText';
 
 interface TemplateRowProps {
   template: ShiftTemplate;
@@ -15,20 +14,16 @@ interface TemplateRowProps {
   onPress(): void;
 }
 
-export function formatTemplateName({ name, type }: ShiftTemplate): string {
-  return joinDetails(name, type === 'on_call' && i18n.t('shifts.types.on_call'));
-}
-
 export function TemplateRow({ template, ...rowProps }: TemplateRowProps): ReactNode {
   const { t } = useTranslation();
-  const { type, startTime, endTime, requiredSkills } = template;
+  const { type, startTime, requiredSkills } = template;
   return (
     <ListRow
       {...rowProps}
       leading={<IconTile icon={getShiftIcon({ type, start: startTime })} />}
-      title={formatTemplateName(template)}
+      title={template.name}
       subtitle={joinDetails(
-        formatTimeRange(startTime, endTime),
+        formatTemplateDetails(template),
         t('shifts.slotCount', { count: countSlots(requiredSkills) }),
       )}
     />

@@ -7,6 +7,8 @@ import { useAppNavigation } from '../../../navigation/hooks';
 import type { Assignment } from '../../../services/assignments';
 import type { Shift } from '../../../services/shifts';
 import { confirmAction } from '../../../store/confirmationStore';
+import { hasStarted } from '../../../utils/localRange';
+import { useActiveRequest } from '../../replacements/useRequestTargets';
 
 interface AssignmentActionSheetProps {
   shift: Shift;
@@ -27,7 +29,9 @@ export function AssignmentActionSheet({
   const updateAssignment = useUpdateAssignment();
   const cancelAssignment = useCancelAssignment();
   const { id, memberId, displayName: name, status } = assignment;
-  const hasStarted = shift.status !== 'planned' && assignment.start.slice(0, 16) <= now;
+  const canRecordAttendance = shift.status !== 'planned' && hasStarted(assignment, now);
+  const isReplaceable = shift.status === 'confirmed' && status === 'assigned';
+  const replacementId = useActiveRequest({ shiftId: shift.id, assignment })?.id;
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -48,13 +52,18 @@ export function AssignmentActionSheet({
           label: t('shifts.crew.viewProfile'),
           onPress: () => navigation.navigate('Member', { memberId }),
         },
-        shift.status === 'confirmed' &&
-          status === 'assigned' && {
+        replacementId !== undefined && {
+          icon: 'swap-horizontal',
+          label: t('replacements.actions.viewRequest'),
+          onPress: () => navigation.navigate('Replacement', { replacementId, view: 'request' }),
+        },
+        replacementId === undefined &&
+          isReplaceable && {
             icon: 'swap-horizontal',
             label: t('replacements.form.assignment.title'),
             onPress: onRequestReplacement,
           },
-        hasStarted &&
+        canRecordAttendance &&
           status !== 'worked' && {
             icon: 'account-check-outline',
             label: t('shifts.crew.markWorked'),
@@ -65,7 +74,7 @@ export function AssignmentActionSheet({
           label: t('shifts.hours.edit'),
           onPress: () => navigation.navigate('EditHours', { shiftId: shift.id, assignmentId: id }),
         },
-        hasStarted &&
+        canRecordAttendance &&
           status !== 'absent' && {
             icon: 'account-off-outline',
             label: t('shifts.crew.markAbsent'),

@@ -14,7 +14,7 @@ import { useAssignMember } from '../useAssignMember';
 import { useSlotNameLookup } from '../useSlotNameLookup';
 import { CandidateList } from './CandidateList';
 
-function RankingSheet({ onClose }: { onClose(): void }): ReactNode {
+function RankingRulesSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const limit = formatHours(useMembership().department.maxWeeklyHours);
   return (
@@ -41,7 +41,7 @@ function SlotCandidates({ shift, slot }: { shift: Shift; slot: Slot }): ReactNod
       <QueryView query={candidatesQuery}>
         {evaluation => <CandidateList {...evaluation} onAssign={assignMember} />}
       </QueryView>
-      {isExplaining && <RankingSheet onClose={() => setIsExplaining(false)} />}
+      {isExplaining && <RankingRulesSheet onClose={() => setIsExplaining(false)} />}
     </Section>
   );
 }

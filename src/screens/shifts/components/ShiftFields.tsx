@@ -6,13 +6,13 @@ import { Text } from '../../../components/common/Text';
 import { ChoiceField } from '../../../components/forms/ChoiceField';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { FormSection } from '../../../components/forms/FormSection';
-import { SelectField } from '../../../components/forms/SelectField';
+import { StationField } from '../../../components/forms/StationField';
 import { SwitchField } from '../../../components/forms/SwitchField';
 import { TextField } from '../../../components/forms/TextField';
-import { useManagedStationOptions } from '../../../hooks/stations';
 import { formatHours } from '../../../utils/numberFormat';
 import { buildOptions } from '../../../utils/options';
-import { endsNextDay, getDurationHours, SHIFT_TYPES, type ShiftFieldValues } from '../shiftForm';
+import { endsNextDay } from '../../../utils/timeRangeForm';
+import { getDurationHours, SHIFT_TYPES, type ShiftFieldValues } from '../shiftForm';
 import { RequiredSkillsField } from './RequiredSkillsField';
 
 interface ShiftFieldsProps {
@@ -64,7 +64,6 @@ export function ShiftFields({
   canBeDraft,
 }: ShiftFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const stationOptions = useManagedStationOptions();
 
   return (
     <>
@@ -77,7 +76,7 @@ export function ShiftFields({
         />
         {!isBlock && (
           <>
-            <SelectField name="stationId" label={t('common.station')} options={stationOptions} />
+            <StationField />
             <ChoiceField
               name="type"
               label={t('shifts.fields.type')}

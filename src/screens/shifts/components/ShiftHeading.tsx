@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DetailsText } from '../../../components/common/DetailsText';
 import { Text } from '../../../components/common/Text';
 import { useStationNameLookup } from '../../../hooks/stations';
 import type { Shift } from '../../../services/shifts';
@@ -30,13 +31,13 @@ export function ShiftHeading({ shift }: { shift: Shift }): ReactNode {
       <Text variant="display" maxFontSizeMultiplier={1.5}>
         {formatTimeRange(start, end)}
       </Text>
-      <Text variant="secondary">
+      <DetailsText>
         {joinDetails(
           !shift.block && durationLabel,
           getStationName(shift.stationId),
           shift.type === 'on_call' && t('shifts.types.on_call'),
         )}
-      </Text>
+      </DetailsText>
     </View>
   );
 }

@@ -4,9 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { Icon } from '../../../components/common/Icon';
 import { ListRow } from '../../../components/common/ListRow';
-import { SwitchRow } from '../../../components/common/SwitchRow';
 import { useSlotCandidates } from '../../../hooks/eligibility';
-import { useStationOptions } from '../../../hooks/stations';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useMembership } from '../../../hooks/useMembership';
 import type { Shift, Slot } from '../../../services/shifts';
@@ -23,8 +21,6 @@ interface AssignSheetProps {
 }
 
 function AssignSheet({ title, shiftId, slotId, onClose }: AssignSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const hasSeveralStations = useStationOptions().length > 1;
   const [allStations, setAllStations] = useState(false);
   const candidatesQuery = useSlotCandidates(slotId, allStations);
   const assignMember = useAssignMember({ shiftId, slotId }, onClose);
@@ -32,15 +28,8 @@ function AssignSheet({ title, shiftId, slotId, onClose }: AssignSheetProps): Rea
     <CandidateSheet
       title={title}
       query={candidatesQuery}
-      footer={
-        hasSeveralStations && (
-          <SwitchRow
-            label={t('common.allStations')}
-            value={allStations}
-            onChange={setAllStations}
-          />
-        )
-      }
+      allStations={allStations}
+      onChangeAllStations={setAllStations}
       onAssign={assignMember}
       onClose={onClose}
     />

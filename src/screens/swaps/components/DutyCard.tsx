@@ -1,31 +1,39 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/common/Avatar';
-import { Card } from '../../../components/common/Card';
-import { Text } from '../../../components/common/Text';
+import { CardList } from '../../../components/common/Card';
+import { DetailsText } from '../../../components/common/DetailsText';
+import { ListRow } from '../../../components/common/ListRow';
+import { useAppNavigation } from '../../../navigation/hooks';
 import type { Duty } from '../../../services/swaps';
 import { PeriodHeading } from '../../replacements/components/PeriodHeading';
-import { useDutyDetails } from '../useDutyDetails';
+import { useDutyDetails } from '../../shifts/useDutyDetails';
 
-export function DutyCard({ title, duty }: { title: string; duty: Duty }): ReactNode {
+interface DutyCardProps {
+  title: string;
+  duty: Duty;
+  /** Makes the title open the shift. */
+  hasLink?: boolean;
+}
+
+export function DutyCard({ title, duty, hasLink }: DutyCardProps): ReactNode {
+  const navigation = useAppNavigation();
   const details = useDutyDetails(duty);
+  const openShift = (): void => navigation.navigate('Shift', { shiftId: duty.shiftId });
+
   return (
-    <Card>
-      <View style={styles.header}>
-        <Avatar name={duty.memberName} size={32} />
-        <Text variant="secondaryStrong" style={styles.title}>
-          {title}
-        </Text>
-      </View>
-      <View>
+    <CardList>
+      <ListRow
+        leading={<Avatar name={duty.memberName} size={32} />}
+        title={title}
+        onPress={hasLink ? openShift : undefined}
+      />
+      <View style={styles.period}>
         <PeriodHeading period={duty} variant="title" />
-        <Text variant="secondary">{details}</Text>
+        <DetailsText>{details}</DetailsText>
       </View>
-    </Card>
+    </CardList>
   );
 }
 
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  title: { flex: 1 },
-});
+const styles = StyleSheet.create({ period: { padding: 14 } });

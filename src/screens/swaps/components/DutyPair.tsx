@@ -6,8 +6,12 @@ import { useMembership } from '../../../hooks/useMembership';
 import type { Swap } from '../../../services/swaps';
 import { DutyCard } from './DutyCard';
 
+interface DutyPairProps extends Pick<Swap, 'offered' | 'requested'> {
+  hasLinks?: boolean;
+}
+
 /** The member's own duty comes first. */
-export function DutyPair({ offered, requested }: Pick<Swap, 'offered' | 'requested'>): ReactNode {
+export function DutyPair({ offered, requested, hasLinks }: DutyPairProps): ReactNode {
   const { t } = useTranslation();
   const { member } = useMembership();
   const [first, second] =
@@ -17,6 +21,7 @@ export function DutyPair({ offered, requested }: Pick<Swap, 'offered' | 'request
     <View style={styles.pair}>
       <DutyCard
         duty={first}
+        hasLink={hasLinks}
         title={isParticipant ? t('swaps.released') : t('swaps.dutyOf', { name: first.memberName })}
       />
       <View style={styles.arrows}>
@@ -24,6 +29,7 @@ export function DutyPair({ offered, requested }: Pick<Swap, 'offered' | 'request
       </View>
       <DutyCard
         duty={second}
+        hasLink={hasLinks}
         title={t(isParticipant ? 'swaps.acquired' : 'swaps.dutyOf', { name: second.memberName })}
       />
     </View>

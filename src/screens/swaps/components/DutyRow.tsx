@@ -3,10 +3,12 @@ import { DateTile } from '../../../components/common/DateTile';
 import { ListRow } from '../../../components/common/ListRow';
 import type { Duty } from '../../../services/swaps';
 import { formatTimeRange } from '../../../utils/dateFormat';
-import { useDutyDetails } from '../useDutyDetails';
+import { joinDetails } from '../../../utils/text';
+import { useDutyDetails } from '../../shifts/useDutyDetails';
+import { useOtherMonthDate } from '../../shifts/useOtherMonthDate';
 
 export function DutyRow({ duty, onPress }: { duty: Duty; onPress?(): void }): ReactNode {
-  const details = useDutyDetails(duty);
+  const details = joinDetails(useOtherMonthDate(duty), useDutyDetails(duty));
   return (
     <ListRow
       leading={<DateTile date={duty.start} />}

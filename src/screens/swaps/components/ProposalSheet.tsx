@@ -5,6 +5,7 @@ import { Sheet } from '../../../components/common/Sheet';
 import { Text } from '../../../components/common/Text';
 import { useProposeSwap } from '../../../hooks/swaps';
 import { useAppNavigation } from '../../../navigation/hooks';
+import { closeThenRun } from '../../../platform/modalDismissal';
 import type { Duty, Swap } from '../../../services/swaps';
 import { DutyPair } from './DutyPair';
 
@@ -21,8 +22,7 @@ export function ProposalSheet({ offered, requested, onClose }: ProposalSheetProp
   const proposal = { offeredAssignmentId: offered.id, requestedAssignmentId: requested.id };
 
   function openSwap({ id }: Swap): void {
-    onClose();
-    navigation.replace('Swap', { swapId: id });
+    void closeThenRun(onClose, () => navigation.replace('Swap', { swapId: id }));
   }
 
   return (

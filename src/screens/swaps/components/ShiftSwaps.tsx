@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../../navigation/hooks';
 import type { Assignment } from '../../../services/assignments';
 import type { Shift } from '../../../services/shifts';
 import type { Duty } from '../../../services/swaps';
+import { hasStarted } from '../../../utils/localRange';
 import { SwapRow } from './SwapRow';
 
 function AssignmentSwaps({ assignment }: { assignment: Assignment }): ReactNode {
@@ -42,7 +43,7 @@ export function ShiftSwaps({ shift }: { shift: Shift }): ReactNode {
   const now = useDepartmentNow();
   const assignment = shift.assignments.find(
     ({ memberId, status, start }) =>
-      memberId === member.id && status === 'assigned' && start.slice(0, 16) > now,
+      memberId === member.id && status === 'assigned' && !hasStarted({ start }, now),
   );
   return assignment && shift.status === 'confirmed' && <AssignmentSwaps assignment={assignment} />;
 }

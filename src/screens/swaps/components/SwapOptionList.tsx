@@ -6,15 +6,14 @@ import { CardList } from '../../../components/common/Card';
 import { ListRow } from '../../../components/common/ListRow';
 import { SearchBar } from '../../../components/common/SearchBar';
 import { Section } from '../../../components/common/Section';
-import { Text } from '../../../components/common/Text';
 import { VirtualList } from '../../../components/common/VirtualList';
 import { EmptyState, NoMatchState } from '../../../components/EmptyState';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { Duty, SwapOptions } from '../../../services/swaps';
 import { formatDay, formatTimeRange } from '../../../utils/dateFormat';
-import { capitalizeFirstLetter, matchesSearch } from '../../../utils/text';
-import { useDutyDetails } from '../useDutyDetails';
+import { capitalizeFirstLetter, joinDetails, matchesSearch } from '../../../utils/text';
+import { useDutyDetails } from '../../shifts/useDutyDetails';
 import { DutyRow } from './DutyRow';
 import { ProposalSheet } from './ProposalSheet';
 
@@ -23,15 +22,14 @@ function SwapOptionRow({ duty, onPress }: { duty: Duty; onPress(): void }): Reac
   return (
     <ListRow
       leading={<Avatar name={duty.memberName} />}
-      title={duty.memberName}
-      subtitle={details}
-      trailing={<Text variant="secondaryStrong">{formatTimeRange(duty.start, duty.end)}</Text>}
+      title={formatTimeRange(duty.start, duty.end)}
+      subtitle={joinDetails(duty.memberName, details)}
       onPress={onPress}
     />
   );
 }
 
-function NoOptionState(): ReactNode {
+function NoOptionState({ shiftId }: { shiftId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -40,6 +38,10 @@ function NoOptionState(): ReactNode {
       title={t('swaps.propose.emptyTitle')}
       message={t('swaps.propose.emptyMessage')}
       action={{
+        label: t('swaps.propose.backToShift'),
+        onPress: () => navigation.popTo('Shift', { shiftId }),
+      }}
+      secondaryAction={{
         label: t('availability.ownTitle'),
         onPress: () => navigation.navigate('Availability'),
       }}
@@ -64,7 +66,9 @@ export function SwapOptionList({ offered, options }: SwapOptions): ReactNode {
         getKey={duty => duty.id}
         getGroupTitle={duty => capitalizeFirstLetter(formatDay(duty.start))}
         renderRow={duty => <SwapOptionRow duty={duty} onPress={() => setSelected(duty)} />}
-        ListEmptyComponent={hasOptions ? <NoMatchState /> : <NoOptionState />}
+        ListEmptyComponent={
+          hasOptions ? <NoMatchState /> : <NoOptionState shiftId={offered.shiftId} />
+        }
         ListHeaderComponent={
           <View style={styles.header}>
             <Section title={t('swaps.released')}>

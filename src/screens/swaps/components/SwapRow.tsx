@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../../navigation/hooks';
 import type { Swap } from '../../../services/swaps';
 import { toCalendarDate } from '../../../utils/calendarDate';
 import { formatDateTime, formatDayAndMonth, formatTime } from '../../../utils/dateFormat';
-import { formatCrewNames } from '../../replacements/replacementText';
+import { joinWithAnd } from '../../../utils/listFormat';
 
 /** Times are shown only when the dates are the same. */
 function formatStarts(first: string, second: string): { first: string; second: string } {
@@ -27,7 +27,7 @@ export function SwapRow({ swap: { id, offered, requested, actions } }: { swap: S
   const expectedAction = actions.find(action => action === 'accept' || action === 'approve');
   return (
     <ListRow
-      title={formatCrewNames(colleagueNames)}
+      title={joinWithAnd(colleagueNames)}
       subtitle={t('swaps.dates', formatStarts(offered.start, requested.start))}
       trailing={
         <StatusBadge

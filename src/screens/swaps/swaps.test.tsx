@@ -1,6 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createRefusal } from '../../../dev/fakes/recordStore';
-import { PENDING_LEAVE } from '../../../dev/fixtures/leaves';
 import { COLLEAGUE_DUTY, OWN_DUTY, RECEIVED_SWAP } from '../../../dev/fixtures/swaps';
 import { pressButtons } from '../../../dev/testing/pressButtons';
 import { createTestDevice } from '../../../dev/testing/renderApp';
@@ -11,7 +10,6 @@ beforeEach(() => {
   ({ api, renderApp } = createTestDevice());
   api.seed('/replacements', []);
   api.seed('/swaps', [RECEIVED_SWAP]);
-  api.seed('/leaves', [PENDING_LEAVE]);
 });
 
 describe('a swap', () => {
@@ -47,39 +45,15 @@ describe('a swap', () => {
     await pressButtons('Accepter');
     expect(await screen.findByText(/Noah Bouchard n’est plus admissible/)).toBeOnTheScreen();
   });
-});
 
-describe('a leave', () => {
-  async function submitLeave(startsOn, endsOn) {
-    api.handle('post', '/leaves', () => PENDING_LEAVE);
-    await renderApp('/leaves/new');
-    fireEvent.changeText(await screen.findByLabelText('Premier jour'), startsOn);
-    fireEvent.changeText(screen.getByLabelText('Dernier jour'), endsOn);
-    await pressButtons('Envoyer la demande');
-  }
-
-  test('is requested with its dates', async () => {
-    await submitLeave('2027-01-14', '2027-01-16');
-    expect(api.listRequests('post', '/leaves')).toMatchObject([
-      { body: { startsOn: '2027-01-14', endsOn: '2027-01-16' } },
-    ]);
-  });
-
-  test('cannot end before it starts', async () => {
-    await submitLeave('2027-01-14', '2027-01-13');
-    expect(await screen.findByText(/précéder le premier jour/)).toBeOnTheScreen();
-  });
-
-  test('lists the shifts that it affects', async () => {
-    await renderApp('/leaves');
-    await pressButtons(/14 au 16 janvier/);
-    expect(await screen.findByText('6 h à 18 h')).toBeOnTheScreen();
-  });
-
-  test('that is approved stays when the member declines to cancel it', async () => {
-    api.seed('/leaves', [{ ...PENDING_LEAVE, status: 'approved' }]);
-    await renderApp('/leaves/leave-1');
-    await pressButtons('Annuler le congé', 'Garder le congé');
-    expect(api.listRequests('post', '/leaves/{id}/cancel')).toEqual([]);
+  test('that was withdrawn meanwhile loses its buttons after a refused answer', async () => {
+    await renderApp('/swaps/swap-1');
+    await screen.findByText('Accepter');
+    api.seed('/swaps', [{ ...RECEIVED_SWAP, status: 'withdrawn', actions: [] }]);
+    api.handle('post', '/swaps/{id}/accept', () =>
+      Promise.reject(createRefusal(409, 'swap_closed')),
+    );
+    await pressButtons('Accepter');
+    await waitFor(() => expect(screen.queryByText('Accepter')).toBeNull());
   });
 });

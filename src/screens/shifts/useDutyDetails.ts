@@ -4,14 +4,19 @@ import { useStationNameLookup } from '../../hooks/stations';
 import type { Duty } from '../../services/swaps';
 import { joinDetails } from '../../utils/text';
 
-/** `Garde externe · Caserne 1 · Pompier I` */
-export function useDutyDetails({ type, stationId, skill }: Duty): string {
+/** `Caserne 1 · Pompier I · Garde externe` */
+export function useDutyDetails({
+  type,
+  stationId,
+  skill,
+}: Pick<Duty, 'type' | 'stationId' | 'skill'>): string {
   const { t } = useTranslation();
   const getStationName = useStationNameLookup();
   const getSkillName = useSkillNameLookup();
+
   return joinDetails(
-    type === 'on_call' && t('shifts.types.on_call'),
     getStationName(stationId),
     skill && getSkillName(skill),
+    type === 'on_call' && t('shifts.types.on_call'),
   );
 }

@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+import { DAY_TEMPLATE } from '../../../dev/fixtures/shifts';
+import { advanceTime, createTestDevice } from '../../../dev/testing/renderApp';
+
+const TEAM = { id: 'team-1', stationId: 'station-1', name: 'Équipe A', memberIds: ['member-1'] };
+const CUSTOM_CYCLE = {
+  pattern: 'custom',
+  anchorDate: '2027-02-06',
+  cycleDays: 14,
+  templates: [{ templateId: DAY_TEMPLATE.id, dayIndexes: [0] }],
+  teams: [{ teamId: TEAM.id, offsetDays: 0 }],
+};
+
+async function openScreen(path, role = 'officer') {
+  const { api, user, renderApp } = createTestDevice({ role });
+  api.seed('/shift-templates', [DAY_TEMPLATE]);
+  api.seed('/teams', [TEAM]);
+  api.seed('/rotations', [{ ...CUSTOM_CYCLE, id: 'rotation-1', stationId: 'station-1' }]);
+  await renderApp(path);
+
+  async function pressControl(name, controlRole = 'button') {
+    await user.press(await screen.findByRole(controlRole, { name }));
+    await advanceTime(100);
+  }
+  const listBodies = (method, route) => api.listRequests(method, route).map(({ body }) => body);
+  return { user, pressControl, listBodies };
+}
+
+test('a new team is listed with its members', async () => {
+  const { user, pressControl } = await openScreen('/rotations');
+
+  await pressControl('Équipes', 'tab');
+  await pressControl('Ajouter une équipe');
+  await user.type(screen.getByLabelText('Nom'), 'Équipe B');
+  await pressControl(/Léa Tremblay/, 'checkbox');
+  await pressControl('Créer l’équipe');
+
+  expect(await screen.findByText('Équipe B')).toBeOnTheScreen();
+  expect(screen.getAllByText('L. Tremblay')).toHaveLength(2);
+});
+
+test('the 24-hour preset asks for four teams', async () => {
+  const { pressControl } = await openScreen('/rotations/new');
+
+  await pressControl(/^24/, 'radio');
+  await pressControl(/Équipe A/, 'checkbox');
+  await pressControl('Enregistrer');
+
+  expect(screen.getByText('Faites exactement 4 choix.')).toBeOnTheScreen();
+});
+
+test('a day added to a custom cycle is saved', async () => {
+  const { pressControl, listBodies } = await openScreen('/rotations/rotation-1');
+
+  await pressControl('2', 'checkbox');
+  await pressControl('Enregistrer');
+
+  expect(listBodies('put', '/rotations/{id}')).toEqual([
+    { ...CUSTOM_CYCLE, templates: [{ templateId: DAY_TEMPLATE.id, dayIndexes: [0, 1] }] },
+  ]);
+});
+
+test("a team added from a rotation's form joins the rotation", async () => {
+  const { user, pressControl } = await openScreen('/rotations/rotation-1');
+
+  await pressControl('Ajouter une équipe');
+  await user.type(screen.getByLabelText('Nom'), 'Équipe B');
+  await pressControl('Créer l’équipe');
+
+  expect(await screen.findByRole('checkbox', { name: /2\. Équipe B/ })).toBeChecked();
+});
+
+test("choosing another station deselects the previous station's templates", async () => {
+  const { pressControl, listBodies } = await openScreen('/rotations/new', 'admin');
+
+  await pressControl(/^Jour/, 'checkbox');
+  await pressControl('Caserne, Caserne 1');
+  await pressControl('Caserne 2', 'radio');
+  await pressControl('Enregistrer');
+
+  expect(listBodies('post', '/rotations')).toEqual([]);
+});
