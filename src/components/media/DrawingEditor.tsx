@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, TOUCH_TARGET } from '../../constants/dimensions';
@@ -18,15 +18,21 @@ type PenColor = keyof typeof PEN_COLORS;
 
 interface DrawingEditorProps {
   photo: LocalFile;
+  strokes: Stroke[];
+  setStrokes: Dispatch<SetStateAction<Stroke[]>>;
   /** Receives the media key of a new photo that includes the strokes. */
   onSave(photoKey: string): void;
 }
 
-export function DrawingEditor({ photo, onSave }: DrawingEditorProps): ReactNode {
+export function DrawingEditor({
+  photo,
+  strokes,
+  setStrokes,
+  onSave,
+}: DrawingEditorProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const canvasRef = useRef<View>(null);
-  const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [penColor, setPenColor] = useState<PenColor>('red');
   const [saveStatus, setSaveStatus] = useState<'saving' | 'failed'>();
 

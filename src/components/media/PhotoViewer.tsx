@@ -2,6 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CONTENT_TYPES } from '../../constants/media';
 import { useMediaUri } from '../../hooks/media';
+import { confirmDiscard } from '../../hooks/useDiscardGuard';
+import type { Stroke } from '../../platform/media';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
@@ -26,6 +28,7 @@ export function PhotoViewer({
   const { t } = useTranslation();
   const [index, setIndex] = useState(initialIndex);
   const [isDrawing, setIsDrawing] = useState(false);
+  const [strokes, setStrokes] = useState<Stroke[]>([]);
   const photoKey = photoKeys[index] ?? '';
   const photo = useMediaUri(photoKey, 'photo');
 
@@ -34,9 +37,18 @@ export function PhotoViewer({
     onChange?.(photoKeys.filter(key => key !== photoKey));
   }
 
+  function closeEditor(): void {
+    setIsDrawing(false);
+    setStrokes([]);
+  }
+
+  async function cancelDrawing(): Promise<void> {
+    if (strokes.length === 0 || (await confirmDiscard())) closeEditor();
+  }
+
   function replacePhoto(newKey: string): void {
     onChange?.(photoKeys.map(key => (key === photoKey ? newKey : key)));
-    setIsDrawing(false);
+    closeEditor();
   }
 
   function renderContent(): ReactNode {
@@ -46,7 +58,16 @@ export function PhotoViewer({
       name: `photo-${index + 1}.jpg`,
       contentType: CONTENT_TYPES.jpeg,
     };
-    if (isDrawing) return <DrawingEditor photo={file} onSave={replacePhoto} />;
+    if (isDrawing) {
+      return (
+        <DrawingEditor
+          photo={file}
+          strokes={strokes}
+          setStrokes={setStrokes}
+          onSave={replacePhoto}
+        />
+      );
+    }
     const editActions = onChange && (
       <Row>
         <Button
@@ -73,7 +94,7 @@ export function PhotoViewer({
           ? t('media.drawing.title')
           : t('media.photoNumber', { number: index + 1, total: photoKeys.length })
       }
-      onClose={isDrawing ? () => setIsDrawing(false) : onClose}
+      onClose={isDrawing ? () => void cancelDrawing() : onClose}
       headerActions={
         photoKeys.length > 1 &&
         !isDrawing && (

@@ -8,6 +8,7 @@ import { THEMES } from '../../constants/themes';
 import { IconButton } from '../common/IconButton';
 import { Overlay } from '../common/Overlay';
 import { Text } from '../common/Text';
+import { ConfirmationHost } from '../ConfirmationHost';
 
 interface ViewerFrameProps {
   title: string;
@@ -45,6 +46,7 @@ export function ViewerFrame({
           </View>
           {children}
         </GestureHandlerRootView>
+        <ConfirmationHost />
       </ThemeProvider>
     </Overlay>
   );

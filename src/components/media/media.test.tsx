@@ -145,7 +145,7 @@ describe('photos', () => {
     expect(listUploads()).toEqual([]);
   });
 
-  test('a drawing replaces the photo in the record', async () => {
+  async function drawOnPhoto() {
     await takePhoto();
     await pressButton('Photo 1 sur 1');
     await pressButton('Annoter');
@@ -155,6 +155,16 @@ describe('photos', () => {
         { x: 1, y: 1 },
       ]),
     );
+  }
+
+  test('closing the editor asks before it discards a drawing', async () => {
+    await drawOnPhoto();
+    await pressButton('Fermer');
+    expect(screen.getByText('Abandonner votre saisie?')).toBeOnTheScreen();
+  });
+
+  test('a drawing replaces the photo in the record', async () => {
+    await drawOnPhoto();
     await pressButton('Terminé');
     await pressButton('Fermer');
     const { photoKeys } = await saveInspection();
