@@ -48,6 +48,13 @@ body {
   box-shadow: inset 0 0 0 4px #fff;
 }
 
+/* Paper's own hover colour does not show on a control that has a fill. */
+@media (hover: hover) {
+  :is(button:enabled, [role='checkbox'], [role='radio']):hover {
+    background-image: linear-gradient(#8080801f, #8080801f);
+  }
+}
+
 main:focus-visible {
   outline: none;
 }

@@ -1,30 +1,27 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { splitDetails } from '../../utils/text';
 import { Text } from './Text';
 
 const SEPARATOR_WIDTH = 12;
 
 interface DetailsTextProps extends Omit<ComponentProps<typeof Text>, 'style'> {
-  /** One or more lines, each built by `joinDetails`. */
   children: string;
 }
 
-/** Wraps between details. Each dot hangs before its detail, so the start of a line clips it. */
-export function DetailsText({
-  children,
-  variant = 'secondary',
-  ...otherProps
-}: DetailsTextProps): ReactNode {
-  const textProps = { variant, ...otherProps };
-  if (splitDetails(children).length === 1) return <Text {...textProps}>{children}</Text>;
-
-  return children.split('\n').map((line, lineIndex) => (
-    <View key={lineIndex} style={styles.line}>
-      {splitDetails(line).map((detail, index) => (
+/** Each dot hangs before its detail, so the start of a wrapped line clips it. */
+function DetailsLine({ children, ...textProps }: DetailsTextProps): ReactNode {
+  const width = SEPARATOR_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <View style={[styles.line, { columnGap: width }]}>
+      {splitDetails(children).map((detail, index) => (
         <View key={index} style={styles.detail}>
           {index > 0 && (
-            <Text {...textProps} accessible={false} style={styles.separator}>
+            <Text
+              {...textProps}
+              accessible={false}
+              style={[styles.separator, { left: -width, width }]}
+            >
               ·
             </Text>
           )}
@@ -32,16 +29,22 @@ export function DetailsText({
         </View>
       ))}
     </View>
+  );
+}
+
+/** Shows lines built by `joinDetails`, and wraps them between details rather than inside one. */
+export function DetailsText({ children, ...otherProps }: DetailsTextProps): ReactNode {
+  const textProps = { variant: 'secondary', ...otherProps } as const;
+  if (splitDetails(children).length === 1) return <Text {...textProps}>{children}</Text>;
+  return children.split('\n').map((line, index) => (
+    <DetailsLine key={index} {...textProps}>
+      {line}
+    </DetailsLine>
   ));
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SEPARATOR_WIDTH, overflow: 'hidden' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
   detail: { maxWidth: '100%' },
-  separator: {
-    position: 'absolute',
-    left: -SEPARATOR_WIDTH,
-    width: SEPARATOR_WIDTH,
-    textAlign: 'center',
-  },
+  separator: { position: 'absolute', textAlign: 'center' },
 });

@@ -42,7 +42,7 @@ export function AuthLayout({ title, introduction, children }: AuthLayoutProps): 
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <View style={styles.brand}>
             <Logo size={48} />
-            <Text variant="title" style={styles.fill}>
+            <Text variant="title" allowFontScaling={false} style={styles.fill}>
               Tocsin
             </Text>
             {LANGUAGE_OPTIONS.filter(({ value }) => value !== language).map(({ value, label }) => (
