@@ -22,6 +22,18 @@ const AUDITS = [
   },
 ];
 
+/** One of each kind of modal: the path of a screen, and the buttons that open the modal from it. */
+const MODALS = {
+  'action menu': ['assets/:assetId', 'Autres actions'],
+  'form sheet with errors': ['assets/:assetId', 'Autres actions', 'Transférer', 'Transférer'],
+  confirmation: ['settings', 'Déconnexion'],
+  filters: ['members', 'Filtres'],
+  'option list': ['assets', 'Casernes'],
+  'searchable option list': ['administration/audit-log', 'Membre'],
+  'file sources': ['certifications/new', 'Joindre'],
+  'PDF viewer': ['plans/:planId', '.pdf'],
+};
+
 async function listViolations(page) {
   // Legacy mode runs in the page itself. The default opens a second page for each analysis.
   const { violations } = await new AxeBuilder({ page })
@@ -70,6 +82,31 @@ for (const { title, role, options, hasDestinationsOnly } of AUDITS) {
       }
 
       expect(problems).toEqual([]);
+    });
+  });
+}
+
+for (const [title, options] of [
+  ['on a phone', {}],
+  ['on a dark desktop', { ...DESKTOP, colorScheme: 'dark' }],
+]) {
+  test.describe(title, () => {
+    test.use({ ...options, contextOptions: { reducedMotion: 'reduce' } });
+
+    test('no modal violates WCAG 2.2 AA', async ({ page, server, demoParameters, openPath }) => {
+      test.setTimeout(300_000);
+      await page.goto('/');
+      await signIn(page, server, TEST_LOGINS.admin.email);
+
+      for (const [modalName, [path, ...buttonNames]] of Object.entries(MODALS)) {
+        await openPath(resolvePath(path, demoParameters));
+        for (const name of buttonNames) await page.getByRole('button', { name }).first().click();
+        await page.getByRole('dialog').waitFor();
+        await expect(page.getByRole('dialog').getByRole('progressbar')).toBeHidden();
+
+        expect.soft(await listViolations(page), modalName).toEqual([]);
+        await page.keyboard.press('Escape');
+      }
     });
   });
 }

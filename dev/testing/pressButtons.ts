@@ -1,8 +1,13 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { advanceTime } from './renderApp';
 
-/** Presses each button in turn, once it is on screen. */
+/** Presses a control once it is on screen. */
+export async function pressControl(name, role = 'button') {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+/** Presses each button in turn, then lets pending promises run. */
 export async function pressButtons(...names) {
-  for (const name of names) await userEvent.press(await screen.findByRole('button', { name }));
+  for (const name of names) await pressControl(name);
   await advanceTime();
 }
