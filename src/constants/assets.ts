@@ -43,25 +43,3 @@ export const EVENT_ICONS = {
   archived: 'archive-outline',
   restored: 'archive-arrow-up-outline',
 } as const;
-
-/** Common practice, for each department to confirm. */
-export const SUGGESTED_INTERVAL_DAYS = {
-  preventive: 180,
-  pumpTest: 365,
-  ladderTest: 365,
-  hoseTest: 365,
-  flowTest: 365,
-  hydrostaticTest: 1825,
-};
-
-export const TEST_SCHEDULES_BY_CATEGORY = {
-  pumper: ['pumpTest'],
-  tanker: ['pumpTest'],
-  aerial: ['ladderTest', 'pumpTest'],
-  rescue: [],
-  scba: ['flowTest'],
-  cylinder: ['hydrostaticTest'],
-  hose: ['hoseTest'],
-  ladder: ['ladderTest'],
-  power_tool: [],
-} as const;

@@ -52,6 +52,12 @@ function toInspection(
   };
 }
 
+export function useHasPendingInspection(targetId: string): boolean {
+  return usePendingWrites('put', '/inspections/{id}').some(
+    ({ body }) => body.targetId === targetId,
+  );
+}
+
 /** The inspections still in the write queue, the latest first. They have no `targetName`. */
 export function usePendingInspections(): Inspection[] {
   const membership = useMembership();

@@ -5,7 +5,7 @@ export interface Coordinates {
 
 export type CoordinatesIssue = 'malformed' | 'swapped' | 'unsigned' | 'outside_canada';
 
-export const CANADA_CORNERS: [Coordinates, Coordinates] = [
+const CANADA_CORNERS: [Coordinates, Coordinates] = [
   { lat: 41.6, lng: -141 },
   { lat: 83.2, lng: -52.6 },
 ];

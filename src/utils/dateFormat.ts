@@ -31,6 +31,11 @@ export function formatDay(value: string): string {
   return formatWithPatterns(value, 'dddd D MMMM', 'dddd, MMMM D');
 }
 
+/** `janv. 2027` */
+export function formatShortMonth(value: string): string {
+  return formatWithPatterns(value, 'MMM YYYY', 'MMM YYYY');
+}
+
 /** `janvier 2027` */
 export function formatMonth(value: string): string {
   return formatWithPatterns(value, 'MMMM YYYY', 'MMMM YYYY');

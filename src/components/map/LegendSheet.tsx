@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { WATER_POINT_KINDS, WATER_POINT_STATUSES } from '../../constants/prevention';
+import { useHasLargeText } from '../../hooks/useLayoutSize';
 import { Card } from '../common/Card';
 import { Section } from '../common/Section';
 import { Sheet } from '../common/Sheet';
@@ -12,8 +13,9 @@ import { buildClusterSvg, buildPointSvg, MARKER_SIZE } from './markerSvg';
 const SAMPLE_CLUSTER_SVG = buildClusterSvg({ usable: 5, restricted: 2, out_of_service: 1 }, 8, '8');
 
 function LegendEntry({ svg, label }: { svg: string; label: string }): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.entry}>
+    <View style={[styles.entry, hasLargeText && styles.wideEntry]}>
       <View aria-hidden>
         <SvgXml xml={svg} width={MARKER_SIZE} height={MARKER_SIZE} />
       </View>
@@ -59,5 +61,6 @@ export function LegendSheet({ onClose }: { onClose(): void }): ReactNode {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: 8 },
   entry: { width: '50%', flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 2 },
+  wideEntry: { width: '100%' },
   label: { flex: 1 },
 });

@@ -5,13 +5,15 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { getPlatform } from '../../platform';
 import type { MapMarker } from '../../platform/map';
 import { getStreetLayerId, loadTile, OVERVIEW_LAYER, STREET_ZOOMS } from '../../services/mapTiles';
-import { CANADA_CORNERS, type Coordinates } from '../../utils/coordinates';
+import type { Coordinates } from '../../utils/coordinates';
 import type { Bounds, MapSize, Tile } from '../../utils/mercator';
 import { MapControls } from './MapControls';
 import { BUILDING_MARKER_SVG, MARKER_SIZE } from './markerSvg';
 import { ScaleBar } from './ScaleBar';
 import { useClusteredMarkers, type MapPoint } from './useClusteredMarkers';
 import { useMapCamera } from './useMapCamera';
+
+const SOUTHERN_CANADA: Bounds = { west: -130, south: 42, east: -55, north: 62 };
 
 type MapBuilding = Coordinates & { label: string };
 
@@ -52,7 +54,7 @@ export function MapContent({
   const extent = useMemo(() => {
     if (building) return [...waterPoints, building];
     if (waterPoints.length > 0) return waterPoints;
-    return streetMap ? listCorners(streetMap) : CANADA_CORNERS;
+    return listCorners(streetMap ?? SOUTHERN_CANADA);
   }, [waterPoints, building, streetMap]);
   const { camera, fittedCamera, cameraRequest, moveCamera, onCameraChange } = useMapCamera(
     extent,
@@ -84,7 +86,12 @@ export function MapContent({
         />
       </Suspense>
       <ScaleBar camera={camera} />
-      <MapControls camera={camera} fittedCamera={fittedCamera} onMove={moveCamera} />
+      <MapControls
+        camera={camera}
+        fittedCamera={fittedCamera}
+        mapHeight={size.height}
+        onMove={moveCamera}
+      />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MAP_ZOOM } from '../../constants/map';
+import { MAP_CONTROLS_SIZE, MAP_ZOOM } from '../../constants/map';
 import type { MapCamera } from '../../utils/mercator';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
@@ -10,15 +10,21 @@ import { LegendSheet } from './LegendSheet';
 interface MapControlsProps {
   camera: MapCamera;
   fittedCamera: MapCamera;
+  mapHeight: number;
   onMove(camera: MapCamera): void;
 }
 
-export function MapControls({ camera, fittedCamera, onMove }: MapControlsProps): ReactNode {
+export function MapControls({
+  camera,
+  fittedCamera,
+  mapHeight,
+  onMove,
+}: MapControlsProps): ReactNode {
   const { t } = useTranslation();
   const [isLegendOpen, setIsLegendOpen] = useState(false);
   const zoom = Math.round(camera.zoom);
   return (
-    <Card style={styles.controls}>
+    <Card style={[styles.controls, mapHeight < MAP_CONTROLS_SIZE.height && styles.row]}>
       <IconButton
         icon="plus"
         label={t('waterPoints.map.zoomIn')}
@@ -48,4 +54,5 @@ export function MapControls({ camera, fittedCamera, onMove }: MapControlsProps):
 
 const styles = StyleSheet.create({
   controls: { position: 'absolute', top: 8, right: 8, padding: 0, gap: 0 },
+  row: { flexDirection: 'row' },
 });

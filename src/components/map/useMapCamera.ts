@@ -1,12 +1,9 @@
 import { useMemo, useState } from 'react';
-import { MAP_ZOOM } from '../../constants/map';
+import { MAP_CONTROLS_SIZE, MAP_ZOOM } from '../../constants/map';
 import type { MapScene } from '../../platform/map';
 import type { Coordinates } from '../../utils/coordinates';
 import { fitCamera, getVisibleBounds, type MapCamera, type MapSize } from '../../utils/mercator';
 import { MARKER_SIZE } from './markerSvg';
-
-/** The buttons that cover the map's right edge, with their margin. */
-const CONTROLS_WIDTH = 60;
 
 interface MapCameraState {
   /** Where the map is now. */
@@ -18,14 +15,15 @@ interface MapCameraState {
   onCameraChange(camera: MapCamera): void;
 }
 
-/** Shows each marker whole, and clear of the controls. */
+/** Shows each marker whole, and beside the controls if they cover most of the map's height. */
 function fitMarkers(extent: Coordinates[], { width, height }: MapSize): MapCamera {
+  const coveredWidth = height < 1.5 * MAP_CONTROLS_SIZE.height ? MAP_CONTROLS_SIZE.width : 0;
   const innerSize = {
-    width: Math.max(1, width - CONTROLS_WIDTH - MARKER_SIZE),
+    width: Math.max(1, width - coveredWidth - MARKER_SIZE),
     height: Math.max(1, height - MARKER_SIZE),
   };
   const camera = fitCamera(extent, innerSize, MAP_ZOOM.singlePoint);
-  return { ...camera, lng: getVisibleBounds(camera, { width: CONTROLS_WIDTH, height }).east };
+  return { ...camera, lng: getVisibleBounds(camera, { width: coveredWidth, height }).east };
 }
 
 /** Fits the map to `extent`, and again whenever that takes another camera. */

@@ -45,7 +45,7 @@ export const assets: typeof french = {
   filters: { maintenanceDue: 'Maintenance due', archives: 'Archives', archived: 'Archived assets' },
   sections: {
     identity: 'Identification',
-    tracking: 'Station and maintenance',
+    tracking: 'Tracking',
     details: 'Details',
     events: 'Log',
   },

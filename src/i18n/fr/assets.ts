@@ -43,7 +43,7 @@ export const assets = {
   filters: { maintenanceDue: 'Entretien dû', archives: 'Archives', archived: 'Matériel archivé' },
   sections: {
     identity: 'Identification',
-    tracking: 'Caserne et entretien',
+    tracking: 'Suivi',
     details: 'Détails',
     events: 'Journal',
   },

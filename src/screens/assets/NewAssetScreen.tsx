@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { DateTimeField } from '../../components/forms/DateTimeField';
 import { FormSection } from '../../components/forms/FormSection';
-import { SelectField } from '../../components/forms/SelectField';
+import { StationField } from '../../components/forms/StationField';
 import { TextField } from '../../components/forms/TextField';
 import { useCreateAsset } from '../../hooks/assets';
-import { useManagedStationOptions } from '../../hooks/stations';
 import { useToday } from '../../hooks/useDepartmentTime';
 import { useForm } from '../../hooks/useForm';
 import { useMembership } from '../../hooks/useMembership';
@@ -30,7 +29,6 @@ export default function NewAssetScreen(): ReactNode {
   const today = useToday();
   const { member } = useMembership();
   const { stationId } = useStationFilter();
-  const stationOptions = useManagedStationOptions();
   const createAsset = useCreateAsset();
   const defaultStationId =
     stationId && canManageStation(member, stationId) ? stationId : member.stationIds[0];
@@ -70,7 +68,7 @@ export default function NewAssetScreen(): ReactNode {
     >
       <AssetFields>
         <FormSection title={t('assets.sections.tracking')}>
-          <SelectField name="stationId" label={t('common.station')} options={stationOptions} />
+          <StationField />
           <TextField
             name="maintenanceIntervalDays"
             label={t('assets.schedules.interval')}

@@ -2,7 +2,7 @@ import { i18n } from '../../i18n';
 import type { Deficiency } from '../../services/deficiencies';
 import type { ChecklistAnswer, InspectionInput } from '../../services/inspections';
 import type { WriteSummary } from '../../services/offline/writeQueue';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate, formatShortDate } from '../../utils/dateFormat';
 import { formatNumber } from '../../utils/numberFormat';
 import { joinDetails } from '../../utils/text';
 import { INSPECTION_TARGETS } from './targetRegistry';
@@ -27,8 +27,10 @@ export function getDeficiencyTitle({ item }: Deficiency): string {
 
 export function describeDeficiencyProgress({ resolvedOn, deadline }: Deficiency): string {
   if (resolvedOn)
-    return i18n.t('inspections.deficiencies.resolvedOn', { date: formatDate(resolvedOn) });
-  return deadline ? i18n.t('inspections.deficiencies.dueOn', { date: formatDate(deadline) }) : '';
+    return i18n.t('inspections.deficiencies.resolvedOn', { date: formatShortDate(resolvedOn) });
+  return deadline
+    ? i18n.t('inspections.deficiencies.dueOn', { date: formatShortDate(deadline) })
+    : '';
 }
 
 /** Everything that was entered, since the sync screen is its only copy if the write is refused. */

@@ -20,7 +20,7 @@ export interface InspectionTarget {
   detailsSchema: z.ZodType<InspectionDetails>;
   /** Shown above the checklist. */
   detailFields?: ReactNode;
-  /** Shown under the result when it is a failure. */
+  /** Shown under each major defect, or else under a failure that the inspector chose. */
   failureFields?: ReactNode;
   /** When set, each deficiency takes a code reference, and a deadline this many days away. */
   correctionDayCount?: number;

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { Section } from '../../components/common/Section';
@@ -33,6 +32,7 @@ export default function LabelsScreen(): ReactNode {
       subtitle={t(id ? 'labels.sheet.singleLabel' : `labels.sheet.subjects.${targetType}`)}
       width="narrow"
       canRefresh={false}
+      headerActions={coversStation && <StationFilter />}
       footer={
         <Button
           size="large"
@@ -44,11 +44,6 @@ export default function LabelsScreen(): ReactNode {
         />
       }
     >
-      {coversStation && (
-        <View style={styles.filter}>
-          <StationFilter />
-        </View>
-      )}
       <Notice
         tone="neutral"
         message={t('labels.sheet.format')}
@@ -61,7 +56,3 @@ export default function LabelsScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  filter: { flexDirection: 'row' },
-});

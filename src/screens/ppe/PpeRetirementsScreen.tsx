@@ -10,11 +10,13 @@ import { StationFilter } from '../../components/StationFilter';
 import { useRetirementYears } from '../../hooks/ppe';
 import { useStationFilter } from '../../hooks/useStationFilter';
 import { Screen } from '../../layout/Screen';
+import { useAppNavigation } from '../../navigation/hooks';
 import type { RetirementYear } from '../../services/ppe';
 import { formatCurrency, formatNumber } from '../../utils/numberFormat';
 
 function Forecast({ years }: { years: RetirementYear[] }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const itemCount = sumValues(years.map(year => year.itemCount));
   const unpricedCount = sumValues(years.map(year => year.unpricedCount));
   if (itemCount === 0) {
@@ -23,6 +25,7 @@ function Forecast({ years }: { years: RetirementYear[] }): ReactNode {
         icon="chart-bar"
         title={t('ppe.empty.firstUse.title')}
         message={t('ppe.empty.firstUse.message')}
+        action={{ label: t('ppe.addFirst'), onPress: () => navigation.navigate('NewPpeItem') }}
       />
     );
   }

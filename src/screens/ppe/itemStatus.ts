@@ -2,7 +2,7 @@ import type { StatusAppearance } from '../../components/common/StatusBadge';
 import { i18n } from '../../i18n';
 import type { PpeItem } from '../../services/ppe';
 import { countDaysBetween, type CalendarDate } from '../../utils/calendarDate';
-import { formatDate, formatDayAndMonth, formatMonth } from '../../utils/dateFormat';
+import { formatDate, formatDayAndMonth, formatShortMonth } from '../../utils/dateFormat';
 
 /** What a row says about an item: its most pressing matter, or else its retirement date. */
 export interface ItemStatus extends StatusAppearance {
@@ -58,7 +58,7 @@ export function getItemStatus(item: PpeItem, today: CalendarDate): ItemStatus {
       detail: describeDeadline(item.nextCleaning, today),
     };
   }
-  const detail = i18n.t('ppe.retiresIn', { month: formatMonth(item.retirementDate) });
+  const detail = i18n.t('ppe.retiresIn', { month: formatShortMonth(item.retirementDate) });
   return retirementStatus === 'due_soon'
     ? { tone: 'warning', icon: 'timer-sand', label: i18n.t('ppe.toReplace'), detail }
     : { tone: 'success', icon: 'check', label, detail };

@@ -1,7 +1,7 @@
 import type { Fact } from '../../components/common/FactRow';
 import { i18n } from '../../i18n';
 import type { Building } from '../../services/buildings';
-import { formatDate } from '../../utils/dateFormat';
+import { formatShortDate } from '../../utils/dateFormat';
 
 export function listInspectionFacts({
   lastInspection,
@@ -10,12 +10,12 @@ export function listInspectionFacts({
   return [
     {
       label: i18n.t('prevention.fields.lastInspection'),
-      value: lastInspection ? formatDate(lastInspection) : i18n.t('prevention.neverInspected'),
+      value: lastInspection ? formatShortDate(lastInspection) : i18n.t('prevention.neverInspected'),
     },
     { label: i18n.t('prevention.fields.nextInspection'), value: formatDueDate(nextInspection) },
   ];
 }
 
 export function formatDueDate(date: string | null): string {
-  return date ? formatDate(date) : i18n.t('prevention.dueNow');
+  return date ? formatShortDate(date) : i18n.t('prevention.dueNow');
 }

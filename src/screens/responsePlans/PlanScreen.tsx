@@ -4,34 +4,44 @@ import { CardList } from '../../components/common/Card';
 import { FactRow } from '../../components/common/FactRow';
 import { Section } from '../../components/common/Section';
 import { TwoColumns } from '../../components/common/TwoColumns';
-import { useResponsePlan } from '../../hooks/responsePlans';
+import { useResponsePlan, useUpdateResponsePlan } from '../../hooks/responsePlans';
 import { QueryScreen } from '../../layout/QueryScreen';
 import { Screen } from '../../layout/Screen';
-import { useRouteParams } from '../../navigation/hooks';
+import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
 import type { ResponsePlan } from '../../services/responsePlans';
-import { formatDate } from '../../utils/dateFormat';
+import { formatShortDate } from '../../utils/dateFormat';
 import { joinDetails } from '../../utils/text';
 import { ArchivedNotice } from '../prevention/components/ArchivedNotice';
 import { BuildingMap } from '../prevention/components/BuildingMap';
 import { BuildingRow } from '../prevention/components/BuildingRow';
 import { ContactSection } from '../prevention/components/ContactSection';
+import { RecordActions } from '../prevention/components/RecordActions';
 import { RiskBadge } from '../prevention/components/RiskBadge';
 import { SummaryCard } from '../prevention/components/SummaryCard';
 import { NearestWaterPoints } from './components/NearestWaterPoints';
-import { PlanActions } from './components/PlanActions';
 import { PlanFiles } from './components/PlanFiles';
 import { PlanSections } from './components/PlanSections';
+import { PrintPlanButton } from './components/PrintPlanButton';
 import { ReviewBadge } from './components/ReviewBadge';
 
 function PlanView({ plan }: { plan: ResponsePlan }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const updatePlan = useUpdateResponsePlan();
   const { building, reviewDate } = plan;
 
   return (
     <Screen
       title={plan.title}
       subtitle={joinDetails(building.address, building.municipality)}
-      headerActions={<PlanActions plan={plan} />}
+      headerActions={
+        <RecordActions
+          title={plan.title}
+          record={plan}
+          onUpdate={updatePlan.mutateAsync}
+          onEdit={() => navigation.navigate('EditResponsePlan', { planId: plan.id })}
+        />
+      }
     >
       {plan.archived && <ArchivedNotice />}
       <TwoColumns
@@ -63,13 +73,17 @@ function PlanView({ plan }: { plan: ResponsePlan }): ReactNode {
             >
               <FactRow
                 facts={[
-                  { label: t('prevention.plans.updatedAt'), value: formatDate(plan.updatedAt) },
+                  {
+                    label: t('prevention.plans.updatedAt'),
+                    value: formatShortDate(plan.updatedAt),
+                  },
                   reviewDate !== null && {
                     label: t('prevention.plans.reviewDate'),
-                    value: formatDate(reviewDate),
+                    value: formatShortDate(reviewDate),
                   },
                 ]}
               />
+              <PrintPlanButton plan={plan} />
             </SummaryCard>
           </>
         }

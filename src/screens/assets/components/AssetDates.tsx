@@ -5,7 +5,7 @@ import { DUE_APPEARANCES } from '../../../constants/assets';
 import { TONE_COLORS } from '../../../constants/colors';
 import type { Asset } from '../../../services/assets';
 import { isMaintenanceDue } from '../../../utils/assetFilter';
-import { formatDate } from '../../../utils/dateFormat';
+import { formatShortDate } from '../../../utils/dateFormat';
 
 export function AssetDates({ asset }: { asset: Asset }): ReactNode {
   const { t } = useTranslation();
@@ -16,11 +16,11 @@ export function AssetDates({ asset }: { asset: Asset }): ReactNode {
       facts={[
         {
           label: t('assets.fields.lastInspection'),
-          value: lastInspection ? formatDate(lastInspection) : t('assets.neverInspected'),
+          value: lastInspection ? formatShortDate(lastInspection) : t('assets.neverInspected'),
         },
         {
           label: t('assets.fields.nextDue'),
-          value: nextDue ? formatDate(nextDue) : t('assets.dueStatuses.unscheduled'),
+          value: nextDue ? formatShortDate(nextDue) : t('assets.dueStatuses.unscheduled'),
           color: isMaintenanceDue(asset) ? dueColor : undefined,
         },
       ]}

@@ -6,7 +6,6 @@ import { ChipGroup } from '../../../components/common/Chip';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { TextField } from '../../../components/forms/TextField';
-import { SUGGESTED_INTERVAL_DAYS, TEST_SCHEDULES_BY_CATEGORY } from '../../../constants/assets';
 import { useDeleteSchedule, useSaveSchedule } from '../../../hooks/maintenance';
 import { useToday } from '../../../hooks/useDepartmentTime';
 import { useForm } from '../../../hooks/useForm';
@@ -16,8 +15,12 @@ import { confirmAction } from '../../../store/confirmationStore';
 import { buildOptions } from '../../../utils/options';
 import { allowEmptyField, nameField } from '../../../utils/validation';
 import { createMaintenanceDateField, intervalField } from '../assetForm';
-
-type Suggestion = keyof typeof SUGGESTED_INTERVAL_DAYS;
+import {
+  getSuggestedName,
+  listSuggestions,
+  SUGGESTED_INTERVAL_DAYS,
+  type Suggestion,
+} from '../scheduleSuggestions';
 
 interface ScheduleSheetProps {
   asset: Asset;
@@ -31,12 +34,7 @@ export function ScheduleSheet({ asset, schedule, onClose }: ScheduleSheetProps):
   const today = useToday();
   const saveSchedule = useSaveSchedule();
   const deleteSchedule = useDeleteSchedule();
-  const suggestions: Suggestion[] = [
-    'preventive',
-    ...(asset.category ? TEST_SCHEDULES_BY_CATEGORY[asset.category] : []),
-  ];
-  const getSuggestedName = (suggestion: Suggestion): string =>
-    t(`assets.schedules.suggestions.${suggestion}`);
+  const suggestions = schedule ? [] : listSuggestions(asset);
   const form = useForm({
     schema: z.object({
       name: nameField,
@@ -74,7 +72,7 @@ export function ScheduleSheet({ asset, schedule, onClose }: ScheduleSheetProps):
       form={form}
       onClose={onClose}
     >
-      {!schedule && (
+      {suggestions.length > 0 && (
         <ChipGroup
           label={t('assets.schedules.suggestionsLabel')}
           options={buildOptions(suggestions, getSuggestedName)}

@@ -26,6 +26,7 @@ export function DeficiencyRow({
   const [openId, setOpenId] = useState<string>();
   const { id, status, severity, description, targetName } = deficiency;
   const [photoKey] = deficiency.photoKeys;
+  const openTone = deficiency.overdue ? 'error' : SEVERITY_TONES[severity];
   const title = getDeficiencyTitle(deficiency);
   const subtitleLines = [showsTarget && title, description, describeDeficiencyProgress(deficiency)];
   const closeSheet = (): void => setOpenId(undefined);
@@ -37,10 +38,7 @@ export function DeficiencyRow({
           photoKey ? (
             <PhotoThumbnail photoKey={photoKey} size={40} />
           ) : (
-            <IconTile
-              icon="alert-outline"
-              tone={status === 'open' ? SEVERITY_TONES[severity] : 'neutral'}
-            />
+            <IconTile icon="alert-outline" tone={status === 'open' ? openTone : 'neutral'} />
           )
         }
         title={showsTarget ? targetName : title}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../components/common/ListRow';
-import { StatusBadge } from '../../../components/common/StatusBadge';
+import { PendingBadge } from '../../../components/PendingBadge';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { Inspection } from '../../../services/inspections';
 import { formatDate } from '../../../utils/dateFormat';
@@ -30,13 +30,7 @@ export function InspectionRow({
       trailing={
         <View style={styles.badges}>
           <ResultBadge result={result} />
-          {isPending && (
-            <StatusBadge
-              tone="neutral"
-              icon="cloud-upload-outline"
-              label={t('sync.pendingBadge')}
-            />
-          )}
+          {isPending && <PendingBadge />}
         </View>
       }
       onPress={() => navigation.navigate('Inspection', { inspectionId: id })}

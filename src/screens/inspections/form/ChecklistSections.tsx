@@ -5,6 +5,7 @@ import { Button } from '../../../components/common/Button';
 import { CardList } from '../../../components/common/Card';
 import { Text } from '../../../components/common/Text';
 import { TOUCH_TARGET } from '../../../constants/dimensions';
+import { useHasLargeText } from '../../../hooks/useLayoutSize';
 import type { Deficiency } from '../../../services/deficiencies';
 import { canPassInBulk, passRemainingItems, type Answer } from './answers';
 
@@ -22,11 +23,17 @@ export function ChecklistSections({
   onChange,
 }: ChecklistSectionsProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const sections = [...new Set(answers.map(answer => answer.section))];
   return sections.map(section => (
     <View key={section} style={styles.section}>
-      <View style={styles.header}>
-        <Text role="heading" aria-level={2} variant="bodyStrong" style={styles.title}>
+      <View style={hasLargeText ? styles.stackedHeader : styles.header}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="bodyStrong"
+          style={!hasLargeText && styles.title}
+        >
           {section}
         </Text>
         {answers.some(
@@ -38,7 +45,7 @@ export function ChecklistSections({
             icon="check-all"
             label={t('inspections.form.passAll')}
             accessibilityLabel={`${t('inspections.form.passAll')}, ${section}`}
-            style={styles.passButton}
+            style={!hasLargeText && styles.passButton}
             onPress={() => onChange(passRemainingItems(answers, section, openDeficiencies))}
           />
         )}
@@ -53,6 +60,7 @@ export function ChecklistSections({
 const styles = StyleSheet.create({
   section: { marginTop: -8 },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET.field },
+  stackedHeader: { paddingVertical: 8 },
   title: { flex: 1, paddingHorizontal: 2 },
   passButton: { maxWidth: '60%', paddingHorizontal: 6 },
 });

@@ -50,7 +50,10 @@ export function DefectFields({ name, target, noteInput }: DefectFieldsProps): Re
         </>
       )}
       {severity.value === 'major' && (
-        <Notice tone="error" message={target.describeFailure(details)} />
+        <>
+          {target.failureFields}
+          <Notice tone="error" message={target.describeFailure(details)} />
+        </>
       )}
     </>
   );

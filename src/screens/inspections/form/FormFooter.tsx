@@ -5,6 +5,8 @@ import { Notice } from '../../../components/common/Notice';
 import { SubmitButton } from '../../../components/forms/SubmitButton';
 import { RESULT_APPEARANCES } from '../../../constants/inspections';
 import type { Form } from '../../../hooks/useForm';
+import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
+import { useHasLargeText } from '../../../hooks/useLayoutSize';
 import type { InspectionTarget } from '../targetDefinition';
 import { isUnanswered, resolveResult } from './answers';
 import { describeConsequence } from './consequence';
@@ -20,6 +22,7 @@ interface FormFooterProps {
   onShowNextItem(): void;
 }
 
+/** It does not scroll, so it says less when the keyboard or large text leaves little room. */
 export function FormFooter({
   form,
   target,
@@ -28,6 +31,8 @@ export function FormFooter({
   onShowNextItem,
 }: FormFooterProps): ReactNode {
   const { t } = useTranslation();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const hasLargeText = useHasLargeText();
   const { answers, details } = form.values;
   if (target.skipsChecklist?.(details)) return <SubmitButton form={form} label={submitLabel} />;
 
@@ -45,13 +50,19 @@ export function FormFooter({
   }
   return (
     <>
-      <Notice
-        tone={RESULT_APPEARANCES[result].tone}
-        message={t('inspections.form.resultSummary', {
-          result: t(`inspections.results.${result}`),
-        })}
-        detail={result === 'pass' ? undefined : describeConsequence(target, result, details)}
-      />
+      {!isKeyboardVisible && (
+        <Notice
+          tone={RESULT_APPEARANCES[result].tone}
+          message={t('inspections.form.resultSummary', {
+            result: t(`inspections.results.${result}`),
+          })}
+          detail={
+            result === 'pass' || hasLargeText
+              ? undefined
+              : describeConsequence(target, result, details)
+          }
+        />
+      )}
       <SubmitButton form={form} label={submitLabel} />
     </>
   );

@@ -17,6 +17,7 @@ export function ResultFields({ target }: { target: InspectionTarget }): ReactNod
     useFormikContext<InspectionFormValues>();
   const proposedResult = proposeResult(values.answers);
   const result = resolveResult(values);
+  const isChosenFailure = result === 'fail' && proposedResult !== 'fail';
   const choices = INSPECTION_RESULTS.slice(INSPECTION_RESULTS.indexOf(proposedResult));
 
   return (
@@ -39,7 +40,7 @@ export function ResultFields({ target }: { target: InspectionTarget }): ReactNod
           />
         ))}
       </CardList>
-      {result === 'fail' && target.failureFields ? <Card>{target.failureFields}</Card> : null}
+      {isChosenFailure && target.failureFields ? <Card>{target.failureFields}</Card> : null}
       {result === 'fail' && values.answers.some(isUnanswered) && (
         <Button
           variant="destructive"

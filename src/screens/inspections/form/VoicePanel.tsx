@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
 import { Text } from '../../../components/common/Text';
+import { useHasLargeText } from '../../../hooks/useLayoutSize';
 import type { Answer } from './answers';
 import type { VoiceEntry } from './useVoiceEntry';
 
@@ -15,6 +16,10 @@ export function VoicePanel({
 }): ReactNode {
   const { t } = useTranslation();
   const { partialText, rejectedPhrase, stop } = voiceEntry;
+  const hasLargeText = useHasLargeText();
+  const hint = answer.unit
+    ? t('inspections.voice.readingHint', { unit: answer.unit })
+    : t('inspections.voice.hint');
   const idleMessage = rejectedPhrase
     ? t('inspections.voice.rejected', { phrase: rejectedPhrase })
     : t('inspections.voice.listening');
@@ -27,11 +32,7 @@ export function VoicePanel({
         tone={rejectedPhrase && !partialText ? 'warning' : 'info'}
         icon="microphone"
         message={partialText || idleMessage}
-        detail={
-          answer.unit
-            ? t('inspections.voice.readingHint', { unit: answer.unit })
-            : t('inspections.voice.hint')
-        }
+        detail={hasLargeText ? undefined : hint}
       />
       <Button variant="outlined" size="large" label={t('inspections.voice.stop')} onPress={stop} />
     </>

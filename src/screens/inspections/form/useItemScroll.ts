@@ -9,6 +9,7 @@ interface ItemScroll {
   /** For the view that wraps all the scrolling content. */
   contentRef: RefObject<View | null>;
   registerItem(index: number, view: View | null): void;
+  /** An `index` of -1 scrolls to the end of the form. */
   scrollToItem(index: number): void;
 }
 
@@ -21,6 +22,7 @@ export function useItemScroll(): ItemScroll {
     contentRef,
     registerItem: (index, view) => void itemViews.current.set(index, view),
     scrollToItem: index => {
+      if (index === -1) return scrollRef.current?.scrollToEnd();
       if (!contentRef.current) return;
       itemViews.current
         .get(index)

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Action } from '../../../components/common/Button';
 import { SearchBar } from '../../../components/common/SearchBar';
 import { EmptyState } from '../../../components/EmptyState';
 import { FilterButton } from '../../../components/FilterButton';
@@ -34,12 +35,17 @@ export function Inventory(): ReactNode {
   const addItem = (): void => navigation.navigate('NewPpeItem');
   const isFirstUse = summary?.itemCount === 0;
   const emptyKey = isFirstUse ? 'firstUse' : view;
+  const emptyActions: Partial<Record<typeof emptyKey, Action>> = {
+    firstUse: { label: t('ppe.addFirst'), onPress: addItem },
+    issued: { label: t('ppe.showReserve'), onPress: () => setView('reserve') },
+    reserve: { label: t('ppe.add'), onPress: addItem },
+  };
   const emptyState = (
     <EmptyState
       icon="account-hard-hat-outline"
       title={t(`ppe.empty.${emptyKey}.title`)}
       message={t(`ppe.empty.${emptyKey}.message`)}
-      action={isFirstUse ? { label: t('ppe.addFirst'), onPress: addItem } : undefined}
+      action={emptyActions[emptyKey]}
       secondaryAction={isFirstUse ? importAction : undefined}
     />
   );

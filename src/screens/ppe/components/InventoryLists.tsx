@@ -1,10 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
 import { QueryList } from '../../../components/QueryList';
 import { usePpeItems, usePpeSets } from '../../../hooks/ppe';
 import { useIsWideEnough } from '../../../hooks/useLayoutSize';
-import type { PpeQuery, PpeSetQuery } from '../../../services/ppe';
+import type { PpeItem, PpeQuery, PpeSetQuery } from '../../../services/ppe';
 import { useItemTable, useSetTable } from '../inventoryTables';
+import { OpenSetRow } from './FooterRow';
 import { PpeItemRow } from './PpeItemRow';
 import { SetPreview } from './SetPreview';
 
@@ -47,14 +49,32 @@ export function ItemList({
   const { t } = useTranslation();
   const isTable = useIsWideEnough('table');
   const table = useItemTable();
+  const itemsQuery = usePpeItems({ ...query, ...table.sortQuery });
+  const lastItemIdsByWearer = new Map(itemsQuery.data?.map(item => [item.memberId, item.id]));
+
+  function renderItem(item: PpeItem): ReactNode {
+    const { id, memberId } = item;
+    return (
+      <>
+        <PpeItemRow item={item} showsSerial />
+        {memberId !== null && lastItemIdsByWearer.get(memberId) === id && (
+          <>
+            <Divider bold />
+            <OpenSetRow memberId={memberId} />
+          </>
+        )}
+      </>
+    );
+  }
+
   return (
     <QueryList
-      query={usePpeItems({ ...query, ...table.sortQuery })}
+      query={itemsQuery}
       emptyState={emptyState}
       isFiltered={Boolean(query.search || query.type)}
       table={table}
       getGroupTitle={isTable ? undefined : item => item.memberName ?? t('ppe.unissued')}
-      renderRow={item => <PpeItemRow item={item} showsSerial />}
+      renderRow={renderItem}
     />
   );
 }

@@ -15,27 +15,27 @@ import { useToday } from '../../../hooks/useDepartmentTime';
 import { useMembership } from '../../../hooks/useMembership';
 import { useStationFilter } from '../../../hooks/useStationFilter';
 import { useAppNavigation } from '../../../navigation/hooks';
+import { closeThenRun } from '../../../platform/modalDismissal';
 import type { PpeItem, PpeType } from '../../../services/ppe';
 import { joinDetails } from '../../../utils/text';
 import { getItemStatus } from '../itemStatus';
 import { canManageItem } from '../permissions';
-import { EventSheet } from './EventSheet';
 
 interface ReserveSheetProps {
   memberId: string;
   type: PpeType;
+  onSelect(item: PpeItem): void;
   onClose(): void;
 }
 
 /** Chooses an item of the reserve to issue to a member. */
-export function ReserveSheet({ memberId, type, onClose }: ReserveSheetProps): ReactNode {
+export function ReserveSheet({ memberId, type, onSelect, onClose }: ReserveSheetProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
   const { member: viewer } = useMembership();
   const getStationName = useStationNameLookup();
   const [search, setSearch] = useState('');
-  const [selectedItem, setSelectedItem] = useState<PpeItem>();
   const { stationId } = useStationFilter();
   const items = usePpeItems({
     view: 'reserve',
@@ -66,14 +66,8 @@ export function ReserveSheet({ memberId, type, onClose }: ReserveSheetProps): Re
             <StatusBadge tone="neutral" icon="lock-outline" label={t('ppe.otherStation')} />
           )
         }
-        onPress={canIssue ? () => setSelectedItem(item) : undefined}
+        onPress={canIssue ? () => void closeThenRun(onClose, () => onSelect(item)) : undefined}
       />
-    );
-  }
-
-  if (selectedItem) {
-    return (
-      <EventSheet type="issued" items={[selectedItem]} memberId={memberId} onClose={onClose} />
     );
   }
 

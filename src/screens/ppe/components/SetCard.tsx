@@ -5,8 +5,9 @@ import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
 import { StatusBadge } from '../../../components/common/StatusBadge';
 import { useMembership } from '../../../hooks/useMembership';
-import type { PpeSet, PpeType } from '../../../services/ppe';
+import type { PpeItem, PpeSet, PpeType } from '../../../services/ppe';
 import { canManageMember } from '../../../utils/permissions';
+import { EventSheet } from './EventSheet';
 import { PpeItemRow } from './PpeItemRow';
 import { PpeTypeTile } from './PpeTypeTile';
 import { ReserveSheet } from './ReserveSheet';
@@ -16,6 +17,7 @@ export function SetCard({ set }: { set: PpeSet }): ReactNode {
   const { t } = useTranslation();
   const canIssue = canManageMember(useMembership().member, set);
   const [typeToIssue, setTypeToIssue] = useState<PpeType>();
+  const [itemToIssue, setItemToIssue] = useState<PpeItem>();
   return (
     <>
       <CardList>
@@ -42,7 +44,16 @@ export function SetCard({ set }: { set: PpeSet }): ReactNode {
         <ReserveSheet
           memberId={set.id}
           type={typeToIssue}
+          onSelect={setItemToIssue}
           onClose={() => setTypeToIssue(undefined)}
+        />
+      )}
+      {itemToIssue && (
+        <EventSheet
+          type="issued"
+          items={[itemToIssue]}
+          memberId={set.id}
+          onClose={() => setItemToIssue(undefined)}
         />
       )}
     </>

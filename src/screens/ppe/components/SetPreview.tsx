@@ -1,41 +1,13 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { Icon, type IconName } from '../../../components/common/Icon';
-import { Text } from '../../../components/common/Text';
-import { Touchable } from '../../../components/common/Touchable';
-import type { ColorName } from '../../../constants/colors';
-import { TOUCH_TARGET } from '../../../constants/dimensions';
 import { useToday } from '../../../hooks/useDepartmentTime';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { PpeSet } from '../../../services/ppe';
 import { getItemStatus } from '../itemStatus';
+import { FooterRow, OpenSetRow } from './FooterRow';
 import { PpeItemRow } from './PpeItemRow';
-
-interface FooterRowProps {
-  label: string;
-  icon: IconName;
-  color?: ColorName;
-  onPress(): void;
-}
-
-function FooterRow({
-  label,
-  icon,
-  color = 'onSurfaceVariant',
-  onPress,
-}: FooterRowProps): ReactNode {
-  return (
-    <Touchable style={styles.footerRow} onPress={onPress}>
-      <Text variant="secondaryMedium" color={color} style={styles.label}>
-        {label}
-      </Text>
-      <Icon name={icon} color={color} />
-    </Touchable>
-  );
-}
 
 interface SetPreviewProps {
   set: PpeSet;
@@ -82,25 +54,8 @@ export function SetPreview({ set, isExpanded, onExpand }: SetPreviewProps): Reac
           onPress={onExpand}
         />
       ) : (
-        <FooterRow
-          label={t('ppe.set.open')}
-          icon="chevron-right"
-          color="onSurface"
-          onPress={openSet}
-        />
+        <OpenSetRow memberId={set.id} />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  footerRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: TOUCH_TARGET.standard,
-    paddingHorizontal: 14,
-    paddingVertical: 8,
-  },
-  label: { flex: 1 },
-});

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
+import { PendingBadge } from '../../../components/PendingBadge';
 import { BUILDING_USE_ICONS, RISK_APPEARANCES } from '../../../constants/prevention';
+import { useHasPendingInspection } from '../../../hooks/inspections';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { Schemas } from '../../../services/apiTypes';
 import type { Building } from '../../../services/buildings';
@@ -28,6 +30,8 @@ export function BuildingRow({ building, onPress }: BuildingRowProps): ReactNode 
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { riskLevel, dueStatus = 'current', openDeficiencyCount = 0 } = building;
+  const isPending = useHasPendingInspection(building.id);
+  const dueBadge = dueStatus !== 'current' && <InspectionDueBadge dueStatus={dueStatus} />;
   return (
     <ListRow
       leading={<BuildingTile building={building} />}
@@ -38,7 +42,7 @@ export function BuildingRow({ building, onPress }: BuildingRowProps): ReactNode 
         openDeficiencyCount > 0 &&
           t('prevention.buildings.deficiencyCount', { count: openDeficiencyCount }),
       )}
-      trailing={dueStatus !== 'current' && <InspectionDueBadge dueStatus={dueStatus} />}
+      trailing={isPending ? <PendingBadge /> : dueBadge}
       onPress={onPress ?? (() => navigation.navigate('Building', { buildingId: building.id }))}
     />
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useIsWideEnough } from '../../../hooks/useLayoutSize';
 
 interface TabLayoutProps {
   searchBar: ReactNode;
@@ -9,11 +9,11 @@ interface TabLayoutProps {
 }
 
 export function TabLayout({ searchBar, chips, children }: TabLayoutProps): ReactNode {
-  const isExpanded = useLayoutSize() === 'expanded';
+  const isOneRow = useIsWideEnough('twoColumns');
   return (
     <>
-      <View style={[styles.toolbar, isExpanded && styles.row]}>
-        <View style={isExpanded && styles.search}>{searchBar}</View>
+      <View style={[styles.toolbar, isOneRow && styles.row]}>
+        <View style={isOneRow && styles.search}>{searchBar}</View>
         {chips}
       </View>
       {children}
@@ -24,5 +24,5 @@ export function TabLayout({ searchBar, chips, children }: TabLayoutProps): React
 const styles = StyleSheet.create({
   toolbar: { gap: 12, paddingBottom: 12 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 16 },
-  search: { width: '40%' },
+  search: { width: '40%', minWidth: 330 },
 });

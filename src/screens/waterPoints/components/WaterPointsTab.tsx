@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { IconButton } from '../../../components/common/IconButton';
 import { SearchBar } from '../../../components/common/SearchBar';
 import { NoMatchState } from '../../../components/EmptyState';
@@ -55,8 +56,16 @@ export function WaterPointsTab(): ReactNode {
         />
       );
     }
-    if (search !== '' || Object.values(filters).some(Boolean)) return <NoMatchState />;
-    return <NoWaterPointState view={allPoints.length === 0 ? 'all' : view} />;
+    const isFiltered = search !== '' || Object.values(filters).some(Boolean);
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled">
+        {isFiltered ? (
+          <NoMatchState />
+        ) : (
+          <NoWaterPointState view={allPoints.length === 0 ? 'all' : view} />
+        )}
+      </ScrollView>
+    );
   }
 
   return (
