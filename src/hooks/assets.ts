@@ -17,6 +17,7 @@ import { FORM_MUTATION } from '../services/queryClient';
 import { filterAssets } from '../utils/assetFilter';
 import { applyPendingToAsset } from '../utils/pendingInspections';
 import { usePendingInspections } from './inspections';
+import { listCachedRows } from './listedRow';
 import type { Mutation, QueryDefinition } from './queryTypes';
 import { useListedRecord, type RecordQuery } from './useListedRecord';
 import { useMembership } from './useMembership';
@@ -48,7 +49,9 @@ export function useAssets(query: AssetQuery): StoredListQuery<Asset> {
 export function useAsset(id: string): RecordQuery<Asset> {
   const storedQuery = createStoredAssetsQuery(useMembership().member);
   const pendingInspections = usePendingInspections();
-  const { data, ...query } = useListedRecord(id, getAsset, storedQuery, ['assets', 'list']);
+  const { data, ...query } = useListedRecord(id, getAsset, storedQuery, () =>
+    listCachedRows(['assets', 'list']),
+  );
   return { ...query, data: data && applyPendingToAsset(data, pendingInspections) };
 }
 

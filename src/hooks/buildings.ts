@@ -11,6 +11,7 @@ import {
 } from '../services/buildings';
 import { FORM_MUTATION } from '../services/queryClient';
 import { filterBuildings } from '../utils/buildingFilter';
+import { listCachedRows } from './listedRow';
 import type { Mutation, QueryDefinition } from './queryTypes';
 import { useListedRecord, type RecordQuery } from './useListedRecord';
 import { useStoredList, type StoredListQuery } from './useStoredList';
@@ -42,7 +43,9 @@ export function useBuildings(query: BuildingQuery): StoredListQuery<Building> {
 }
 
 export function useBuilding(id: string): RecordQuery<Building> {
-  return useListedRecord(id, getBuilding, storedBuildingsQuery, ['buildings', 'list']);
+  return useListedRecord(id, getBuilding, storedBuildingsQuery, () =>
+    listCachedRows(['buildings', 'list']),
+  );
 }
 
 export function useCreateBuilding(): Mutation<NewBuilding, Building> {

@@ -9,7 +9,7 @@ import {
 } from '../services/inspections';
 import type { Membership } from '../store/sessionStore';
 import { toDepartmentTime } from '../utils/departmentTime';
-import { startWithListedRow } from './listedRow';
+import { listCachedRows, startWithListedRow } from './listedRow';
 import { useMembership } from './useMembership';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { usePendingWrites, type PendingWrite } from './writeQueue';
@@ -27,7 +27,7 @@ export function useInspection(id: string): UseQueryResult<Inspection> {
   return useQuery({
     queryKey: ['inspections', id],
     queryFn: () => getInspection(id),
-    ...startWithListedRow<Inspection>(['inspections', 'list'], id),
+    ...startWithListedRow(id, () => listCachedRows<Inspection>(['inspections', 'list'])),
   });
 }
 

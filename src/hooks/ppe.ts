@@ -29,6 +29,7 @@ import { applyPendingToPpeItem } from '../utils/pendingInspections';
 import { OFFICER_ROLES } from '../utils/permissions';
 import { filterPpeItems, filterPpeSets } from '../utils/ppeFilter';
 import { usePendingInspections } from './inspections';
+import { listCachedRows, type CachedRow } from './listedRow';
 import type { Mutation, QueryDefinition } from './queryTypes';
 import { useListedRecord, type RecordQuery } from './useListedRecord';
 import { useMembership } from './useMembership';
@@ -81,7 +82,7 @@ export function usePpeSets(query: PpeSetQuery): StoredListQuery<PpeSet> {
 
 export function usePpeSet(memberId: string): RecordQuery<PpeSet> {
   const storedQuery = createStoredPpeSetsQuery(useMembership().member);
-  return useListedRecord(memberId, getPpeSet, storedQuery, ['ppe', 'sets']);
+  return useListedRecord(memberId, getPpeSet, storedQuery, () => listCachedRows(['ppe', 'sets']));
 }
 
 export function usePpeItems(query: PpeQuery): StoredListQuery<PpeItem> {
@@ -96,10 +97,17 @@ export function usePpeItems(query: PpeQuery): StoredListQuery<PpeItem> {
   );
 }
 
+function listCachedItems(): CachedRow<PpeItem>[] {
+  const setItems = listCachedRows<PpeSet>(['ppe', 'sets']).flatMap(({ row: set, updatedAt }) =>
+    set.items.map(row => ({ row, updatedAt })),
+  );
+  return [...setItems, ...listCachedRows<PpeItem>(['ppe', 'items'])];
+}
+
 export function usePpeItem(id: string): RecordQuery<PpeItem> {
   const storedQuery = createStoredPpeItemsQuery(useMembership().member);
   const pendingInspections = usePendingInspections();
-  const { data, ...query } = useListedRecord(id, getPpeItem, storedQuery, ['ppe', 'items']);
+  const { data, ...query } = useListedRecord(id, getPpeItem, storedQuery, listCachedItems);
   return { ...query, data: data && applyPendingToPpeItem(data, pendingInspections) };
 }
 

@@ -1,6 +1,6 @@
-import { useQuery, type QueryKey } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { isTemporaryError } from '../services/apiError';
-import { startWithListedRow } from './listedRow';
+import { startWithListedRow, type CachedRow } from './listedRow';
 import type { QueryDefinition } from './queryTypes';
 import { useIsOnline } from './useIsOnline';
 
@@ -14,18 +14,18 @@ export interface RecordQuery<Item> {
 export function useListedRecord<Item extends { id: string }>(
   id: string,
   getRecord: (id: string) => Promise<Item>,
-  listQuery: QueryDefinition<Item[]>,
-  pagedListKey?: QueryKey,
+  storedQuery: QueryDefinition<Item[]>,
+  listRows?: () => CachedRow<Item>[],
 ): RecordQuery<Item> {
-  const [topic] = listQuery.queryKey;
+  const [topic] = storedQuery.queryKey;
   const isOnline = useIsOnline();
   const detail = useQuery({
     queryKey: [topic, id],
     queryFn: () => getRecord(id),
-    meta: listQuery.meta,
-    ...(pagedListKey && startWithListedRow<Item>(pagedListKey, id)),
+    meta: storedQuery.meta,
+    ...(listRows && startWithListedRow(id, listRows)),
   });
-  const list = useQuery({ ...listQuery, enabled: !isOnline || detail.isError });
+  const list = useQuery({ ...storedQuery, enabled: !isOnline || detail.isError });
   const listedRecord = list.data?.find(item => item.id === id);
   const isListNewer = list.dataUpdatedAt > detail.dataUpdatedAt;
   const isAwaitingList = list.isPending && isTemporaryError(detail.error);

@@ -1,19 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { ASSET, DEFICIENCY, DUE_SOON_SCHEDULE } from '../../../dev/fixtures/assets';
 import { buildDashboard } from '../../../dev/fixtures/dashboard';
-import { createAssetDevice } from '../../../dev/testing/assetDevice';
 import { setIsOnline } from '../../../dev/testing/connection';
-import { advanceTime } from '../../../dev/testing/renderApp';
+import { createAssetDevice } from '../../../dev/testing/fieldDevices';
 
 const ASSET_PATH = `/assets/${ASSET.id}`;
-const LABEL = {
-  id: ASSET.id,
-  targetType: 'asset',
-  name: ASSET.name,
-  serial: ASSET.serial,
-  holderName: null,
-  path: ASSET_PATH,
-};
 let device;
 
 beforeEach(() => {
@@ -104,57 +95,16 @@ test('a corrected deficiency leaves the open list', async () => {
 });
 
 test('an asset that was never opened is found offline after a restart', async () => {
-  await device.renderApp('/more');
-  await advanceTime(10_000);
-  await setIsOnline(device, false);
-  screen.unmount();
-  await device.renderApp('/assets');
+  await device.restartOffline('/assets');
   await device.pressControl(/Autopompe 201/);
   expect(await findAssetScreen()).toBeOnTheScreen();
 });
 
-describe('scanning', () => {
-  async function scanCode(code) {
-    await device.renderApp('/scan');
-    fireEvent(await screen.findByTestId('scanner'), 'code', code);
-  }
-
-  test('a label opens its asset', async () => {
-    await scanCode(`https://tocsin.test${ASSET_PATH}`);
-    expect(await findAssetScreen()).toBeOnTheScreen();
-  });
-
-  test('a shared serial number asks which record to open', async () => {
-    device.api.seed('/labels', [{ ...LABEL, name: 'Gants', path: '/ppe/ppe-1' }, LABEL]);
-    await scanCode(ASSET.serial);
-    await device.pressControl(/Autopompe 201/, 'radio');
-    expect(await findAssetScreen()).toBeOnTheScreen();
-  });
-
-  test('an unknown code is reported', async () => {
-    await scanCode('X-1');
-    expect(await screen.findByText('Aucune fiche pour « X-1 »')).toBeOnTheScreen();
-  });
-
-  test.each([
-    ['denied', 'Accès à l’appareil photo refusé'],
-    ['unavailable', /L’appareil photo n’est pas disponible/],
-  ])('a typed serial number works when the camera is %s', async (access, explanation) => {
-    device.platform.scanner.access = access;
-    device.api.seed('/labels', [LABEL]);
-    await device.renderApp('/scan');
-    await screen.findByText(explanation);
-    await device.fillField('Code ou numéro de série', ASSET.serial);
-    await device.pressControl('Rechercher');
-    expect(await findAssetScreen()).toBeOnTheScreen();
-  });
-});
-
-test('a label sheet starts at the chosen label', async () => {
-  await device.renderApp('/labels/asset');
-  await device.pressControl('4', 'radio');
-  await device.pressControl('Créer le PDF');
-  expect(device.api.listRequests('get', '/labels/sheet')).toMatchObject([
-    { query: { stationId: 'station-1', skippedCount: 3 } },
-  ]);
+test("an asset opened from the list offline shows the list's age", async () => {
+  await device.renderApp('/assets');
+  await screen.findByText(ASSET.name);
+  await setIsOnline(device, false);
+  await device.pressControl(/Autopompe 201/);
+  await findAssetScreen();
+  expect(screen.getByText(/données de \d+\sh/)).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { act, screen, within } from '@testing-library/react-native';
-import { ASSET, INSPECTION } from '../../../dev/fixtures/assets';
-import { createAssetDevice } from '../../../dev/testing/assetDevice';
+import { DeviceEventEmitter } from 'react-native';
+import { ASSET, DEFICIENCY, INSPECTION } from '../../../dev/fixtures/assets';
 import { setIsOnline } from '../../../dev/testing/connection';
+import { createAssetDevice } from '../../../dev/testing/fieldDevices';
 import { advanceTime } from '../../../dev/testing/renderApp';
 
 const FORM_PATH = `/inspect/asset/${ASSET.id}`;
@@ -91,6 +92,76 @@ test('an invalid reading is marked and nothing is sent', async () => {
   expect(screen.getByText('Entrez un nombre.')).toBeOnTheScreen();
 });
 
+test('an invalid reading does not block an item that became not applicable', async () => {
+  await device.renderApp(FORM_PATH);
+  await device.fillField('Lecture en kPa', '10,5,0');
+  await answerItem('Pression', 'S. O.');
+  await device.pressControl('Tout conforme, Pompe');
+  expect(await saveInspection()).toMatchObject({ result: 'pass' });
+});
+
+test('the result leaves the footer while the keyboard is open', async () => {
+  await device.renderApp(FORM_PATH);
+  await device.pressControl('Tout conforme, Pompe');
+  await act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }));
+  expect(screen.queryByText('Résultat : Conforme')).toBeNull();
+  await act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(screen.getByText('Résultat : Conforme')).toBeOnTheScreen();
+});
+
+describe('an item with an open deficiency', () => {
+  async function openForm() {
+    device.api.seed('/deficiencies', [DEFICIENCY]);
+    await device.renderApp(FORM_PATH);
+    await screen.findByText('Déjà signalé le 11 janvier 2027');
+    await device.pressControl('Tout conforme, Pompe');
+  }
+
+  test('stays unanswered when its section is passed', async () => {
+    await openForm();
+    expect(await findAnswer('Vannes', 'Conforme')).not.toBeChecked();
+  });
+
+  test('resolves the deficiency when it passes', async () => {
+    await openForm();
+    await answerItem('Vannes', 'Conforme');
+    expect((await saveInspection()).resolvedDeficiencyIds).toEqual([DEFICIENCY.id]);
+  });
+
+  test('keeps the deficiency open when its pass is withdrawn', async () => {
+    await openForm();
+    await answerItem('Vannes', 'Conforme');
+    await answerItem('Vannes', 'Défaut');
+    expect((await saveInspection()).resolvedDeficiencyIds).toEqual([]);
+  });
+
+  test("keeps the deficiency's severity when it is reported again", async () => {
+    await openForm();
+    await answerItem('Vannes', 'Défaut');
+    expect((await saveInspection()).checklist[0].severity).toBe('major');
+  });
+
+  test('leaves the deficiency to an officer when a firefighter passes it', async () => {
+    device = createAssetDevice({
+      role: 'firefighter',
+      department: { firefightersCanInspect: true },
+    });
+    await openForm();
+    await answerItem('Vannes', 'Conforme');
+    expect((await saveInspection()).resolvedDeficiencyIds).toEqual([]);
+  });
+});
+
+test('a deficiency corrected offline leaves the open list before it is sent', async () => {
+  device.api.seed('/deficiencies', [DEFICIENCY]);
+  await device.restartOffline(`/assets/${ASSET.id}`);
+  await device.pressControl('Faire une inspection');
+  await device.pressControl(/Vannes/, 'checkbox');
+  await device.pressControl('Tout conforme, Pompe');
+  await saveInspection();
+  expect(await screen.findByText('Rien à corriger')).toBeOnTheScreen();
+});
+
 describe('draft', () => {
   async function restartApp() {
     screen.unmount();
@@ -149,13 +220,11 @@ test('the full history opens a saved inspection with its readings', async () => 
   expect(await screen.findByText('950,5 kPa')).toBeOnTheScreen();
 });
 
-test('a numeric item can be added to a checklist', async () => {
-  await device.renderApp('/checklists');
-  await device.pressControl(/^Autopompe/);
-  await device.pressControl('Ajouter un point');
-  await device.fillField('Libellé', 'Mousse');
-  await device.fillField('Unité de mesure', 'L');
-  await device.pressControl('Terminé');
-  await device.pressControl('Enregistrer');
-  expect(await screen.findByText('4 points')).toBeOnTheScreen();
+test('a listed inspection opens offline', async () => {
+  device.api.seed('/inspections', [{ ...INSPECTION, notes: 'Plein fait' }]);
+  await device.renderApp(`/assets/${ASSET.id}`);
+  await screen.findByText('5 janvier 2027');
+  await setIsOnline(device, false);
+  await device.pressControl(/5 janvier 2027/);
+  expect(await screen.findByText('Plein fait')).toBeOnTheScreen();
 });

@@ -1,69 +1,61 @@
 import { screen } from '@testing-library/react-native';
-import { buildPpeItem, buildPpeSet, buildReserveItem } from '../../../dev/fixtures/ppe';
-import { advanceTime, createTestDevice } from '../../../dev/testing/renderApp';
+import { DEFICIENCY } from '../../../dev/fixtures/assets';
+import { buildPpeItem, buildReserveItem, PPE_SET } from '../../../dev/fixtures/ppe';
+import { createPpeDevice } from '../../../dev/testing/fieldDevices';
+import { advanceTime } from '../../../dev/testing/renderApp';
 
-const SET = buildPpeSet({
-  items: [
-    buildPpeItem(),
-    buildPpeItem({ id: 'ppe-2', type: 'pants' }),
-    buildPpeItem({
-      id: 'ppe-3',
-      type: 'helmet',
-      inspectionStatus: 'due_soon',
-      nextAdvancedInspection: '2027-01-21',
-    }),
-  ],
-  missingTypes: ['hood'],
+let device;
+
+beforeEach(() => {
+  device = createPpeDevice();
 });
-
-async function openPpe(path, { role = 'officer', items = SET.items, sets = [SET] } = {}) {
-  const { api, user, renderApp } = createTestDevice({ role });
-  api.seed('/ppe', items);
-  api.seed('/ppe-sets', sets);
-  api.seed('/ppe-retirements', [
-    { year: 2027, itemCount: 4, replacementCost: 900, unpricedCount: 0 },
-  ]);
-  api.handle('get', '/ppe-summary', () => ({
-    itemCount: items.length,
-    inspectionDueCount: 1,
-    cleaningDueCount: 0,
-    repairCount: 0,
-  }));
-  await renderApp(path);
-  const pressButton = async name => user.press(await screen.findByRole('button', { name }));
-  const fillField = async (label, text) => user.paste(await screen.findByLabelText(label), text);
-  return { api, user, pressButton, fillField };
-}
 
 describe('list', () => {
   test('an item that needs attention is shown while the others are collapsed', async () => {
-    await openPpe('/ppe');
+    await device.renderApp('/ppe');
     expect(await screen.findByText('D’ici 9 jours')).toBeOnTheScreen();
     expect(screen.queryByText('Pantalon')).toBeNull();
   });
 
   test('expanding a set shows its other items', async () => {
-    const { pressButton } = await openPpe('/ppe');
-    await pressButton(/1 autre en service/);
+    await device.renderApp('/ppe');
+    await device.pressControl(/1 autre en service/);
     expect(screen.getByText('Pantalon')).toBeOnTheScreen();
   });
 
   test('a department without PPE is offered its first item', async () => {
-    await openPpe('/ppe', { items: [], sets: [] });
+    device = createPpeDevice({ items: [], sets: [] });
+    await device.renderApp('/ppe');
     expect(await screen.findByText('Ajouter un premier article')).toBeOnTheScreen();
   });
 
   test('a firefighter sees their own set and its missing piece', async () => {
-    await openPpe('/ppe', { role: 'firefighter' });
+    device = createPpeDevice({ role: 'firefighter' });
+    await device.renderApp('/ppe');
     expect(await screen.findByText('À demander à un officier')).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Mes EPI' })).toBeOnTheScreen();
   });
 
+  test('a serial number is found offline', async () => {
+    device.api.seed('/ppe', [...PPE_SET.items, buildReserveItem({ id: 'ppe-9', serial: 'CG-9' })]);
+    await device.restartOffline('/ppe');
+    await device.fillField('Rechercher', 'cg-9');
+    await advanceTime(500);
+    expect(await screen.findByRole('button', { name: /En service/ })).toHaveTextContent(/CG-9/);
+  });
+
+  test("a filtered list opens the wearer's set", async () => {
+    await device.renderApp('/ppe');
+    await device.pressControl(/^À inspecter/, 'checkbox');
+    await device.pressControl('Voir l’ensemble');
+    expect(await screen.findByText('Inspecter l’ensemble')).toBeOnTheScreen();
+  });
+
   test('a listed item opens while the server is unreachable', async () => {
-    const { api, pressButton } = await openPpe('/ppe');
+    await device.renderApp('/ppe');
     await screen.findByText('Manteau');
-    api.isReachable = false;
-    await pressButton(/Manteau/);
+    device.api.isReachable = false;
+    await device.pressControl(/Manteau/);
     expect(await screen.findByText('1er mai 2031')).toBeOnTheScreen();
   });
 });
@@ -76,20 +68,22 @@ describe('issuing', () => {
       status: 'retired',
       retirementStatus: 'overdue',
     });
-    const { pressButton } = await openPpe('/ppe/ppe-1', { items: [item] });
-    await pressButton('Attribuer à un membre');
+    device = createPpeDevice({ items: [item] });
+    await device.renderApp('/ppe/ppe-1');
+    await device.pressControl('Attribuer à un membre');
     expect(await screen.findByText(/il ne peut plus être attribué/)).toBeOnTheScreen();
     expect(screen.getByText('Retiré')).toBeOnTheScreen();
   });
 
   test('a missing piece is issued from the reserve', async () => {
     const items = [buildReserveItem({ id: 'ppe-9', type: 'hood', serial: 'CG-9' })];
-    const { api, pressButton } = await openPpe('/members/member-1/ppe', { items });
-    await pressButton(/Cagoule/);
-    await pressButton(/CG-9/);
-    await pressButton('Enregistrer');
+    device = createPpeDevice({ items });
+    await device.renderApp('/members/member-1/ppe');
+    await device.pressControl(/Cagoule/);
+    await device.pressControl(/CG-9/);
+    await device.pressControl('Enregistrer');
     await screen.findByText('Article attribué');
-    expect(api.listRequests('post', '/ppe-events')).toMatchObject([
+    expect(device.api.listRequests('post', '/ppe-events')).toMatchObject([
       { body: { type: 'issued', itemIds: ['ppe-9'], memberId: 'member-1' } },
     ]);
   });
@@ -97,37 +91,76 @@ describe('issuing', () => {
 
 describe('form', () => {
   test('a future manufacture date is refused beside its field', async () => {
-    const { fillField, pressButton } = await openPpe('/ppe/new');
-    await fillField('No de série ou de lot', 'MA-1');
-    await fillField('Date de fabrication', '2027-01-13');
-    await pressButton('Enregistrer');
+    await device.renderApp('/ppe/new');
+    await device.fillField('No de série ou de lot', 'MA-1');
+    await device.fillField('Date de fabrication', '2027-01-13');
+    await device.pressControl('Enregistrer');
     expect(await screen.findByText(/ne peut pas être dans le futur/)).toBeOnTheScreen();
   });
 
   test('a retirement date past ten years is refused with the latest valid date', async () => {
-    const { fillField, pressButton } = await openPpe('/ppe/ppe-1/edit');
-    await fillField('Date de fabrication', '2020-02-29');
-    await fillField('Date de retrait', '2030-03-01');
-    await pressButton('Enregistrer');
+    await device.renderApp('/ppe/ppe-1/edit');
+    await device.fillField('Date de fabrication', '2020-02-29');
+    await device.fillField('Date de retrait', '2030-03-01');
+    await device.pressControl('Enregistrer');
     expect(await screen.findByText(/soit le 28 février 2030/)).toBeOnTheScreen();
   });
 });
 
 test('a whole set is inspected in one pass, at the level chosen first', async () => {
-  const { api, user, pressButton } = await openPpe('/members/member-1/ppe');
-  await pressButton('Inspecter l’ensemble');
-  await user.press(await screen.findByRole('checkbox', { name: 'Avancée' }));
-  await pressButton('Enregistrer et continuer');
+  await device.renderApp('/members/member-1/ppe');
+  await device.pressControl('Inspecter l’ensemble');
+  await device.pressControl('Avancée', 'checkbox');
+  await device.pressControl('Enregistrer et continuer');
   await screen.findByText('Article 2 sur 3');
-  await pressButton('Enregistrer et continuer');
-  await pressButton('Enregistrer l’inspection');
+  await device.pressControl('Enregistrer et continuer');
+  await device.pressControl('Enregistrer l’inspection');
   await advanceTime(1000);
-  expect(api.listRequests('put', '/inspections/{id}')).toMatchObject(
-    SET.items.map(({ id }) => ({ body: { targetId: id, details: { level: 'advanced' } } })),
+  expect(device.api.listRequests('put', '/inspections/{id}')).toMatchObject(
+    PPE_SET.items.map(({ id }) => ({ body: { targetId: id, details: { level: 'advanced' } } })),
   );
 });
 
 test('the forecast gives the retirements of the current year', async () => {
-  await openPpe('/ppe/retirements');
+  device.api.seed('/ppe-retirements', [
+    { year: 2027, itemCount: 4, replacementCost: 900, unpricedCount: 0 },
+  ]);
+  await device.renderApp('/ppe/retirements');
   expect(await screen.findByLabelText('En 2027')).toHaveTextContent(/4 articles.*900,00/);
+});
+
+test('an item that is due proposes an advanced inspection', async () => {
+  await device.renderApp('/ppe/ppe-3');
+  await device.pressControl('Faire l’inspection avancée');
+  expect(await screen.findByRole('checkbox', { name: 'Avancée' })).toBeChecked();
+});
+
+test('an item that failed offline reads as in repair before it is sent', async () => {
+  await device.restartOffline('/ppe/ppe-1');
+  await device.pressControl('Faire une inspection');
+  await device.pressControl(/^Non conforme/, 'radio');
+  await device.pressControl('Enregistrer l’inspection');
+  expect(await screen.findByText('Réparation')).toBeOnTheScreen();
+});
+
+test('a repair sends the corrected deficiencies', async () => {
+  device.api.seed('/ppe', [buildPpeItem({ status: 'repair' })]);
+  device.api.seed('/deficiencies', [DEFICIENCY]);
+  await device.renderApp('/ppe/ppe-1');
+  await device.pressControl('Remettre en service');
+  await device.pressControl(/Vannes/, 'checkbox');
+  await device.pressControl('Enregistrer');
+  expect(device.listBodies('post', '/ppe-events')).toMatchObject([
+    { type: 'repaired', resolvedDeficiencyIds: [DEFICIENCY.id] },
+  ]);
+});
+
+test("a deactivated member's whole set is returned from the main action", async () => {
+  device.api.seed('/ppe-sets', [{ ...PPE_SET, id: 'member-2', active: false }]);
+  await device.renderApp('/members/member-2/ppe');
+  await device.pressControl('Remettre en réserve');
+  await device.pressControl('Enregistrer');
+  expect(device.listBodies('post', '/ppe-events')).toMatchObject([
+    { type: 'returned', itemIds: ['ppe-1', 'ppe-2', 'ppe-3'] },
+  ]);
 });

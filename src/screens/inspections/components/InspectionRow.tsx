@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../components/common/ListRow';
 import { PendingBadge } from '../../../components/PendingBadge';
@@ -17,7 +16,6 @@ export function InspectionRow({
   inspection: Inspection;
   isPending?: boolean;
 }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { id, targetType, date, inspectorName, result, details } = inspection;
   const detailValues = INSPECTION_TARGETS[targetType]
