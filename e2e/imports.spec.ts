@@ -1,3 +1,5 @@
+import { ROLES_BY_ENTITY_TYPE as SERVER_ROLES } from '../server/src/modules/imports/permissions.ts';
+import { ROLES_BY_ENTITY_TYPE as APP_ROLES } from '../src/utils/importPermissions.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const LINES = ['Nom;Prénom;Embauche', 'Côté;Zoé;03/04/2020', 'Roy;Luc;hier'];
@@ -22,4 +24,8 @@ test('a Windows-1252 file of members is imported after one question', async ({
   await expect(page.getByText('Zoé Côté')).toBeVisible();
   const { items } = await department.admin.api.get('/members?search=zoe');
   expect(items).toMatchObject([{ hireDate: '2020-04-03' }]);
+});
+
+test('the app offers each import to the roles that the server accepts', () => {
+  expect(APP_ROLES).toEqual(SERVER_ROLES);
 });

@@ -89,7 +89,6 @@ export const imports: typeof french = {
   field: {
     fixedValue: 'Value for all rows',
     emptyCellValue: 'Value for empty cells',
-    noValue: 'None',
     column: 'Column of the file',
     columns: 'Columns of the file, in the order to join them',
     emptyColumn: 'Empty column',

@@ -88,7 +88,6 @@ export const imports = {
   field: {
     fixedValue: 'Valeur pour toutes les lignes',
     emptyCellValue: 'Valeur des cellules vides',
-    noValue: 'Aucune',
     column: 'Colonne du fichier',
     columns: 'Colonnes du fichier, dans l’ordre où les réunir',
     emptyColumn: 'Colonne vide',

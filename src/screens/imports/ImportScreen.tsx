@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotFoundState, NotPermittedState } from '../../components/EmptyState';
 import { IMPORT_ENTITY_TYPES } from '../../constants/imports';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useMembership } from '../../hooks/useMembership';
 import { Screen } from '../../layout/Screen';
 import { useRouteParams } from '../../navigation/hooks';
@@ -22,7 +21,6 @@ function ImportFlow({ entityType }: { entityType: ImportEntityType }): ReactNode
   const [state, setState] = useState<FlowState>({ step: 'file' });
   const restartFlow = (): void => setState({ step: 'file' });
   const showMapping = (preview: Import): void => setState({ step: 'mapping', preview });
-  useDiscardGuard(state.step === 'mapping' || state.step === 'preview');
 
   if (state.step === 'file') return <FileStep entityType={entityType} onUpload={showMapping} />;
   const { preview } = state;

@@ -69,6 +69,12 @@ test('an unknown value is matched with an option', async () => {
   expect(getLastChange().mapping[0].replacements).toEqual([{ text: 'Lt', value: 'Lieutenant' }]);
 });
 
+test('going back to the file asks before discarding the mapping', async () => {
+  const { pressText } = await uploadFile();
+  await pressText('Précédent');
+  expect(await screen.findByText('Abandonner votre saisie?')).toBeOnTheScreen();
+});
+
 test('the preview locates each error', async () => {
   const { pressText } = await uploadFile();
   await pressText('Voir l’aperçu');

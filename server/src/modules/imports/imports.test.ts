@@ -65,6 +65,11 @@ describe('mapping', () => {
     ]);
   });
 
+  test('a building without a risk column is rejected, not given a default risk', async () => {
+    const { errors } = await previewImport(server, admin, 'building', ['Adresse', '12 rue Roy']);
+    expect(errors).toMatchObject([{ column: 'Risque', code: 'required' }]);
+  });
+
   test('an unknown text can stand for an option', async () => {
     const mapping = [{ key: 'rank', replacements: [{ text: 'Lt', value: 'Lieutenant' }] }];
     await importFile(server, admin, 'member', ['Nom;Grade', 'Luc Roy;Lt'], { mapping });

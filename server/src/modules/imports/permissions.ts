@@ -5,7 +5,7 @@ import { ADMIN_ROLES, OFFICER_ROLES, PREVENTION_ROLES } from '../auth/permission
 import type { EntityType } from './schemas.ts';
 
 /** The roles of each entity's create route. */
-const ROLES_BY_ENTITY_TYPE: Record<EntityType, readonly MemberRole[]> = {
+export const ROLES_BY_ENTITY_TYPE: Record<EntityType, readonly MemberRole[]> = {
   station: ADMIN_ROLES,
   member: ADMIN_ROLES,
   asset: OFFICER_ROLES,

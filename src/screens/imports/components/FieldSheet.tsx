@@ -1,18 +1,21 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/common/Button';
+import { z } from 'zod';
 import { CardList } from '../../../components/common/Card';
 import { OptionRow } from '../../../components/common/OptionRow';
-import { Sheet } from '../../../components/common/Sheet';
-import { TextInput } from '../../../components/common/TextInput';
 import { Field } from '../../../components/forms/Field';
-import { confirmDiscard } from '../../../hooks/useDiscardGuard';
+import { FormSheet } from '../../../components/forms/FormSheet';
+import { SelectField } from '../../../components/forms/SelectField';
+import { TextField } from '../../../components/forms/TextField';
+import { useForm } from '../../../hooks/useForm';
 import type { Import, ImportField, ImportMappingChange } from '../../../services/imports';
 import { toggleValue } from '../../../utils/options';
 import { joinDetails } from '../../../utils/text';
-import { SelectRow } from './SelectRow';
 
-const MAX_FIXED_VALUE_LENGTH = 200;
+const mappingFormSchema = z.object({
+  columnIndexes: z.array(z.number()).max(20),
+  fixedValue: z.string().max(200),
+});
 
 interface FieldSheetProps {
   field: ImportField;
@@ -24,53 +27,38 @@ interface FieldSheetProps {
 export function FieldSheet({ field, columns, onSave, onClose }: FieldSheetProps): ReactNode {
   const { t } = useTranslation();
   const { key, label, hint, options, acceptsSeveralColumns } = field;
-  const [columnIndexes, setColumnIndexes] = useState(field.columnIndexes);
-  const [fixedValue, setFixedValue] = useState(field.fixedValue);
+  const form = useForm({
+    schema: mappingFormSchema,
+    initialValues: { columnIndexes: field.columnIndexes, fixedValue: field.fixedValue },
+    onSubmit: async values => {
+      onSave({ key, ...values });
+      onClose();
+    },
+  });
+  const { columnIndexes } = form.values;
   const fixedValueLabel = t(
     columnIndexes.length > 0 ? 'imports.field.emptyCellValue' : 'imports.field.fixedValue',
   );
 
   function toggleColumn(index: number): void {
     const toggled = toggleValue(columnIndexes, index);
-    setColumnIndexes(acceptsSeveralColumns ? toggled : toggled.filter(other => other === index));
-  }
-
-  async function requestClose(): Promise<void> {
-    const isUnchanged = columnIndexes === field.columnIndexes && fixedValue === field.fixedValue;
-    if (isUnchanged || (await confirmDiscard())) onClose();
-  }
-
-  function saveField(): void {
-    onSave({ key, columnIndexes, fixedValue });
-    onClose();
+    void form.setFieldValue(
+      'columnIndexes',
+      acceptsSeveralColumns ? toggled : toggled.filter(other => other === index),
+    );
   }
 
   return (
-    <Sheet
-      title={label}
-      onClose={() => void requestClose()}
-      footer={<Button label={t('imports.field.apply')} onPress={saveField} />}
-    >
+    <FormSheet title={label} form={form} submitLabel={t('imports.field.apply')} onClose={onClose}>
       {options ? (
-        <CardList>
-          <SelectRow
-            title={fixedValueLabel}
-            options={[{ value: '', label: t('imports.field.noValue') }, ...options]}
-            value={fixedValue}
-            onSelect={setFixedValue}
-          />
-        </CardList>
+        <SelectField name="fixedValue" label={fixedValueLabel} options={options} isOptional />
       ) : (
-        <Field label={fixedValueLabel} hint={hint} isOptional>
-          <TextInput
-            aria-label={fixedValueLabel}
-            maxLength={MAX_FIXED_VALUE_LENGTH}
-            value={fixedValue}
-            onChangeText={setFixedValue}
-          />
-        </Field>
+        <TextField name="fixedValue" label={fixedValueLabel} hint={hint} isOptional />
       )}
-      <Field label={t(acceptsSeveralColumns ? 'imports.field.columns' : 'imports.field.column')}>
+      <Field
+        label={t(acceptsSeveralColumns ? 'imports.field.columns' : 'imports.field.column')}
+        error={form.errors.columnIndexes?.toString()}
+      >
         <CardList>
           {columns.map(({ name, samples }, index) => {
             const position = columnIndexes.indexOf(index) + 1;
@@ -91,6 +79,6 @@ export function FieldSheet({ field, columns, onSave, onClose }: FieldSheetProps)
           })}
         </CardList>
       </Field>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -31,7 +31,10 @@ export function StepScreen({ entityType, step, footer, children }: StepScreenPro
             segments={[{ value: index < stepNumber ? 1 : 0, color: 'onSurface' }]}
             total={1}
           />
-          <Text variant={name === step ? 'secondaryStrong' : 'secondary'} numberOfLines={1}>
+          <Text
+            variant={name === step ? 'secondaryStrong' : 'secondary'}
+            maxFontSizeMultiplier={1.15}
+          >
             {t(`imports.steps.${name}`)}
           </Text>
         </View>

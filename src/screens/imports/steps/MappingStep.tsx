@@ -4,6 +4,7 @@ import { Notice } from '../../../components/common/Notice';
 import { Section } from '../../../components/common/Section';
 import { Text } from '../../../components/common/Text';
 import { useUpdateImport } from '../../../hooks/imports';
+import { confirmDiscard, useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import type { Import, ImportMappingChange, ImportSettings } from '../../../services/imports';
 import { FieldSection } from '../components/FieldSection';
 import { QuestionSection } from '../components/QuestionSection';
@@ -34,12 +35,18 @@ export function MappingStep({
   const changeMapping = (change: ImportMappingChange): void =>
     changeSettings({ mapping: [change] });
 
+  useDiscardGuard(true);
+
   const isIncomplete = fields.some(isMissing) || questions.some(({ answer }) => answer === null);
   const usedFields = fields.filter(field => field.isRequired || hasSource(field));
   const ignoredColumns = columns.filter(
     ({ samples }, index) =>
       samples.length > 0 && !fields.some(field => field.columnIndexes.includes(index)),
   );
+
+  async function requestBack(): Promise<void> {
+    if (await confirmDiscard()) onBack();
+  }
 
   return (
     <StepScreen
@@ -51,7 +58,7 @@ export function MappingStep({
           disabled={isIncomplete}
           isBusy={isPending}
           onPress={onContinue}
-          onBack={onBack}
+          onBack={() => void requestBack()}
         />
       }
     >

@@ -4,6 +4,7 @@ import { MeterBar } from '../../../components/common/MeterBar';
 import { Notice } from '../../../components/common/Notice';
 import { Text } from '../../../components/common/Text';
 import { useCommitImport, useImportProgress } from '../../../hooks/imports';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { getErrorMessage } from '../../../services/errorMessage';
 import type { Import, ImportResult } from '../../../services/imports';
 import { formatPercentage } from '../../../utils/numberFormat';
@@ -36,6 +37,8 @@ export function PreviewStep({ preview, onBack, onCommit }: PreviewStepProps): Re
   const { t } = useTranslation();
   const { mutate: commitImport, error, isPending } = useCommitImport();
   const { id, entityType, validRowCount } = preview;
+  // A commit continues on the server, so leaving during one discards nothing.
+  useDiscardGuard(!isPending);
   const actions = (
     <>
       {error && <Notice tone="error" message={getErrorMessage(error)} />}

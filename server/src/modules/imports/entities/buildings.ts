@@ -31,7 +31,6 @@ const BUILDING_FIELDS: Field[] = [
       high: ['Élevé', 'High', 'risque élevé', 'high risk', '3'],
       very_high: ['Très élevé', 'Very high', 'risque très élevé', 'very high risk', '4'],
     }),
-    suggestValue: () => 'low',
   },
   {
     key: 'use',

@@ -79,6 +79,7 @@ export const MEMBER_FIELDS: Field[] = [
     key: 'stationIds',
     type: 'list',
     labels: { fr: 'Casernes', en: 'Stations' },
+    isRequired: true,
     suggestValue: suggestOnlyStation,
   },
   {
@@ -104,7 +105,7 @@ export const MEMBER_FIELDS: Field[] = [
     key: 'rankDate',
     type: 'date',
     labels: { fr: 'Date de nomination', en: 'Date in rank' },
-    aliases: 'date du grade, date de promotion, promotion date',
+    aliases: 'date d’obtention du grade, date du grade, date de promotion, promotion date',
   },
   {
     key: 'language',
