@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import type { DB } from '../../db/schema.generated.ts';
 import type { Rank } from './schemas.ts';
 
@@ -30,4 +30,15 @@ export async function isRankHeld(db: Kysely<DB>, id: string): Promise<boolean> {
     .limit(1)
     .executeTakeFirst();
   return holder !== undefined;
+}
+
+export function selectCourseScopedToRank(
+  db: Kysely<DB>,
+  id: string,
+): Promise<{ name: string } | undefined> {
+  return db
+    .selectFrom('courses')
+    .select('name')
+    .where(sql<boolean>`${id} = ANY(scope_rank_ids)`)
+    .executeTakeFirst();
 }

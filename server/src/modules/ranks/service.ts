@@ -1,7 +1,14 @@
 import type { DepartmentContext } from '../../context.ts';
 import type { Language } from '../../db/schema.generated.ts';
 import { ApiError, requireFound } from '../../http/errors.ts';
-import { deleteRankRow, insertRank, isRankHeld, selectRanks, updateRankRow } from './queries.ts';
+import {
+  deleteRankRow,
+  insertRank,
+  isRankHeld,
+  selectCourseScopedToRank,
+  selectRanks,
+  updateRankRow,
+} from './queries.ts';
 import type { Rank } from './schemas.ts';
 
 const DEFAULT_RANKS: Record<Language, string>[] = [
@@ -59,5 +66,11 @@ export async function reorderRanks({ db }: DepartmentContext, rankIds: string[])
 
 export async function deleteRank({ db }: DepartmentContext, id: string): Promise<void> {
   if (await isRankHeld(db, id)) throw new ApiError(409, 'rank_in_use', `A member holds rank ${id}`);
+  const course = await selectCourseScopedToRank(db, id);
+  if (course) {
+    throw new ApiError(409, 'rank_in_course_scope', `A course's scopeRankIds has rank ${id}`, {
+      courseName: course.name,
+    });
+  }
   requireFound(await deleteRankRow(db, id), 'rank', id);
 }

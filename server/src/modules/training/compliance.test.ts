@@ -49,6 +49,12 @@ test('a course scoped to a rank is required of its holders only', async () => {
   expect(await listNonCompliantIds()).toEqual([member.id]);
 });
 
+test('a rank that a course is scoped to cannot be deleted', async () => {
+  const rank = await expectSuccess(admin.post('/ranks', { name: 'Éligible' }));
+  await addCourse(department, { scopeRankIds: [rank.id] });
+  expect((await admin.delete(`/ranks/${rank.id}`)).body.code).toBe('rank_in_course_scope');
+});
+
 test('an archived course is not required', async () => {
   await admin.patch(`/courses/${(await addCourse(department)).id}`, { archived: true });
   expect(await listNonCompliantIds()).toEqual([]);

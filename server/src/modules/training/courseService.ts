@@ -2,6 +2,7 @@ import type { DepartmentContext } from '../../context.ts';
 import { requireFound } from '../../http/errors.ts';
 import { applyCourse } from '../certifications/editService.ts';
 import { listRanks } from '../ranks/service.ts';
+import { enqueueRematch } from '../replacements/jobTypes.ts';
 import { listSkills } from '../skills/service.ts';
 import { insertCourse, selectCourse, selectCourses, updateCourseRow } from './courseQueries.ts';
 import type { Course, CourseChanges, NewCourse } from './courseSchemas.ts';
@@ -42,5 +43,7 @@ export async function updateCourse(
   if (course.name !== previous.name || course.validityMonths !== previous.validityMonths) {
     await applyCourse(context, course, previous.validityMonths);
   }
+  // Its linked skill may no longer be suspended.
+  await enqueueRematch(context);
   return course;
 }
