@@ -29,6 +29,7 @@ export const training: typeof french = {
   },
   matrix: {
     columnRange: 'Courses {{first}} to {{last}} of {{total}}',
+    exception: '{{status}}: {{course}}',
     previousCourses: 'Previous courses',
     nextCourses: 'Next courses',
     validCount_one: '{{count}} course of {{total}}',
@@ -111,6 +112,7 @@ export const training: typeof french = {
     edit: 'Edit session',
     saved: 'Session saved',
     details: 'Details',
+    unrecorded: 'Sessions to record',
     upcoming: 'Upcoming',
     past: 'Past',
     emptyTitles: { upcoming: 'No upcoming sessions', past: 'No past sessions' },
@@ -124,6 +126,7 @@ export const training: typeof french = {
     section: 'Attendance',
     record: 'Record attendance',
     edit: 'Edit attendance',
+    withoutSession: 'Training without a scheduled session',
     toRecord: 'To record',
     members: 'Members present',
     hint: 'Each selected member receives these hours and the certification.',
@@ -135,7 +138,8 @@ export const training: typeof french = {
     pending_other: '{{count}} attendance sheets waiting to be sent',
     saved: 'Attendance saved',
     completed: '{{hours}} · Certification issued',
-    empty: 'No attendance recorded for your members. The sheet opens on the day of the session.',
+    empty: 'No attendance recorded for your members.',
+    notOpen: 'The attendance sheet opens on the day of the session.',
     emptyOwn: 'Your attendance will appear here once an officer records it.',
   },
   fields: {

@@ -27,6 +27,7 @@ export const training = {
   },
   matrix: {
     columnRange: 'Cours {{first}} à {{last}} sur {{total}}',
+    exception: '{{status}} : {{course}}',
     previousCourses: 'Cours précédents',
     nextCourses: 'Cours suivants',
     validCount_one: '{{count}} cours sur {{total}}',
@@ -109,6 +110,7 @@ export const training = {
     edit: 'Modifier la séance',
     saved: 'Séance enregistrée',
     details: 'Détails',
+    unrecorded: 'Séances à saisir',
     upcoming: 'À venir',
     past: 'Passées',
     emptyTitles: { upcoming: 'Aucune séance à venir', past: 'Aucune séance passée' },
@@ -122,6 +124,7 @@ export const training = {
     section: 'Présences',
     record: 'Saisir les présences',
     edit: 'Modifier les présences',
+    withoutSession: 'Formation sans séance planifiée',
     toRecord: 'À saisir',
     members: 'Membres présents',
     hint: 'Chaque membre coché reçoit ces heures et sa certification.',
@@ -133,7 +136,8 @@ export const training = {
     pending_other: '{{count}} feuilles de présence en attente d’envoi',
     saved: 'Présences enregistrées',
     completed: '{{hours}} · Certification délivrée',
-    empty: 'Aucune présence saisie pour vos membres. La feuille s’ouvre le jour de la séance.',
+    empty: 'Aucune présence saisie pour vos membres.',
+    notOpen: 'La feuille de présence s’ouvre le jour de la séance.',
     emptyOwn: 'Votre présence apparaîtra ici lorsqu’un officier l’aura saisie.',
   },
   fields: {

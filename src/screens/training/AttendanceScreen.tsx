@@ -8,18 +8,22 @@ import { QueryView } from '../../components/QueryView';
 import { useCourseOptions } from '../../hooks/courses';
 import { useActiveMembers } from '../../hooks/members';
 import { useTrainingSession } from '../../hooks/trainingSessions';
+import { useToday } from '../../hooks/useDepartmentTime';
 import { useMembership } from '../../hooks/useMembership';
 import { useStationFilter } from '../../hooks/useStationFilter';
 import { FormScreen } from '../../layout/FormScreen';
 import { QueryScreen } from '../../layout/QueryScreen';
-import { useRouteParams } from '../../navigation/hooks';
+import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
 import type { TrainingSessionDetail } from '../../services/trainingSessions';
 import { canManageMember } from '../../utils/permissions';
 import { MemberPicker } from '../members/components/MemberPicker';
+import { UnrecordedSessions } from './components/UnrecordedSessions';
 import { useAttendanceForm } from './useAttendanceForm';
 
 function AttendanceForm({ session }: { session?: TrainingSessionDetail }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
   const { member: viewer } = useMembership();
   const { stationId } = useStationFilter();
   const courseOptions = useCourseOptions();
@@ -42,7 +46,13 @@ function AttendanceForm({ session }: { session?: TrainingSessionDetail }): React
             members={members}
             initialStationId={session?.stationId ?? stationId}
           >
-            <FormSection title={session?.courseName ?? t('training.title')}>
+            {!session && form.initialValues.memberIds.length === 0 && (
+              <UnrecordedSessions
+                to={today}
+                onSelect={sessionId => navigation.setParams({ sessionId })}
+              />
+            )}
+            <FormSection title={session?.courseName ?? t('training.attendance.withoutSession')}>
               {!session && (
                 <SelectField
                   name="courseId"

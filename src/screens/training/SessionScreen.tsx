@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Card, CardList } from '../../components/common/Card';
 import { DetailRow } from '../../components/common/DetailRow';
 import { Section } from '../../components/common/Section';
 import { Text } from '../../components/common/Text';
+import { TimeRangeHeading } from '../../components/TimeRangeHeading';
 import { useStationNameLookup } from '../../hooks/stations';
 import { useTrainingSession } from '../../hooks/trainingSessions';
 import { useToday } from '../../hooks/useDepartmentTime';
@@ -15,9 +15,7 @@ import { Screen } from '../../layout/Screen';
 import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
 import type { TrainingSessionDetail } from '../../services/trainingSessions';
 import { toCalendarDate } from '../../utils/calendarDate';
-import { formatDate, formatTimeRange, formatWeekday } from '../../utils/dateFormat';
 import { OFFICER_ROLES } from '../../utils/permissions';
-import { capitalizeFirstLetter, joinDetails } from '../../utils/text';
 import { SessionActions } from './components/SessionActions';
 import { SessionAttendees } from './components/SessionAttendees';
 
@@ -50,12 +48,7 @@ function SessionContent({ session }: { session: TrainingSessionDetail }): ReactN
         )
       }
     >
-      <View>
-        <Text variant="secondary">
-          {joinDetails(capitalizeFirstLetter(formatWeekday(start)), formatDate(start))}
-        </Text>
-        <Text variant="title">{formatTimeRange(start, end)}</Text>
-      </View>
+      <TimeRangeHeading start={start} end={end} />
       <CardList>
         <DetailRow
           icon="fire-station"

@@ -3,7 +3,8 @@ import type { Action } from '../../components/common/Button';
 import { useActiveCourses } from '../../hooks/courses';
 import { useMembership } from '../../hooks/useMembership';
 import { useAppNavigation } from '../../navigation/hooks';
-import { OFFICER_ROLES } from '../../utils/permissions';
+import type { Member } from '../../services/members';
+import { canManageMember, OFFICER_ROLES } from '../../utils/permissions';
 
 /** Each action is undefined when the member's role cannot use it, or no course exists for it yet. */
 type TrainingActions = Record<
@@ -44,5 +45,16 @@ export function useTrainingActions(): TrainingActions {
             onPress: () => navigation.navigate('Attendance'),
           }
         : undefined,
+  };
+}
+
+/** Undefined unless the viewer manages `member`, who must be active. */
+export function useAddRecordAction(member: Member): Action | undefined {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  if (!canManageMember(useMembership().member, member) || !member.active) return undefined;
+  return {
+    label: t('common.add'),
+    onPress: () => navigation.navigate('Attendance', { memberId: member.id }),
   };
 }

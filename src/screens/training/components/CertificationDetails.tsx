@@ -100,7 +100,7 @@ export function RenewalHistory({ certification }: CertificationProps): ReactNode
             onPress={
               entry.id === certification.id
                 ? undefined
-                : () => navigation.push('Certification', { certificationId: entry.id })
+                : () => navigation.setParams({ certificationId: entry.id })
             }
           />
         ))}

@@ -19,7 +19,7 @@ import type { Certification, CertificationInput } from '../../../services/certif
 import { showToast } from '../../../services/toast';
 import type { CalendarDate } from '../../../utils/calendarDate';
 import { canManageMember } from '../../../utils/permissions';
-import { normalizeSearchText } from '../../../utils/text';
+import { joinDetails, normalizeSearchText } from '../../../utils/text';
 import { allowEmptyField, dateField, nameField, requireField } from '../../../utils/validation';
 import { createPastDateField } from '../formFields';
 
@@ -85,12 +85,18 @@ export function CertificationForm({
   )?.validityMonths;
   const memberOptions = activeMembers
     .filter(member => canManageMember(viewer, member))
-    .map(({ id, displayName }) => ({ value: id, label: displayName }));
+    .map(({ id, displayName, rank, employeeNumber }) => ({
+      value: id,
+      label: displayName,
+      description: joinDetails(rank, employeeNumber),
+    }));
 
   return (
     <FormScreen
       title={title}
-      subtitle={memberOptions.find(option => option.value === memberId)?.label}
+      subtitle={
+        initial.memberName ?? memberOptions.find(option => option.value === memberId)?.label
+      }
       form={form}
       submitLabel={t('common.save')}
     >

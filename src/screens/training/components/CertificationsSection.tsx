@@ -21,7 +21,7 @@ import { PendingSheetsNotice } from './PendingSheetsNotice';
 export function CertificationsSection({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canEdit = canManageMember(useMembership().member, member);
+  const canEdit = canManageMember(useMembership().member, member) && member.active;
   const memberId = member.id;
   const query = useCertifications({ memberId });
   const matrixRow = useTrainingMatrix({ memberId }).data?.[0];

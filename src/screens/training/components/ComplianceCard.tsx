@@ -50,5 +50,10 @@ export function ComplianceCard({ summary }: { summary: ComplianceSummary }): Rea
 
 const styles = StyleSheet.create({
   content: { gap: 8, padding: 16 },
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

@@ -47,10 +47,10 @@ export function MatrixCardRow({ row }: { row: MatrixRow }): ReactNode {
             <StatusBadge
               key={cell.courseId}
               {...getCellAppearance(cell)}
-              label={joinDetails(
-                getCourseName(cell.courseId),
-                t(`training.statuses.${cell.status}`),
-              )}
+              label={t('training.matrix.exception', {
+                course: getCourseName(cell.courseId),
+                status: t(`training.statuses.${cell.status}`),
+              })}
             />
           ))}
         </View>

@@ -8,6 +8,7 @@ import { useActiveCourses } from '../../../hooks/courses';
 import { usePagedTrainingSessions } from '../../../hooks/trainingSessions';
 import { useToday } from '../../../hooks/useDepartmentTime';
 import { useStationFilter } from '../../../hooks/useStationFilter';
+import { useAppNavigation } from '../../../navigation/hooks';
 import { addDays } from '../../../utils/calendarDate';
 import { formatMonth } from '../../../utils/dateFormat';
 import { buildOptions } from '../../../utils/options';
@@ -15,6 +16,7 @@ import { capitalizeFirstLetter } from '../../../utils/text';
 import { useTrainingActions } from '../useTrainingActions';
 import { NoCoursesState } from './CourseList';
 import { TrainingSessionRow } from './TrainingSessionRow';
+import { UnrecordedSessions } from './UnrecordedSessions';
 
 const PERIODS = ['upcoming', 'past'] as const;
 
@@ -22,7 +24,9 @@ type Period = (typeof PERIODS)[number];
 
 export function SessionList(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const today = useToday();
+  const yesterday = addDays(today, -1);
   const { stationId } = useStationFilter();
   const { planSession } = useTrainingActions();
   const hasCourses = useActiveCourses().length > 0;
@@ -30,7 +34,7 @@ export function SessionList(): ReactNode {
   const sessions = usePagedTrainingSessions(
     period === 'upcoming'
       ? { stationId, from: today }
-      : { stationId, to: addDays(today, -1), order: 'desc' },
+      : { stationId, to: yesterday, order: 'desc' },
   );
 
   return (
@@ -44,6 +48,12 @@ export function SessionList(): ReactNode {
             selectedValues={[period]}
             onPress={setPeriod}
           />
+          {planSession && period === 'upcoming' && (
+            <UnrecordedSessions
+              to={yesterday}
+              onSelect={sessionId => navigation.navigate('TrainingSession', { sessionId })}
+            />
+          )}
         </View>
       }
       emptyState={
@@ -67,5 +77,5 @@ export function SessionList(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: 12 },
+  header: { gap: 12, paddingBottom: 12 },
 });

@@ -9,7 +9,7 @@ import { QueryView } from '../../../components/QueryView';
 import { useComplianceSummary, useTrainingMatrix } from '../../../hooks/compliance';
 import { useActiveCourses, useCourses } from '../../../hooks/courses';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useHasLargeText, useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useStationFilter } from '../../../hooks/useStationFilter';
 import type { MatrixQuery } from '../../../services/compliance';
 import type { Course } from '../../../services/courses';
@@ -24,7 +24,8 @@ import { PendingSheetsNotice } from './PendingSheetsNotice';
 function MatrixContent({ courses }: { courses: Course[] }): ReactNode {
   const { t } = useTranslation();
   const { stationId } = useStationFilter();
-  const isCompact = useLayoutSize() === 'compact';
+  const hasLargeText = useHasLargeText();
+  const showsCards = useLayoutSize() === 'compact' || hasLargeText;
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState<Pick<MatrixQuery, 'isCompliant'>>({});
   const matrix = useTrainingMatrix({ ...filters, stationId, search: useDebouncedValue(search) });
@@ -54,19 +55,19 @@ function MatrixContent({ courses }: { courses: Course[] }): ReactNode {
           onChange={setFilters}
         />
       </SearchBar>
-      {!isCompact && <MatrixHeader columns={columns} summary={summary} />}
+      {!showsCards && <MatrixHeader columns={columns} summary={summary} />}
       <QueryList
         query={matrix}
         emptyState={<NoMatchState />}
         ListHeaderComponent={
-          isCompact && summary ? (
+          showsCards && summary ? (
             <View style={styles.summary}>
               <ComplianceCard summary={summary} />
             </View>
           ) : null
         }
         renderRow={row =>
-          isCompact ? (
+          showsCards ? (
             <MatrixCardRow row={row} />
           ) : (
             <MatrixGridRow row={row} courses={columns.courses} />

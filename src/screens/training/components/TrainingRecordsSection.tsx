@@ -13,6 +13,7 @@ import type { Member } from '../../../services/members';
 import type { TrainingRecord } from '../../../services/trainingRecords';
 import { formatDate } from '../../../utils/dateFormat';
 import { formatHours } from '../../../utils/numberFormat';
+import { useAddRecordAction } from '../useTrainingActions';
 
 const PREVIEW_ROW_COUNT = 3;
 
@@ -46,13 +47,10 @@ export function TrainingRecordsSection({ member }: { member: Member }): ReactNod
   const navigation = useAppNavigation();
   const query = useTrainingRecords(member.id);
   const hasMore = (query.data?.length ?? 0) > PREVIEW_ROW_COUNT;
-  const seeAllAction = {
-    label: t('common.seeAll'),
-    onPress: () => navigation.navigate('MemberTraining', { memberId: member.id }),
-  };
+  const addAction = useAddRecordAction(member);
 
   return (
-    <Section title={t('training.records.title')} action={hasMore ? seeAllAction : undefined}>
+    <Section title={t('training.records.title')} action={addAction}>
       <QueryView<TrainingRecord[]> query={query} skeleton={<ListSkeleton rowCount={2} />}>
         {records =>
           records.length === 0 ? (
@@ -62,6 +60,12 @@ export function TrainingRecordsSection({ member }: { member: Member }): ReactNod
               {records.slice(0, PREVIEW_ROW_COUNT).map(record => (
                 <TrainingRecordRow key={record.id} record={record} />
               ))}
+              {hasMore && (
+                <ListRow
+                  title={t('common.seeAll')}
+                  onPress={() => navigation.navigate('MemberTraining', { memberId: member.id })}
+                />
+              )}
             </CardList>
           )
         }

@@ -22,9 +22,15 @@ export function PendingAttendanceBadge(): ReactNode {
 interface TrainingSessionRowProps {
   session: TrainingSession;
   showsDate?: boolean;
+  /** By default, opens the session. */
+  onPress?(): void;
 }
 
-export function TrainingSessionRow({ session, showsDate }: TrainingSessionRowProps): ReactNode {
+export function TrainingSessionRow({
+  session,
+  showsDate,
+  onPress,
+}: TrainingSessionRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const now = useDepartmentNow();
@@ -65,7 +71,7 @@ export function TrainingSessionRow({ session, showsDate }: TrainingSessionRowPro
         stationId ? getStationName(stationId) : t('common.allStations'),
       )}
       trailing={renderStatus()}
-      onPress={() => navigation.navigate('TrainingSession', { sessionId: id })}
+      onPress={onPress ?? (() => navigation.navigate('TrainingSession', { sessionId: id }))}
     />
   );
 }
