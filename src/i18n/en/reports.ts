@@ -18,7 +18,6 @@ export const reports: typeof french = {
   emptyMessage: 'Choose another period or another station.',
   period: {
     title: 'Period',
-    custom: 'Custom period',
     from: 'From',
     to: 'To',
     apply: 'Apply',

@@ -16,7 +16,6 @@ export const reports = {
   emptyMessage: 'Choisissez une autre période ou une autre caserne.',
   period: {
     title: 'Période',
-    custom: 'Période personnalisée',
     from: 'Du',
     to: 'Au',
     apply: 'Appliquer',
