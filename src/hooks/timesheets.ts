@@ -24,10 +24,15 @@ import type { Mutation } from './queryTypes';
 
 const HOURS_TOPICS = ['shifts', 'training', 'activities', 'members'];
 
-export function useTimesheet(memberId: string, date: CalendarDate): UseQueryResult<Timesheet> {
+export function useTimesheet(
+  memberId: string,
+  date: CalendarDate,
+  { enabled } = { enabled: true },
+): UseQueryResult<Timesheet> {
   return useQuery({
     queryKey: ['timesheets', memberId, date],
     queryFn: () => getTimesheet(memberId, date),
+    enabled,
     placeholderData: keepPreviousData,
     meta: { topics: HOURS_TOPICS },
   });
@@ -41,6 +46,7 @@ export function useTimesheetOverview(
     queryKey: ['timesheets', 'overview', query],
     queryFn: () => getTimesheetOverview(query),
     enabled,
+    placeholderData: keepPreviousData,
     meta: { topics: HOURS_TOPICS },
   });
 }

@@ -13,7 +13,7 @@ export const activities: typeof french = {
   emptyMessage: 'Record the times and who attended: they are added to the timesheets.',
   emptyReadOnly: 'Those that you attend appear here once an officer records them.',
   type: 'Type',
-  number: 'Number',
+  number: 'Incident number',
   notes: 'Notes',
   attendees: 'Attendance',
   unlistedCount_one: '{{count}} other member attended.',
@@ -37,6 +37,7 @@ export const activities: typeof french = {
     noMinimum: 'No minimum',
     isIncident: 'Incident',
     isIncidentHint: 'Its hours go in the Incidents column.',
+    archived: 'Archived',
     archivedHint: 'This type is no longer offered for a new activity.',
   },
   errors: {

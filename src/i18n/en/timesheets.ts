@@ -8,12 +8,17 @@ export const timesheets: typeof french = {
   currentPeriod: 'Current period',
   previousPeriod: 'Previous period',
   nextPeriod: 'Next period',
+  viewPeriod: 'View',
+  previousPeriodTasks: {
+    confirm: 'Your hours of {{dates}} are not confirmed yet',
+    lock: 'The period of {{dates}} is not locked and exported yet',
+  },
   categories: {
     stationHours: 'In station',
     onCallHours: 'On call',
     incidentHours: 'Incidents',
     trainingHours: 'Training',
-    otherActivityHours: 'Activities',
+    otherActivityHours: 'Other activities',
     totalHours: 'Total',
   },
   statuses: { unconfirmed: 'Unconfirmed', changed: 'To review', confirmed: 'Confirmed' },
@@ -34,14 +39,14 @@ export const timesheets: typeof french = {
   lockedAt: 'Period locked on {{date}}',
   lock: {
     action: 'Lock the period',
-    title: 'Lock this period?',
+    title: 'Lock the period of {{dates}}?',
     message:
       'The hours of every station can no longer change, and you can export them for payroll. You can reopen the period if needed.',
     confirm: 'Lock',
   },
   reopen: {
     action: 'Reopen',
-    title: 'Reopen this period?',
+    title: 'Reopen the period of {{dates}}?',
     message:
       'Its hours can change again. If payroll already has them, export them again after your corrections.',
     confirm: 'Reopen the period',

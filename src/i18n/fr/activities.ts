@@ -12,7 +12,7 @@ export const activities = {
   emptyReadOnly:
     'Celles auxquelles vous participez s’affichent ici une fois inscrites par un officier.',
   type: 'Type',
-  number: 'Numéro',
+  number: 'Numéro d’intervention',
   notes: 'Notes',
   attendees: 'Présences',
   unlistedCount_one: '{{count}} autre membre a participé.',
@@ -36,6 +36,7 @@ export const activities = {
     noMinimum: 'Sans minimum',
     isIncident: 'Intervention',
     isIncidentHint: 'Ses heures vont dans la colonne Interventions.',
+    archived: 'Archivé',
     archivedHint: 'Ce type n’est plus proposé pour une nouvelle activité.',
   },
   errors: {

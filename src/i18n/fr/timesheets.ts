@@ -6,12 +6,17 @@ export const timesheets = {
   currentPeriod: 'Période en cours',
   previousPeriod: 'Période précédente',
   nextPeriod: 'Période suivante',
+  viewPeriod: 'Voir',
+  previousPeriodTasks: {
+    confirm: 'Vos heures du {{dates}} restent à confirmer',
+    lock: 'La période du {{dates}} reste à verrouiller et à exporter',
+  },
   categories: {
     stationHours: 'En caserne',
     onCallHours: 'Garde externe',
     incidentHours: 'Interventions',
     trainingHours: 'Formation',
-    otherActivityHours: 'Activités',
+    otherActivityHours: 'Autres activités',
     totalHours: 'Total',
   },
   statuses: { unconfirmed: 'Non confirmée', changed: 'À revoir', confirmed: 'Confirmée' },
@@ -33,14 +38,14 @@ export const timesheets = {
   lockedAt: 'Période verrouillée le {{date}}',
   lock: {
     action: 'Verrouiller la période',
-    title: 'Verrouiller cette période?',
+    title: 'Verrouiller la période du {{dates}}?',
     message:
       'Les heures de toutes les casernes ne pourront plus changer, et vous pourrez les exporter pour la paie. Vous pourrez rouvrir la période au besoin.',
     confirm: 'Verrouiller',
   },
   reopen: {
     action: 'Rouvrir',
-    title: 'Rouvrir cette période?',
+    title: 'Rouvrir la période du {{dates}}?',
     message:
       'Ses heures pourront de nouveau changer. Si elles sont déjà transmises à la paie, exportez-les de nouveau après vos corrections.',
     confirm: 'Rouvrir la période',
@@ -70,7 +75,7 @@ export const timesheets = {
   },
   errors: {
     period_locked:
-      'Cette période de paie est verrouillée. Un administrateur doit la rouvrir pour que ses heures changent',
+      'Cette période de paie est verrouillée. La direction doit la rouvrir pour que ses heures changent',
     period_not_ended: 'Cette période n’est pas encore terminée',
     period_has_running_shift:
       'Un quart de cette période est encore en cours. Réessayez quand il sera terminé',

@@ -15,11 +15,12 @@ import { buildOptions } from '../../utils/options';
 import { OFFICER_ROLES } from '../../utils/permissions';
 import { ActivityList } from '../activities/components/ActivityList';
 import { useRecordActivityAction } from '../activities/useRecordActivityAction';
-import { ConfirmButton, needsConfirmation } from './components/ConfirmButton';
+import { ConfirmButton } from './components/ConfirmButton';
 import { Overview } from './components/Overview';
 import { PeriodActions } from './components/PeriodActions';
 import { PeriodSelector } from './components/PeriodSelector';
 import { TimesheetEntries } from './components/TimesheetEntries';
+import { needsConfirmation } from './needsConfirmation';
 
 const OFFICER_TABS = ['team', 'activities', 'own'] as const;
 const MEMBER_TABS = ['own', 'activities'] as const;
@@ -37,10 +38,10 @@ export default function HoursScreen(): ReactNode {
   const tabs = isOfficer ? OFFICER_TABS : MEMBER_TABS;
   const tab = tabs.find(value => value === requestedTab) ?? tabs[0];
 
-  const timesheetQuery = useTimesheet(member.id, date);
+  const timesheetQuery = useTimesheet(member.id, date, { enabled: tab === 'own' });
   const overviewQuery = useTimesheetOverview({ date, stationId }, { enabled: tab === 'team' });
   const timesheet = timesheetQuery.data;
-  const period = timesheet?.period;
+  const period = tab === 'team' ? overviewQuery.data?.period : timesheet?.period;
 
   const views: Record<HoursTab, Omit<ScreenProps, 'title'>> = {
     own: {
@@ -73,7 +74,7 @@ export default function HoursScreen(): ReactNode {
             value={tab}
             onChange={value => navigation.setParams({ tab: value })}
           />
-          {tab !== 'activities' && <PeriodSelector period={period} />}
+          {tab !== 'activities' && <PeriodSelector date={date} period={period} />}
         </>
       }
     />

@@ -5,9 +5,10 @@ import { useToday } from '../../hooks/useDepartmentTime';
 import { useMembership } from '../../hooks/useMembership';
 import { Screen } from '../../layout/Screen';
 import { useRouteParams } from '../../navigation/hooks';
-import { ConfirmButton, needsConfirmation } from './components/ConfirmButton';
+import { ConfirmButton } from './components/ConfirmButton';
 import { PeriodSelector } from './components/PeriodSelector';
 import { TimesheetEntries } from './components/TimesheetEntries';
+import { needsConfirmation } from './needsConfirmation';
 
 export default function MemberTimesheetScreen(): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export default function MemberTimesheetScreen(): ReactNode {
       subtitle={timesheet?.displayName}
       width="narrow"
       containsList
-      toolbar={<PeriodSelector period={timesheet?.period} />}
+      toolbar={<PeriodSelector date={date} period={timesheet?.period} />}
       footer={
         timesheet?.id === viewer.id &&
         needsConfirmation(timesheet) && <ConfirmButton timesheet={timesheet} />

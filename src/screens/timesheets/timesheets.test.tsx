@@ -7,6 +7,11 @@ const LOCKED_TIMESHEET = {
   period: { ...TIMESHEET.period, lockedAt: '2027-01-11T09:00:00-05:00' },
 };
 
+const CURRENT_TIMESHEET = {
+  ...TIMESHEET,
+  period: { from: '2027-01-10', to: '2027-01-23', lockedAt: null },
+};
+
 async function openScreen(path, { role = 'admin', timesheet = TIMESHEET, activity = FIRE } = {}) {
   const { api, user, renderApp } = createTestDevice({ role });
   const { period, totals } = timesheet;
@@ -36,6 +41,16 @@ test('a member confirms the timesheet that is on screen', async () => {
   await expectRequest('post', '/me/timesheet/confirm', {
     body: { date: '2026-12-27', checksum: 'checksum-1' },
   });
+});
+
+test('the current timesheet leads to the previous one while it is unconfirmed', async () => {
+  const { api, user, renderApp } = createTestDevice();
+  api.handle('get', '/members/{id}/timesheet', ({ query }) =>
+    query.date < CURRENT_TIMESHEET.period.from ? TIMESHEET : CURRENT_TIMESHEET,
+  );
+  await renderApp('/hours');
+  await user.press(await screen.findByRole('button', { name: 'Voir' }));
+  expect(await screen.findByText('Terminée')).toBeOnTheScreen();
 });
 
 test('the previous period is the one that ends the day before', async () => {

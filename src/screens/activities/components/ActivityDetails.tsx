@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/common/Avatar';
-import { CardList } from '../../../components/common/Card';
+import { Card, CardList } from '../../../components/common/Card';
 import { DetailRow } from '../../../components/common/DetailRow';
 import { ListRow } from '../../../components/common/ListRow';
 import { Section } from '../../../components/common/Section';
 import { Text } from '../../../components/common/Text';
+import { TimeRangeHeading } from '../../../components/TimeRangeHeading';
 import { useStationNameLookup } from '../../../hooks/stations';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { ActivityDetail } from '../../../services/activities';
 import { toCalendarDate } from '../../../utils/calendarDate';
-import { formatDate, formatTimeRange } from '../../../utils/dateFormat';
 import { formatHours } from '../../../utils/numberFormat';
 import { joinDetails } from '../../../utils/text';
 
@@ -23,12 +23,8 @@ export function ActivityDetails({ activity }: { activity: ActivityDetail }): Rea
 
   return (
     <>
+      <TimeRangeHeading start={start} end={end} />
       <CardList>
-        <DetailRow
-          icon="clock-outline"
-          label={formatDate(start)}
-          value={formatTimeRange(start, end)}
-        />
         <DetailRow
           icon="clock-check-outline"
           label={t('activities.paidHours')}
@@ -42,10 +38,14 @@ export function ActivityDetails({ activity }: { activity: ActivityDetail }): Rea
           label={t('common.station')}
           value={getStationName(activity.stationId)}
         />
-        {notes !== '' && (
-          <DetailRow icon="note-text-outline" label={t('activities.notes')} value={notes} />
-        )}
       </CardList>
+      {notes !== '' && (
+        <Section title={t('activities.notes')}>
+          <Card>
+            <Text selectable>{notes}</Text>
+          </Card>
+        </Section>
+      )}
       <Section title={t('activities.attendees')} detail={String(attendeeCount)}>
         {attendees.length > 0 && (
           <CardList>

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { DateTile } from '../../../components/common/DateTile';
 import { ListRow } from '../../../components/common/ListRow';
 import { SearchBar } from '../../../components/common/SearchBar';
-import { Text } from '../../../components/common/Text';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryList } from '../../../components/QueryList';
 import { useActivities } from '../../../hooks/activities';
@@ -12,7 +11,6 @@ import { useStationNameLookup } from '../../../hooks/stations';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { formatMonth, formatTimeRange } from '../../../utils/dateFormat';
-import { formatHours } from '../../../utils/numberFormat';
 import { capitalizeFirstLetter, joinDetails } from '../../../utils/text';
 import { useRecordActivityAction } from '../useRecordActivityAction';
 
@@ -46,12 +44,17 @@ export function ActivityList(): ReactNode {
           />
         }
         getGroupTitle={activity => capitalizeFirstLetter(formatMonth(activity.start))}
-        renderRow={({ id, typeName, number, stationId, start, end, paidHours }) => (
+        renderRow={({ id, typeName, number, stationId, start, end, attendeeCount }) => (
           <ListRow
             leading={<DateTile date={start} />}
             title={typeName}
-            subtitle={`${formatTimeRange(start, end)}\n${joinDetails(getStationName(stationId), number)}`}
-            trailing={<Text variant="bodyStrong">{formatHours(paidHours)}</Text>}
+            subtitle={[
+              joinDetails(
+                formatTimeRange(start, end),
+                t('training.attendance.count', { count: attendeeCount }),
+              ),
+              joinDetails(getStationName(stationId), number),
+            ].join('\n')}
             onPress={() => navigation.navigate('Activity', { activityId: id })}
           />
         )}

@@ -72,7 +72,7 @@ export function ActivityTypeSheet({ type, onClose }: ActivityTypeSheetProps): Re
       {type.id !== undefined && (
         <SwitchField
           name="archived"
-          label={t('administration.archived')}
+          label={t('activities.types.archived')}
           hint={t('activities.types.archivedHint')}
         />
       )}

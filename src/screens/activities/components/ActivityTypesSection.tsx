@@ -36,7 +36,7 @@ export function ActivityTypesSection(): ReactNode {
                 }
                 title={type.name}
                 subtitle={joinDetails(type.payCode, formatMinimum(type))}
-                trailing={type.archived && <ArchivedBadge />}
+                trailing={type.archived && <ArchivedBadge label={t('activities.types.archived')} />}
                 onPress={() => setEditedType(type)}
               />
             ))}

@@ -5,10 +5,6 @@ import { useConfirmOwnTimesheet } from '../../../hooks/timesheets';
 import type { Timesheet } from '../../../services/timesheets';
 import { showToast } from '../../../services/toast';
 
-export function needsConfirmation({ status, period, entries }: Timesheet): boolean {
-  return status !== 'confirmed' && period.lockedAt === null && entries.length > 0;
-}
-
 export function ConfirmButton({ timesheet }: { timesheet: Timesheet }): ReactNode {
   const { t } = useTranslation();
   const confirmTimesheet = useConfirmOwnTimesheet();

@@ -21,7 +21,7 @@ export function Overview({ overview }: { overview: TimesheetOverview }): ReactNo
   const pullToRefresh = usePullToRefresh();
   const isExpanded = useLayoutSize() === 'expanded';
   const { period, items, totals } = overview;
-  const header = items.length > 0 && <OverviewHeader overview={overview} />;
+  const header = <OverviewHeader overview={overview} />;
 
   function openTimesheet({ id }: OverviewRow): void {
     navigation.navigate('MemberTimesheet', { memberId: id, date: period.from });

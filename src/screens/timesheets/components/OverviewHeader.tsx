@@ -7,6 +7,7 @@ import { useAppNavigation } from '../../../navigation/hooks';
 import type { TimesheetOverview } from '../../../services/timesheets';
 import { formatDateTime } from '../../../utils/dateFormat';
 import { formatHours } from '../../../utils/numberFormat';
+import { PreviousPeriodNotice } from './PreviousPeriodNotice';
 
 export function OverviewHeader({ overview }: { overview: TimesheetOverview }): ReactNode {
   const { t } = useTranslation();
@@ -19,6 +20,7 @@ export function OverviewHeader({ overview }: { overview: TimesheetOverview }): R
 
   return (
     <>
+      {isAdministrator && <PreviousPeriodNotice period={period} task="lock" />}
       {period.lockedAt !== null && (
         <Notice
           tone="info"
@@ -39,15 +41,17 @@ export function OverviewHeader({ overview }: { overview: TimesheetOverview }): R
           }}
         />
       )}
-      <KeyFigures
-        figures={[
-          { label: t('timesheets.totalHours'), value: formatHours(totals.totalHours) },
-          {
-            label: t('timesheets.confirmations'),
-            value: t('timesheets.confirmedFraction', { confirmedCount, total: items.length }),
-          },
-        ]}
-      />
+      {items.length > 0 && (
+        <KeyFigures
+          figures={[
+            { label: t('timesheets.totalHours'), value: formatHours(totals.totalHours) },
+            {
+              label: t('timesheets.confirmations'),
+              value: t('timesheets.confirmedFraction', { confirmedCount, total: items.length }),
+            },
+          ]}
+        />
+      )}
     </>
   );
 }

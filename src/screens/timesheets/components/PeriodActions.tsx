@@ -5,6 +5,7 @@ import { Row } from '../../../components/common/Row';
 import { useLockPayPeriod, useReopenPayPeriod } from '../../../hooks/timesheets';
 import type { PayPeriod } from '../../../services/timesheets';
 import { confirmAction } from '../../../store/confirmationStore';
+import { formatDateRange } from '../../../utils/dateFormat';
 import { PeriodExportButton } from './PeriodExportButton';
 
 /** For an administrator, once the period has ended. */
@@ -14,7 +15,7 @@ export function PeriodActions({ period }: { period: PayPeriod }): ReactNode {
 
   async function confirmChange(change: keyof typeof mutations): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: t(`timesheets.${change}.title`),
+      title: t(`timesheets.${change}.title`, { dates: formatDateRange(period.from, period.to) }),
       message: t(`timesheets.${change}.message`),
       confirmLabel: t(`timesheets.${change}.confirm`),
     });

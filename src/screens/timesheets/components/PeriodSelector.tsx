@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DetailsText } from '../../../components/common/DetailsText';
 import { IconButton } from '../../../components/common/IconButton';
 import { Text } from '../../../components/common/Text';
 import { useToday } from '../../../hooks/useDepartmentTime';
@@ -19,7 +20,13 @@ function getPeriodStage(
 }
 
 /** Sets the screen's `date` parameter. `period` is undefined until it loads, or if it fails to. */
-export function PeriodSelector({ period }: { period: PayPeriod | undefined }): ReactNode {
+export function PeriodSelector({
+  date,
+  period,
+}: {
+  date: CalendarDate;
+  period: PayPeriod | undefined;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
@@ -33,16 +40,16 @@ export function PeriodSelector({ period }: { period: PayPeriod | undefined }): R
             <Text role="heading" aria-level={2} variant="heading">
               {formatDateRange(period.from, period.to)}
             </Text>
-            <Text variant="secondary">
+            <DetailsText>
               {joinDetails(
                 period.to.slice(0, 4),
                 t(`timesheets.stages.${getPeriodStage(period, today)}`),
               )}
-            </Text>
+            </DetailsText>
           </>
         )}
       </View>
-      {!isCurrent && (
+      {date !== today && !isCurrent && (
         <IconButton
           icon="calendar-today-outline"
           label={t('timesheets.currentPeriod')}

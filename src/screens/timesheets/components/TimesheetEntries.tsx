@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { VirtualList } from '../../../components/common/VirtualList';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryView, type QueryState } from '../../../components/QueryView';
+import { useMembership } from '../../../hooks/useMembership';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import type { Timesheet } from '../../../services/timesheets';
 import { formatDay } from '../../../utils/dateFormat';
 import { capitalizeFirstLetter } from '../../../utils/text';
 import { EntryRow } from './EntryRow';
+import { PreviousPeriodNotice } from './PreviousPeriodNotice';
 import { TotalsCard } from './TotalsCard';
 
 export function NoHoursState(): ReactNode {
@@ -22,6 +25,7 @@ export function NoHoursState(): ReactNode {
 }
 
 export function TimesheetEntries({ query }: { query: QueryState<Timesheet> }): ReactNode {
+  const { member: viewer } = useMembership();
   const pullToRefresh = usePullToRefresh();
   return (
     <QueryView query={query}>
@@ -33,7 +37,12 @@ export function TimesheetEntries({ query }: { query: QueryState<Timesheet> }): R
           getGroupTitle={entry => capitalizeFirstLetter(formatDay(entry.date))}
           renderRow={entry => <EntryRow entry={entry} />}
           ListHeaderComponent={
-            timesheet.entries.length > 0 ? <TotalsCard timesheet={timesheet} /> : null
+            <View style={styles.header}>
+              {timesheet.id === viewer.id && (
+                <PreviousPeriodNotice period={timesheet.period} task="confirm" />
+              )}
+              {timesheet.entries.length > 0 && <TotalsCard timesheet={timesheet} />}
+            </View>
           }
           ListEmptyComponent={NoHoursState}
         />
@@ -41,3 +50,7 @@ export function TimesheetEntries({ query }: { query: QueryState<Timesheet> }): R
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: 12, paddingBottom: 12 },
+});

@@ -7,7 +7,7 @@ import { HOURS_CATEGORIES } from '../../../constants/payroll';
 import { useMembership } from '../../../hooks/useMembership';
 import type { Timesheet } from '../../../services/timesheets';
 import { formatHours } from '../../../utils/numberFormat';
-import { needsConfirmation } from './ConfirmButton';
+import { needsConfirmation } from '../needsConfirmation';
 import { TimesheetStatusBadge } from './TimesheetStatusBadge';
 
 export function TotalsCard({ timesheet }: { timesheet: Timesheet }): ReactNode {
@@ -38,7 +38,7 @@ export function TotalsCard({ timesheet }: { timesheet: Timesheet }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8, marginBottom: 12 },
+  card: { gap: 8 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
