@@ -3,6 +3,8 @@ import type { Schemas } from './apiTypes';
 import { reloadAccount } from './session';
 
 export type Department = Schemas['Department'];
+export type DepartmentChanges = Schemas['DepartmentChanges'];
+export type TimeZone = Schemas['TimeZone'];
 export type NewDepartment = Schemas['NewDepartment'];
 
 /** Creates the department, then switches to it. */
@@ -11,8 +13,6 @@ export async function createDepartment(body: NewDepartment): Promise<Department>
   await reloadAccount(department.id);
   return department;
 }
-
-export type DepartmentChanges = Schemas['DepartmentChanges'];
 
 export function updateDepartment(body: DepartmentChanges): Promise<Department> {
   return callApi('patch', '/departments/current', { body });

@@ -8,6 +8,8 @@ export const departments: typeof french = {
     'Ask your administrator to invite {{email}}. Your department will open here automatically.',
   create: 'Create department',
   createMessage: 'You will be its administrator and can invite your team.',
+  closedTitle: 'Creation is turned off',
+  closedMessage: 'To add a department, contact whoever hosts Tocsin.',
   createSubmit: 'Create the department',
   name: 'Department name',
   namePlaceholder: 'Your municipality’s fire department',
@@ -16,7 +18,7 @@ export const departments: typeof french = {
   firstStationPlaceholder: 'Station 1',
   ownName: 'Your name',
   switchTitle: 'My departments',
-  current: 'Open',
+  current: 'Current',
   leave: 'Leave this department',
   leaveTitle: 'Leave {{name}}?',
   leaveMessage:
@@ -38,6 +40,7 @@ export const departments: typeof french = {
   },
   errors: {
     last_station: 'The department must keep at least one station',
+    rank_in_course_scope: 'The course “{{courseName}}” still applies to this rank',
     rank_in_use: 'Members still hold this rank',
     rank_name_taken: 'A rank already has this name',
     skill_code_taken: 'A skill already has this code',

@@ -6,6 +6,8 @@ export const departments = {
     'Demandez à votre direction d’inviter {{email}}. Votre service s’ouvrira ici automatiquement.',
   create: 'Créer un service',
   createMessage: 'Vous en serez responsable et pourrez inviter votre équipe.',
+  closedTitle: 'Création désactivée',
+  closedMessage: 'Pour ajouter un service, adressez-vous à la personne qui héberge Tocsin.',
   createSubmit: 'Créer le service',
   name: 'Nom du service',
   namePlaceholder: 'SSI de votre municipalité',
@@ -14,7 +16,7 @@ export const departments = {
   firstStationPlaceholder: 'Caserne 1',
   ownName: 'Votre nom',
   switchTitle: 'Mes services',
-  current: 'Ouvert',
+  current: 'Actuel',
   leave: 'Quitter ce service',
   leaveTitle: 'Quitter {{name}}?',
   leaveMessage:
@@ -36,6 +38,7 @@ export const departments = {
   },
   errors: {
     last_station: 'Le service doit garder au moins une caserne',
+    rank_in_course_scope: 'Le cours « {{courseName}} » vise encore ce grade',
     rank_in_use: 'Des membres ont encore ce grade',
     rank_name_taken: 'Un grade porte déjà ce nom',
     skill_code_taken: 'Une compétence a déjà ce code',

@@ -5,18 +5,19 @@ import { FormSection } from '../../components/forms/FormSection';
 import { SelectField } from '../../components/forms/SelectField';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { TextField } from '../../components/forms/TextField';
-import { TIME_ZONES } from '../../constants/timeZones';
 import { useUpdateDepartment } from '../../hooks/departments';
 import { useForm } from '../../hooks/useForm';
 import { useMembership } from '../../hooks/useMembership';
+import { i18n } from '../../i18n';
 import { FormScreen } from '../../layout/FormScreen';
 import { useAppNavigation } from '../../navigation/hooks';
+import type { TimeZone } from '../../services/departments';
 import { showToast } from '../../services/toast';
 import { listDates } from '../../utils/calendarDate';
 import { formatWeekday } from '../../utils/dateFormat';
-import { buildOptions, type Option } from '../../utils/options';
+import type { Option } from '../../utils/options';
 import { capitalizeFirstLetter } from '../../utils/text';
-import { createNumberField, nameField, requireField } from '../../utils/validation';
+import { createNumberField, nameField } from '../../utils/validation';
 import { provinceField, ProvinceField } from '../departments/components/ProvinceField';
 
 const ANY_SUNDAY = '2023-01-01';
@@ -24,13 +25,20 @@ const ANY_SUNDAY = '2023-01-01';
 const settingsFormSchema = z.object({
   name: nameField,
   province: provinceField,
-  timeZone: requireField(z.enum(TIME_ZONES)),
+  timeZone: z.string().pipe(z.custom<TimeZone>()),
   weekStartDay: z.string().transform(Number),
   maxWeeklyHours: createNumberField(z.int().min(1).max(168)),
   onCallCountsTowardLimit: z.boolean(),
   replacementApprovalRequired: z.boolean(),
   firefightersCanInspect: z.boolean(),
 });
+
+function buildTimeZoneOptions(): Option[] {
+  const labels: Record<TimeZone, string> = i18n.t('administration.timeZones', {
+    returnObjects: true,
+  });
+  return Object.entries(labels).map(([value, label]) => ({ value, label }));
+}
 
 function buildWeekdayOptions(): Option[] {
   return listDates(ANY_SUNDAY, 7).map((date, weekday) => ({
@@ -71,7 +79,7 @@ export default function DepartmentSettingsScreen(): ReactNode {
           name="timeZone"
           label={t('administration.department.timeZone')}
           hint={t('administration.department.timeZoneHint')}
-          options={buildOptions(TIME_ZONES, zone => t(`administration.timeZones.${zone}`))}
+          options={buildTimeZoneOptions()}
         />
       </FormSection>
       <FormSection title={t('administration.department.rules')}>

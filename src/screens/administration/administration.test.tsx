@@ -81,3 +81,10 @@ test('any member can open the form for a department of their own', async () => {
   await createTestDevice().renderApp('/departments/new');
   expect(await screen.findByLabelText('Nom du service')).toBeOnTheScreen();
 });
+
+test('the form is replaced by an explanation when department creation is closed', async () => {
+  const { account, renderApp } = createTestDevice();
+  account.canCreateDepartment = false;
+  await renderApp('/departments/new');
+  expect(await screen.findByText('Création désactivée')).toBeOnTheScreen();
+});

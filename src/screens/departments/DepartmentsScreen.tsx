@@ -55,7 +55,7 @@ export default function DepartmentsScreen(): ReactNode {
         />
       )}
       <Button
-        variant="text"
+        variant="destructive"
         label={t('departments.leave')}
         isBusy={leaveDepartment.isPending}
         onPress={() => void confirmLeaving()}

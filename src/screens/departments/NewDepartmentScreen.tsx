@@ -1,12 +1,27 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/common/Text';
+import { EmptyState } from '../../components/EmptyState';
 import { FormScreen } from '../../layout/FormScreen';
+import { Screen } from '../../layout/Screen';
+import { useSessionStore } from '../../store/sessionStore';
 import { NewDepartmentFields, useNewDepartmentForm } from './components/NewDepartmentForm';
 
 export default function NewDepartmentScreen(): ReactNode {
   const { t } = useTranslation();
   const form = useNewDepartmentForm();
+  const canCreateDepartment = useSessionStore(state => state.account?.canCreateDepartment);
+  if (!canCreateDepartment) {
+    return (
+      <Screen title={t('departments.create')} width="narrow">
+        <EmptyState
+          icon="lock-outline"
+          title={t('departments.closedTitle')}
+          message={t('departments.closedMessage')}
+        />
+      </Screen>
+    );
+  }
   return (
     <FormScreen
       title={t('departments.create')}

@@ -36,7 +36,7 @@ describe('the audit log', () => {
 
   test("lists a record's whole history, whatever the period", async () => {
     await pressControl(/a modifié le profil/);
-    await pressControl('Voir tout son historique');
+    await pressControl('Voir l’historique de cette fiche');
     await waitFor(() =>
       expect(getLastQuery()).toEqual({
         recordType: 'members',

@@ -5,6 +5,7 @@ import { TextField } from '../../../components/forms/TextField';
 import { useCreateDepartment } from '../../../hooks/departments';
 import { useForm, type Form } from '../../../hooks/useForm';
 import { getLanguage } from '../../../i18n';
+import { useSessionStore } from '../../../store/sessionStore';
 import { nameField } from '../../../utils/validation';
 import { provinceField, ProvinceField } from './ProvinceField';
 
@@ -17,9 +18,12 @@ const newDepartmentSchema = z.object({
 
 export function useNewDepartmentForm(): Form<z.input<typeof newDepartmentSchema>> {
   const createDepartment = useCreateDepartment();
+  const displayName = useSessionStore(
+    state => state.account?.memberships[0]?.member.displayName ?? '',
+  );
   return useForm({
     schema: newDepartmentSchema,
-    initialValues: { name: '', province: 'QC', stationName: '', displayName: '' },
+    initialValues: { name: '', province: 'QC', stationName: '', displayName },
     onSubmit: values => createDepartment.mutateAsync({ ...values, language: getLanguage() }),
   });
 }

@@ -43,8 +43,8 @@ export function AuditEventSheet({
       <Text>{sentence}</Text>
       {changes.length > 0 && (
         <CardList>
-          {changes.map(change => (
-            <View key={change.label} style={styles.change}>
+          {changes.map((change, index) => (
+            <View key={index} style={styles.change}>
               <Text variant="secondary">{change.label}</Text>
               <Text selectable>{formatChange(change, action)}</Text>
             </View>
