@@ -4,7 +4,6 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ConfirmationHost } from './src/components/ConfirmationHost';
 import { ThemeProvider } from './src/components/ThemeProvider';
 import { ToastHost } from './src/components/ToastHost';
-import { prefetchInitialScreen } from './src/navigation/initialScreenPrefetch';
 import { SessionSwitch } from './src/navigation/SessionSwitch';
 import { setPlatform, type PlatformServices } from './src/platform';
 import { queryClient } from './src/services/queryClient';
@@ -27,6 +26,6 @@ function App(): ReactNode {
 /** Each entry point calls this once, with its own implementation of the device features. */
 export function createApp(platform: PlatformServices): ComponentType {
   setPlatform(platform);
-  void startServices(prefetchInitialScreen);
+  void startServices();
   return App;
 }

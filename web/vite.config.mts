@@ -4,13 +4,17 @@ import { createIconFontPlugin } from './iconFontPlugin.mts';
 import { createServiceWorkerPlugin } from './serviceWorkerPlugin.mts';
 import { createBaseConfig } from './vite.base.mts';
 
-/** Declares no `sideEffects`, so its unused components would bring lodash and recyclerlistview. */
-const SIDE_EFFECT_RULES = [{ test: /node_modules\/react-native-calendars\//, sideEffects: false }];
+/** These packages declare no `sideEffects`, so their unused components would be bundled. */
+const SIDE_EFFECT_RULES = [
+  /node_modules\/react-native-calendars\//,
+  /node_modules\/react-native-gesture-handler\/.*\/(components\/|handlers\/\w+Handler\.)/,
+].map(test => ({ test, sideEffects: false }));
 
-/** A group includes its modules' imports. The two most opened screens then need no more requests. */
+/** The first load is a few large chunks, which the browser compiles in parallel. */
 const CHUNK_GROUPS = [
-  { name: 'framework', test: /node_modules\/(react-dom|react-native-web)\// },
-  { name: 'mainScreens', test: /\/(Dashboard|Calendar)Screen\.tsx$/ },
+  { name: 'framework', tags: ['$initial'], test: /node_modules\/(react-dom|react-native-web)\// },
+  { name: 'libraries', tags: ['$initial'], test: /node_modules/ },
+  { name: 'app', tags: ['$initial'] },
 ];
 
 export default defineConfig(({ mode }) =>

@@ -5,8 +5,6 @@ const loadedNames = new Set<string>();
 interface LazyBoundaryProps {
   /** Identifies the lazy component, whose later mounts are not deferred. */
   name: string;
-  /** False postpones the first load, as for the screen under a deep link. */
-  isNeeded?: boolean;
   fallback?: ReactNode;
   children: ReactNode;
 }
@@ -15,14 +13,8 @@ interface LazyBoundaryProps {
  * Shows a lazy component as soon as its code has loaded. React keeps a Suspense fallback for at least
  * 300 ms, so the first load suspends in a deferred render, which leaves the previous output shown.
  */
-export function LazyBoundary({
-  name,
-  isNeeded = true,
-  fallback,
-  children,
-}: LazyBoundaryProps): ReactNode {
-  const isLoaded = loadedNames.has(name);
-  const showsChildren = useDeferredValue(isLoaded || isNeeded, isLoaded);
+export function LazyBoundary({ name, fallback, children }: LazyBoundaryProps): ReactNode {
+  const showsChildren = useDeferredValue(true, loadedNames.has(name));
 
   useEffect(() => {
     if (showsChildren) loadedNames.add(name);

@@ -1,12 +1,14 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, type ComponentType, type ReactNode } from 'react';
 import { useAccountRefresh } from '../hooks/useAccountRefresh';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useLanguageSync } from '../hooks/useLanguageSync';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useNotifications } from '../hooks/useNotifications';
 import { useOfflineSupport } from '../hooks/useOfflineSupport';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { joinDetails } from '../utils/text';
 import { AppShell } from './AppShell';
 import { linking } from './linking';
@@ -19,6 +21,18 @@ type RouteName = keyof RouteParams;
 
 const Stack = createNativeStackNavigator<RouteParams>();
 const ROUTE_NAMES = Object.keys(routes) as RouteName[];
+
+/** The app usually opens on one of these, and then renders it without a loading pass. */
+const MAIN_SCREENS: Partial<Record<RouteName, ComponentType>> = {
+  Home: DashboardScreen,
+  Calendar: CalendarScreen,
+};
+
+function getScreenComponent(name: RouteName): ComponentType {
+  const component = routes[name].component ?? MAIN_SCREENS[name];
+  if (!component) throw new Error(`Route ${name} has no component`);
+  return component;
+}
 
 function findLastDestination(names: string[]): string | undefined {
   return names.filter(name => routes[name as RouteName].destination).at(-1);
@@ -86,7 +100,7 @@ export function AppNavigator({ opensInitialUrl }: { opensInitialUrl: boolean }):
           )}
         >
           {ROUTE_NAMES.map(name => (
-            <Stack.Screen key={name} name={name} component={routes[name].component} />
+            <Stack.Screen key={name} name={name} component={getScreenComponent(name)} />
           ))}
         </Stack.Navigator>
         <BackgroundTasks />

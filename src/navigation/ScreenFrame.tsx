@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { NotPermittedState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { LazyBoundary } from '../components/LazyBoundary';
@@ -35,12 +36,43 @@ interface ScreenFrameProps {
   children: ReactNode;
 }
 
+function ScreenContent({
+  routeName,
+  definition,
+  title,
+  children,
+}: ScreenFrameProps & { title: string }): ReactNode {
+  const { member } = useMembership();
+  const isFocused = useIsFocused();
+  // The screen under a deep link mounts when it is first shown.
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+
+  if (!hasBeenFocused) return <View style={styles.placeholder} />;
+  if (!isRoutePermitted(definition, member.role)) {
+    return (
+      <Screen title={title} width="narrow">
+        <NotPermittedState />
+      </Screen>
+    );
+  }
+  if (!definition.component) return children;
+  const fallback = (
+    <Screen title={title}>
+      <ListSkeleton />
+    </Screen>
+  );
+  return (
+    <LazyBoundary name={routeName} fallback={fallback}>
+      {children}
+    </LazyBoundary>
+  );
+}
+
 /** What every screen gets: the role check, loading and crash fallbacks, and the bottom bar. */
 export function ScreenFrame({ routeName, definition, children }: ScreenFrameProps): ReactNode {
   const { t } = useTranslation();
-  const { member } = useMembership();
   const isCompact = useLayoutSize() === 'compact';
-  const isFocused = useIsFocused();
   const { destination } = definition;
   const isTab = routeName === 'More' || destination?.isTab === true;
   const isDestination = isTab || destination !== undefined;
@@ -63,25 +95,15 @@ export function ScreenFrame({ routeName, definition, children }: ScreenFrameProp
           </Screen>
         )}
       >
-        <LazyBoundary
-          name={routeName}
-          isNeeded={isFocused}
-          fallback={
-            <Screen title={title}>
-              <ListSkeleton />
-            </Screen>
-          }
-        >
-          {isRoutePermitted(definition, member.role) ? (
-            children
-          ) : (
-            <Screen title={title} width="narrow">
-              <NotPermittedState />
-            </Screen>
-          )}
-        </LazyBoundary>
+        <ScreenContent routeName={routeName} definition={definition} title={title}>
+          {children}
+        </ScreenContent>
       </ErrorBoundary>
       {frame.hasBottomBar && <TabBar routeName={tabRouteName} />}
     </ScreenFrameContext>
   );
 }
+
+const styles = StyleSheet.create({
+  placeholder: { flex: 1 },
+});

@@ -3,19 +3,20 @@ import { LazyBoundary } from '../components/LazyBoundary';
 import { MembershipContext } from '../hooks/useMembership';
 import { selectMembership, useSessionStore } from '../store/sessionStore';
 import { AppNavigator } from './AppNavigator';
+import { useInitialScreenPrefetch } from './useInitialScreenPrefetch';
 
 const SignInScreen = lazy(() => import('../screens/auth/SignInScreen'));
 const WelcomeScreen = lazy(() => import('../screens/auth/WelcomeScreen'));
 
 /** The navigator mounts only for a member, so a deep link survives the sign-in that precedes it. */
 export function SessionSwitch(): ReactNode {
-  const isRestored = useSessionStore(state => state.isRestored);
+  const isReady = useInitialScreenPrefetch();
   const email = useSessionStore(state => state.account?.email);
   const membership = useSessionStore(selectMembership);
   const [firstMemberId, setFirstMemberId] = useState<string>();
   if (membership && !firstMemberId) setFirstMemberId(membership.member.id);
 
-  if (!isRestored) return null;
+  if (!isReady) return null;
   if (!membership) {
     return (
       <LazyBoundary name="SignIn">

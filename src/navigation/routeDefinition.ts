@@ -23,7 +23,8 @@ interface Destination {
 export interface RouteDefinition {
   /** The URL and deep link. Parameters that it does not name go in the query string. */
   path: string;
-  component: ComponentType;
+  /** Lazily imported. Omitted for the main screens, which AppNavigator imports itself. */
+  component?: ComponentType;
   /** Omitted when every role may open the screen. */
   roles?: readonly Role[];
   destination?: Destination;

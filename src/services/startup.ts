@@ -1,5 +1,4 @@
 import { i18n } from '../i18n';
-import { getPlatform } from '../platform';
 import { useDictationStore } from '../store/dictationStore';
 import { useNotificationStore } from '../store/notificationStore';
 import { usePreferencesStore } from '../store/preferencesStore';
@@ -9,8 +8,8 @@ import { startCrashReporting } from './crashReporting';
 import { startNotifications } from './notifications/startup';
 import { startOfflineSupport } from './offline/startup';
 
-/** Restores the stored state, then runs `prefetch`. The app renders nothing until this resolves. */
-export async function startServices(prefetch: () => Promise<void>): Promise<void> {
+/** Restores the stored state. The app renders nothing until this resolves. */
+export async function startServices(): Promise<void> {
   usePreferencesStore.subscribe(({ language }, previous) => {
     if (language !== previous.language) void i18n.changeLanguage(language);
   });
@@ -24,6 +23,6 @@ export async function startServices(prefetch: () => Promise<void>): Promise<void
     useSessionStore.persist.rehydrate(),
   ]);
   await i18n.changeLanguage(usePreferencesStore.getState().language);
-  await Promise.all([startOfflineSupport(), prefetch().catch(getPlatform().reportError)]);
+  await startOfflineSupport();
   useSessionStore.setState({ isRestored: true });
 }

@@ -24,7 +24,6 @@ export type ShiftRouteParams = {
 export const shiftRoutes: RouteTable<ShiftRouteParams> = {
   Calendar: {
     path: 'calendar',
-    component: lazy(() => import('../../screens/calendar/CalendarScreen')),
     destination: {
       labelKey: 'shifts.calendar.title',
       icon: 'calendar-month-outline',

@@ -22,7 +22,7 @@ import { useHasDayPanel } from './useHasDayPanel';
 
 const MIN_WIDTH_FOR_SINGLE_ROW_HEADER = 1400;
 
-export default function CalendarScreen(): ReactNode {
+export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const hasSingleRowHeader = useWindowDimensions().width >= MIN_WIDTH_FOR_SINGLE_ROW_HEADER;
   const layoutSize = useLayoutSize();

@@ -175,6 +175,27 @@ test('the segments of an on-call block join into one bar', async () => {
   const [first, second] = screen.getAllByLabelText(/^12 au 14 janvier/);
   expect(first).toHaveStyle({ borderTopRightRadius: 0 });
   expect(second).toHaveStyle({ borderTopLeftRadius: 0 });
+  expect(second).not.toHaveTextContent(/0\/4/);
+});
+
+test("the member's approved leave marks its days", async () => {
+  const { api, renderApp } = createTestDevice();
+  const leave = { id: 'leave-1', status: 'approved', startsOn: '2027-01-20', endsOn: '2027-01-21' };
+  api.handle('get', '/leaves', () => ({ items: [leave], nextCursor: null }));
+
+  await renderApp('/calendar');
+
+  expect(await screen.findAllByLabelText(/En congé/)).toHaveLength(2);
+});
+
+test('a server that does not answer delays the calendar by 100 ms at most', async () => {
+  const { api, renderApp } = createTestDevice();
+  api.handle('get', '/shifts', () => new Promise(() => undefined));
+
+  await renderApp('/calendar');
+  await advanceTime(100);
+
+  expect(screen.getByText('Janvier 2027')).toBeOnTheScreen();
 });
 
 test('a link to the calendar requests its month once', async () => {

@@ -20,7 +20,7 @@ export interface CalendarDay {
   isInPeriod: boolean;
   shifts: ShiftSummary[];
   sessions: TrainingSession[];
-  availability: (DayAvailability & { isOnLeave?: boolean }) | undefined;
+  availability: DayAvailability | undefined;
 }
 
 export interface DayCellProps {

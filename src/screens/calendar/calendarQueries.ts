@@ -1,4 +1,5 @@
 import { ownAvailabilityQuery } from '../../hooks/availability';
+import { ownLeavesQuery } from '../../hooks/leaves';
 import type { QueryDefinition } from '../../hooks/queryTypes';
 import { buildShiftsQuery } from '../../hooks/shifts';
 import { buildTrainingSessionsQuery } from '../../hooks/trainingSessions';
@@ -34,5 +35,6 @@ export function listCalendarQueries(
     buildShiftsQuery({ ...grid, ...getShiftScope(filter, { memberId: member.id, stationId }) }),
     buildTrainingSessionsQuery({ ...grid, stationId }),
     ownAvailabilityQuery,
+    ownLeavesQuery,
   ];
 }

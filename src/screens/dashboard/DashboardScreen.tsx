@@ -18,7 +18,7 @@ import { NotificationBanner } from '../alerts/components/NotificationBanner';
 import { CustomizationSheet } from './components/CustomizationSheet';
 import { WidgetGrid } from './components/WidgetGrid';
 
-export default function DashboardScreen(): ReactNode {
+export function DashboardScreen(): ReactNode {
   const { t } = useTranslation();
   const date = capitalizeFirstLetter(formatDay(useToday()));
   const [firstName] = useMembership().member.displayName.split(' ');

@@ -49,12 +49,17 @@ export function MonthGrid({
   const isCompact = !useIsWideEnough('twoColumns');
   const minHeight = Math.floor(useGridHeight() / (days.length / 7));
   const cells = Object.fromEntries(
-    days.map(day => [
+    days.map((day, index) => [
       day.date,
       isCompact ? (
         <CompactDayCell day={day} onSelect={onSelect} />
       ) : (
-        <WideDayCell day={day} onSelect={onSelect} minHeight={minHeight} />
+        <WideDayCell
+          day={day}
+          onSelect={onSelect}
+          minHeight={minHeight}
+          startsWeek={index % 7 === 0}
+        />
       ),
     ]),
   );

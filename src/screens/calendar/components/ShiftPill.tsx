@@ -15,6 +15,8 @@ import { GridButton } from './GridButton';
 interface ShiftPillProps {
   shift: ShiftSummary;
   style?: StyleProp<ViewStyle>;
+  /** Omits the icon and text. */
+  isBlank?: boolean;
   /** Details under the first line. */
   children?: ReactNode;
 }
@@ -47,7 +49,7 @@ function PillLine({ shift }: { shift: ShiftSummary }): ReactNode {
   );
 }
 
-export function ShiftPill({ shift, style, children }: ShiftPillProps): ReactNode {
+export function ShiftPill({ shift, style, isBlank, children }: ShiftPillProps): ReactNode {
   const { canDragShift, openShift } = useDragContext();
   const stationLabel = useStationLabel(shift.stationId);
   return (
@@ -56,7 +58,7 @@ export function ShiftPill({ shift, style, children }: ShiftPillProps): ReactNode
       style={[usePillStyle(shift), style]}
       onPress={() => openShift(shift)}
     >
-      <PillLine shift={shift} />
+      {!isBlank && <PillLine shift={shift} />}
       {children}
       {canDragShift(shift) && <DeferredDragSource shift={shift} />}
     </GridButton>
@@ -78,6 +80,7 @@ const useStyles = createThemedStyles(colors => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 3,
+    minHeight: 24,
     paddingHorizontal: 5,
     borderRadius: 7,
   },
@@ -86,7 +89,7 @@ const useStyles = createThemedStyles(colors => ({
   info: { backgroundColor: colors.infoContainer },
   warning: { backgroundColor: colors.warningContainer },
   error: { backgroundColor: colors.errorContainer },
-  draft: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
+  draft: { minHeight: 26, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
   name: { flex: 1, fontSize: 12, lineHeight: 24 },
   cancelled: { textDecorationLine: 'line-through' },
 }));

@@ -24,14 +24,23 @@ function selectVisibleShifts(shifts: ShiftSummary[]): ShiftSummary[] {
   return ordered.filter(shift => visible.includes(shift));
 }
 
+interface MonthPillProps {
+  shift: ShiftSummary;
+  /** False where the bar's label on an earlier day already identifies its block. */
+  repeatsBlockLabel: boolean;
+}
+
 /** The segments of a block extend to the cell's edges, which joins them into one bar. */
-const MonthPill = memo(function MonthPill({ shift }: { shift: ShiftSummary }): ReactNode {
-  const { block, start, end } = shift;
-  const style = block && [
-    block.start !== start && styles.joinsPrevious,
-    block.end !== end && styles.joinsNext,
-  ];
-  return <ShiftPill shift={shift} style={style} />;
+const MonthPill = memo(function MonthPill({ shift, repeatsBlockLabel }: MonthPillProps): ReactNode {
+  const { start, end } = shift.block ?? shift;
+  const joinsPrevious = start !== shift.start;
+  return (
+    <ShiftPill
+      shift={shift}
+      style={[joinsPrevious && styles.joinsPrevious, end !== shift.end && styles.joinsNext]}
+      isBlank={joinsPrevious && !repeatsBlockLabel && getShiftTone(shift) === 'neutral'}
+    />
+  );
 });
 
 function HiddenShiftCount({ count }: { count: number }): ReactNode {
@@ -47,12 +56,15 @@ export const WideDayCell = memo(function WideDayCell({
   day,
   onSelect,
   minHeight,
-}: DayCellProps & { minHeight: number }): ReactNode {
+  startsWeek,
+}: DayCellProps & { minHeight: number; startsWeek: boolean }): ReactNode {
   const hiddenCount = day.shifts.length - MAX_PILL_COUNT;
+  const repeatsBlockLabel =
+    startsWeek || hiddenCount > 0 || day.shifts.filter(({ block }) => block).length > 1;
   return (
     <DayFrame day={day} onSelect={onSelect} style={{ minHeight }}>
       {selectVisibleShifts(day.shifts).map(shift => (
-        <MonthPill key={shift.id} shift={shift} />
+        <MonthPill key={shift.id} shift={shift} repeatsBlockLabel={repeatsBlockLabel} />
       ))}
       {day.sessions.map(session => (
         <SessionPill key={session.id} session={session} />

@@ -1,16 +1,18 @@
 import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 import { createDashboardQuery } from '../hooks/dashboard';
 import type { QueryDefinition } from '../hooks/queryTypes';
 import { stationsQuery } from '../hooks/stations';
 import { getSelectedStationId } from '../hooks/useStationFilter';
+import { getPlatform } from '../platform';
 import { listCalendarQueries } from '../screens/calendar/calendarQueries';
 import { queryClient } from '../services/queryClient';
-import { getMembership, type Membership } from '../store/sessionStore';
+import { getMembership, useSessionStore, type Membership } from '../store/sessionStore';
 import { linking } from './linking';
 
-/** Enough to read the device's storage. A slower response arrives behind the screen's skeleton. */
-const PREFETCH_TIMEOUT_MS = 30;
+/** Enough for the device's storage or a nearby server. After it, the screen shows its skeleton. */
+const PREFETCH_TIMEOUT_MS = 100;
 const URL_PREFIX = /^(tocsin:\/\/|https?:\/\/[^/]+)/;
 
 function listQueries(path: string, membership: Membership): QueryDefinition<unknown>[] {
@@ -22,16 +24,29 @@ function listQueries(path: string, membership: Membership): QueryDefinition<unkn
   return [];
 }
 
-async function prefetchQueries(membership: Membership): Promise<void> {
+async function prefetchQueries(): Promise<void> {
+  const membership = getMembership();
+  if (!membership) return;
   const url = (await Linking.getInitialURL()) ?? '';
   const queries = [...listQueries(url.replace(URL_PREFIX, ''), membership), stationsQuery];
   await Promise.all(queries.map(query => queryClient.prefetchQuery(query)));
 }
 
-/** Loads the data of the screen that the app opens on, so that its first render has content. */
-export async function prefetchInitialScreen(): Promise<void> {
-  const membership = getMembership();
-  if (!membership) return;
-  const timeout = new Promise<void>(resolve => setTimeout(resolve, PREFETCH_TIMEOUT_MS));
-  await Promise.race([prefetchQueries(membership), timeout]);
+/**
+ * Loads the data of the screen that the app opens on, so that its first render has content.
+ * Returns true once the session is restored and that data has loaded or timed out.
+ */
+export function useInitialScreenPrefetch(): boolean {
+  const isRestored = useSessionStore(state => state.isRestored);
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (!isRestored) return undefined;
+    const markReady = (): void => setIsReady(true);
+    const timer = setTimeout(markReady, PREFETCH_TIMEOUT_MS);
+    prefetchQueries().then(markReady, getPlatform().reportError);
+    return () => clearTimeout(timer);
+  }, [isRestored]);
+
+  return isReady;
 }
