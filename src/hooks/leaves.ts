@@ -37,12 +37,16 @@ export function useLeaves(query: LeaveQuery): PagedQuery<Leave> {
   return usePagedQuery(buildLeavesQuery(query));
 }
 
-export function useLeave(id: string): UseQueryResult<LeaveDetail> {
-  return useQuery({
+export function buildLeaveQuery(id: string): QueryDefinition<LeaveDetail> {
+  return {
     queryKey: ['leaves', id],
     queryFn: () => getLeave(id),
     meta: { topics: ['shifts', 'replacements'] },
-  });
+  };
+}
+
+export function useLeave(id: string): UseQueryResult<LeaveDetail> {
+  return useQuery(buildLeaveQuery(id));
 }
 
 export function useRequestLeave(): Mutation<NewLeave, LeaveDetail> {

@@ -47,12 +47,16 @@ export function useReplacement(id: string): UseQueryResult<ReplacementDetail> {
   return useQuery(buildReplacementQuery(id));
 }
 
-export function useShiftReplacements(shiftId: string): UseQueryResult<ShiftReplacements> {
-  return useQuery({
+export function buildShiftReplacementsQuery(shiftId: string): QueryDefinition<ShiftReplacements> {
+  return {
     queryKey: ['replacements', 'shift', shiftId],
     queryFn: () => getShiftReplacements(shiftId),
     meta: ELIGIBILITY_META,
-  });
+  };
+}
+
+export function useShiftReplacements(shiftId: string): UseQueryResult<ShiftReplacements> {
+  return useQuery(buildShiftReplacementsQuery(shiftId));
 }
 
 export function useReplacementCandidates(

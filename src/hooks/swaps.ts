@@ -30,8 +30,12 @@ export function usePendingSwaps(): UseQueryResult<Swap[]> {
   return useQuery(buildPendingSwapsQuery(useStationFilter().stationId));
 }
 
+export function buildSwapQuery(id: string): QueryDefinition<Swap> {
+  return { queryKey: ['swaps', id], queryFn: () => getSwap(id), meta: SWAP_META };
+}
+
 export function useSwap(id: string): UseQueryResult<Swap> {
-  return useQuery({ queryKey: ['swaps', id], queryFn: () => getSwap(id), meta: SWAP_META });
+  return useQuery(buildSwapQuery(id));
 }
 
 export function useSwapOptions(assignmentId: string): UseQueryResult<SwapOptions> {

@@ -3,11 +3,7 @@ import type { AvailabilityDraft } from './availabilityRanges';
 import { formatDate, formatDateTime, formatDay, formatTime, formatWeekday } from './dateFormat';
 import { joinWithAnd } from './listFormat';
 import { getDurationMinutes, MINUTES_PER_DAY, type LocalRange } from './localRange';
-import { capitalizeFirstLetter, joinDetails } from './text';
-
-export function preventLineBreaks(text: string): string {
-  return text.replace(/ /g, '\u00a0');
-}
+import { capitalizeFirstLetter, joinDetails, preventLineBreaks } from './text';
 
 /** `de 18 h à 6 h` or `toute la journée`, for a range of at most one day. */
 export function formatHoursOfDay({ start, end }: LocalRange): string {

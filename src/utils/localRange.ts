@@ -16,12 +16,13 @@ export function getDaysRange(from: CalendarDate, dayCount: number): LocalRange {
   return { start: `${from}T00:00`, end: `${addDays(from, dayCount)}T00:00` };
 }
 
-/** Ends on the next day unless `endTime` is after `startTime`. */
+/** Without `endDate`, it ends on the next day unless `endTime` is after `startTime`. */
 export function buildRange(
   date: CalendarDate,
-  { startTime, endTime }: { startTime: string; endTime: string },
+  times: { startTime: string; endTime: string; endDate?: CalendarDate | null },
 ): LocalRange {
-  const endDate = endTime > startTime ? date : addDays(date, 1);
+  const { startTime, endTime } = times;
+  const endDate = times.endDate || (endTime > startTime ? date : addDays(date, 1));
   return { start: `${date}T${startTime}`, end: `${endDate}T${endTime}` };
 }
 

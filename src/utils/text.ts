@@ -43,3 +43,7 @@ export function getInitials(name: string): string {
     .join('')
     .toUpperCase();
 }
+
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}

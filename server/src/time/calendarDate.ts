@@ -26,3 +26,12 @@ export function getWeekday(date: CalendarDate): number {
 export function getWeekStart(date: CalendarDate, weekStartDay: number): CalendarDate {
   return addDays(date, -((getWeekday(date) - weekStartDay + 7) % 7));
 }
+
+/** True when `from` and `to`, both included, span 1 to `maxDayCount` days. */
+export function isDateRangeWithin(
+  from: CalendarDate,
+  to: CalendarDate,
+  maxDayCount: number,
+): boolean {
+  return from <= to && countDaysBetween(from, to) < maxDayCount;
+}

@@ -1,7 +1,6 @@
 import type { readiness as french } from '../fr/readiness';
 
 export const readiness: typeof french = {
-  navigationLabel: 'Readiness',
   subtitle: 'Next 14 days',
   now: 'Right now',
   issues: {

@@ -111,6 +111,7 @@ export const replacements: typeof french = {
   },
   week: {
     title: 'Your week if you accept',
+    stationTitle: 'Your week at the station',
     counted: '{{scheduled}} scheduled + {{added}} · maximum of {{maximum}}',
     notCounted: 'On-call duty does not count toward the maximum of {{maximum}}',
   },
@@ -200,6 +201,7 @@ export const replacements: typeof french = {
     deadlineKinds: { default: 'Just before the start', custom: 'Earlier' },
     deadlineDate: 'Deadline date',
     deadlineTime: 'Deadline time',
+    endDateHint: 'To give up several days.',
     outsideShift: 'This time is outside the shift.',
     preferredMember: 'Offer first to',
     reason: 'Reason',

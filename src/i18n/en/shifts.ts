@@ -76,7 +76,6 @@ export const shifts: typeof french = {
     type: 'Type of duty',
     times: 'Times',
     date: 'Date',
-    startDate: 'Start date',
     endDate: 'End date',
     endDateHint: 'For several days on call, assigned and replaced as one block.',
     newDate: 'New date',

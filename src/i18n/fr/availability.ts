@@ -58,7 +58,7 @@ export const availability = {
   },
   weekly: {
     title: 'Répéter chaque semaine',
-    hint: 'Vos jours et vos heures habituels',
+    hint: 'Vos heures habituelles',
     add: 'Ajouter une répétition',
     addFirst: 'Ajouter une première répétition',
     edit: 'Modifier la répétition',

@@ -1,5 +1,4 @@
 export const readiness = {
-  navigationLabel: 'Préparation',
   subtitle: '14 prochains jours',
   now: 'En ce moment',
   issues: {

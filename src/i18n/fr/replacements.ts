@@ -109,6 +109,7 @@ export const replacements = {
   },
   week: {
     title: 'Votre semaine si vous acceptez',
+    stationTitle: 'Votre semaine en caserne',
     counted: '{{scheduled}} prévues + {{added}} · maximum de {{maximum}}',
     notCounted: 'La garde externe ne compte pas dans le maximum de {{maximum}}',
   },
@@ -198,6 +199,7 @@ export const replacements = {
     deadlineKinds: { default: 'Juste avant le début', custom: 'Plus tôt' },
     deadlineDate: 'Date limite',
     deadlineTime: 'Heure limite',
+    endDateHint: 'Pour céder plusieurs jours.',
     outsideShift: 'Cette heure est hors du quart.',
     preferredMember: 'Offrir d’abord à',
     reason: 'Motif',

@@ -75,7 +75,6 @@ export const shifts = {
     type: 'Type de garde',
     times: 'Heures',
     date: 'Date',
-    startDate: 'Date de début',
     endDate: 'Date de fin',
     endDateHint: 'Pour une garde de plusieurs jours, affectée et remplacée d’un bloc.',
     newDate: 'Nouvelle date',

@@ -9,10 +9,5 @@ export const readinessRoutes: RouteTable<ReadinessRouteParams> = {
     path: 'readiness',
     component: lazy(() => import('../../screens/readiness/ReadinessScreen')),
     roles: OFFICER_ROLES,
-    destination: {
-      labelKey: 'readiness.navigationLabel',
-      icon: 'shield-check-outline',
-      group: 'schedule',
-    },
   },
 };

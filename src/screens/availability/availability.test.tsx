@@ -5,7 +5,8 @@ import { PENDING_LEAVE } from '../../../dev/fixtures/leaves';
 import { buildMember } from '../../../dev/fixtures/personnel';
 import { buildStaffedShift, DAY_TEMPLATE } from '../../../dev/fixtures/shifts';
 import { setIsOnline } from '../../../dev/testing/connection';
-import { advanceTime, createTestDevice } from '../../../dev/testing/renderApp';
+import { pressControl } from '../../../dev/testing/pressButtons';
+import { createTestDevice } from '../../../dev/testing/renderApp';
 
 const NIGHT_TEMPLATE = {
   ...DAY_TEMPLATE,
@@ -27,7 +28,7 @@ async function openAvailability(
   { path = '/availability', leaves = [], member = {} } = {},
 ) {
   const device = createTestDevice({ member });
-  const { api, user } = device;
+  const { api } = device;
   api.seed('/shift-templates', [DAY_TEMPLATE, NIGHT_TEMPLATE]);
   api.seed('/shifts', [buildStaffedShift()]);
   api.seed('/availability', entries);
@@ -36,10 +37,6 @@ async function openAvailability(
   return {
     ...device,
     listSavedBodies: () => api.listRequests('put', '/availability/{id}').map(({ body }) => body),
-    press: async (name, role = 'button') => {
-      await user.press(await screen.findByRole(role, { name }));
-      await advanceTime(10);
-    },
   };
 }
 
@@ -49,10 +46,10 @@ async function readCellStatus(label = FRIDAY_NIGHT) {
 }
 
 test('taps cycle a block through available, unavailable and no entry', async () => {
-  const { press } = await openAvailability();
+  await openAvailability();
 
   for (const expected of ['Disponible', 'Non disponible', 'Non indiqué']) {
-    await press(FRIDAY_NIGHT);
+    await pressControl(FRIDAY_NIGHT);
     expect(await readCellStatus()).toBe(expected);
   }
 });
@@ -61,18 +58,18 @@ test('a tap without a network shows at once, labelled as pending', async () => {
   const device = await openAvailability();
   await screen.findByLabelText(FRIDAY_NIGHT);
   await setIsOnline(device, false);
-  await device.press(FRIDAY_NIGHT);
+  await pressControl(FRIDAY_NIGHT);
 
   expect(await readCellStatus()).toBe('Disponible · À envoyer');
   expect(screen.getByRole('button', { name: '1 en attente' })).toBeOnTheScreen();
 });
 
 test('a refused tap is rolled back', async () => {
-  const { api, press } = await openAvailability();
+  const { api } = await openAvailability();
   api.handle('put', '/availability/{id}', () =>
     Promise.reject(createRefusal(403, 'not_permitted')),
   );
-  await press(FRIDAY_NIGHT);
+  await pressControl(FRIDAY_NIGHT);
 
   expect(await readCellStatus()).toBe('Non indiqué');
   expect(screen.getByText(/Action non autorisée/)).toBeOnTheScreen();
@@ -95,26 +92,26 @@ test.each([
 });
 
 test('a tap on a block during a leave opens the leave', async () => {
-  const { press } = await openAvailability([], {
+  await openAvailability([], {
     leaves: [{ ...PENDING_LEAVE, status: 'approved' }],
   });
-  await press(/^Vendredi 15 janvier, de 18.*En congé/);
+  await pressControl(/^Vendredi 15 janvier, de 18.*En congé/);
 
   expect(await screen.findByText(PENDING_LEAVE.reason)).toBeOnTheScreen();
 });
 
 test('one tap makes a full-time member unavailable', async () => {
-  const { press } = await openAvailability([], { member: { employment: 'full_time' } });
-  await press(FRIDAY_NIGHT);
+  await openAvailability([], { member: { employment: 'full_time' } });
+  await pressControl(FRIDAY_NIGHT);
 
   expect(await readCellStatus()).toBe('Non disponible');
 });
 
 test('a tap on a weekly block makes an exception, and a second tap removes it', async () => {
-  const { press } = await openAvailability([WEEKLY_FRIDAY_NIGHT]);
+  await openAvailability([WEEKLY_FRIDAY_NIGHT]);
 
   for (const expected of ['Non disponible', 'Disponible · chaque semaine']) {
-    await press(FRIDAY_NIGHT);
+    await pressControl(FRIDAY_NIGHT);
     expect(await readCellStatus()).toBe(expected);
   }
 });
@@ -133,75 +130,75 @@ test('a block that a custom range only partly covers says so', async () => {
 
 test('a tap on a block inside a vacation opens the vacation', async () => {
   const vacation = buildAvailability({ end: '2027-01-25T00:00:00-05:00', available: false });
-  const { press } = await openAvailability([vacation]);
-  await press(FRIDAY_NIGHT);
+  await openAvailability([vacation]);
+  await pressControl(FRIDAY_NIGHT);
 
   expect(screen.getByLabelText('Date de fin')).toHaveDisplayValue('2027-01-25');
 });
 
 test('a custom range whose end time is earlier ends on the next day', async () => {
-  const { user, press, listSavedBodies } = await openAvailability();
-  await press(/Autre plage horaire/);
+  const { user, listSavedBodies } = await openAvailability();
+  await pressControl(/Autre plage horaire/);
   await user.paste(screen.getByLabelText('Début'), '22:30');
   await user.paste(screen.getByLabelText('Fin'), '02:00');
-  await press('Enregistrer');
+  await pressControl('Enregistrer');
 
   expect(listSavedBodies()).toMatchObject([{ start: '2027-01-12T22:30', end: '2027-01-13T02:00' }]);
 });
 
 test('a custom range that ends before it starts shows an error', async () => {
-  const { user, press } = await openAvailability();
-  await press(/Autre plage horaire/);
+  const { user } = await openAvailability();
+  await pressControl(/Autre plage horaire/);
   await user.paste(screen.getByLabelText('Date de fin'), '2027-01-10');
-  await press('Enregistrer');
+  await pressControl('Enregistrer');
 
   expect(screen.getByText('La fin doit venir après le début')).toBeOnTheScreen();
 });
 
 test('filling the week marks every block that has not ended', async () => {
-  const { press, listSavedBodies } = await openAvailability();
-  await press(/Remplir la semaine/);
-  await press('Disponible toute la semaine');
+  const { listSavedBodies } = await openAvailability();
+  await pressControl(/Remplir la semaine/);
+  await pressControl('Disponible toute la semaine');
 
   expect(listSavedBodies()).toHaveLength(10);
   expect(listSavedBodies()[0]).toMatchObject({ start: '2027-01-12T06:00', available: true });
 });
 
 test('undo restores the week as it was before it was filled', async () => {
-  const { press } = await openAvailability([buildAvailability()]);
-  await press(/Remplir la semaine/);
-  await press('Non disponible toute la semaine');
-  await press('Annuler');
+  await openAvailability([buildAvailability()]);
+  await pressControl(/Remplir la semaine/);
+  await pressControl('Non disponible toute la semaine');
+  await pressControl('Annuler');
 
   expect(await readCellStatus()).toBe('Disponible');
   expect(screen.queryByText('Non')).toBeNull();
 });
 
 test('copying the previous week repeats its blocks', async () => {
-  const { press } = await openAvailability([buildAvailability()]);
-  await press('Semaine suivante');
-  await press(/Remplir la semaine/);
-  await press('Copier la semaine précédente');
+  await openAvailability([buildAvailability()]);
+  await pressControl('Semaine suivante');
+  await pressControl(/Remplir la semaine/);
+  await pressControl('Copier la semaine précédente');
 
   expect(await readCellStatus(/^Vendredi 22 janvier, de 18/)).toBe('Disponible');
 });
 
 test('a repeat on two weekdays is listed as one', async () => {
-  const { press } = await openAvailability([], { path: '/availability/weekly' });
-  await press('Ajouter une première répétition');
-  await press('Lundi', 'checkbox');
-  await press('Mardi', 'checkbox');
-  await press('Enregistrer');
+  await openAvailability([], { path: '/availability/weekly' });
+  await pressControl('Ajouter une première répétition');
+  await pressControl('Lundi', 'checkbox');
+  await pressControl('Mardi', 'checkbox');
+  await pressControl('Enregistrer');
 
   expect(screen.getByText('Lundi et mardi, de 18 h à 6 h')).toBeOnTheScreen();
 });
 
 test('changing the weekday of a repeat removes the previous one', async () => {
-  const { press } = await openAvailability([WEEKLY_FRIDAY_NIGHT], { path: '/availability/weekly' });
-  await press(/Vendredi, de 18/);
-  await press('Vendredi', 'checkbox');
-  await press('Samedi', 'checkbox');
-  await press('Enregistrer');
+  await openAvailability([WEEKLY_FRIDAY_NIGHT], { path: '/availability/weekly' });
+  await pressControl(/Vendredi, de 18/);
+  await pressControl('Vendredi', 'checkbox');
+  await pressControl('Samedi', 'checkbox');
+  await pressControl('Enregistrer');
 
   expect(screen.getByText('Samedi, de 18 h à 6 h')).toBeOnTheScreen();
   expect(screen.queryByText(/Vendredi/)).toBeNull();

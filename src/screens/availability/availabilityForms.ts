@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { i18n } from '../../i18n';
+import type { Member } from '../../services/members';
 import type { AvailabilityDraft, AvailabilityRange } from '../../utils/availabilityRanges';
 import { listDates, toCalendarDate } from '../../utils/calendarDate';
 import { buildRange, getDurationMinutes, MINUTES_PER_DAY } from '../../utils/localRange';
@@ -30,8 +31,8 @@ function addIssue(
 export const rangeFormSchema = commonFormSchema
   .extend({ endDate: allowEmptyField(dateField), weeklyRepeat: z.boolean() })
   .transform((values, context): AvailabilityDraft => {
-    const { status, date, endDate, endTime, weeklyRepeat } = values;
-    const range = { ...buildRange(date, values), ...(endDate && { end: `${endDate}T${endTime}` }) };
+    const { status, date, weeklyRepeat } = values;
+    const range = buildRange(date, values);
     const repeatUntil = weeklyRepeat ? values.repeatUntil : null;
     const maxDays = weeklyRepeat ? MAX_WEEKLY_DAYS : MAX_ONE_OFF_DAYS;
 
@@ -76,11 +77,14 @@ export function toCommonFormValues(
   };
 }
 
-/** Most members have day jobs, so a new range starts as an evening and night. */
-export function buildDefaultDraft(date: string): AvailabilityDraft {
+/** An evening and night, since most members have day jobs. It reverses the default of `employment`. */
+export function buildDefaultDraft(
+  date: string,
+  employment: Member['employment'],
+): AvailabilityDraft {
   return {
     ...buildRange(date, { startTime: '18:00', endTime: '06:00' }),
-    available: true,
+    available: employment === 'part_time',
     weeklyRepeat: false,
   };
 }

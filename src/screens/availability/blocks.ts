@@ -1,9 +1,9 @@
 import { i18n } from '../../i18n';
 import type { ShiftTemplate } from '../../services/shiftTemplates';
-import { preventLineBreaks } from '../../utils/availabilityFormat';
 import { toCalendarDate } from '../../utils/calendarDate';
 import { formatTimeRange } from '../../utils/dateFormat';
 import { buildRange, isSameRange, type LocalRange } from '../../utils/localRange';
+import { preventLineBreaks } from '../../utils/text';
 
 /** A column of the availability grid. */
 export interface Block {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createRefusal } from '../../../dev/fakes/recordStore';
-import { advanceTime, createTestDevice } from '../../../dev/testing/renderApp';
+import { pressControl } from '../../../dev/testing/pressButtons';
+import { createTestDevice } from '../../../dev/testing/renderApp';
 
 const PLANNING_PATH = '/calendar/planning?date=2027-02-01';
 const SLOT = {
@@ -21,7 +22,7 @@ const PREVIEW = {
 
 async function openScreen(path, { status = {} } = {}) {
   const device = createTestDevice({ role: 'officer' });
-  const { api, user } = device;
+  const { api } = device;
   api.handle('get', '/planning/roster', () => PREVIEW);
   api.handle('get', '/planning/status', () => ({
     missingShiftCount: 0,
@@ -32,16 +33,12 @@ async function openScreen(path, { status = {} } = {}) {
   }));
   await device.renderApp(path);
 
-  async function pressControl(name, role = 'button') {
-    await user.press(await screen.findByRole(role, { name }));
-    await advanceTime(100);
-  }
   const listBodies = (method, route) => api.listRequests(method, route).map(({ body }) => body);
-  return { ...device, pressControl, listBodies };
+  return { ...device, listBodies };
 }
 
 test('the preview gives the reason for a remaining vacancy', async () => {
-  const { pressControl } = await openScreen(PLANNING_PATH);
+  await openScreen(PLANNING_PATH);
 
   await pressControl('Proposer des affectations');
   await pressControl('À combler', 'tab');
@@ -50,7 +47,7 @@ test('the preview gives the reason for a remaining vacancy', async () => {
 });
 
 test('discarding the preview saves nothing', async () => {
-  const { pressControl, listBodies } = await openScreen(PLANNING_PATH);
+  const { listBodies } = await openScreen(PLANNING_PATH);
 
   await pressControl('Proposer des affectations');
   await pressControl('Abandonner');
@@ -60,7 +57,7 @@ test('discarding the preview saves nothing', async () => {
 });
 
 test('an outdated preview is replaced by a new one', async () => {
-  const { api, pressControl } = await openScreen(PLANNING_PATH);
+  const { api } = await openScreen(PLANNING_PATH);
   await pressControl('Proposer des affectations');
   await pressControl('Par jour', 'tab');
   api.handle('get', '/planning/roster', () => ({ ...PREVIEW, assignments: [] }));
@@ -75,7 +72,7 @@ test('an outdated preview is replaced by a new one', async () => {
 
 test('the latest run can be undone', async () => {
   const status = { lastRun: { id: 'run-1', kind: 'assignments' } };
-  const { api, pressControl } = await openScreen(PLANNING_PATH, { status });
+  const { api } = await openScreen(PLANNING_PATH, { status });
   api.handle('post', '/planning/runs/{id}/undo', () => undefined);
 
   await pressControl('Annuler les affectations');
@@ -84,7 +81,7 @@ test('the latest run can be undone', async () => {
 });
 
 test('the next month is planned without leaving the screen', async () => {
-  const { pressControl, listBodies } = await openScreen(PLANNING_PATH, {
+  const { listBodies } = await openScreen(PLANNING_PATH, {
     status: { missingShiftCount: 31 },
   });
 
@@ -97,7 +94,7 @@ test('the next month is planned without leaving the screen', async () => {
 });
 
 test('the question before publishing counts the vacant slots', async () => {
-  const { pressControl } = await openScreen(PLANNING_PATH);
+  await openScreen(PLANNING_PATH);
 
   await pressControl(/Publier l’horaire/);
 
@@ -105,7 +102,7 @@ test('the question before publishing counts the vacant slots', async () => {
 });
 
 test("a month's publication is not announced on another month", async () => {
-  const { api, pressControl } = await openScreen(PLANNING_PATH);
+  const { api } = await openScreen(PLANNING_PATH);
   api.handle('post', '/planning/publish', () => ({ shiftCount: 1, notifiedCount: 1 }));
   await pressControl(/Publier l’horaire/);
   await pressControl('Publier');

@@ -1,5 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { pressButtons } from '../../../dev/testing/pressButtons';
+import { screen, waitFor } from '@testing-library/react-native';
+import { pressButtons, pressControl } from '../../../dev/testing/pressButtons';
 import { createTestDevice } from '../../../dev/testing/renderApp';
 
 const VEHICLE_ISSUE = {
@@ -34,7 +34,7 @@ test("choosing a station hides the other stations' issues", async () => {
   await openReadiness();
 
   await pressButtons('Casernes');
-  await userEvent.press(screen.getByRole('radio', { name: 'Caserne 2' }));
+  await pressControl('Caserne 2', 'radio');
 
   await waitFor(() => expect(screen.queryByText(VEHICLE_ISSUE.name)).toBeNull());
   expect(screen.getByText(OTHER_STATION_ISSUE.name)).toBeOnTheScreen();

@@ -36,7 +36,6 @@ export default function ReplacementsScreen(): ReactNode {
     <Screen
       title={t('replacements.title')}
       headerActions={<StationFilter />}
-      addAction={addAction}
       containsList
       toolbar={
         <SegmentedControl<ListTab>

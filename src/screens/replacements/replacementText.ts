@@ -3,6 +3,7 @@ import type { Replacement } from '../../services/replacements';
 import { countDaysBetween, toCalendarDate, type CalendarDate } from '../../utils/calendarDate';
 import { formatDayAndMonth, formatShortWeekday, formatTime } from '../../utils/dateFormat';
 import { joinWithAnd } from '../../utils/listFormat';
+import { abbreviateFirstName } from '../../utils/text';
 
 const EVENING_START = '17:00';
 
@@ -25,7 +26,7 @@ export function formatDeadline(deadline: string, today: CalendarDate): string {
 
 /** `M. Gagnon, S. Roy et É. Côté` */
 export function formatCrewNames(names: string[]): string {
-  return joinWithAnd(names.map(name => name.replace(/^(.)\S*\s+/u, '$1.\u00a0')));
+  return joinWithAnd(names.map(name => abbreviateFirstName(name).replace(' ', '\u00a0')));
 }
 
 /** Who needs a replacement, and who gives it once the request is filled. */

@@ -1,8 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createRefusal } from '../../../dev/fakes/recordStore';
 import { buildReplacement, DECLINED_OFFER } from '../../../dev/fixtures/replacements';
 import { buildShift, buildShiftTimes, buildStaffedShift } from '../../../dev/fixtures/shifts';
-import { pressButtons } from '../../../dev/testing/pressButtons';
+import { pressButtons, pressControl } from '../../../dev/testing/pressButtons';
 import { createTestDevice } from '../../../dev/testing/renderApp';
 
 const DETAIL_PATH = '/replacements/replacement-1';
@@ -37,10 +37,6 @@ async function openScreen(
   api.handle('get', '/members/{id}/upcoming-shifts', () => ({ totalCount: 1, items: [shift] }));
   await renderApp(path);
   return api;
-}
-
-async function selectChoice(name) {
-  await userEvent.press(await screen.findByRole('checkbox', { name }));
 }
 
 describe('an offer', () => {
@@ -129,7 +125,7 @@ describe('an officer', () => {
     ];
     const api = await openScreen(SHIFT_PATH, { role: 'officer', vacancies });
     await pressButtons('Offrir le poste');
-    await selectChoice('Tout membre');
+    await pressControl('Tout membre', 'checkbox');
     await pressButtons('Envoyer les offres');
     expect(api.listRequests('post', '/replacements')).toMatchObject([
       { body: { slotId: 'slot-2' } },
@@ -180,16 +176,28 @@ describe('a request', () => {
   test('carries the deadline that the member chooses', async () => {
     const api = await openScreen(SHIFT_PATH, { shift });
     await pressButtons('Demander un remplacement');
-    await selectChoice('Plus tôt');
+    await pressControl('Plus tôt', 'checkbox');
     fireEvent.changeText(screen.getByLabelText('Heure limite'), '20:00');
     expect(await submitRequest(api)).toMatchObject({ deadline: '2027-01-13T20:00' });
+  });
+
+  test('for part of an on-call block defaults to the day that is open', async () => {
+    const api = await openScreen(SHIFT_PATH, { shift: block });
+    await pressButtons('Demander un remplacement');
+    await pressControl('Une partie', 'checkbox');
+    expect(await submitRequest(api)).toMatchObject({
+      start: '2027-02-05T18:00',
+      end: '2027-02-06T18:00',
+    });
   });
 
   test('for part of an on-call block can span several days', async () => {
     const api = await openScreen(SHIFT_PATH, { shift: block });
     await pressButtons('Demander un remplacement');
-    await selectChoice('Une partie');
-    fireEvent.changeText(screen.getByLabelText('Date de début'), '2027-02-06');
+    await pressControl('Une partie', 'checkbox');
+    fireEvent.changeText(screen.getByLabelText('Date'), '2027-02-06');
+    fireEvent.changeText(screen.getByLabelText('Date de fin'), '2027-02-08');
+    fireEvent.changeText(screen.getByLabelText('Fin'), '06:00');
     expect(await submitRequest(api)).toMatchObject({
       start: '2027-02-06T18:00',
       end: '2027-02-08T06:00',

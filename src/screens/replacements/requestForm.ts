@@ -33,10 +33,10 @@ interface FieldError {
 
 /** Only multi-day `bounds` show the dates. Otherwise they follow from the times. */
 function resolveRange(values: RequestFormValues, bounds: LocalRange): LocalRange {
-  const { startDate, startTime, endDate, endTime } = values;
+  const { startDate, startTime } = values;
   if (values.coverage === 'whole') return bounds;
   if (isMultiDay(bounds.start, bounds.end)) {
-    return { start: `${startDate}T${startTime}`, end: `${endDate}T${endTime}` };
+    return buildRange(startDate, values);
   }
   const isAfterMidnight = startTime < bounds.start.slice(11);
   return buildRange(addDays(toCalendarDate(bounds.start), isAfterMidnight ? 1 : 0), values);
@@ -52,13 +52,14 @@ function resolveDeadline({
 
 function findRequiredError(values: RequestFormValues): FieldError | undefined {
   const fields: FieldError['field'][] = [];
-  if (values.coverage === 'partial') fields.push('startDate', 'endDate', 'startTime', 'endTime');
+  if (values.coverage === 'partial') fields.push('startDate', 'startTime', 'endTime');
   if (values.deadlineKind === 'custom') fields.push('deadlineDate', 'deadlineTime');
   const field = fields.find(name => values[name] === '');
   return field && { field, message: i18n.t('common.validation.required') };
 }
 
-function findRangeError({ start, end }: LocalRange, bounds: LocalRange): FieldError | undefined {
+function findRangeError(values: RequestFormValues, bounds: LocalRange): FieldError | undefined {
+  const { start, end } = resolveRange(values, bounds);
   const message = i18n.t('replacements.form.outsideShift');
   if (start < bounds.start || start >= bounds.end) return { field: 'startTime', message };
   if (end > bounds.end) return { field: 'endTime', message };
@@ -67,10 +68,12 @@ function findRangeError({ start, end }: LocalRange, bounds: LocalRange): FieldEr
 }
 
 function findDeadlineError(
-  deadline: string | undefined,
-  { start }: LocalRange,
+  values: RequestFormValues,
+  bounds: LocalRange,
   now: string,
 ): FieldError | undefined {
+  const deadline = resolveDeadline(values);
+  const { start } = resolveRange(values, bounds);
   if (deadline === undefined || (now < deadline && deadline <= start)) return undefined;
   return {
     field: 'deadlineTime',
@@ -86,11 +89,10 @@ export function createRequestSchema(
 
   return fieldsSchema
     .superRefine((values, context) => {
-      const range = resolveRange(values, bounds);
       const error =
         findRequiredError(values) ??
-        findRangeError(range, bounds) ??
-        findDeadlineError(resolveDeadline(values), range, now);
+        findRangeError(values, bounds) ??
+        findDeadlineError(values, bounds, now);
       if (error) context.addIssue({ code: 'custom', path: [error.field], message: error.message });
     })
     .transform(values => ({
@@ -101,23 +103,32 @@ export function createRequestSchema(
     }));
 }
 
-/** A period that has started can only be replaced in part, by default 30 to 60 minutes from `now`. */
-export function getInitialRequestValues(period: LocalRange, now: string): RequestFormValues {
-  const isInProgress = hasStarted(period, now);
+/**
+ * A `period` that has started can only be replaced in part. The part defaults to `segment`, or to
+ * what remains of it 30 to 60 minutes from `now`.
+ */
+export function getInitialRequestValues(
+  period: LocalRange,
+  now: string,
+  segment = period,
+): RequestFormValues {
   const wallClock = parseWallClock(now);
   const leadMinutes = 2 * TIME_STEP_MINUTES - (wallClock.minute() % TIME_STEP_MINUTES);
-  const start = isInProgress ? wallClock.add(leadMinutes, 'minute').format() : period.start;
-  const { date: startDate, startTime, endTime } = toTimeRangeValues({ start, end: period.end });
-  const previousDate = addDays(startDate, -1);
+  const start = hasStarted(segment, now)
+    ? wallClock.add(leadMinutes, 'minute').format()
+    : segment.start;
+  const { date: startDate, startTime, endTime } = toTimeRangeValues({ start, end: segment.end });
+  const today = toCalendarDate(now);
+  const previousDate = addDays(toCalendarDate(period.start), -1);
 
   return {
-    coverage: isInProgress ? 'partial' : 'whole',
+    coverage: hasStarted(period, now) ? 'partial' : 'whole',
     startDate,
     startTime,
-    endDate: toCalendarDate(period.end),
+    endDate: '',
     endTime,
     deadlineKind: 'default',
-    deadlineDate: previousDate < toCalendarDate(now) ? startDate : previousDate,
+    deadlineDate: previousDate < today ? today : previousDate,
     deadlineTime: '',
     preferredMemberId: '',
     reason: '',

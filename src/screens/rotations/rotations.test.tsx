@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { DAY_TEMPLATE } from '../../../dev/fixtures/shifts';
-import { advanceTime, createTestDevice } from '../../../dev/testing/renderApp';
+import { pressControl } from '../../../dev/testing/pressButtons';
+import { createTestDevice } from '../../../dev/testing/renderApp';
 
 const TEAM = { id: 'team-1', stationId: 'station-1', name: 'Équipe A', memberIds: ['member-1'] };
 const CUSTOM_CYCLE = {
@@ -18,16 +19,12 @@ async function openScreen(path, role = 'officer') {
   api.seed('/rotations', [{ ...CUSTOM_CYCLE, id: 'rotation-1', stationId: 'station-1' }]);
   await renderApp(path);
 
-  async function pressControl(name, controlRole = 'button') {
-    await user.press(await screen.findByRole(controlRole, { name }));
-    await advanceTime(100);
-  }
   const listBodies = (method, route) => api.listRequests(method, route).map(({ body }) => body);
-  return { user, pressControl, listBodies };
+  return { api, user, listBodies };
 }
 
 test('a new team is listed with its members', async () => {
-  const { user, pressControl } = await openScreen('/rotations');
+  const { user } = await openScreen('/rotations');
 
   await pressControl('Équipes', 'tab');
   await pressControl('Ajouter une équipe');
@@ -40,7 +37,7 @@ test('a new team is listed with its members', async () => {
 });
 
 test('the 24-hour preset asks for four teams', async () => {
-  const { pressControl } = await openScreen('/rotations/new');
+  await openScreen('/rotations/new');
 
   await pressControl(/^24/, 'radio');
   await pressControl(/Équipe A/, 'checkbox');
@@ -50,7 +47,7 @@ test('the 24-hour preset asks for four teams', async () => {
 });
 
 test('a day added to a custom cycle is saved', async () => {
-  const { pressControl, listBodies } = await openScreen('/rotations/rotation-1');
+  const { listBodies } = await openScreen('/rotations/rotation-1');
 
   await pressControl('2', 'checkbox');
   await pressControl('Enregistrer');
@@ -61,7 +58,7 @@ test('a day added to a custom cycle is saved', async () => {
 });
 
 test("a team added from a rotation's form joins the rotation", async () => {
-  const { user, pressControl } = await openScreen('/rotations/rotation-1');
+  const { user } = await openScreen('/rotations/rotation-1');
 
   await pressControl('Ajouter une équipe');
   await user.type(screen.getByLabelText('Nom'), 'Équipe B');
@@ -71,7 +68,7 @@ test("a team added from a rotation's form joins the rotation", async () => {
 });
 
 test("choosing another station deselects the previous station's templates", async () => {
-  const { pressControl, listBodies } = await openScreen('/rotations/new', 'admin');
+  const { listBodies } = await openScreen('/rotations/new', 'admin');
 
   await pressControl(/^Jour/, 'checkbox');
   await pressControl('Caserne, Caserne 1');
@@ -79,4 +76,17 @@ test("choosing another station deselects the previous station's templates", asyn
   await pressControl('Enregistrer');
 
   expect(listBodies('post', '/rotations')).toEqual([]);
+});
+
+test("a template added from a rotation's form is selected", async () => {
+  const { api, user } = await openScreen('/rotations/new');
+  await screen.findByText('Jour');
+  await pressControl('Ajouter un modèle');
+  await user.type(await screen.findByLabelText('Nom'), 'Soir');
+  api.seed('/shift-templates', [DAY_TEMPLATE, { ...DAY_TEMPLATE, id: 'template-2', name: 'Soir' }]);
+  api.handle('post', '/shift-templates', () => ({ id: 'template-2' }));
+
+  await pressControl('Créer le modèle');
+
+  expect(await screen.findByRole('checkbox', { name: /^Soir/, checked: true })).toBeOnTheScreen();
 });

@@ -46,9 +46,8 @@ export const shiftFormSchema = shiftFieldsSchema
     isDraft: z.boolean(),
   })
   .transform(({ date, endDate, startTime, endTime, ...fields }) => {
-    const { start, end } = buildRange(date, { startTime, endTime });
-    const hasEndDate = fields.type === 'on_call' && endDate !== null;
-    return { ...fields, start, end: hasEndDate ? `${endDate}T${endTime}` : end };
+    const times = { startTime, endTime, endDate: fields.type === 'on_call' ? endDate : null };
+    return { ...fields, ...buildRange(date, times) };
   })
   .refine(({ start, end }) => start < end, {
     path: ['endDate'],

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createRefusal } from '../../../dev/fakes/recordStore';
 import {
   buildShift,
@@ -6,7 +6,7 @@ import {
   DAY_TEMPLATE,
   MONTH_HOURS,
 } from '../../../dev/fixtures/shifts';
-import { pressButtons } from '../../../dev/testing/pressButtons';
+import { pressButtons, pressControl } from '../../../dev/testing/pressButtons';
 import { createTestDevice } from '../../../dev/testing/renderApp';
 
 const CANDIDATES = {
@@ -91,7 +91,7 @@ describe('editing', () => {
     const { api, fillField, listBodies } = await openScreen('/shifts/new?date=2027-02-05');
     api.handle('post', '/on-call-blocks', () => buildShift());
 
-    await userEvent.press(await screen.findByRole('checkbox', { name: 'Garde externe' }));
+    await pressControl('Garde externe', 'checkbox');
     await fillField('Date de fin', '2027-02-08');
     await pressButtons('Ajouter le quart');
 

@@ -3,12 +3,13 @@ import { useMembership } from '../../hooks/useMembership';
 import { useStationFilter } from '../../hooks/useStationFilter';
 import { canManageStation } from '../../utils/permissions';
 
-/** The station to propose for a new record: `requestedId`, the filtered one, or any managed one. */
+/** The station to propose for a new record: `requestedId`, the filtered one, the member's own, or any. */
 export function useDefaultStationId(requestedId?: string): string {
   const { member } = useMembership();
   const { stationId: filteredId } = useStationFilter();
-  const [firstOption] = useManagedStationOptions();
+  const options = useManagedStationOptions();
+  const option = options.find(({ value }) => member.stationIds.includes(value)) ?? options[0];
   // The member's own stations are known before the station list has loaded.
-  const ids = [requestedId, filteredId, firstOption?.value, ...member.stationIds];
+  const ids = [requestedId, filteredId, option?.value, ...member.stationIds];
   return ids.find(id => id && canManageStation(member, id)) ?? '';
 }

@@ -7,7 +7,7 @@ import {
   idSchema,
   instantSchema,
 } from '../../http/schemas.ts';
-import { countDaysBetween } from '../../time/calendarDate.ts';
+import { isDateRangeWithin } from '../../time/calendarDate.ts';
 import { memberSchema } from '../members/schemas.ts';
 
 const MAX_GRID_DAYS = 42;
@@ -49,7 +49,7 @@ export const availabilityListQuerySchema = pageQuerySchema.extend({
 export const availabilityGridQuerySchema = z
   .object({ stationId: idSchema, from: calendarDateSchema, to: calendarDateSchema })
   .refine(
-    ({ from, to }) => from <= to && countDaysBetween(from, to) < MAX_GRID_DAYS,
+    ({ from, to }) => isDateRangeWithin(from, to, MAX_GRID_DAYS),
     `expected from and to to span 1 to ${MAX_GRID_DAYS} days`,
   );
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { calendarDateSchema, idSchema } from '../../http/schemas.ts';
-import { countDaysBetween } from '../../time/calendarDate.ts';
+import { isDateRangeWithin } from '../../time/calendarDate.ts';
 
 const MAX_PERIOD_DAYS = 366;
 
@@ -36,8 +36,7 @@ export const deadlineSchema = z
 export const newDeadlineSchema = z
   .object(deadlineFields)
   .refine(
-    ({ startsOn, endsOn }) =>
-      startsOn <= endsOn && countDaysBetween(startsOn, endsOn) < MAX_PERIOD_DAYS,
+    ({ startsOn, endsOn }) => isDateRangeWithin(startsOn, endsOn, MAX_PERIOD_DAYS),
     `expected startsOn and endsOn to span 1 to ${MAX_PERIOD_DAYS} days`,
   )
   .meta({ id: 'NewAvailabilityDeadline' });

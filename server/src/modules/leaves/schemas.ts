@@ -7,7 +7,7 @@ import {
   instantSchema,
   notesSchema,
 } from '../../http/schemas.ts';
-import { countDaysBetween } from '../../time/calendarDate.ts';
+import { isDateRangeWithin } from '../../time/calendarDate.ts';
 import { dutySchema } from '../duties/schemas.ts';
 import { replacementSchema } from '../replacements/schemas.ts';
 
@@ -46,8 +46,7 @@ export const newLeaveSchema = z
     reason: notesSchema.optional(),
   })
   .refine(
-    ({ startsOn, endsOn }) =>
-      startsOn <= endsOn && countDaysBetween(startsOn, endsOn) < MAX_LEAVE_DAYS,
+    ({ startsOn, endsOn }) => isDateRangeWithin(startsOn, endsOn, MAX_LEAVE_DAYS),
     `expected startsOn and endsOn to span 1 to ${MAX_LEAVE_DAYS} days`,
   )
   .meta({ id: 'NewLeave' });

@@ -115,6 +115,22 @@ test('requests from two segments are the same request', async () => {
   expect(second.id).toBe(first.id);
 });
 
+test('two evenings of one block are requested and replaced separately', async () => {
+  const { assignment } = await addStaffedBlock();
+  const requests = await Promise.all(
+    ['2027-02-05', '2027-02-07'].map(date => {
+      const evening = { start: `${date}T19:00`, end: `${date}T22:00` };
+      return expectSuccess(
+        holder.post('/replacements', { assignmentId: assignment.id, ...evening }),
+      );
+    }),
+  );
+
+  for (const { id } of requests) await expectSuccess(colleague.post(`/replacements/${id}/accept`));
+
+  expect((await department.listShifts()).map(({ crew }) => crew.length)).toEqual([2, 1, 2]);
+});
+
 test('a member available for one segment only is not offered the block', async () => {
   const { segment, assignment } = await addStaffedBlock();
   const partTimer = await department.addMember();

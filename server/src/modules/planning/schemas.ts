@@ -5,7 +5,7 @@ import {
   idSchema,
   instantSchema,
 } from '../../http/schemas.ts';
-import { countDaysBetween } from '../../time/calendarDate.ts';
+import { isDateRangeWithin } from '../../time/calendarDate.ts';
 import { exclusionReasonSchema } from '../eligibility/schemas.ts';
 
 const MAX_PERIOD_DAYS = 366;
@@ -14,7 +14,7 @@ export const MAX_VACANCY_COUNT = 2000;
 export const stationPeriodSchema = z
   .object({ stationId: idSchema, from: calendarDateSchema, to: calendarDateSchema })
   .refine(
-    ({ from, to }) => from <= to && countDaysBetween(from, to) < MAX_PERIOD_DAYS,
+    ({ from, to }) => isDateRangeWithin(from, to, MAX_PERIOD_DAYS),
     `expected from and to in order, spanning at most ${MAX_PERIOD_DAYS} days`,
   );
 

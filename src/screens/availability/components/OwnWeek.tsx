@@ -39,6 +39,7 @@ export function OwnWeek({
   const [draft, setDraft] = useState<AvailabilityDraft>();
 
   const today = toCalendarDate(now);
+  const firstEditableDate = weekStart > today ? weekStart : today;
   const cells = listWeekCells(weekStart, blocks, entries, member.employment);
   const editableCells = cells.filter(cell => cell.range.end > now);
   const weeklySummary = listWeeklyGroups(entries, today).map(formatWeeklyGroup).join('\n');
@@ -58,7 +59,7 @@ export function OwnWeek({
             leading={<IconTile icon="clock-edit-outline" />}
             title={t('availability.custom.add')}
             subtitle={t('availability.custom.hint')}
-            onPress={() => setDraft(buildDefaultDraft(weekStart > today ? weekStart : today))}
+            onPress={() => setDraft(buildDefaultDraft(firstEditableDate, member.employment))}
           />
           <ListRow
             leading={<IconTile icon="repeat" />}

@@ -5,6 +5,7 @@ import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { useToday } from '../../../hooks/useDepartmentTime';
 import { useForm } from '../../../hooks/useForm';
+import { useMembership } from '../../../hooks/useMembership';
 import type { AvailabilityEntry } from '../../../utils/availabilityRanges';
 import { getWeekStart, listDates } from '../../../utils/calendarDate';
 import { formatWeekday } from '../../../utils/dateFormat';
@@ -24,13 +25,14 @@ interface WeeklyRepeatSheetProps {
 
 export function WeeklyRepeatSheet({ entries, onClose }: WeeklyRepeatSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { employment } = useMembership().member;
   const today = useToday();
   const { saveChanges } = useAvailabilityEditor();
   const idsByWeekday = new Map(entries.map(({ id, start }) => [getWeekdayIndex(start), id]));
   const form = useForm({
     schema: weeklyFormSchema,
     initialValues: {
-      ...toCommonFormValues(entries[0] ?? buildDefaultDraft(today)),
+      ...toCommonFormValues(entries[0] ?? buildDefaultDraft(today, employment)),
       weekdays: [...idsByWeekday.keys()].map(String),
     },
     onSubmit: drafts => {

@@ -4,9 +4,9 @@ import { Notice } from '../../../components/common/Notice';
 import { useConfirmAvailability, useDeadlines } from '../../../hooks/availabilityDeadlines';
 import { useToday } from '../../../hooks/useDepartmentTime';
 import type { Deadline } from '../../../services/availabilityDeadlines';
-import { preventLineBreaks } from '../../../utils/availabilityFormat';
 import { addDays } from '../../../utils/calendarDate';
 import { formatDateRange, formatDayAndMonth } from '../../../utils/dateFormat';
+import { preventLineBreaks } from '../../../utils/text';
 import { useSelectedWeek } from '../../availability/useSelectedWeek';
 
 function DeadlineNotice({

@@ -11,7 +11,7 @@ import { useAppNavigation } from '../../../navigation/hooks';
 import type { Replacement } from '../../../services/replacements';
 import { isMultiDay } from '../../../utils/calendarDate';
 import { formatDay, formatTimeRange, formatWeekdayTimeRange } from '../../../utils/dateFormat';
-import { capitalizeFirstLetter } from '../../../utils/text';
+import { capitalizeFirstLetter, preventLineBreaks } from '../../../utils/text';
 import { useDutyDetails } from '../../shifts/useDutyDetails';
 import { formatRelativeDay } from '../replacementText';
 import { OfferButtons } from './OfferButtons';
@@ -36,7 +36,7 @@ export function OfferSummary({ replacement }: { replacement: Replacement }): Rea
           <Text variant="secondaryStrong">{t('replacements.offer.cardTitle')}</Text>
           <DeadlineBadge deadline={deadline} length="short" />
         </View>
-        <Text variant="figure">{`${capitalizeFirstLetter(day)}, ${formatTimeRange(start, end)}`}</Text>
+        <Text variant="figure">{`${capitalizeFirstLetter(day)}, ${preventLineBreaks(formatTimeRange(start, end))}`}</Text>
         <DetailsText>{details}</DetailsText>
       </Touchable>
       <View style={styles.buttons}>

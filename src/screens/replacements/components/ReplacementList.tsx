@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import type { Action } from '../../../components/common/Button';
+import { StyleSheet, View } from 'react-native';
+import { Button, type Action } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryList } from '../../../components/QueryList';
 import { usePendingSwaps } from '../../../hooks/swaps';
@@ -57,12 +57,21 @@ export function ReplacementList({
     );
   }
 
+  const header = (
+    <>
+      {query.data?.length !== 0 && (
+        <Button variant="outlined" icon="plus" style={styles.addButton} {...addAction} />
+      )}
+      <PendingSwaps swaps={swaps} />
+    </>
+  );
+
   return (
     <QueryList
       query={query}
       getGroupTitle={getGroupTitle}
       renderRow={renderRow}
-      ListHeaderComponent={tab === 'active' ? <PendingSwaps swaps={swaps} /> : null}
+      ListHeaderComponent={tab === 'active' ? header : null}
       emptyState={
         <EmptyState
           icon="swap-horizontal"
@@ -74,3 +83,5 @@ export function ReplacementList({
     />
   );
 }
+
+const styles = StyleSheet.create({ addButton: { marginBottom: 16 } });

@@ -3,34 +3,43 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/common/Row';
 import { ChoiceField } from '../../../components/forms/ChoiceField';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
+import { useDepartmentNow } from '../../../hooks/useDepartmentTime';
 import { useFormField } from '../../../hooks/useFormField';
 import { isMultiDay } from '../../../utils/calendarDate';
-import type { LocalRange } from '../../../utils/localRange';
+import { hasStarted, type LocalRange } from '../../../utils/localRange';
 import { buildOptions } from '../../../utils/options';
 import { COVERAGES, DEADLINE_KINDS } from '../requestForm';
 
 export function CoverageFields({ period }: { period: LocalRange }): ReactNode {
   const { t } = useTranslation();
   const isPartial = useFormField<string>('coverage').value === 'partial';
+  const showsDates = isPartial && isMultiDay(period.start, period.end);
+  const canBeWhole = !hasStarted(period, useDepartmentNow());
 
   return (
     <>
-      <ChoiceField
-        name="coverage"
-        label={t('replacements.form.coverage')}
-        options={buildOptions(COVERAGES, value => t(`replacements.form.coverages.${value}`))}
-      />
-      {isPartial && isMultiDay(period.start, period.end) && (
-        <>
-          <DateTimeField name="startDate" mode="date" label={t('shifts.fields.startDate')} />
-          <DateTimeField name="endDate" mode="date" label={t('shifts.fields.endDate')} />
-        </>
+      {canBeWhole && (
+        <ChoiceField
+          name="coverage"
+          label={t('replacements.form.coverage')}
+          options={buildOptions(COVERAGES, value => t(`replacements.form.coverages.${value}`))}
+        />
       )}
+      {showsDates && <DateTimeField name="startDate" mode="date" label={t('shifts.fields.date')} />}
       {isPartial && (
         <Row>
           <DateTimeField name="startTime" mode="time" label={t('shifts.fields.startTime')} />
           <DateTimeField name="endTime" mode="time" label={t('shifts.fields.endTime')} />
         </Row>
+      )}
+      {showsDates && (
+        <DateTimeField
+          name="endDate"
+          mode="date"
+          label={t('shifts.fields.endDate')}
+          hint={t('replacements.form.endDateHint')}
+          isOptional
+        />
       )}
     </>
   );

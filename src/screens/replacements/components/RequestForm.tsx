@@ -17,6 +17,8 @@ interface RequestFormProps {
   shiftId: string;
   target: TargetFields;
   period: LocalRange;
+  /** The day of an on-call block from which the form was opened. */
+  segment?: LocalRange;
   onClose(): void;
   /** Shown between the period and the fields. */
   children: ReactNode;
@@ -26,6 +28,7 @@ export default function RequestForm({
   shiftId,
   target,
   period,
+  segment,
   onClose,
   children,
 }: RequestFormProps): ReactNode {
@@ -37,7 +40,7 @@ export default function RequestForm({
   const kind = target.assignmentId ? 'assignment' : 'slot';
   const form = useForm({
     schema: createRequestSchema(period, now),
-    initialValues: getInitialRequestValues(period, now),
+    initialValues: getInitialRequestValues(period, now, segment),
     onSubmit: async values => {
       const { id } = await createReplacement.mutateAsync({ ...target, ...values });
       onClose();

@@ -15,10 +15,14 @@ export function RequestNotice({ replacement }: { replacement: ReplacementDetail 
   function getText(): { message: string; detail?: string } {
     switch (stage) {
       case 'awaitingApproval':
+        return {
+          message: t('replacements.list.groups.awaitingApproval'),
+          detail: t('replacements.request.hints.awaitingApproval'),
+        };
       case 'noCandidate':
         return {
-          message: t(`replacements.stages.${stage}`),
-          detail: t(`replacements.request.hints.${stage}`),
+          message: t('replacements.stages.noCandidate'),
+          detail: t('replacements.request.hints.noCandidate'),
         };
       case 'offered':
         return {

@@ -35,6 +35,7 @@ function AssignmentRequestSheet({
       shiftId={shiftId}
       target={hasOtherRequest ? { assignmentId, start, end } : { assignmentId }}
       period={blockRange && !hasOtherRequest ? blockRange : assignment}
+      segment={assignment}
       onClose={onClose}
     >
       <Text variant="secondary">

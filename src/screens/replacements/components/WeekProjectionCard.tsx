@@ -16,7 +16,7 @@ export function WeekProjectionCard({ scheduledHours, addedHours }: WeekProjectio
     <Card style={styles.card}>
       <View style={styles.header}>
         <Text variant="bodyStrong" style={styles.title}>
-          {t('replacements.week.title')}
+          {t(addedHours > 0 ? 'replacements.week.title' : 'replacements.week.stationTitle')}
         </Text>
         <Text variant="figure">{formatHours(totalHours)}</Text>
       </View>

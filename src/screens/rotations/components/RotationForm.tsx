@@ -34,7 +34,7 @@ export function RotationForm({ id, initialValues }: RotationFormProps): ReactNod
     initialValues,
     onSubmit: async input => {
       await saveRotation.mutateAsync({ ...input, id });
-      showToast({ message: t('common.saved') });
+      showToast({ message: t(id ? 'common.saved' : 'rotations.added') });
       navigation.goBack();
     },
   });

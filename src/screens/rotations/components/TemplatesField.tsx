@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { QueryView } from '../../../components/QueryView';
@@ -17,6 +17,7 @@ export function TemplatesField({
 }: Pick<Rotation, 'stationId' | 'pattern'>): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const previousIdsRef = useRef<string[]>(null);
   const templatesQuery = useShiftTemplates();
   const {
     value: entries,
@@ -41,6 +42,20 @@ export function TemplatesField({
     );
   }
 
+  function openTemplateForm(): void {
+    previousIdsRef.current = templates.map(({ id }) => id);
+    navigation.navigate('NewShiftTemplate', { stationId });
+  }
+
+  // Selects the template that the member has just added.
+  useEffect(() => {
+    const previousIds = previousIdsRef.current;
+    const added = previousIds && templates.find(({ id }) => !previousIds.includes(id));
+    if (!added) return;
+    previousIdsRef.current = null;
+    selectTemplate(added.id);
+  });
+
   return (
     <>
       <QueryView query={templatesQuery}>
@@ -64,7 +79,7 @@ export function TemplatesField({
         variant="outlined"
         icon="plus"
         label={t('shifts.templates.add')}
-        onPress={() => navigation.navigate('NewShiftTemplate', { stationId })}
+        onPress={openTemplateForm}
       />
     </>
   );

@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../../navigation/hooks';
 import type { Assignment } from '../../../services/assignments';
 import type { Shift } from '../../../services/shifts';
 import { formatTimeRange } from '../../../utils/dateFormat';
+import { isSameRange } from '../../../utils/localRange';
 import { formatHours } from '../../../utils/numberFormat';
 import { canManageStation } from '../../../utils/permissions';
 import { joinDetails } from '../../../utils/text';
@@ -34,6 +35,14 @@ function getBadge(
   return undefined;
 }
 
+/** Undefined when the member holds the whole shift, or its whole block. */
+function formatPartialRange(shift: Shift, assignment: Assignment): string | undefined {
+  const { blockRange } = assignment;
+  if (!isSameRange(assignment, shift)) return formatTimeRange(assignment.start, assignment.end);
+  if (!blockRange || !shift.block || isSameRange(blockRange, shift.block)) return undefined;
+  return formatTimeRange(blockRange.start, blockRange.end);
+}
+
 /** Opens the assignment's actions for an officer, and the member's profile for anyone else. */
 export function AssignmentRow({
   shift,
@@ -47,10 +56,7 @@ export function AssignmentRow({
   const getSkillName = useSkillNameLookup();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isRequesting, setIsRequesting] = useState(false);
-  const { memberId, displayName, skill, rank, blockRange, overrideReason } = assignment;
-  const { start, end } = blockRange ?? assignment;
-  const wholeRange = (blockRange && shift.block) ?? shift;
-  const isPartial = start !== wholeRange.start || end !== wholeRange.end;
+  const { memberId, displayName, skill, rank, overrideReason } = assignment;
   const skillName = skill && getSkillName(skill);
   const badge = getBadge(assignment, memberId === member.id);
 
@@ -65,7 +71,7 @@ export function AssignmentRow({
         leading={<Avatar name={displayName} />}
         title={displayName}
         subtitle={joinDetails(
-          isPartial && formatTimeRange(start, end),
+          formatPartialRange(shift, assignment),
           skillName,
           // "Pompier I" already says "Pompier".
           rank && !skillName?.startsWith(rank) && rank,
