@@ -8,8 +8,13 @@ import { createApiRouter } from './http/router.ts';
 import { createSecurityHeaders } from './http/securityHeaders.ts';
 import { routes } from './modules/index.ts';
 
-/** Takes about a third of the default levels' CPU time, for responses 10 to 20% larger. */
-const FAST_COMPRESSION = { level: 1, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } };
+const COMPRESSION_OPTIONS = {
+  // A smaller response fits in a connection's first round trip anyway.
+  threshold: '10kb',
+  // About a third of the default levels' CPU time, for responses 10 to 20% larger.
+  level: 1,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
 
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
@@ -19,7 +24,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createSecurityHeaders(dependencies.publicUrl, dependencies.sentryDsn));
   app.use(
     '/api',
-    compression(FAST_COMPRESSION),
+    compression(COMPRESSION_OPTIONS),
     createApiRouter(dependencies, routes),
     handleError,
   );

@@ -1,9 +1,10 @@
 import { userInfo } from 'node:os';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import type { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../config.ts';
-import { enablePreparedReads } from './preparedStatements.ts';
+import { runStatement } from './preparedStatements.ts';
+import { createQueryBuilder } from './queryBuilder.ts';
 import type { DB } from './schema.generated.ts';
 
 pg.types.setTypeParser(pg.types.builtins.DATE, text => text);
@@ -22,7 +23,10 @@ export interface Database {
 export async function connectDatabase(url: string, logger: Logger): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: url,
+    // A new connection has no prepared statement or cached plan, so a few stay open when idle.
+    min: 4,
     max: 16,
+    pipeline: true,
     connectionTimeoutMillis: 10_000,
     options: '-c jit=off',
   });
@@ -42,6 +46,9 @@ export async function connectDatabase(url: string, logger: Logger): Promise<Data
     );
   }
 
-  const dialect = new PostgresDialect({ pool: enablePreparedReads(pool) });
-  return { url, pool, db: new Kysely<DB>({ dialect, plugins: [new CamelCasePlugin()] }) };
+  const db = createQueryBuilder(async () => {
+    const client = await pool.connect();
+    return { query: (text, values) => runStatement(client, text, values), release: client.release };
+  });
+  return { url, pool, db };
 }

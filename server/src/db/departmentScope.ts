@@ -1,25 +1,34 @@
-import { sql, type Kysely } from 'kysely';
+import { sql, type Kysely, type RawBuilder } from 'kysely';
 import type { DepartmentContext, Dependencies } from '../context.ts';
 import type { DB } from './schema.generated.ts';
+import { runInTransaction } from './transaction.ts';
 
-interface DepartmentScope {
-  departmentId: string;
+interface DepartmentScope<Id = string> {
+  departmentId: Id;
   /** The member recorded in audit events. Omitted for jobs. */
-  actorId?: string;
+  actorId?: Id;
   now: Date;
 }
 
-/** Turns on row-level security for the rest of the transaction. */
+/** Selecting this expression turns on row-level security for the rest of the transaction. */
+export function buildScopeSettings({
+  departmentId,
+  actorId,
+  now,
+}: DepartmentScope<string | RawBuilder<string>>): RawBuilder<string> {
+  return sql`concat(
+    set_config('role', 'tocsin_tenant', true),
+    set_config('app.department_id', ${departmentId}::text, true),
+    set_config('app.actor_id', ${actorId ?? ''}::text, true),
+    set_config('app.now', ${now.toISOString()}, true)
+  )`;
+}
+
 export async function applyDepartmentScope(
   transaction: Kysely<DB>,
-  { departmentId, actorId = '', now }: DepartmentScope,
+  scope: DepartmentScope,
 ): Promise<void> {
-  await sql`
-    SELECT set_config('role', 'tocsin_tenant', true),
-           set_config('app.department_id', ${departmentId}, true),
-           set_config('app.actor_id', ${actorId}, true),
-           set_config('app.now', ${now.toISOString()}, true)
-  `.execute(transaction);
+  await sql`SELECT ${buildScopeSettings(scope)}`.execute(transaction);
 }
 
 export function runInDepartment<Result>(
@@ -27,7 +36,7 @@ export function runInDepartment<Result>(
   departmentId: string,
   callback: (context: DepartmentContext) => Promise<Result>,
 ): Promise<Result> {
-  return database.db.transaction().execute(async db => {
+  return runInTransaction(database, async db => {
     const now = clock.getNow();
     await applyDepartmentScope(db, { departmentId, now });
     const department = await db.selectFrom('departments').selectAll().executeTakeFirstOrThrow();

@@ -1,4 +1,4 @@
-import { sql, type Kysely, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import type pg from 'pg';
 import type { DB } from './schema.generated.ts';
 
@@ -16,18 +16,13 @@ function getStatementName(text: string): string | undefined {
   return statementNames.get(text);
 }
 
-/** Runs reads as named statements, which PostgreSQL parses once per connection and can plan once. */
-export function enablePreparedReads(pool: pg.Pool): PostgresPool {
-  return {
-    connect: async () => {
-      const client = await pool.connect();
-      const query = (text: string, values: unknown[]): Promise<unknown> =>
-        client.query({ name: getStatementName(text), text, values });
-      // Kysely calls the cursor overload of `query` only when its dialect has a cursor class.
-      return { query: query as PostgresPoolClient['query'], release: client.release.bind(client) };
-    },
-    end: () => pool.end(),
-  };
+/** Runs a read as a named statement, which PostgreSQL parses once per connection and can plan once. */
+export function runStatement(
+  client: pg.PoolClient,
+  text: string,
+  values: unknown[],
+): Promise<pg.QueryResult> {
+  return client.query({ name: getStatementName(text), text, values });
 }
 
 /** For a transaction whose date ranges vary widely: a reused plan assumes a narrow range. */

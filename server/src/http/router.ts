@@ -2,6 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import cookieParser from 'cookie-parser';
 import express, { type RequestHandler, type Response, type Router } from 'express';
 import multer, { MulterError } from 'multer';
+import { z } from 'zod';
 import type { Dependencies } from '../context.ts';
 import { retryOnDeadlock } from '../db/transientErrors.ts';
 import { authenticateSession } from '../modules/auth/authentication.ts';
@@ -64,6 +65,14 @@ function createUploadHandlers(dependencies: Dependencies, fileSize: number): Req
 }
 
 function createRouteHandler(dependencies: Dependencies, route: Route): RequestHandler {
+  let compiledSchema: z.ZodType | undefined;
+
+  /** Compiles on first use, since compiling every schema would delay the server's start. */
+  function parseResponse(result: unknown): unknown {
+    compiledSchema ??= z.compile(route.response);
+    return compiledSchema.parse(result);
+  }
+
   return async (request, response) => {
     const { result, timeZone = 'UTC' } = await retryOnDeadlock(() =>
       route.execute(dependencies, request, response),
@@ -71,7 +80,7 @@ function createRouteHandler(dependencies: Dependencies, route: Route): RequestHa
     response.status(route.status ?? 200).set('Cache-Control', 'no-store');
     if (isFileResponse(result)) await sendFile(dependencies, response, result);
     else if (result === undefined) response.end();
-    else response.json(formatInstants(route.response.parse(result), timeZone));
+    else response.json(formatInstants(parseResponse(result), timeZone));
   };
 }
 

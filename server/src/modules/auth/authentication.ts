@@ -1,20 +1,16 @@
 import type { Request } from 'express';
 import type { Kysely } from 'kysely';
 import type { Dependencies, MemberContext, Session } from '../../context.ts';
-import { applyDepartmentScope } from '../../db/departmentScope.ts';
 import type { DB } from '../../db/schema.generated.ts';
+import { runInTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../http/errors.ts';
-import { selectSession, selectSessionMemberships } from './queries.ts';
+import { applyMembershipScope, selectSession } from './queries.ts';
 import { ACCESS_TOKEN, verifyToken } from './tokens.ts';
 
-async function readSessionId(
-  { authSecret, clock }: Dependencies,
-  request: Request,
-): Promise<string> {
+function readSessionId({ authSecret, clock }: Dependencies, request: Request): string {
   const token = request.get('Authorization')?.match(/^Bearer (.+)$/i)?.[1];
   if (!token) throw new ApiError(401, 'unauthenticated', 'Authorization has no Bearer token');
-  const claims = await verifyToken(ACCESS_TOKEN, token, { authSecret, now: clock.getNow() });
-  return claims.sessionId;
+  return verifyToken(ACCESS_TOKEN, token, { authSecret, now: clock.getNow() }).sessionId;
 }
 
 async function requireSession(db: Kysely<DB>, sessionId: string): Promise<Session> {
@@ -27,7 +23,7 @@ export async function authenticateSession(
   dependencies: Dependencies,
   request: Request,
 ): Promise<Session> {
-  return requireSession(dependencies.database.db, await readSessionId(dependencies, request));
+  return requireSession(dependencies.database.db, readSessionId(dependencies, request));
 }
 
 /** Runs `callback` in a transaction scoped to the membership that `request` selects. */
@@ -37,23 +33,23 @@ export async function runAsMember<Result>(
   callback: (context: MemberContext & { sessionId: string }) => Promise<Result>,
 ): Promise<Result> {
   const { database, clock, ...services } = dependencies;
-  const sessionId = await readSessionId(dependencies, request);
+  const sessionId = readSessionId(dependencies, request);
   const departmentId = request.get('X-Department-Id');
 
-  return database.db.transaction().execute(async db => {
-    const memberships = await selectSessionMemberships(db, sessionId);
-    if (!departmentId && memberships.length > 1) {
+  return runInTransaction(database, async db => {
+    const now = clock.getNow();
+    const [membership, ...others] = await applyMembershipScope(db, {
+      sessionId,
+      departmentId,
+      now,
+    });
+    if (others.length > 0) {
       throw new ApiError(400, 'invalid_request', 'X-Department-Id is required for this account');
     }
-    const membership = memberships.find(({ id }) => !departmentId || id === departmentId);
     if (!membership) {
       await requireSession(db, sessionId);
       throw new ApiError(403, 'membership_required', 'No active membership in this department');
     }
-
-    const { actor, ...department } = membership;
-    const now = clock.getNow();
-    await applyDepartmentScope(db, { departmentId: department.id, actorId: actor.id, now });
-    return callback({ db, department, actor, sessionId, now, services });
+    return callback({ db, ...membership, sessionId, now, services });
   });
 }

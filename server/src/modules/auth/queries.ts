@@ -1,5 +1,6 @@
 import { sql, type Insertable, type Kysely, type Selectable } from 'kysely';
 import type { Actor, Department, Session } from '../../context.ts';
+import { buildScopeSettings } from '../../db/departmentScope.ts';
 import type { DB, Sessions, SignInCodes } from '../../db/schema.generated.ts';
 
 export async function upsertSignInCode(
@@ -102,23 +103,30 @@ export async function deleteExpiredRows(
   await db.deleteFrom('rateLimits').where('expire', '<', now.getTime()).execute();
 }
 
-export function selectSessionMemberships(
-  db: Kysely<DB>,
-  sessionId: string,
-): Promise<(Department & { actor: Actor })[]> {
-  return db
-    .selectFrom('sessions')
-    .innerJoin('members', 'members.accountId', 'sessions.accountId')
-    .innerJoin('departments', 'departments.id', 'members.departmentId')
-    .selectAll('departments')
-    .select(
-      sql<Actor>`json_build_object(
-        'id', members.id, 'displayName', members.display_name,
-        'role', members.role, 'language', members.language,
-        'stationIds', ARRAY(SELECT station_id FROM member_stations WHERE member_id = members.id)
-      )`.as('actor'),
-    )
-    .where('sessions.id', '=', sessionId)
-    .where('members.active', '=', true)
-    .execute();
+/**
+ * Returns the session's active memberships, or only that of `departmentId`. To save a round trip it
+ * also scopes `transaction` to the row that it returns, so a caller that gets several must abort.
+ */
+export async function applyMembershipScope(
+  transaction: Kysely<DB>,
+  { sessionId, departmentId, now }: { sessionId: string; departmentId?: string; now: Date },
+): Promise<{ department: Department; actor: Actor }[]> {
+  const scope = {
+    departmentId: sql<string>`departments.id`,
+    actorId: sql<string>`members.id`,
+    now,
+  };
+  const { rows } = await sql<Department & { actor: Actor; settings: string }>`
+    SELECT departments.*, ${buildScopeSettings(scope)} AS settings, json_build_object(
+      'id', members.id, 'displayName', members.display_name,
+      'role', members.role, 'language', members.language,
+      'stationIds', ARRAY(SELECT station_id FROM member_stations WHERE member_id = members.id)
+    ) AS actor
+    FROM sessions
+    JOIN members USING (account_id)
+    JOIN departments ON departments.id = members.department_id
+    WHERE sessions.id = ${sessionId} AND members.active
+      AND ${departmentId ? sql`departments.id::text = ${departmentId}` : sql`true`}
+  `.execute(transaction);
+  return rows.map(({ actor, settings: _settings, ...department }) => ({ department, actor }));
 }

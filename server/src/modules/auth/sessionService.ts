@@ -19,15 +19,15 @@ import { ACCESS_TOKEN, REFRESH_TOKEN, signToken, verifyToken } from './tokens.ts
 /** How long a superseded refresh token stays valid, for requests that were already in flight. */
 const ROTATION_GRACE_MS = MINUTE_MS;
 
-async function issueTokens(
+function issueTokens(
   { authSecret, clock }: Dependencies,
   sessionId: string,
   generation: number,
-): Promise<Required<Tokens>> {
+): Required<Tokens> {
   const options = { authSecret, now: clock.getNow() };
   return {
-    accessToken: await signToken(ACCESS_TOKEN, { sessionId }, options),
-    refreshToken: await signToken(REFRESH_TOKEN, { sessionId, generation }, options),
+    accessToken: signToken(ACCESS_TOKEN, { sessionId }, options),
+    refreshToken: signToken(REFRESH_TOKEN, { sessionId, generation }, options),
   };
 }
 
@@ -64,7 +64,7 @@ export async function refreshSession(
 ): Promise<Required<Tokens>> {
   const { database, clock, authSecret } = dependencies;
   const now = clock.getNow();
-  const { sessionId, generation } = await verifyToken(REFRESH_TOKEN, refreshToken, {
+  const { sessionId, generation } = verifyToken(REFRESH_TOKEN, refreshToken, {
     authSecret,
     now,
   });
@@ -82,7 +82,7 @@ export async function refreshSession(
 
 export async function signOut(dependencies: Dependencies, refreshToken: string): Promise<void> {
   const { authSecret, clock } = dependencies;
-  const claims = await verifyToken(REFRESH_TOKEN, refreshToken, {
+  const claims = verifyToken(REFRESH_TOKEN, refreshToken, {
     authSecret,
     now: clock.getNow(),
   });

@@ -1,5 +1,5 @@
-import { subtle, type webcrypto } from 'node:crypto';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createSecretKey } from 'node:crypto';
+import jwt from 'jsonwebtoken';
 import { z } from 'zod';
 import { ApiError } from '../../http/errors.ts';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../time/duration.ts';
@@ -28,44 +28,37 @@ export const REFRESH_TOKEN: TokenType<{ sessionId: string; generation: number }>
   claimsSchema: z.object({ sessionId: z.uuid(), generation: z.int() }),
 };
 
-const keysBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
-
-/** Given raw bytes, jose imports a key on every call, which costs more than the signature. */
-function getSigningKey(authSecret: string): Promise<webcrypto.CryptoKey> {
-  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
-  const key =
-    keysBySecret.get(authSecret) ??
-    subtle.importKey('raw', Buffer.from(authSecret), algorithm, false, ['sign', 'verify']);
-  keysBySecret.set(authSecret, key);
-  return key;
+function toEpochSeconds(instant: Date): number {
+  return Math.floor(instant.getTime() / 1000);
 }
 
-export async function signToken<Claims extends object>(
+export function signToken<Claims extends object>(
   type: TokenType<Claims>,
   claims: Claims,
   { authSecret, now }: SigningOptions,
-): Promise<string> {
-  return new SignJWT({ claims })
-    .setProtectedHeader({ alg: 'HS256' })
-    .setAudience(type.audience)
-    .setExpirationTime(addMilliseconds(now, type.lifetimeMs))
-    .sign(await getSigningKey(authSecret));
+): string {
+  const exp = toEpochSeconds(addMilliseconds(now, type.lifetimeMs));
+  return jwt.sign({ claims, exp }, createSecretKey(authSecret, 'utf8'), {
+    algorithm: 'HS256',
+    audience: type.audience,
+    noTimestamp: true,
+  });
 }
 
-export async function verifyToken<Claims>(
+export function verifyToken<Claims>(
   type: TokenType<Claims>,
   token: string,
   { authSecret, now }: SigningOptions,
-): Promise<Claims> {
+): Claims {
   try {
-    const { payload } = await jwtVerify(token, await getSigningKey(authSecret), {
+    const payload = jwt.verify(token, createSecretKey(authSecret, 'utf8'), {
       algorithms: ['HS256'],
       audience: type.audience,
-      currentDate: now,
+      clockTimestamp: toEpochSeconds(now),
     });
-    return type.claimsSchema.parse(payload.claims);
+    return type.claimsSchema.parse((payload as jwt.JwtPayload).claims);
   } catch (error) {
-    if (!(error instanceof errors.JOSEError)) throw error;
-    throw new ApiError(401, 'unauthenticated', `Invalid ${type.audience} token: ${error.code}`);
+    const reason = error instanceof jwt.TokenExpiredError ? 'expired' : 'invalid';
+    throw new ApiError(401, 'unauthenticated', `The ${type.audience} token is ${reason}`);
   }
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Department, DepartmentContext, Dependencies, Session } from '../../context.ts';
 import { applyDepartmentScope } from '../../db/departmentScope.ts';
+import { runInTransaction } from '../../db/transaction.ts';
 import { assertPermitted } from '../../http/errors.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.ts';
 import { addMilliseconds, DAY_MS } from '../../time/duration.ts';
@@ -56,7 +57,7 @@ export async function createDepartment(
 ): Promise<DepartmentProfile> {
   assertPermitted(!services.isDepartmentCreationClosed, 'DEPARTMENT_CREATION is closed');
   await consumeRateLimit(database.db, CREATION_LIMIT, accountId);
-  return database.db.transaction().execute(async db => {
+  return runInTransaction(database, async db => {
     const now = clock.getNow();
     const memberId = randomUUID();
     await applyDepartmentScope(db, { departmentId: randomUUID(), actorId: memberId, now });

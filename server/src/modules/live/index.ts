@@ -21,7 +21,7 @@ export const liveModule: Module = {
       }),
       response: z.object({ token: z.string() }),
       handle: async ({ department, actor, sessionId, services, now }, { body }) => ({
-        token: await signToken(
+        token: signToken(
           LIVE_TOKEN,
           { departmentId: department.id, memberId: actor.id, sessionId, ...body },
           { authSecret: services.authSecret, now },

@@ -19,7 +19,7 @@ async function authenticateUpgrade(
   request: IncomingMessage,
 ): Promise<LiveClaims> {
   const token = new URLSearchParams(request.url?.split('?')[1]).get('token') ?? '';
-  const claims = await verifyToken(LIVE_TOKEN, token, { authSecret, now: clock.getNow() });
+  const claims = verifyToken(LIVE_TOKEN, token, { authSecret, now: clock.getNow() });
   if (!(await hasActiveSession(database.db, claims))) {
     throw new ApiError(401, 'unauthenticated', `Session ${claims.sessionId} is revoked`);
   }
