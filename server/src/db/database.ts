@@ -28,7 +28,8 @@ export async function connectDatabase(url: string, logger: Logger): Promise<Data
     max: 16,
     pipeline: true,
     connectionTimeoutMillis: 10_000,
-    options: '-c jit=off',
+    // The default random_page_cost assumes a hard disk, and scans a small table for each outer row.
+    options: '-c jit=off -c random_page_cost=1.1',
   });
   const logConnectionError = (error: Error): void => {
     logger.warn({ reason: error.message }, 'Database connection lost');
@@ -48,7 +49,10 @@ export async function connectDatabase(url: string, logger: Logger): Promise<Data
 
   const db = createQueryBuilder(async () => {
     const client = await pool.connect();
-    return { query: (text, values) => runStatement(client, text, values), release: client.release };
+    return {
+      query: (text, values) => runStatement(client, text, values),
+      release: error => client.release(error),
+    };
   });
   return { url, pool, db };
 }

@@ -2,10 +2,11 @@ import { sql, type RawBuilder } from 'kysely';
 
 /** True when `column`, a normalized search column, contains every word of `search`. */
 export function matchesSearch(column: string, search: string): RawBuilder<boolean> {
+  // The subquery makes a reused plan normalize each word once, rather than once per row.
   const conditions = search
     .trim()
     .split(/\s+/)
-    .map(word => sql`strpos(${sql.ref(column)}, normalize_search_text(${word})) > 0`);
+    .map(word => sql`strpos(${sql.ref(column)}, (SELECT normalize_search_text(${word}))) > 0`);
   return sql<boolean>`(${sql.join(conditions, sql` AND `)})`;
 }
 

@@ -11,11 +11,18 @@ function selectStationMemberIds(stationIds: string[]): RawBuilder<unknown> {
   return sql`SELECT member_id FROM member_stations WHERE station_id = ANY(${stationIds})`;
 }
 
-/** Avoids OR, with which PostgreSQL would test every member of the department. */
-function isVisibleTo({ id, role, stationIds }: Actor): RawBuilder<boolean> {
+/**
+ * True when `column` is the id of a member whose private records `actor` may read. Avoids OR, with
+ * which PostgreSQL would test every member of the department.
+ */
+export function isVisibleMember(
+  column: string,
+  { id, role, stationIds }: Actor,
+): RawBuilder<boolean> {
+  const memberId = sql.ref(column);
   if (role === 'admin') return sql`true`;
-  if (role !== 'officer') return sql`members.id = ${id}`;
-  return sql`members.id IN (${selectStationMemberIds(stationIds)} UNION SELECT ${id}::uuid)`;
+  if (role !== 'officer') return sql`${memberId} = ${id}`;
+  return sql`${memberId} IN (${selectStationMemberIds(stationIds)} UNION SELECT ${id}::uuid)`;
 }
 
 /** The SQL equivalent of `canViewPrivateRecords`, for a query that includes `members`. */
@@ -23,5 +30,5 @@ export function isInMemberScope({ actor, stationId }: MemberScope): RawBuilder<b
   const isAtStation = stationId
     ? sql`members.id IN (${selectStationMemberIds([stationId])})`
     : sql`true`;
-  return sql`(${isVisibleTo(actor)} AND ${isAtStation})`;
+  return sql`(${isVisibleMember('members.id', actor)} AND ${isAtStation})`;
 }

@@ -52,5 +52,5 @@ export class SnakeCaseQueryCompiler extends PostgresQueryCompiler {
 
 export const camelCaseResultPlugin: KyselyPlugin = {
   transformQuery: ({ node }) => node,
-  transformResult: async ({ result }) => ({ ...result, rows: convertRows(result.rows) }),
+  transformResult: ({ result }) => Promise.resolve({ ...result, rows: convertRows(result.rows) }),
 };

@@ -20,6 +20,16 @@ export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<P
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 
+/** How many rows of a list a dashboard widget shows. */
+export const SUMMARY_ROW_COUNT = 5;
+
+/** The first `SUMMARY_ROW_COUNT` items of a list, with the size of the whole list. */
+export function createSummarySchema<ItemSchema extends z.ZodType>(
+  itemSchema: ItemSchema,
+): z.ZodObject<{ totalCount: z.ZodInt; items: z.ZodArray<ItemSchema> }> {
+  return z.object({ totalCount: z.int(), items: z.array(itemSchema) });
+}
+
 /** Runs `query`, which must have a total order, for one page. */
 export async function selectPage<Tables, Table extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Table, Row>,
@@ -34,6 +44,22 @@ export async function selectPage<Tables, Table extends keyof Tables, Row>(
     items: rows.slice(0, limit),
     nextCursor: rows.length > limit ? String(offset + limit) : null,
   };
+}
+
+/** Pages over `idQuery` first, so that `selectRows` computes nothing for the rows that are skipped. */
+export async function selectPageByIds<
+  Tables,
+  Table extends keyof Tables,
+  Row extends { id: string },
+>(
+  idQuery: SelectQueryBuilder<Tables, Table, { id: string }>,
+  page: PageQuery,
+  selectRows: (ids: string[]) => Promise<Row[]>,
+): Promise<Page<Row>> {
+  const { items, nextCursor } = await selectPage(idQuery, page);
+  const ids = items.map(({ id }) => id);
+  const rowsById = new Map((await selectRows(ids)).map(row => [row.id, row]));
+  return { items: ids.flatMap(id => rowsById.get(id) ?? []), nextCursor };
 }
 
 /** Wraps a list whose size is already bounded. */

@@ -3,7 +3,7 @@ import type pg from 'pg';
 import { camelCaseResultPlugin, SnakeCaseQueryCompiler } from './nameCase.ts';
 import type { DB } from './schema.generated.ts';
 
-interface Connection {
+export interface Connection {
   query(text: string, values: unknown[]): Promise<pg.QueryResult>;
   release(error?: Error | boolean): void;
 }

@@ -25,8 +25,3 @@ export function applySort<Tables, Table extends keyof Tables, Row, Key extends s
 ): SelectQueryBuilder<Tables, Table, Row> {
   return sort ? query.orderBy(expressions[sort], item => item[order]().nullsLast()) : query;
 }
-
-export function sortLikeIds<Row extends { id: string }>(rows: Row[], ids: string[]): Row[] {
-  const rowsById = new Map(rows.map(row => [row.id, row]));
-  return ids.flatMap(id => rowsById.get(id) ?? []);
-}

@@ -2,7 +2,7 @@ import type { Kysely } from 'kysely';
 import type pg from 'pg';
 import type { Database } from './database.ts';
 import { runStatement } from './preparedStatements.ts';
-import { createQueryBuilder } from './queryBuilder.ts';
+import { createQueryBuilder, type Connection } from './queryBuilder.ts';
 import type { DB } from './schema.generated.ts';
 
 /**
@@ -14,13 +14,14 @@ async function runOnClient<Result>(
   callback: (db: Kysely<DB>) => Promise<Result>,
 ): Promise<Result> {
   let hasEnded = false;
-  const db = createQueryBuilder(async () => ({
+  const connection: Connection = {
     query: (text, values) => {
       if (hasEnded) throw new Error('Query started after the end of its transaction');
       return runStatement(client, text, values);
     },
     release: () => {},
-  }));
+  };
+  const db = createQueryBuilder(() => Promise.resolve(connection));
   try {
     const [, result] = await Promise.all([client.query('BEGIN'), callback(db)]);
     return result;
@@ -46,8 +47,11 @@ export async function runInTransaction<Result>(
     client.release();
     return result;
   } catch (error) {
-    // Releasing with an error closes the connection.
-    await client.query('ROLLBACK').then(() => client.release(), client.release);
+    const isBroken = await client.query('ROLLBACK').then(
+      () => false,
+      () => true,
+    );
+    client.release(isBroken);
     throw error;
   }
 }

@@ -27,5 +27,3 @@ export interface PdfDocument extends Omit<TDocumentDefinitions, 'footer'> {
   /** `pageNumberTemplate` contains the placeholders `{page}` and `{pageCount}`. */
   pageFooter?: { text: string; pageNumberTemplate: string };
 }
-
-export type RenderResult = { pdf: Buffer } | { errorMessage: string };

@@ -1,14 +1,9 @@
-// The entry point of the child process, which renders one document.
+// The entry point of the child process that renders documents.
 import { createRequire } from 'node:module';
 import pdfmake from 'pdfmake';
 import type { DynamicContent } from 'pdfmake/interfaces.js';
-import {
-  PAGE_MARGIN,
-  PDF_COLORS,
-  ROW_TABLE_LAYOUT,
-  type PdfDocument,
-  type RenderResult,
-} from './document.ts';
+import { serveTasks } from '../process/serveTasks.ts';
+import { PAGE_MARGIN, PDF_COLORS, ROW_TABLE_LAYOUT, type PdfDocument } from './document.ts';
 
 const require = createRequire(import.meta.url);
 const regularFont = require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
@@ -54,25 +49,23 @@ function createFooter({
   });
 }
 
-async function renderDocument({ pageFooter, ...document }: PdfDocument): Promise<RenderResult> {
-  try {
-    const pdf = pdfmake.createPdf({
-      pageSize: 'LETTER',
-      ...document,
-      defaultStyle: {
-        font: 'Inter',
-        fontSize: 9,
-        color: PDF_COLORS.text,
-        ...document.defaultStyle,
-      },
-      footer: pageFooter && createFooter(pageFooter),
-    });
-    return { pdf: await pdf.getBuffer() };
-  } catch (error) {
-    return { errorMessage: String(error) };
-  }
+function renderDocument({ pageFooter, ...document }: PdfDocument): Promise<Buffer> {
+  const pdf = pdfmake.createPdf({
+    pageSize: 'LETTER',
+    ...document,
+    defaultStyle: {
+      font: 'Inter',
+      fontSize: 9,
+      color: PDF_COLORS.text,
+      ...document.defaultStyle,
+    },
+    footer: pageFooter && createFooter(pageFooter),
+  });
+  return pdf.getBuffer();
 }
 
-process.on('message', (document: PdfDocument) => {
-  void renderDocument(document).then(result => process.send?.(result));
-});
+const PDF_TASKS = { renderDocument };
+
+export type PdfTasks = typeof PDF_TASKS;
+
+serveTasks(PDF_TASKS);

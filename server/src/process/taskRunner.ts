@@ -15,6 +15,13 @@ type TaskRunner<Handlers extends TaskHandlers> = <Name extends keyof Handlers & 
   input: Parameters<Handlers[Name]>[0],
 ) => Promise<Awaited<ReturnType<Handlers[Name]>>>;
 
+interface TaskRunnerOptions {
+  maxProcessCount?: number;
+  timeoutMs?: number;
+}
+
+type Worker = (task: Task) => Promise<TaskReply>;
+
 function startProcess(entryUrl: URL): ChildProcess {
   const child = fork(entryUrl, {
     serialization: 'advanced',
@@ -40,14 +47,8 @@ function sendTask(child: ChildProcess, task: Task): Promise<TaskReply> {
   });
 }
 
-/**
- * Runs tasks one at a time in a child process whose entry point calls `serveTasks`.
- * The process outlives a task, because tasks come in bursts and it is slow to start.
- */
-export function createTaskRunner<Handlers extends TaskHandlers>(
-  entryUrl: URL,
-): TaskRunner<Handlers> {
-  const runExclusively = createConcurrencyLimit(1);
+/** Owns one process, which outlives a task because tasks come in bursts and it is slow to start. */
+function createWorker(entryUrl: URL, timeoutMs: number): Worker {
   let child: ChildProcess | undefined;
   let killTimer: NodeJS.Timeout | undefined;
 
@@ -56,14 +57,28 @@ export function createTaskRunner<Handlers extends TaskHandlers>(
     killTimer = setTimeout(() => child?.kill('SIGKILL'), delayMs).unref();
   }
 
-  function runTask(task: Task): Promise<TaskReply> {
+  return task => {
     if (!child?.connected || child.killed) child = startProcess(entryUrl);
-    scheduleKill(TASK_TIMEOUT_MS);
+    scheduleKill(timeoutMs);
     return sendTask(child, task).finally(() => scheduleKill(IDLE_TIMEOUT_MS));
+  };
+}
+
+/** Runs each task in a child process whose entry point calls `serveTasks`. */
+export function createTaskRunner<Handlers extends TaskHandlers>(
+  entryUrl: URL,
+  { maxProcessCount = 1, timeoutMs = TASK_TIMEOUT_MS }: TaskRunnerOptions = {},
+): TaskRunner<Handlers> {
+  const runWithinLimit = createConcurrencyLimit(maxProcessCount);
+  const idleWorkers: Worker[] = [];
+
+  function runTask(task: Task): Promise<TaskReply> {
+    const worker = idleWorkers.pop() ?? createWorker(entryUrl, timeoutMs);
+    return worker(task).finally(() => idleWorkers.push(worker));
   }
 
   return async <Result>(name: string, input: unknown): Promise<Result> => {
-    const reply = await runExclusively(() => runTask({ name, input }));
+    const reply = await runWithinLimit(() => runTask({ name, input }));
     if ('result' in reply) return reply.result as Result;
     if ('error' in reply) throw reply.error;
     const { status, code, message, parameters } = reply.refusal;

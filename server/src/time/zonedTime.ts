@@ -34,13 +34,18 @@ export function toCalendarDate(instant: Date, timeZone: string): CalendarDate {
   return toLocalDateTime(instant, timeZone).slice(0, 10);
 }
 
+function formatOffset(offsetMinutes: number): string {
+  const hours = String(Math.floor(Math.abs(offsetMinutes) / 60)).padStart(2, '0');
+  const minutes = String(Math.floor(Math.abs(offsetMinutes) % 60)).padStart(2, '0');
+  return `${offsetMinutes < 0 ? '-' : '+'}${hours}:${minutes}`;
+}
+
 /** Formats as `2027-01-15T18:00:00-05:00`, with milliseconds only when they are not zero. */
 export function formatInstant(instant: Date, timeZone: string): string {
   const offsetMinutes = getOffsetMinutes(instant, timeZone);
-  const sign = offsetMinutes < 0 ? '-' : '+';
-  const offset = new Date(Math.abs(offsetMinutes) * MINUTE_MS).toISOString().slice(11, 16);
-  const fraction = instant.getUTCMilliseconds() === 0 ? '' : instant.toISOString().slice(19, 23);
-  return `${toLocalDateTime(instant, timeZone)}${fraction}${sign}${offset}`;
+  const wallClock = new Date(instant.getTime() + offsetMinutes * MINUTE_MS).toISOString();
+  const dateTime = wallClock.slice(0, instant.getUTCMilliseconds() === 0 ? 19 : 23);
+  return dateTime + formatOffset(offsetMinutes);
 }
 
 /**

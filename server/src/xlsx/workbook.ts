@@ -34,11 +34,11 @@ function buildCell(
 ): Cell {
   if (value === null) return null;
   if (typeof value === 'number')
-    return { ...style, type: Number, value, format: NUMBER_FORMATS[type] };
+    return { type: Number, value, format: NUMBER_FORMATS[type], ...style };
   // A date-only string is parsed as UTC, which is also how the library converts it.
   if (type === 'date')
-    return { ...style, type: Date, value: new Date(value), format: 'yyyy-mm-dd', align: 'left' };
-  return { ...style, type: String, value };
+    return { type: Date, value: new Date(value), format: 'yyyy-mm-dd', align: 'left', ...style };
+  return { type: String, value, ...style };
 }
 
 function getCellValue(column: Column, row: TableRow): CellValue {

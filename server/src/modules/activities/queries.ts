@@ -1,7 +1,7 @@
 import { sql, type Kysely, type SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../context.ts';
 import { matchesSearch } from '../../db/expressions.ts';
-import { isInMemberScope, type MemberScope } from '../../db/memberScope.ts';
+import { isInMemberScope, isVisibleMember, type MemberScope } from '../../db/memberScope.ts';
 import { selectPage, type Page } from '../../db/pagination.ts';
 import type { DB } from '../../db/schema.generated.ts';
 import type { TimeRange } from '../../time/duration.ts';
@@ -102,9 +102,6 @@ export function selectActivityMinutes(
     .where('start', '<', period.end)
     .where(eb => eb.and({ stationId, memberId }))
     .groupBy(['memberId', 'isIncident']);
-  if (actor) {
-    const visibleMembers = db.selectFrom('members').where(isInMemberScope({ actor }));
-    query = query.where('memberId', 'in', visibleMembers.select('id'));
-  }
+  if (actor) query = query.where(isVisibleMember('memberId', actor));
   return query.execute();
 }

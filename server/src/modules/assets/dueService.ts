@@ -1,4 +1,5 @@
 import type { DepartmentContext } from '../../context.ts';
+import { SUMMARY_ROW_COUNT } from '../../db/pagination.ts';
 import { getToday } from '../../time/today.ts';
 import type { AlertKind } from '../alerts/alertKind.ts';
 import { createAlerts, resolveAlerts } from '../alerts/service.ts';
@@ -7,8 +8,6 @@ import { MAINTENANCE_DUE_SOON_ALERT, MAINTENANCE_OVERDUE_ALERT } from './alertKi
 import { addDueStatus, getDueStatus } from './dueStatus.ts';
 import { selectDueSchedules, type ScheduleRow } from './maintenanceQueries.ts';
 import type { DueMaintenanceSummary } from './maintenanceSchemas.ts';
-
-const SUMMARY_ROW_COUNT = 5;
 
 type DueDate = Pick<ScheduleRow, 'id' | 'assetId' | 'nextDue'>;
 

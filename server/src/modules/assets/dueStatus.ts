@@ -24,5 +24,5 @@ export function addDueStatus<Schedule extends { nextDue: CalendarDate | null }>(
   schedule: Schedule,
   today: CalendarDate,
 ): Schedule & { dueStatus: DueStatus } {
-  return { ...schedule, dueStatus: getDueStatus(schedule.nextDue, today) };
+  return { dueStatus: getDueStatus(schedule.nextDue, today), ...schedule };
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createSummarySchema } from '../../db/pagination.ts';
 import {
   calendarDateSchema,
   createTextSchema,
@@ -66,8 +67,8 @@ const dueMaintenanceSchema = maintenanceScheduleSchema
   .extend({ nextDue: calendarDateSchema, assetName: z.string(), stationId: idSchema })
   .meta({ id: 'DueMaintenance' });
 
-export const dueMaintenanceSummarySchema = z
-  .object({ totalCount: z.int(), overdueCount: z.int(), items: z.array(dueMaintenanceSchema) })
+export const dueMaintenanceSummarySchema = createSummarySchema(dueMaintenanceSchema)
+  .extend({ overdueCount: z.int() })
   .meta({ id: 'DueMaintenanceSummary' });
 
 export type MaintenanceSchedule = z.infer<typeof maintenanceScheduleSchema>;

@@ -1,9 +1,9 @@
 import { sql, type Insertable, type Kysely, type Selectable, type Updateable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { isAnyOf, matchesSearch } from '../../db/expressions.ts';
-import { selectPage, type Page, type PageQuery } from '../../db/pagination.ts';
+import { selectPage, selectPageByIds, type Page, type PageQuery } from '../../db/pagination.ts';
 import type { AssetEvents, Assets, DB } from '../../db/schema.generated.ts';
-import { applySort, sortLikeIds, type SortExpressions } from '../../db/sorting.ts';
+import { applySort, type SortExpressions } from '../../db/sorting.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
 import type { MaintenanceSchedule } from './maintenanceSchemas.ts';
 import type { Asset, AssetEvent, AssetFilter, AssetListQuery } from './schemas.ts';
@@ -11,7 +11,7 @@ import type { Asset, AssetEvent, AssetFilter, AssetListQuery } from './schemas.t
 export type AssetRow = Selectable<Assets>;
 export type DetailedAssetRow = AssetRow &
   Pick<Asset, 'odometerKm' | 'lastInspection' | 'openDeficiencyCount'> & {
-    schedules: Omit<MaintenanceSchedule, 'dueStatus'>[];
+    scheduleRows: Omit<MaintenanceSchedule, 'dueStatus'>[];
   };
 
 const LATEST_ODOMETER_READING = sql<number | null>`(
@@ -58,7 +58,7 @@ export function selectAssets(
           .whereRef('assetId', '=', 'assets.id')
           .orderBy('nextDue')
           .orderBy('name'),
-      ).as('schedules'),
+      ).as('scheduleRows'),
     ])
     .orderBy('kind')
     .orderBy('searchText')
@@ -69,8 +69,7 @@ export function selectAssets(
   return query.execute();
 }
 
-/** Pages over ids first, so that the subqueries do not run for the rows that the offset skips. */
-export async function selectAssetPage(
+export function selectAssetPage(
   db: Kysely<DB>,
   { search, stationId, kind, status, maintenanceDue, archived = false, ...page }: AssetListQuery,
   warningHorizon: CalendarDate,
@@ -93,10 +92,7 @@ export async function selectAssetPage(
       .where('nextDue', '<=', warningHorizon);
     query = query.where('id', maintenanceDue ? 'in' : 'not in', dueSchedules.select('assetId'));
   }
-  const { items, nextCursor } = await selectPage(query, page);
-  const ids = items.map(({ id }) => id);
-  const assets = await selectAssets(db, { ids });
-  return { items: sortLikeIds(assets, ids), nextCursor };
+  return selectPageByIds(query, page, ids => selectAssets(db, { ids }));
 }
 
 export function lockAssetRow(db: Kysely<DB>, id: string): Promise<AssetRow | undefined> {

@@ -16,15 +16,15 @@ import {
 import type { Asset, AssetEvent, AssetFilter, AssetListQuery } from './schemas.ts';
 
 function toAsset(row: DetailedAssetRow, today: CalendarDate): Asset {
-  const schedules = row.schedules.map(schedule => addDueStatus(schedule, today));
+  const schedules = row.scheduleRows.map(schedule => addDueStatus(schedule, today));
   const [earliest] = schedules;
   return {
-    ...row,
     schedules,
     maintenanceIntervalDays: earliest?.intervalDays ?? null,
     lastMaintenance: earliest?.lastMaintenance ?? null,
     nextDue: earliest?.nextDue ?? null,
     dueStatus: earliest?.dueStatus ?? 'unscheduled',
+    ...row,
   };
 }
 

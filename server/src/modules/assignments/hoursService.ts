@@ -1,14 +1,14 @@
 import type { DepartmentContext, MemberContext } from '../../context.ts';
 import { addDays, addMonths, getWeekStart, type CalendarDate } from '../../time/calendarDate.ts';
-import { convertMinutesToHours } from '../../time/duration.ts';
 import { getToday } from '../../time/today.ts';
 import { resolveDateRange } from '../../time/zonedTime.ts';
 import { listActivityMinutes, sumActivityHours } from '../activities/service.ts';
 import { assertCanViewPrivateRecords } from '../auth/permissions.ts';
 import { getMember } from '../members/service.ts';
 import { getTrainingHours } from '../training/recordService.ts';
-import { selectMinuteTotals } from './readQueries.ts';
+import { selectAssignmentTotals } from './readQueries.ts';
 import type { HoursTotals, MemberHours } from './schemas.ts';
+import { summarizeHours } from './totals.ts';
 
 async function getHoursTotals(
   context: DepartmentContext,
@@ -18,23 +18,11 @@ async function getHoursTotals(
 ): Promise<HoursTotals> {
   const { db, department } = context;
   const period = resolveDateRange(from, to, department.timeZone);
-  const { stationMinutes, onCallMinutes, workedCount, absentCount } = await selectMinuteTotals(
-    db,
-    memberId,
-    period,
-  );
-  const expectedCount = workedCount + absentCount;
-  return {
-    from,
-    to,
-    hoursWorked: convertMinutesToHours(stationMinutes + onCallMinutes),
-    stationHours: convertMinutesToHours(stationMinutes),
-    onCallHours: convertMinutesToHours(onCallMinutes),
-    ...sumActivityHours(await listActivityMinutes(context, { memberId }, period)),
-    workedCount,
-    absentCount,
-    attendanceRate: expectedCount === 0 ? null : workedCount / expectedCount,
-  };
+  const [assignments, activities] = await Promise.all([
+    selectAssignmentTotals(db, memberId, period),
+    listActivityMinutes(context, { memberId }, period),
+  ]);
+  return { from, to, ...summarizeHours(assignments), ...sumActivityHours(activities) };
 }
 
 /** Checks no permission. */
@@ -50,15 +38,15 @@ export async function getMemberHours(
   assertCanViewPrivateRecords(context.actor, await getMember(context, memberId));
   const today = getToday(context);
   const weekStart = getWeekStart(today, context.department.weekStartDay);
-  const year = today.slice(0, 4);
-  const totals = {
-    week: await getHoursTotals(context, memberId, weekStart, addDays(weekStart, 6)),
-    month: await getMonthHours(context, memberId),
-    year: await getHoursTotals(context, memberId, `${year}-01-01`, `${year}-12-31`),
-  };
+  const yearNumber = today.slice(0, 4);
+  const [week, month, year] = await Promise.all([
+    getHoursTotals(context, memberId, weekStart, addDays(weekStart, 6)),
+    getMonthHours(context, memberId),
+    getHoursTotals(context, memberId, `${yearNumber}-01-01`, `${yearNumber}-12-31`),
+  ]);
   const trainingHours = {
-    month: await getTrainingHours(context, memberId, totals.month),
-    year: await getTrainingHours(context, memberId, totals.year),
+    month: await getTrainingHours(context, memberId, month),
+    year: await getTrainingHours(context, memberId, year),
   };
-  return { ...totals, trainingHours };
+  return { week, month, year, trainingHours };
 }

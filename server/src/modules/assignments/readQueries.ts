@@ -2,19 +2,13 @@ import { sql, type Kysely } from 'kysely';
 import type { DB } from '../../db/schema.generated.ts';
 import type { TimeRange } from '../../time/duration.ts';
 import type { AssignmentRecord } from './queries.ts';
+import { ASSIGNMENT_TOTAL_COLUMNS, type AssignmentTotals } from './totals.ts';
 
 export interface DetailedAssignmentRecord extends AssignmentRecord {
   displayName: string;
   rank: string | null;
   skill: string | null;
   memberStationIds: string[];
-}
-
-interface MinuteTotals {
-  stationMinutes: number;
-  onCallMinutes: number;
-  workedCount: number;
-  absentCount: number;
 }
 
 export function selectDetailedAssignments(
@@ -43,26 +37,15 @@ export function selectDetailedAssignments(
 }
 
 /** Totals the member's assignments that start in `period`. */
-export function selectMinuteTotals(
+export async function selectAssignmentTotals(
   db: Kysely<DB>,
   memberId: string,
   period: TimeRange,
-): Promise<MinuteTotals> {
-  return db
-    .selectFrom('assignments')
-    .innerJoin('shifts', 'shifts.id', 'assignments.shiftId')
-    .select([
-      sql<number>`coalesce(sum(worked_minutes) FILTER (WHERE type = 'shift'), 0)`.as(
-        'stationMinutes',
-      ),
-      sql<number>`coalesce(sum(worked_minutes) FILTER (WHERE type = 'on_call'), 0)`.as(
-        'onCallMinutes',
-      ),
-      sql<number>`count(*) FILTER (WHERE assignments.status = 'worked')`.as('workedCount'),
-      sql<number>`count(*) FILTER (WHERE assignments.status = 'absent')`.as('absentCount'),
-    ])
-    .where('memberId', '=', memberId)
-    .where('assignments.start', '>=', period.start)
-    .where('assignments.start', '<', period.end)
-    .executeTakeFirstOrThrow();
+): Promise<AssignmentTotals[]> {
+  const { rows } = await sql<AssignmentTotals>`
+    SELECT ${ASSIGNMENT_TOTAL_COLUMNS} FROM assignments JOIN shifts ON shifts.id = shift_id
+    WHERE member_id = ${memberId}
+      AND assignments.start >= ${period.start} AND assignments.start < ${period.end}
+  `.execute(db);
+  return rows;
 }

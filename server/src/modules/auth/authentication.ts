@@ -50,6 +50,7 @@ export async function runAsMember<Result>(
       await requireSession(db, sessionId);
       throw new ApiError(403, 'membership_required', 'No active membership in this department');
     }
-    return callback({ db, ...membership, sessionId, now, services });
+    const { actor, ...department } = membership;
+    return callback({ db, department, actor, sessionId, now, services });
   });
 }

@@ -110,14 +110,14 @@ export async function deleteExpiredRows(
 export async function applyMembershipScope(
   transaction: Kysely<DB>,
   { sessionId, departmentId, now }: { sessionId: string; departmentId?: string; now: Date },
-): Promise<{ department: Department; actor: Actor }[]> {
+): Promise<(Department & { actor: Actor })[]> {
   const scope = {
     departmentId: sql<string>`departments.id`,
     actorId: sql<string>`members.id`,
     now,
   };
-  const { rows } = await sql<Department & { actor: Actor; settings: string }>`
-    SELECT departments.*, ${buildScopeSettings(scope)} AS settings, json_build_object(
+  const { rows } = await sql<Department & { actor: Actor }>`
+    SELECT departments.*, ${buildScopeSettings(scope)} AS scope_settings, json_build_object(
       'id', members.id, 'displayName', members.display_name,
       'role', members.role, 'language', members.language,
       'stationIds', ARRAY(SELECT station_id FROM member_stations WHERE member_id = members.id)
@@ -128,5 +128,5 @@ export async function applyMembershipScope(
     WHERE sessions.id = ${sessionId} AND members.active
       AND ${departmentId ? sql`departments.id::text = ${departmentId}` : sql`true`}
   `.execute(transaction);
-  return rows.map(({ actor, settings: _settings, ...department }) => ({ department, actor }));
+  return rows;
 }

@@ -1,27 +1,26 @@
 import { z } from 'zod';
 import type { MemberContext } from '../../context.ts';
+import { createSummarySchema, SUMMARY_ROW_COUNT } from '../../db/pagination.ts';
 import { getToday } from '../../time/today.ts';
 import { getWarningHorizon } from '../assets/dueStatus.ts';
 import { countBuildings, selectOpenDeficiencies } from './queries.ts';
 import { buildingSchema, openDeficiencySchema } from './schemas.ts';
 import { listBuildings } from './service.ts';
 
-const ROW_COUNT = 5;
+export const dueBuildingsSchema = createSummarySchema(buildingSchema);
 
-export const dueBuildingsSchema = z.object({ totalCount: z.int(), items: z.array(buildingSchema) });
-
-export const openBuildingDeficienciesSchema = z.object({
-  totalCount: z.int(),
-  items: z.array(openDeficiencySchema),
-});
+export const openBuildingDeficienciesSchema = createSummarySchema(openDeficiencySchema);
 
 export async function getDueBuildings(
   context: MemberContext,
   { stationId }: { stationId?: string },
 ): Promise<z.infer<typeof dueBuildingsSchema>> {
-  const { items } = await listBuildings(context, { stationId, due: true, limit: ROW_COUNT });
   const dueBy = getWarningHorizon(getToday(context));
-  return { totalCount: await countBuildings(context.db, { stationId, dueBy }), items };
+  const [{ items }, totalCount] = await Promise.all([
+    listBuildings(context, { stationId, due: true, limit: SUMMARY_ROW_COUNT }),
+    countBuildings(context.db, { stationId, dueBy }),
+  ]);
+  return { totalCount, items };
 }
 
 export async function getOpenBuildingDeficiencies(
@@ -29,6 +28,10 @@ export async function getOpenBuildingDeficiencies(
   { stationId }: { stationId?: string },
 ): Promise<z.infer<typeof openBuildingDeficienciesSchema>> {
   const today = getToday(context);
-  const items = await selectOpenDeficiencies(context.db, { stationId, today, limit: ROW_COUNT });
+  const items = await selectOpenDeficiencies(context.db, {
+    stationId,
+    today,
+    limit: SUMMARY_ROW_COUNT,
+  });
   return { totalCount: items[0]?.totalCount ?? 0, items };
 }

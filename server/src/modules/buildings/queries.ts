@@ -6,9 +6,9 @@ import {
   type Updateable,
 } from 'kysely';
 import { isAnyOf, matchesSearch } from '../../db/expressions.ts';
-import { selectPage, type Page, type PageQuery } from '../../db/pagination.ts';
+import { selectPageByIds, type Page, type PageQuery } from '../../db/pagination.ts';
 import type { Buildings, DB } from '../../db/schema.generated.ts';
-import { applySort, sortLikeIds, type SortExpressions } from '../../db/sorting.ts';
+import { applySort, type SortExpressions } from '../../db/sorting.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
 import type { Building, BuildingListQuery, Contact, OpenDeficiency } from './schemas.ts';
 
@@ -53,16 +53,15 @@ export function selectBuildings(db: Kysely<DB>, ids: string[]): Promise<Building
     .execute();
 }
 
-/** Pages over ids first, so that a search reads only the index. */
-export async function selectBuildingPage(
+export function selectBuildingPage(
   db: Kysely<DB>,
   filter: BuildingFilter & PageQuery,
 ): Promise<Page<BuildingRow>> {
   let query = applySort(filterBuildings(db, filter).select('id'), filter, SORT_EXPRESSIONS);
   if (filter.dueBy) query = query.orderBy('nextInspection').orderBy('riskLevel', 'desc');
-  const { items, nextCursor } = await selectPage(query.orderBy('sortKey').orderBy('id'), filter);
-  const ids = items.map(({ id }) => id);
-  return { items: sortLikeIds(await selectBuildings(db, ids), ids), nextCursor };
+  return selectPageByIds(query.orderBy('sortKey').orderBy('id'), filter, ids =>
+    selectBuildings(db, ids),
+  );
 }
 
 export async function countBuildings(db: Kysely<DB>, filter: BuildingFilter): Promise<number> {

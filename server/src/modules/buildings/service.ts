@@ -18,7 +18,7 @@ import {
 import type { Building, BuildingChanges, BuildingListQuery, NewBuilding } from './schemas.ts';
 
 function toBuilding(row: BuildingRow, today: CalendarDate): Building {
-  return { ...row, dueStatus: getDueStatus(row.nextInspection, today) };
+  return { dueStatus: getDueStatus(row.nextInspection, today), ...row };
 }
 
 function assertValidLocation({ lat = null, lng = null }: BuildingChanges): void {

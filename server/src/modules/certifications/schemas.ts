@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { pageQuerySchema } from '../../db/pagination.ts';
+import { createSummarySchema, pageQuerySchema } from '../../db/pagination.ts';
 import {
   booleanQuerySchema,
   calendarDateSchema,
@@ -32,9 +32,9 @@ export const certificationDetailSchema = certificationSchema
   })
   .meta({ id: 'CertificationDetail' });
 
-export const expiringCertificationsSchema = z
-  .object({ totalCount: z.int(), items: z.array(certificationSchema) })
-  .meta({ id: 'ExpiringCertifications' });
+export const expiringCertificationsSchema = createSummarySchema(certificationSchema).meta({
+  id: 'ExpiringCertifications',
+});
 
 export const newCertificationSchema = z
   .object({

@@ -1,5 +1,5 @@
 import type { DepartmentContext, MemberContext } from '../../context.ts';
-import type { Page } from '../../db/pagination.ts';
+import { SUMMARY_ROW_COUNT, type Page } from '../../db/pagination.ts';
 import { requireFound } from '../../http/errors.ts';
 import { addDays, type CalendarDate } from '../../time/calendarDate.ts';
 import { getToday } from '../../time/today.ts';
@@ -23,12 +23,10 @@ import type {
   ExpiringCertifications,
 } from './schemas.ts';
 
-const SUMMARY_ROW_COUNT = 5;
-
 function toCertification(row: CertificationRow, today: CalendarDate): Certification {
   return row.isCurrent
     ? { ...row, ...evaluateExpiry(row.expiresOn, today) }
-    : { ...row, status: 'renewed', daysRemaining: null, alertThresholdDays: null };
+    : { status: 'renewed', daysRemaining: null, alertThresholdDays: null, ...row };
 }
 
 export function buildRenewalFilter(context: DepartmentContext): {

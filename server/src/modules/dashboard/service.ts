@@ -16,23 +16,33 @@ function keepAvailableWidgets(context: MemberContext, names: string[]): WidgetNa
   return [...new Set(names)].flatMap(name => available.filter(widget => widget === name));
 }
 
+async function loadWidgets(
+  context: MemberContext,
+  query: DashboardQuery,
+): Promise<Pick<Dashboard, 'widgets' | 'data'>> {
+  const { db, actor } = context;
+  const savedNames = await selectWidgetNames(db, actor.id);
+  const widgets = keepAvailableWidgets(context, savedNames ?? DEFAULT_WIDGETS[actor.role]);
+  const entries = await Promise.all(
+    widgets.map(async name => [name, await WIDGETS[name].loadData(context, query)] as const),
+  );
+  return { widgets, data: Object.fromEntries(entries) };
+}
+
 export async function getDashboard(
   context: MemberContext,
   query: DashboardQuery,
 ): Promise<Dashboard> {
-  const { db, actor } = context;
-  const savedNames = await selectWidgetNames(db, actor.id);
-  const widgets = keepAvailableWidgets(context, savedNames ?? DEFAULT_WIDGETS[actor.role]);
-  const data: Dashboard['data'] = {};
-  for (const name of widgets)
-    Object.assign(data, { [name]: await WIDGETS[name].loadData(context, query) });
-
-  const setup = actor.role === 'admin' ? await selectSetupProgress(db) : undefined;
+  const [{ widgets, data }, pendingOffers, setup] = await Promise.all([
+    loadWidgets(context, query),
+    summarizePendingOffers(context),
+    context.actor.role === 'admin' ? selectSetupProgress(context.db) : undefined,
+  ]);
   return {
     widgets,
     availableWidgets: listAvailableWidgets(context),
     data,
-    pendingOffers: await summarizePendingOffers(context),
+    pendingOffers,
     setup: setup?.hasShift ? undefined : setup,
   };
 }

@@ -1,9 +1,8 @@
 import { sql, type Kysely } from 'kysely';
 import { isAnyOf } from '../../db/expressions.ts';
 import type { DB, ShiftType } from '../../db/schema.generated.ts';
-import { addMilliseconds, HOUR_MS, type TimeRange } from '../../time/duration.ts';
-
-const MAX_SHIFT_MS = 25 * HOUR_MS;
+import { addMilliseconds, type TimeRange } from '../../time/duration.ts';
+import { MAX_ELAPSED_SHIFT_MS } from '../shifts/shiftTimes.ts';
 
 export interface RankingRow {
   id: string;
@@ -53,7 +52,7 @@ export function selectScheduledAssignments(
     .select(sql<ShiftType>`(SELECT type FROM shifts WHERE id = assignments.shift_id)`.as('type'))
     .where(isAnyOf('memberId', memberIds))
     .where('status', 'in', ['assigned', 'worked'])
-    .where('start', '>', addMilliseconds(period.start, -MAX_SHIFT_MS))
+    .where('start', '>', addMilliseconds(period.start, -MAX_ELAPSED_SHIFT_MS))
     .where('start', '<', period.end)
     .where('end', '>', period.start)
     .execute();

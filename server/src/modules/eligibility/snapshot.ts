@@ -1,4 +1,6 @@
 import type { Department, DepartmentContext } from '../../context.ts';
+import { requireFound } from '../../http/errors.ts';
+import { groupBy } from '../../tables/aggregates.ts';
 import { addDays, getWeekStart } from '../../time/calendarDate.ts';
 import { addMilliseconds, DAY_MS, type TimeRange } from '../../time/duration.ts';
 import { resolveDateRange, toCalendarDate } from '../../time/zonedTime.ts';
@@ -7,7 +9,12 @@ import { listSkillExpiries, type SkillExpiry } from '../certifications/suspensio
 import { listLeaveRanges } from '../leaves/periodService.ts';
 import type { Member, MemberFilter } from '../members/schemas.ts';
 import { findMembers } from '../members/service.ts';
-import { selectRanking, selectScheduledAssignments, type ScheduledAssignment } from './queries.ts';
+import {
+  selectRanking,
+  selectScheduledAssignments,
+  type RankingRow,
+  type ScheduledAssignment,
+} from './queries.ts';
 
 const RANKING_WINDOW_MS = 30 * DAY_MS;
 
@@ -38,7 +45,11 @@ function listWeeks(period: TimeRange, { timeZone, weekStartDay }: Department): T
   return weeks;
 }
 
-/** Loads the members that match `filter`, for any opening inside `period`, in six queries. */
+function groupByMember<Item extends { memberId: string }>(items: Item[]): Map<string, Item[]> {
+  return groupBy(items, item => item.memberId);
+}
+
+/** Loads the members that match `filter`, for any opening inside `period`. */
 export async function loadEligibilitySnapshot(
   context: DepartmentContext,
   period: TimeRange,
@@ -49,37 +60,25 @@ export async function loadEligibilitySnapshot(
   const wholeWeeks = { start: (weeks[0] ?? period).start, end: (weeks.at(-1) ?? period).end };
   const members = await findMembers(context, filter);
   const ids = members.map(({ id }) => id);
+  const [availability, skillExpiries, leaves, assignments, ranking] = await Promise.all([
+    resolveAvailability(context, ids, period),
+    listSkillExpiries(context, ids).then(groupByMember),
+    listLeaveRanges(context, ids, period).then(groupByMember),
+    selectScheduledAssignments(db, ids, wholeWeeks).then(groupByMember),
+    selectRanking(db, ids, addMilliseconds(now, -RANKING_WINDOW_MS)),
+  ]);
+  const membersById = new Map(members.map(member => [member.id, member]));
 
-  const availability = await resolveAvailability(context, ids, period);
-  const membersById = new Map<string, Omit<MemberSnapshot, 'recentMinutes'>>();
-  for (const member of members) {
-    const { available = [], unavailable = [] } = availability.get(member.id) ?? {};
-    membersById.set(member.id, {
-      ...member,
-      available,
-      unavailable,
-      skillExpiries: [],
-      leaves: [],
-      assignments: [],
-    });
+  function toMemberSnapshot({ id, recentMinutes }: RankingRow): MemberSnapshot {
+    return {
+      recentMinutes,
+      available: availability.get(id)?.available ?? [],
+      unavailable: availability.get(id)?.unavailable ?? [],
+      skillExpiries: skillExpiries.get(id) ?? [],
+      leaves: leaves.get(id) ?? [],
+      assignments: assignments.get(id) ?? [],
+      ...requireFound(membersById.get(id), 'member', id),
+    };
   }
-  for (const expiry of await listSkillExpiries(context, ids)) {
-    membersById.get(expiry.memberId)?.skillExpiries.push(expiry);
-  }
-  for (const leave of await listLeaveRanges(context, ids, period)) {
-    membersById.get(leave.memberId)?.leaves.push(leave);
-  }
-  for (const assignment of await selectScheduledAssignments(db, ids, wholeWeeks)) {
-    membersById.get(assignment.memberId)?.assignments.push(assignment);
-  }
-
-  const ranking = await selectRanking(db, ids, addMilliseconds(now, -RANKING_WINDOW_MS));
-  return {
-    department,
-    weeks,
-    members: ranking.flatMap(({ id, recentMinutes }) => {
-      const member = membersById.get(id);
-      return member ? [{ ...member, recentMinutes }] : [];
-    }),
-  };
+  return { department, weeks, members: ranking.map(toMemberSnapshot) };
 }

@@ -20,13 +20,14 @@ export const liveModule: Module = {
           .describe('Identifies the device. It is registered when the connection opens'),
       }),
       response: z.object({ token: z.string() }),
-      handle: async ({ department, actor, sessionId, services, now }, { body }) => ({
-        token: signToken(
-          LIVE_TOKEN,
-          { departmentId: department.id, memberId: actor.id, sessionId, ...body },
-          { authSecret: services.authSecret, now },
-        ),
-      }),
+      handle: ({ department, actor, sessionId, services, now }, { body }) =>
+        Promise.resolve({
+          token: signToken(
+            LIVE_TOKEN,
+            { departmentId: department.id, memberId: actor.id, sessionId, ...body },
+            { authSecret: services.authSecret, now },
+          ),
+        }),
     }),
   ],
 };

@@ -6,7 +6,7 @@ import {
   type Updateable,
 } from 'kysely';
 import { isAnyOf, matchesSearch } from '../../db/expressions.ts';
-import { selectPage, type Page } from '../../db/pagination.ts';
+import { selectPageByIds, type Page } from '../../db/pagination.ts';
 import type { DB, Members } from '../../db/schema.generated.ts';
 import { applySort, type SortExpressions } from '../../db/sorting.ts';
 import type { Member, MemberFilter, MemberListQuery } from './schemas.ts';
@@ -22,24 +22,13 @@ const SORT_EXPRESSIONS: SortExpressions<MemberListQuery> = {
   employment: sql`employment`,
 };
 
-function buildMemberQuery(
+function filterMembers(
   db: Kysely<DB>,
   filter: MemberFilter,
-): SelectQueryBuilder<DB, 'members', Member> {
+): SelectQueryBuilder<DB, 'members', object> {
   const { ids, roles, accountId, search, stationId, rank, skill, employment, active } = filter;
   let query = db
     .selectFrom('members')
-    .selectAll('members')
-    .select([
-      'accountId as authSubject',
-      sql<string | null>`(SELECT name FROM ranks WHERE ranks.id = members.rank_id)`.as('rank'),
-      sql<string[]>`to_json(ARRAY(
-        SELECT station_id FROM member_stations WHERE member_id = members.id
-      ))`.as('stationIds'),
-      sql<string[]>`to_json(ARRAY(
-        SELECT skill FROM member_skills WHERE member_id = members.id ORDER BY skill
-      ))`.as('skills'),
-    ])
     .$call(members => applySort(members, filter, SORT_EXPRESSIONS))
     .orderBy('searchText')
     .orderBy('id');
@@ -72,11 +61,25 @@ function buildMemberQuery(
 }
 
 export function selectMembers(db: Kysely<DB>, filter: MemberFilter): Promise<Member[]> {
-  return buildMemberQuery(db, filter).execute();
+  return filterMembers(db, filter)
+    .selectAll('members')
+    .select([
+      'accountId as authSubject',
+      sql<string | null>`(SELECT name FROM ranks WHERE ranks.id = members.rank_id)`.as('rank'),
+      sql<string[]>`to_json(ARRAY(
+        SELECT station_id FROM member_stations WHERE member_id = members.id
+      ))`.as('stationIds'),
+      sql<string[]>`to_json(ARRAY(
+        SELECT skill FROM member_skills WHERE member_id = members.id ORDER BY skill
+      ))`.as('skills'),
+    ])
+    .execute();
 }
 
 export function selectMemberPage(db: Kysely<DB>, query: MemberListQuery): Promise<Page<Member>> {
-  return selectPage(buildMemberQuery(db, query), query);
+  return selectPageByIds(filterMembers(db, query).select('id'), query, ids =>
+    selectMembers(db, { ids }),
+  );
 }
 
 export function selectManagers(db: Kysely<DB>, stationIds: string[]): Promise<{ id: string }[]> {

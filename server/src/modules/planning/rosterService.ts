@@ -66,7 +66,7 @@ export async function previewRoster(
   return {
     assignments: vacancies.flatMap(vacancy => {
       const member = roster.get(vacancy);
-      return member ? { ...vacancy, memberId: member.id } : [];
+      return member ? { memberId: member.id, ...vacancy } : [];
     }),
     members: snapshot.members.map(member => ({
       memberId: member.id,

@@ -1,5 +1,6 @@
 import type { DepartmentContext, MemberContext } from '../../context.ts';
 import type { Page } from '../../db/pagination.ts';
+import { groupBy } from '../../tables/aggregates.ts';
 import { getToday } from '../../time/today.ts';
 import type { Member } from '../members/schemas.ts';
 import { findMembers, getMember } from '../members/service.ts';
@@ -12,8 +13,7 @@ import { findPpeItems } from './service.ts';
 /** The current year, and the ten in which an item made today can retire. */
 const FORECAST_YEAR_COUNT = 11;
 
-function buildSet({ id, displayName, active, stationIds }: Member, allItems: PpeItem[]): PpeSet {
-  const items = allItems.filter(item => item.memberId === id);
+function buildSet({ id, displayName, active, stationIds }: Member, items: PpeItem[] = []): PpeSet {
   return {
     id,
     displayName,
@@ -30,9 +30,12 @@ export async function listPpeSets(
 ): Promise<Page<PpeSet>> {
   const page = await selectWearerPage(context.db, query, getToday(context));
   const ids = page.items.map(({ id }) => id);
-  const members = await findMembers(context, { ids });
-  const items = await findPpeItems(context, { memberIds: ids });
-  return { ...page, items: members.map(member => buildSet(member, items)) };
+  const [members, items] = await Promise.all([
+    findMembers(context, { ids }),
+    findPpeItems(context, { memberIds: ids }),
+  ]);
+  const itemsByMember = groupBy(items, item => item.memberId);
+  return { ...page, items: members.map(member => buildSet(member, itemsByMember.get(member.id))) };
 }
 
 export async function getPpeSet(context: MemberContext, memberId: string): Promise<PpeSet> {

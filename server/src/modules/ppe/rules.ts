@@ -97,10 +97,10 @@ export function computeStatuses(item: StoredPpeItem, today: CalendarDate): PpeIt
     return { ...item, ...noCareDue, retirementStatus, status: 'retired', statusSince };
   }
   return {
-    ...item,
     retirementStatus,
     inspectionStatus: getDueStatus(item.nextAdvancedInspection, today, CARE_WARNING_DAY_COUNT),
     cleaningStatus: getDueStatus(item.nextCleaning, today, CARE_WARNING_DAY_COUNT),
+    ...item,
   };
 }
 

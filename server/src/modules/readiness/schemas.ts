@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createSummarySchema } from '../../db/pagination.ts';
 import { idSchema, instantSchema } from '../../http/schemas.ts';
 import { ppeTypeSchema } from '../ppe/schemas.ts';
 
@@ -38,10 +39,7 @@ export const stationReadinessSchema = z
   .object({ id: idSchema.describe('The station'), issues: z.array(issueSchema) })
   .meta({ id: 'StationReadiness' });
 
-export const readinessSummarySchema = z.object({
-  totalCount: z.int(),
-  items: z.array(issueSchema),
-});
+export const readinessSummarySchema = createSummarySchema(issueSchema);
 
 export type VehicleIssue = z.infer<typeof vehicleIssueSchema>;
 export type SkillIssue = z.infer<typeof skillIssueSchema>;

@@ -1,4 +1,5 @@
 import type { MemberContext } from '../../context.ts';
+import { SUMMARY_ROW_COUNT } from '../../db/pagination.ts';
 import { groupBy } from '../../tables/aggregates.ts';
 import { addDays } from '../../time/calendarDate.ts';
 import { getToday } from '../../time/today.ts';
@@ -14,7 +15,6 @@ import {
 import type { ReadinessIssue, ReadinessSummary, StationReadiness } from './schemas.ts';
 
 const DAY_COUNT = 14;
-const SUMMARY_ROW_COUNT = 5;
 
 function buildScope(context: MemberContext, stationIds: string[]): ReadinessScope {
   const { actor, now, department } = context;
@@ -31,12 +31,14 @@ function buildScope(context: MemberContext, stationIds: string[]): ReadinessScop
 async function listIssues(context: MemberContext, stationIds: string[]): Promise<ReadinessIssue[]> {
   const { db } = context;
   const scope = buildScope(context, stationIds);
-  const crewIssues = [
-    ...(await selectSkillIssues(db, scope)),
-    ...(await selectMemberIssues(db, scope)),
-  ];
+  const [memberIssues, skillIssues, vehicleIssues] = await Promise.all([
+    selectMemberIssues(db, scope),
+    selectSkillIssues(db, scope),
+    selectVehicleIssues(db, scope),
+  ]);
+  const crewIssues = [...skillIssues, ...memberIssues];
   crewIssues.sort((first, second) => first.start.getTime() - second.start.getTime());
-  return [...(await selectVehicleIssues(db, scope)), ...crewIssues];
+  return [...vehicleIssues, ...crewIssues];
 }
 
 export async function listStationReadiness(context: MemberContext): Promise<StationReadiness[]> {

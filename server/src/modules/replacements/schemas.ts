@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { pageQuerySchema } from '../../db/pagination.ts';
+import { createSummarySchema, pageQuerySchema } from '../../db/pagination.ts';
 import {
   booleanQuerySchema,
   dateTimeInputSchema,
@@ -141,9 +141,9 @@ export const shiftReplacementsSchema = z
   })
   .meta({ id: 'ShiftReplacements' });
 
-export const replacementSummarySchema = z
-  .object({ totalCount: z.int(), items: z.array(replacementSchema) })
-  .meta({ id: 'ReplacementSummary' });
+export const replacementSummarySchema = createSummarySchema(replacementSchema).meta({
+  id: 'ReplacementSummary',
+});
 
 export type Replacement = z.infer<typeof replacementSchema>;
 export type ReplacementOffer = z.infer<typeof offerSchema>;

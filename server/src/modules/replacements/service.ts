@@ -1,5 +1,5 @@
 import type { Actor, MemberContext } from '../../context.ts';
-import type { Page } from '../../db/pagination.ts';
+import { SUMMARY_ROW_COUNT, type Page } from '../../db/pagination.ts';
 import { canManageStation, canViewPrivateRecords } from '../auth/permissions.ts';
 import {
   countRequests,
@@ -10,8 +10,6 @@ import {
 } from './queries.ts';
 import { getRequest } from './requestService.ts';
 import type { Replacement, ReplacementListQuery, ReplacementSummary } from './schemas.ts';
-
-const SUMMARY_ROW_COUNT = 5;
 
 /** Keeps only what `actor` may read. */
 export function toReplacement(actor: Actor, request: RequestRecord): Replacement {

@@ -1,17 +1,10 @@
 import { sql, type Kysely, type RawBuilder } from 'kysely';
 import { isAnyOf } from '../../db/expressions.ts';
-import { isInMemberScope, type MemberScope } from '../../db/memberScope.ts';
+import { isInMemberScope, isVisibleMember, type MemberScope } from '../../db/memberScope.ts';
 import type { DB, ShiftType } from '../../db/schema.generated.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
 import type { TimeRange } from '../../time/duration.ts';
-
-export interface AssignmentTotals {
-  stationMinutes: number;
-  onCallMinutes: number;
-  workedCount: number;
-  onCallCount: number;
-  absentCount: number;
-}
+import { ASSIGNMENT_TOTAL_COLUMNS, type AssignmentTotals } from '../assignments/totals.ts';
 
 /** The totals of one member, or of one bucket. */
 type AssignmentGroup = AssignmentTotals & {
@@ -48,7 +41,7 @@ function buildAssignmentSource(
       AND shifts."end" > ${period.start} AND shifts.start < ${period.end}
       AND ${stationId ? sql`station_id = ${stationId}` : sql`true`}
       AND ${memberId ? sql`member_id = ${memberId}` : sql`true`}
-      AND member_id IN (SELECT id FROM members WHERE ${isInMemberScope({ actor })})`;
+      AND ${isVisibleMember('memberId', actor)}`;
 }
 
 export async function selectMemberAssignments(
@@ -73,11 +66,7 @@ export async function selectAssignmentGroups(
   const { rows } = await sql<AssignmentGroup>`
     SELECT member_id,
       width_bucket(assignments.start, ${bucketStarts}::timestamptz[]) - 1 AS bucket_index,
-      coalesce(sum(worked_minutes) FILTER (WHERE type = 'shift'), 0) AS station_minutes,
-      coalesce(sum(worked_minutes) FILTER (WHERE type = 'on_call'), 0) AS on_call_minutes,
-      count(*) FILTER (WHERE assignments.status = 'worked') AS worked_count,
-      count(*) FILTER (WHERE assignments.status = 'worked' AND type = 'on_call') AS on_call_count,
-      count(*) FILTER (WHERE assignments.status = 'absent') AS absent_count
+      ${ASSIGNMENT_TOTAL_COLUMNS}
     FROM ${buildAssignmentSource(scope, period)}
     GROUP BY GROUPING SETS (member_id, bucket_index)
   `.execute(db);

@@ -1,41 +1,15 @@
 import type { MemberContext } from '../../context.ts';
-import { calculateRate, groupBy, sumBy } from '../../tables/aggregates.ts';
+import { groupBy, sumBy } from '../../tables/aggregates.ts';
 import type { Column } from '../../tables/table.ts';
-import { convertMinutesToHours } from '../../time/duration.ts';
 import { resolveDateRange, resolveInstant } from '../../time/zonedTime.ts';
 import { listActivityMinutes, sumActivityHours } from '../activities/service.ts';
+import { summarizeHours, type HoursSummary } from '../assignments/totals.ts';
 import { dividePeriod } from './buckets.ts';
-import {
-  selectAssignmentGroups,
-  selectHoursMembers,
-  type AssignmentTotals,
-} from './hoursQueries.ts';
+import { selectAssignmentGroups, selectHoursMembers } from './hoursQueries.ts';
 import { listMemberColumns } from './memberColumns.ts';
 import { buildMemberHoursTable } from './memberHoursTable.ts';
 import { formatCount, type ReportRequest, type Translate } from './request.ts';
 import type { ReportContent, ReportFigure } from './schemas.ts';
-
-type HoursCells = Record<
-  'stationHours' | 'onCallHours' | 'hoursWorked' | 'workedCount' | 'onCallCount' | 'absentCount',
-  number
-> & {
-  attendanceRate: number | null;
-};
-
-function summarizeGroups(groups: AssignmentTotals[] = []): HoursCells {
-  const sumField = (field: keyof AssignmentTotals): number => sumBy(groups, group => group[field]);
-  const workedCount = sumField('workedCount');
-  const absentCount = sumField('absentCount');
-  return {
-    stationHours: convertMinutesToHours(sumField('stationMinutes')),
-    onCallHours: convertMinutesToHours(sumField('onCallMinutes')),
-    hoursWorked: convertMinutesToHours(sumField('stationMinutes') + sumField('onCallMinutes')),
-    workedCount,
-    onCallCount: sumField('onCallCount'),
-    absentCount,
-    attendanceRate: calculateRate(workedCount, workedCount + absentCount),
-  };
-}
 
 function listColumns(translate: Translate): Column[] {
   return [
@@ -52,7 +26,7 @@ function listColumns(translate: Translate): Column[] {
   ];
 }
 
-function listFigures(totals: HoursCells, { language, translate }: ReportRequest): ReportFigure[] {
+function listFigures(totals: HoursSummary, { language, translate }: ReportRequest): ReportFigure[] {
   const formatAssignmentCount = (count: number): string =>
     formatCount(count, language, {
       fr: ['affectation', 'affectations'],
@@ -100,8 +74,10 @@ export async function buildHoursReport(
   const { buckets, unitName } = dividePeriod(request, weekStartDay);
   const bucketStarts = buckets.map(bucket => resolveInstant(`${bucket.from}T00:00`, timeZone));
   const period = resolveDateRange(from, to, timeZone);
-  const activities = await listActivityMinutes(context, scope, period);
-  const groups = await selectAssignmentGroups(db, scope, period, bucketStarts);
+  const [activities, groups] = await Promise.all([
+    listActivityMinutes(context, scope, period),
+    selectAssignmentGroups(db, scope, period, bucketStarts),
+  ]);
   const members = await selectHoursMembers(
     db,
     scope,
@@ -111,7 +87,7 @@ export async function buildHoursReport(
   const groupsByMember = groupBy(groups, group => group.memberId);
   const activitiesByMember = groupBy(activities, activity => activity.memberId);
   const groupsByBucket = groupBy(groups, group => group.bucketIndex);
-  const totals = summarizeGroups(groups.filter(group => group.memberId !== null));
+  const totals = summarizeHours(groups.filter(group => group.memberId !== null));
   const rowQuery = new URLSearchParams({ from, to, ...(stationId && { stationId }) }).toString();
 
   return {
@@ -125,7 +101,7 @@ export async function buildHoursReport(
         { label: translate('Garde externe', 'On call'), color: 'infoSecondary' },
       ],
       bars: buckets.map(({ label }, index) => {
-        const { stationHours, onCallHours } = summarizeGroups(groupsByBucket.get(index));
+        const { stationHours, onCallHours } = summarizeHours(groupsByBucket.get(index));
         return { label, values: [stationHours, onCallHours] };
       }),
     },
@@ -133,10 +109,10 @@ export async function buildHoursReport(
     highlightedKey: 'hoursWorked',
     sort: { key: 'hoursWorked', isDescending: true },
     rows: members.map(member => ({
-      ...member,
-      ...summarizeGroups(groupsByMember.get(member.id)),
-      ...sumActivityHours(activitiesByMember.get(member.id)),
       memberId: member.id,
+      ...member,
+      ...summarizeHours(groupsByMember.get(member.id)),
+      ...sumActivityHours(activitiesByMember.get(member.id)),
       path: `/reports/hours/${member.id}?${rowQuery}`,
     })),
     totals: {

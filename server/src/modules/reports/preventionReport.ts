@@ -148,10 +148,15 @@ export async function buildPreventionReport(
     highlightedKey: 'progress',
     sort: { key: 'progress', isDescending: false },
     rows: sites.map(site => ({
-      ...site,
+      id: site.id,
       path: site.waterStatus ? `/water-points/${site.id}` : `/buildings/${site.id}`,
       name: site.name || labels[site.category],
       category: labels[site.category],
+      progress: site.progress,
+      lastInspection: site.lastInspection,
+      nextInspection: site.nextInspection,
+      waterStatus: site.waterStatus,
+      openDeficiencyCount: site.openDeficiencyCount,
     })),
     totals,
   };

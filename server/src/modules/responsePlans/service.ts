@@ -28,9 +28,9 @@ function measureWaterPoints({ building, nearestWaterPoints }: PlanRow): NearbyWa
   if (lat === null || lng === null) return [];
   return nearestWaterPoints
     .map(point => ({
-      ...point,
       flowClass: getFlowClass(point.flowLpm),
       distanceMetres: Math.round(getDistanceMetres({ lat, lng }, point)),
+      ...point,
     }))
     .sort((first, second) => first.distanceMetres - second.distanceMetres);
 }

@@ -1,5 +1,5 @@
 import type { Actor, MemberContext } from '../../context.ts';
-import type { Page } from '../../db/pagination.ts';
+import { SUMMARY_ROW_COUNT, type Page } from '../../db/pagination.ts';
 import { requireFound } from '../../http/errors.ts';
 import { convertMinutesToHours, getElapsedMinutes } from '../../time/duration.ts';
 import { resolveDateRange } from '../../time/zonedTime.ts';
@@ -16,8 +16,6 @@ import type {
 } from './schemas.ts';
 import { findStaffedShifts, type StaffedShift } from './staffingService.ts';
 import { countShifts } from './summaryQueries.ts';
-
-const UPCOMING_SHIFT_LIMIT = 5;
 
 function canViewDrafts(actor: Actor): boolean {
   return OFFICER_ROLES.includes(actor.role);
@@ -74,7 +72,7 @@ export async function getUpcomingShifts(
   const { db, actor, now } = context;
   const filter = { memberId, endsAfter: now, includesDrafts: false };
   const { items, nextCursor } = await findStaffedShifts(context, filter, {
-    limit: UPCOMING_SHIFT_LIMIT,
+    limit: SUMMARY_ROW_COUNT,
   });
   return {
     totalCount: nextCursor === null ? items.length : await countShifts(db, filter),

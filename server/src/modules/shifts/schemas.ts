@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { pageQuerySchema } from '../../db/pagination.ts';
+import { createSummarySchema, pageQuerySchema } from '../../db/pagination.ts';
 import {
   calendarDateSchema,
   dateTimeInputSchema,
@@ -73,9 +73,9 @@ export const shiftSchema = shiftSummarySchema
   })
   .meta({ id: 'Shift' });
 
-export const upcomingShiftsSchema = z
-  .object({ totalCount: z.int(), items: z.array(shiftSummarySchema) })
-  .meta({ id: 'UpcomingShifts' });
+export const upcomingShiftsSchema = createSummarySchema(shiftSummarySchema).meta({
+  id: 'UpcomingShifts',
+});
 
 const initialStatusSchema = shiftStatusSchema.extract(['planned', 'confirmed']).optional();
 

@@ -48,6 +48,11 @@ function continuesOwnSegment(memberId: string, endsAfter: Date): RawBuilder<bool
   ))`;
 }
 
+/** A bound on `start`, which lets PostgreSQL use an index. */
+function canEndAfter(instant: Date): RawBuilder<boolean> {
+  return sql`start > ${addMilliseconds(instant, -MAX_ELAPSED_SHIFT_MS)}`;
+}
+
 function buildShiftQuery(
   db: Kysely<DB>,
   filter: ShiftFilter,
@@ -60,15 +65,13 @@ function buildShiftQuery(
   if (startsWithin) {
     query = query.where('start', '>=', startsWithin.start).where('start', '<', startsWithin.end);
   }
-  if (endsAfter) {
-    const earliestStart = addMilliseconds(endsAfter, -MAX_ELAPSED_SHIFT_MS);
-    query = query.where('start', '>', earliestStart).where('end', '>', endsAfter);
-  }
+  if (endsAfter) query = query.where(canEndAfter(endsAfter)).where('end', '>', endsAfter);
   if (memberId) {
-    const assignments = db
+    let assignments = db
       .selectFrom('assignments')
       .where('memberId', '=', memberId)
       .where('status', 'in', ['assigned', 'worked']);
+    if (endsAfter) assignments = assignments.where(canEndAfter(endsAfter));
     // With IN and a small limit, PostgreSQL would probe every shift in start order instead.
     query = query.where(sql<boolean>`id = ANY(ARRAY${assignments.select('shiftId')})`);
   }

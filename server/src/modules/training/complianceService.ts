@@ -21,11 +21,11 @@ async function addCells(
   date: CalendarDate,
 ): Promise<MatrixRow[]> {
   const rowsById = new Map<string, MatrixRow>(
-    members.map(member => [member.id, { ...member, cells: [] }]),
+    members.map(member => [member.id, { cells: [], ...member }]),
   );
   for (const { memberId, ...cell } of await selectMatrixCells(db, [...rowsById.keys()], date)) {
     const status = cell.certificationId ? evaluateExpiry(cell.expiresOn, date).status : 'missing';
-    rowsById.get(memberId)?.cells.push({ ...cell, status });
+    rowsById.get(memberId)?.cells.push({ status, ...cell });
   }
   return [...rowsById.values()];
 }

@@ -19,10 +19,10 @@ export const INSPECTOR_ROLES: MemberRole[] = ['admin', 'officer', 'prevention'];
 
 export function toWaterPoint(row: WaterPointRow, today: CalendarDate): WaterPoint {
   return {
-    ...row,
     flowClass: getFlowClass(row.flowLpm),
     flowTestDue: row.kind === 'dry_hydrant' && getDueStatus(row.nextFlowTest, today) !== 'current',
     dueStatus: getDueStatus(row.nextInspection, today),
+    ...row,
   };
 }
 
