@@ -24,6 +24,19 @@ const invitationJobSchema = z.object({ memberId: z.uuid(), inviterName: z.string
 
 export const SEND_INVITATION_JOB = defineJobType('send_invitation', invitationJobSchema);
 
+async function queueInvitation(context: MemberContext, { id, email }: Member): Promise<void> {
+  const { db, department } = context;
+  await consumeRateLimit(db, DEPARTMENT_LIMIT, department.id);
+  await consumeRateLimit(db, RECIPIENT_LIMIT, `${department.id}:${email}`);
+  await updateMemberRow(db, id, { invitedAt: context.now });
+  await enqueueJob(
+    context,
+    SEND_INVITATION_JOB,
+    { memberId: id, inviterName: context.actor.displayName },
+    { key: id },
+  );
+}
+
 export async function inviteMember(context: MemberContext, id: string): Promise<Member> {
   const member = await getMember(context, id);
   if (!member.email || !member.active || member.authSubject) {
@@ -33,23 +46,15 @@ export async function inviteMember(context: MemberContext, id: string): Promise<
       `Member ${id} has no email, is inactive or already has an account`,
     );
   }
-  const { db, department } = context;
-  await consumeRateLimit(db, DEPARTMENT_LIMIT, department.id);
-  await consumeRateLimit(db, RECIPIENT_LIMIT, `${department.id}:${member.email}`);
-  await updateMemberRow(db, id, { invitedAt: context.now });
-  await enqueueJob(
-    context,
-    SEND_INVITATION_JOB,
-    { memberId: id, inviterName: context.actor.displayName },
-    { key: id },
-  );
+  await queueInvitation(context, member);
   return getMember(context, id);
 }
 
 /** Skips the members who cannot be invited or already are, so that a retry sends nothing twice. */
 export async function inviteMembers(context: MemberContext, ids: string[]): Promise<void> {
-  for (const { id, email, active, invitedAt, authSubject } of await getMembers(context, ids)) {
-    if (email && active && !invitedAt && !authSubject) await inviteMember(context, id);
+  for (const member of await getMembers(context, ids)) {
+    const { email, active, invitedAt, authSubject } = member;
+    if (email && active && !invitedAt && !authSubject) await queueInvitation(context, member);
   }
 }
 
