@@ -19,6 +19,27 @@ test('going back returns the focus to the opened row', async ({ department, open
   await expect(row).toBeFocused();
 });
 
+test('Tab visits the rows of a long list in order', async ({ department, openApp }) => {
+  const names = Array.from({ length: 40 }, (_, index) => `Pompier ${index + 10}`);
+  const fields = {
+    role: 'firefighter',
+    employment: 'part_time',
+    stationIds: [department.stationId],
+    skills: [],
+  };
+  for (const displayName of names)
+    await department.admin.api.post('/members', { ...fields, displayName });
+  const page = await openApp(department.admin, '/members', DESKTOP);
+  await page.getByRole('button', { name: /Hélène Bergeron.*Caserne 1/ }).focus();
+
+  for (const name of names) {
+    const row = page.getByRole('button', { name });
+    await row.waitFor();
+    await page.keyboard.press('Tab');
+    await expect(row).toBeFocused();
+  }
+});
+
 test('a sheet keeps the focus inside it', async ({ department, openApp }) => {
   const page = await openApp(department.admin, '/members', DESKTOP);
   await page.getByRole('button', { name: 'Filtres' }).press('Enter');

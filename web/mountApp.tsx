@@ -5,6 +5,7 @@ import { i18n } from '../src/i18n';
 import type { PlatformServices } from '../src/platform';
 import { addIconTooltip } from './iconTooltips';
 import { activateFocusedControl } from './keyboardActivation';
+import { moveFocusInList } from './listTabOrder';
 
 export function mountApp(platform: PlatformServices): void {
   const container = document.getElementById('root');
@@ -12,6 +13,7 @@ export function mountApp(platform: PlatformServices): void {
 
   i18n.on('languageChanged', language => document.documentElement.setAttribute('lang', language));
   document.addEventListener('keydown', activateFocusedControl, { capture: true });
+  document.addEventListener('keydown', moveFocusInList, { capture: true });
   document.addEventListener('mouseover', addIconTooltip);
   const App = createApp(platform);
   createRoot(container).render(<App />);

@@ -53,13 +53,15 @@ function DataAge(): ReactNode {
   const { department } = useMembership();
   const today = useToday();
   const updatedAt = useDataUpdatedAt();
+  // Beside the pending count, one line has no room for both the status and the age.
+  const separator = useQueueEntries().pending.length > 0 ? '\n' : ' · ';
   if (updatedAt === undefined) return null;
 
   const dateTime = toDepartmentTime(updatedAt, department);
   const age = dateTime.startsWith(today)
     ? t('sync.banner.dataFromTime', { time: formatTime(dateTime) })
     : t('sync.banner.dataFromDate', { date: formatDayAndMonth(dateTime) });
-  return <Text variant="secondary" color="onSurface">{` · ${age}`}</Text>;
+  return <Text variant="secondary" color="onSurface">{`${separator}${age}`}</Text>;
 }
 
 /** The connection and queue status under each screen's header. Hidden when all is well. */

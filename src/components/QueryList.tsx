@@ -3,15 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useIsWideEnough } from '../hooks/useLayoutSize';
 import type { PagedQuery } from '../hooks/usePagedQuery';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
-import { Touchable } from './common/Touchable';
 import { VirtualList, type VirtualListProps } from './common/VirtualList';
 import { NoMatchState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { QueryView } from './QueryView';
 import { ListSkeleton } from './skeletons/ListSkeleton';
 import type { ListTable } from './table/columns';
-import { CellRow } from './table/RowLayouts';
-import { TableHeader } from './table/SortControls';
+import { VirtualTable } from './table/VirtualTable';
 
 interface QueryListProps<Item> extends Pick<
   VirtualListProps<Item>,
@@ -21,24 +19,8 @@ interface QueryListProps<Item> extends Pick<
   /** The first-use state. While `isFiltered`, an empty list shows "no results" instead. */
   emptyState: ReactElement;
   isFiltered?: boolean;
-  /** Replaces `renderRow` in a window that is wide enough. */
+  /** Replaces the rows and their groups in a window that is wide enough. */
   table?: ListTable<Item>;
-}
-
-function buildTableProps<Item>({
-  columns,
-  sort,
-  onSort,
-  onPressRow,
-}: ListTable<Item>): Pick<VirtualListProps<Item>, 'cardHeader' | 'renderRow'> {
-  return {
-    cardHeader: <TableHeader columns={columns} sort={sort} onSort={onSort} />,
-    renderRow: item => (
-      <Touchable onPress={() => onPressRow(item)}>
-        <CellRow columns={columns} row={item} />
-      </Touchable>
-    ),
-  };
 }
 
 function NextPageState<Item>({ query }: { query: PagedQuery<Item> }): ReactNode {
@@ -53,6 +35,7 @@ export function QueryList<Item extends { id: string }>({
   emptyState,
   isFiltered,
   table,
+  ListHeaderComponent,
   ...listProps
 }: QueryListProps<Item>): ReactNode {
   const pullToRefresh = usePullToRefresh();
@@ -63,20 +46,30 @@ export function QueryList<Item extends { id: string }>({
     if (pagedQuery?.hasNextPage && !pagedQuery.isFetchingNextPage) void pagedQuery.fetchNextPage();
   }
 
+  function renderItems(items: Item[]): ReactNode {
+    const dataProps = {
+      ...pullToRefresh,
+      items,
+      getKey: (item: Item) => item.id,
+      onEndReached: loadNextPage,
+      ListHeaderComponent,
+      ListFooterComponent: pagedQuery && <NextPageState query={pagedQuery} />,
+    };
+    if (table && hasRoomForTable && items.length > 0) {
+      return <VirtualTable {...dataProps} table={table} />;
+    }
+    return (
+      <VirtualList
+        {...listProps}
+        {...dataProps}
+        ListEmptyComponent={isFiltered ? <NoMatchState /> : emptyState}
+      />
+    );
+  }
+
   return (
     <QueryView<Item[]> query={query} skeleton={<ListSkeleton rowCount={6} />}>
-      {items => (
-        <VirtualList
-          {...listProps}
-          {...pullToRefresh}
-          {...(table && hasRoomForTable && buildTableProps(table))}
-          items={items}
-          getKey={item => item.id}
-          onEndReached={loadNextPage}
-          ListEmptyComponent={isFiltered ? <NoMatchState /> : emptyState}
-          ListFooterComponent={pagedQuery && <NextPageState query={pagedQuery} />}
-        />
-      )}
+      {renderItems}
     </QueryView>
   );
 }

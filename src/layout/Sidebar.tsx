@@ -1,6 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { Logo } from '../components/common/Logo';
 import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
@@ -60,17 +61,18 @@ export function Sidebar({ items }: { items: NavigationItem[] }): ReactNode {
           </Fragment>
         ))}
       </ScrollView>
+      <Divider bold />
       <OwnProfileRow hidesChevron />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  sidebar: { flex: 1, width: 232, paddingBottom: 8 },
+  sidebar: { flex: 1, width: 232 },
   brand: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 20, paddingBottom: 16 },
   brandText: { flex: 1 },
-  items: { gap: 2, paddingHorizontal: 12 },
-  groupTitle: { paddingHorizontal: 14, paddingTop: 14, paddingBottom: 4 },
+  items: { paddingHorizontal: 12 },
+  groupTitle: { paddingHorizontal: 14, paddingTop: 12, paddingBottom: 4 },
   item: {
     flexDirection: 'row',
     alignItems: 'center',

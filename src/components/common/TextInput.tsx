@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput as NativeTextInput,
@@ -10,18 +10,20 @@ import { FONTS } from '../../constants/typography';
 import { useAppTheme } from '../../hooks/useAppTheme';
 
 interface InputFrameProps {
+  ref?: Ref<View>;
   hasError?: boolean;
   isFocused?: boolean;
   children: ReactNode;
 }
 
 /** The outlined box of every input. */
-export function InputFrame({ hasError, isFocused, children }: InputFrameProps): ReactNode {
+export function InputFrame({ ref, hasError, isFocused, children }: InputFrameProps): ReactNode {
   const { colors } = useAppTheme();
   const validColor = isFocused ? colors.onSurface : colors.outline;
   const borderColor = hasError ? colors.error : validColor;
   return (
     <View
+      ref={ref}
       style={[
         styles.frame,
         { backgroundColor: colors.surface, borderColor },

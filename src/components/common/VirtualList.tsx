@@ -1,40 +1,24 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 import { RADIUS } from '../../constants/dimensions';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { RecyclingList, type RecyclingListProps } from './RecyclingList';
 import { Section } from './Section';
 
-export interface VirtualListProps<Item> extends Pick<
-  FlashListProps<Item>,
-  | 'ListHeaderComponent'
-  | 'ListEmptyComponent'
-  | 'ListFooterComponent'
-  | 'onEndReached'
-  | 'onRefresh'
-  | 'refreshing'
-> {
-  ref?: Ref<FlashListRef<Item>>;
-  items: Item[];
-  getKey(item: Item): string;
+export interface VirtualListProps<Item> extends RecyclingListProps<Item> {
   renderRow(item: Item): ReactNode;
   /** Consecutive items with the same title share one card, under that title. */
   getGroupTitle?(item: Item): string;
   /** Shown beside the title. It receives the group's first item. */
   getGroupDetail?(item: Item): string;
-  /** The first row of each card, such as column labels. */
-  cardHeader?: ReactNode;
 }
 
 /** A list of any length that looks like a CardList. It scrolls, so its parent must not. */
 export function VirtualList<Item>({
   items,
-  getKey,
   renderRow,
   getGroupTitle,
   getGroupDetail,
-  cardHeader,
   ...listProps
 }: VirtualListProps<Item>): ReactNode {
   const { colors } = useAppTheme();
@@ -44,15 +28,11 @@ export function VirtualList<Item>({
   }
 
   return (
-    <FlashList
+    <RecyclingList
       {...listProps}
-      data={items}
-      tabIndex={0}
-      keyExtractor={getKey}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
+      items={items}
       contentContainerStyle={styles.content}
-      renderItem={({ item, index }) => {
+      renderRow={(item, index) => {
         const isFirst = !isSameGroup(item, items[index - 1]);
         const isLast = !isSameGroup(item, items[index + 1]);
         return (
@@ -68,12 +48,6 @@ export function VirtualList<Item>({
                 { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
               ]}
             >
-              {isFirst && cardHeader ? (
-                <>
-                  {cardHeader}
-                  <Divider bold />
-                </>
-              ) : null}
               {renderRow(item)}
             </View>
           </View>

@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, type View } from 'react-native';
 import { RADIUS } from '../../constants/dimensions';
 import { useFormField } from '../../hooks/useFormField';
 import type { Option } from '../../utils/options';
@@ -20,6 +20,7 @@ export function SelectField({
 }: FieldProps & { options: Option[]; onChange?(value: string): void }): ReactNode {
   const { t } = useTranslation();
   const { value, error, setValue } = useFormField<string>(name);
+  const frameRef = useRef<View>(null);
   const [isOpen, setIsOpen] = useState(false);
   const { label, isOptional } = fieldProps;
   const selected = options.find(option => option.value === value);
@@ -37,7 +38,7 @@ export function SelectField({
 
   return (
     <Field {...fieldProps} error={error}>
-      <InputFrame hasError={error !== undefined}>
+      <InputFrame ref={frameRef} hasError={error !== undefined}>
         <Touchable aria-label={`${label}, ${text}`} style={styles.input} onPress={openSheet}>
           <Text color={selected ? 'onSurface' : 'onSurfaceVariant'} style={styles.value}>
             {text}
@@ -48,6 +49,7 @@ export function SelectField({
       {isOpen && (
         <SelectSheet
           title={label}
+          anchorRef={frameRef}
           options={isOptional ? [{ value: '', label: t('common.none') }, ...options] : options}
           value={value}
           onSelect={selectValue}

@@ -78,7 +78,7 @@ export default function AssetsScreen(): ReactNode {
         query={assets}
         table={table}
         isFiltered={search !== '' || Object.values(filters).some(Boolean)}
-        getGroupTitle={table.sortQuery ? undefined : ({ kind }) => t(`assets.groups.${kind}`)}
+        getGroupTitle={({ kind }) => t(`assets.groups.${kind}`)}
         renderRow={asset => (
           <AssetRow
             asset={applyPendingToAsset(asset, pendingInspections)}

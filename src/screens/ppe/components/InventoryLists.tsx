@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { QueryList } from '../../../components/QueryList';
 import { usePpeItems, usePpeSets } from '../../../hooks/ppe';
-import { useIsWideEnough } from '../../../hooks/useLayoutSize';
 import type { PpeItem, PpeQuery, PpeSetQuery } from '../../../services/ppe';
 import { useItemTable, useSetTable } from '../inventoryTables';
 import { OpenSetRow } from './FooterRow';
@@ -18,7 +17,6 @@ export function SetList({
   emptyState: ReactElement;
 }): ReactNode {
   const { t } = useTranslation();
-  const isTable = useIsWideEnough('table');
   // Kept here because the list recycles its rows.
   const [expandedIds, setExpandedIds] = useState<string[]>([]);
   return (
@@ -26,7 +24,7 @@ export function SetList({
       query={usePpeSets(query)}
       emptyState={emptyState}
       table={useSetTable()}
-      getGroupTitle={isTable ? undefined : set => set.displayName}
+      getGroupTitle={set => set.displayName}
       getGroupDetail={set => t('ppe.itemCount', { count: set.items.length })}
       renderRow={set => (
         <SetPreview
@@ -47,7 +45,6 @@ export function ItemList({
   emptyState: ReactElement;
 }): ReactNode {
   const { t } = useTranslation();
-  const isTable = useIsWideEnough('table');
   const table = useItemTable();
   const itemsQuery = usePpeItems({ ...query, ...table.sortQuery });
   const lastItemIdsByWearer = new Map(itemsQuery.data?.map(item => [item.memberId, item.id]));
@@ -73,7 +70,7 @@ export function ItemList({
       emptyState={emptyState}
       isFiltered={Boolean(query.search || query.type)}
       table={table}
-      getGroupTitle={isTable ? undefined : item => item.memberName ?? t('ppe.unissued')}
+      getGroupTitle={item => item.memberName ?? t('ppe.unissued')}
       renderRow={renderItem}
     />
   );
