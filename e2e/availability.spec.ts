@@ -1,8 +1,12 @@
+import { createRequire } from 'node:module';
 import fc from 'fast-check';
-import { resolveEntries } from '../src/utils/availabilityResolution.ts';
-import { getDaysRange, toLocalRange } from '../src/utils/localRange.ts';
 import { createEmail } from './support/apiClient.ts';
 import { expect, test } from './support/fixtures.ts';
+
+// Playwright compiles the app's files to CommonJS.
+const requireAppModule = createRequire(import.meta.url);
+const { resolveEntries } = requireAppModule('../src/utils/availabilityResolution.ts');
+const { getDaysRange, toLocalRange } = requireAppModule('../src/utils/localRange.ts');
 
 const SEED = 20270109;
 const MEMBER_COUNT = 40;
