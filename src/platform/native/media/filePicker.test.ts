@@ -4,6 +4,7 @@ import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
 import { pickFiles, pickUploadFile } from './filePicker';
 
+jest.unmock('../../modalDismissal');
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
