@@ -57,3 +57,13 @@ CREATE TRIGGER update_off_duty_minutes_on_insert AFTER INSERT ON assignments FOR
   WHEN (NEW.start < current_instant() + interval '2 days') EXECUTE FUNCTION update_off_duty_minutes();
 CREATE TRIGGER update_off_duty_minutes AFTER UPDATE OF status, type ON shifts FOR EACH ROW
   WHEN (NEW.start < current_instant() + interval '2 days') EXECUTE FUNCTION update_off_duty_minutes();
+
+-- A locked pay period keeps the hours that were exported.
+UPDATE activity_attendees
+SET off_duty_minutes = calculate_off_duty_minutes(activity_id, member_id)
+FROM activities
+WHERE activities.id = activity_id AND NOT EXISTS (
+  SELECT FROM pay_period_locks AS locks
+  WHERE locks.department_id = activities.department_id
+    AND activities.start >= locks.start AND activities.start < locks."end"
+);
