@@ -9,6 +9,7 @@ export const privacy: typeof french = {
     recordType: 'Record type',
     all: 'All',
     change: '{{label}}: {{values}}',
+    emptyValue: '(empty)',
     showHistory: 'Show its whole history',
     recordHistory: 'History of one record',
     emptyTitle: 'No changes',

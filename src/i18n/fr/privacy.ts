@@ -7,6 +7,7 @@ export const privacy = {
     recordType: 'Type de fiche',
     all: 'Tous',
     change: '{{label}} : {{values}}',
+    emptyValue: '(vide)',
     showHistory: 'Voir l’historique de cette fiche',
     recordHistory: 'Historique d’une seule fiche',
     emptyTitle: 'Aucun changement',

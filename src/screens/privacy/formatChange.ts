@@ -1,3 +1,4 @@
+import { i18n } from '../../i18n';
 import type { AuditEvent } from '../../services/auditLog';
 
 /** Both values of an update, and the only value of a creation or a deletion. */
@@ -5,5 +6,7 @@ export function formatChange(
   { before, after }: AuditEvent['changes'][number],
   action: AuditEvent['action'],
 ): string {
-  return action === 'updated' ? `${before ?? '—'} → ${after ?? '—'}` : (after ?? before ?? '');
+  if (action !== 'updated') return after ?? before ?? '';
+  const emptyText = i18n.t('privacy.auditLog.emptyValue');
+  return `${before ?? emptyText} → ${after ?? emptyText}`;
 }

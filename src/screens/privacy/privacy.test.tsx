@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { ROLE_CHANGE_EVENT } from '../../../dev/fixtures/payroll';
 import { buildMember } from '../../../dev/fixtures/personnel';
 import { MONTH_HOURS } from '../../../dev/fixtures/shifts';
+import { pressControl } from '../../../dev/testing/pressButtons';
 import { createTestDevice } from '../../../dev/testing/renderApp';
 
 let device, api;
@@ -10,10 +11,6 @@ beforeEach(() => {
   device = createTestDevice({ role: 'admin' });
   api = device.api;
 });
-
-async function pressControl(name, role = 'button') {
-  await device.user.press(await screen.findByRole(role, { name }));
-}
 
 describe('the audit log', () => {
   const getLastQuery = () => api.listRequests('get', '/audit-events').at(-1).query;

@@ -109,3 +109,11 @@ describe('the audit log', () => {
     await expectRefusal(officer.get('/audit-events'), 403, 'not_permitted');
   });
 });
+
+test('a deactivation is worded as such', async () => {
+  const { admin, addMember } = await createTestDepartment(server);
+  const { id } = await addMember({ displayName: 'Luc Roy' });
+  await expectSuccess(admin.post(`/members/${id}/deactivate`));
+  const { items } = await expectSuccess(admin.get(`/audit-events?recordId=${id}`));
+  expect(items[0].sentence).toBe('Hélène Bergeron a désactivé le profil de Luc Roy');
+});

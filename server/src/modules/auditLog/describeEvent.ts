@@ -8,7 +8,8 @@ import type { AuditAction, AuditEvent } from './schemas.ts';
 import { COLUMN_LABELS } from './wording/columns.ts';
 import { ENGLISH_WORDING } from './wording/english.ts';
 import { FRENCH_WORDING } from './wording/french.ts';
-import { translateLabel } from './wording/wording.ts';
+import { UPDATE_VERBS } from './wording/updateVerbs.ts';
+import { translateLabel, type Label } from './wording/wording.ts';
 
 /** The author of a change that a job made. */
 const SYSTEM_NAME = 'Tocsin';
@@ -31,6 +32,16 @@ function parseRow(json: string | null): JsonObject | undefined {
 function getAction({ before, after }: RowVersions): AuditAction {
   if (!after) return 'deleted';
   return before ? 'updated' : 'created';
+}
+
+function findUpdateVerb({ before, after }: RowVersions): Label | undefined {
+  if (!before || !after) return undefined;
+  for (const [columnName, value] of Object.entries(after)) {
+    if (typeof value === 'object' || value === before[columnName]) continue;
+    const verb = UPDATE_VERBS[`${columnName}=${value}`];
+    if (verb) return verb;
+  }
+  return undefined;
 }
 
 /** Replaces each `{column}`, and elides the French « de » before a vowel. */
@@ -83,7 +94,10 @@ export function describeEvent(
   const latestRow = JSON.parse(event.afterJson ?? event.beforeJson ?? '{}') as JsonObject;
   const action = getAction(versions);
   const author = event.actorId ? formatReference(event.actorId, context) : SYSTEM_NAME;
-  const verb = recordVerbs?.[action] ?? verbs[action];
+  const verb =
+    translateLabel(findUpdateVerb(versions), context.language) ??
+    recordVerbs?.[action] ??
+    verbs[action];
   return {
     id: String(event.id),
     createdAt: event.createdAt,
