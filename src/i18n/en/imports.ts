@@ -75,7 +75,8 @@ export const imports: typeof french = {
   mapping: {
     sheet: 'Sheet',
     hasHeader: 'The columns have titles',
-    missingFields: 'Choose a column or a value for each required field',
+    missingFields: 'Fields to complete',
+    missingHint: 'Choose a column or a value',
     questionExample: 'For example “{{example}}”, in {{column}}.',
     zone: 'MTM or UTM zone',
     usedFields: 'Imported fields',

@@ -74,7 +74,8 @@ export const imports = {
   mapping: {
     sheet: 'Feuille',
     hasHeader: 'Les colonnes ont un titre',
-    missingFields: 'Choisissez une colonne ou une valeur pour chaque champ requis',
+    missingFields: 'Champs à compléter',
+    missingHint: 'Choisissez une colonne ou une valeur',
     questionExample: 'Par exemple « {{example}} », dans {{column}}.',
     zone: 'Fuseau MTM ou UTM',
     usedFields: 'Champs importés',

@@ -70,6 +70,11 @@ describe('mapping', () => {
     expect(errors).toMatchObject([{ column: 'Risque', code: 'required' }]);
   });
 
+  test('the feminine form of a default rank is recognized', async () => {
+    await importFile(server, admin, 'member', ['Nom;Grade', 'Zoé Côté;pompière']);
+    expect(await listItems(admin, '/members?search=zoe')).toMatchObject([{ rank: 'Pompier' }]);
+  });
+
   test('an unknown text can stand for an option', async () => {
     const mapping = [{ key: 'rank', replacements: [{ text: 'Lt', value: 'Lieutenant' }] }];
     await importFile(server, admin, 'member', ['Nom;Grade', 'Luc Roy;Lt'], { mapping });

@@ -54,7 +54,7 @@ export function FieldSection({ title, fields, columns, onChange }: FieldSectionP
             subtitle={
               joinDetails(...field.samples.slice(0, SAMPLE_COUNT)) ||
               getValueLabel(field, field.fixedValue) ||
-              field.hint
+              (isMissing(field) ? t('imports.mapping.missingHint') : field.hint)
             }
             trailing={renderSource(field)}
             onPress={() => setEditedField(field)}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/common/Notice';
 import { Section } from '../../../components/common/Section';
 import { Text } from '../../../components/common/Text';
 import { useUpdateImport } from '../../../hooks/imports';
@@ -38,7 +37,6 @@ export function MappingStep({
   useDiscardGuard(true);
 
   const isIncomplete = fields.some(isMissing) || questions.some(({ answer }) => answer === null);
-  const usedFields = fields.filter(field => field.isRequired || hasSource(field));
   const ignoredColumns = columns.filter(
     ({ samples }, index) =>
       samples.length > 0 && !fields.some(field => field.columnIndexes.includes(index)),
@@ -63,9 +61,12 @@ export function MappingStep({
       }
     >
       <SourceCard preview={preview} onChange={changeSettings} />
-      {fields.some(isMissing) && (
-        <Notice tone="warning" message={t('imports.mapping.missingFields')} />
-      )}
+      <FieldSection
+        title={t('imports.mapping.missingFields')}
+        fields={fields.filter(isMissing)}
+        columns={columns}
+        onChange={changeMapping}
+      />
       {questions.map(question => (
         <QuestionSection
           key={question.key}
@@ -83,13 +84,13 @@ export function MappingStep({
       ))}
       <FieldSection
         title={t('imports.mapping.usedFields')}
-        fields={usedFields}
+        fields={fields.filter(hasSource)}
         columns={columns}
         onChange={changeMapping}
       />
       <FieldSection
         title={t('imports.mapping.otherFields')}
-        fields={fields.filter(field => !usedFields.includes(field))}
+        fields={fields.filter(field => !field.isRequired && !hasSource(field))}
         columns={columns}
         onChange={changeMapping}
       />

@@ -7,6 +7,14 @@ import {
 } from './commonFields.ts';
 import type { Field } from './definition.ts';
 
+const FEMININE_RANK_NAMES = new Map([
+  ['Pompier', ['Pompière']],
+  ['Lieutenant', ['Lieutenante']],
+  ['Chef aux opérations', ['Cheffe aux opérations']],
+  ['Directeur adjoint', ['Directrice adjointe']],
+  ['Directeur', ['Directrice']],
+]);
+
 export const MEMBER_FIELDS: Field[] = [
   {
     key: 'displayName',
@@ -53,7 +61,11 @@ export const MEMBER_FIELDS: Field[] = [
     type: 'choice',
     labels: { fr: 'Grade', en: 'Rank' },
     listChoices: ({ ranks }) =>
-      ranks.map(({ name }) => ({ value: name, label: name, aliases: [] })),
+      ranks.map(({ name }) => ({
+        value: name,
+        label: name,
+        aliases: FEMININE_RANK_NAMES.get(name) ?? [],
+      })),
   },
   {
     key: 'employment',
