@@ -11,6 +11,7 @@ import {
   type TrainingSessionInput,
   type TrainingSessionQuery,
 } from '../services/trainingSessions';
+import { addDays, type CalendarDate } from '../utils/calendarDate';
 import type { Mutation, QueryDefinition } from './queryTypes';
 import { usePagedQuery, type PagedQuery, type PagedQueryDefinition } from './usePagedQuery';
 
@@ -21,6 +22,25 @@ export function buildTrainingSessionsQuery(
     queryKey: ['training', 'sessions', 'all', query],
     queryFn: () => fetchAllPages(page => listTrainingSessions({ ...query, ...page })),
   };
+}
+
+/** From a month before `today` to a week after it. */
+export function buildNearbySessionsQuery(
+  today: CalendarDate,
+  stationId: string | undefined,
+): QueryDefinition<TrainingSession[]> {
+  return buildTrainingSessionsQuery({
+    stationId,
+    from: addDays(today, -30),
+    to: addDays(today, 7),
+  });
+}
+
+export function useNearbySessions(
+  today: CalendarDate,
+  stationId: string | undefined,
+): UseQueryResult<TrainingSession[]> {
+  return useQuery(buildNearbySessionsQuery(today, stationId));
 }
 
 export function buildTrainingSessionQuery(id: string): QueryDefinition<TrainingSessionDetail> {

@@ -1,17 +1,16 @@
-import { addDays } from '../../utils/calendarDate';
+import { addDays, toCalendarDate } from '../../utils/calendarDate';
 import { OFFICER_ROLES } from '../../utils/permissions';
 import { buildCertificationsQuery } from '../certifications';
 import { buildMatrixQuery } from '../compliance';
 import { coursesQuery } from '../courses';
 import { buildTrainingRecordsQuery } from '../trainingRecords';
 import {
+  buildNearbySessionsQuery,
   buildPagedSessionsQuery,
   buildTrainingSessionQuery,
-  buildTrainingSessionsQuery,
 } from '../trainingSessions';
 import { prefetchPagedQuery, prefetchQuery, type WorkingSetScope } from './prefetch';
 
-const SESSION_WINDOW_DAYS = 7;
 const MAX_SESSION_COUNT = 10;
 
 export async function prefetchTraining({
@@ -26,14 +25,11 @@ export async function prefetchTraining({
   if (!OFFICER_ROLES.includes(member.role)) return;
 
   await prefetchPagedQuery(buildMatrixQuery({ stationId, search: '' }));
-  const nearbySessions = await prefetchQuery(
-    buildTrainingSessionsQuery({
-      stationId,
-      from: addDays(today, -1),
-      to: addDays(today, SESSION_WINDOW_DAYS),
-    }),
+  const nearbySessions = await prefetchQuery(buildNearbySessionsQuery(today, stationId));
+  const sessions = nearbySessions.filter(
+    ({ start }) => toCalendarDate(start) >= addDays(today, -1),
   );
-  for (const { id } of nearbySessions.slice(0, MAX_SESSION_COUNT)) {
+  for (const { id } of sessions.slice(0, MAX_SESSION_COUNT)) {
     await prefetchQuery(buildTrainingSessionQuery(id));
   }
 }

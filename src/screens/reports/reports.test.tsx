@@ -1,17 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { HOURS_REPORT } from '../../../dev/fixtures/reports';
+import { pressControl } from '../../../dev/testing/pressButtons';
 import { createTestDevice } from '../../../dev/testing/renderApp';
 
 async function openHoursReport({ report = HOURS_REPORT, ...options } = {}) {
   const device = createTestDevice({ role: 'admin', ...options });
-  const { api, user } = device;
+  const { api } = device;
   api.handle('get', '/reports/{kind}', () => report);
   await device.renderApp('/reports?kind=hours');
   await screen.findByText('Total des heures');
   return {
     ...device,
-    pressControl: async (name, role = 'button') =>
-      user.press(await screen.findByRole(role, { name })),
     expectLastRequest: expected =>
       waitFor(() =>
         expect(api.listRequests('get', '/reports/{kind}').at(-1)).toMatchObject(expected),
@@ -30,7 +29,7 @@ test('the chart states its values as text', async () => {
 });
 
 test('a column header sorts names regardless of accents', async () => {
-  const { pressControl } = await openHoursReport({ width: 1280 });
+  await openHoursReport({ width: 1280 });
   await pressControl('Trier par Membre');
   expect(screen.getAllByText(/Émile Côté|Sofia Roy/).map(text => text.props.children)).toEqual([
     'Émile Côté',
@@ -39,14 +38,14 @@ test('a column header sorts names regardless of accents', async () => {
 });
 
 test('a preset requests its dates', async () => {
-  const { pressControl, expectLastRequest } = await openHoursReport();
+  const { expectLastRequest } = await openHoursReport();
   await pressControl('1er au 12 janvier 2027');
   await pressControl(/Le mois dernier/, 'checkbox');
   await expectLastRequest({ query: { from: '2026-12-01', to: '2026-12-31' } });
 });
 
 test('a custom period cannot end before it starts', async () => {
-  const { pressControl, user } = await openHoursReport();
+  const { user } = await openHoursReport();
   await pressControl('1er au 12 janvier 2027');
   await user.paste(await screen.findByLabelText('Au'), '2026-12-31');
   await pressControl('Appliquer');
@@ -54,7 +53,7 @@ test('a custom period cannot end before it starts', async () => {
 });
 
 test("a row opens that member's assignments", async () => {
-  const { pressControl, expectLastRequest } = await openHoursReport();
+  const { expectLastRequest } = await openHoursReport();
   await pressControl(/Sofia Roy/);
   await expectLastRequest({ query: { memberId: 'member-2' } });
 });
@@ -63,7 +62,7 @@ test.each([
   ['Exporter en PDF', 'pdf'],
   ['Exporter vers Excel', 'xlsx'],
 ])('"%s" requests the previewed period as %s', async (label, format) => {
-  const { pressControl, expectLastRequest } = await openHoursReport();
+  const { expectLastRequest } = await openHoursReport();
   await pressControl(label);
   await expectLastRequest({
     path: { kind: 'hours' },
@@ -72,7 +71,7 @@ test.each([
 });
 
 test('an export that failed can be retried and shared', async () => {
-  const { api, platform, pressControl } = await openHoursReport();
+  const { api, platform } = await openHoursReport();
   api.isReachable = false;
   await pressControl('Exporter vers Excel');
   await screen.findByText('L’exportation a échoué');

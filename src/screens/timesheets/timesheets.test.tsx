@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { FIRE, FIRE_TYPE, PAY_SETTINGS, TIMESHEET } from '../../../dev/fixtures/payroll';
+import { pressControl } from '../../../dev/testing/pressButtons';
 import { createTestDevice } from '../../../dev/testing/renderApp';
 
 const LOCKED_TIMESHEET = {
@@ -27,8 +28,6 @@ async function openScreen(path, { role = 'admin', timesheet = TIMESHEET, activit
   api.handle('patch', '/pay-settings', () => PAY_SETTINGS);
   await renderApp(path);
   return {
-    pressControl: async (name, controlRole = 'button') =>
-      user.press(await screen.findByRole(controlRole, { name })),
     fillField: async (label, text) => user.paste(await screen.findByLabelText(label), text),
     expectRequest: (method, route, expected) =>
       waitFor(() => expect(api.listRequests(method, route).at(-1)).toMatchObject(expected)),
@@ -36,7 +35,7 @@ async function openScreen(path, { role = 'admin', timesheet = TIMESHEET, activit
 }
 
 test('a member confirms the timesheet that is on screen', async () => {
-  const { pressControl, expectRequest } = await openScreen('/hours', { role: 'firefighter' });
+  const { expectRequest } = await openScreen('/hours', { role: 'firefighter' });
   await pressControl('Confirmer mes heures');
   await expectRequest('post', '/me/timesheet/confirm', {
     body: { date: '2026-12-27', checksum: 'checksum-1' },
@@ -54,20 +53,20 @@ test('the current timesheet leads to the previous one while it is unconfirmed', 
 });
 
 test('the previous period is the one that ends the day before', async () => {
-  const { pressControl, expectRequest } = await openScreen('/members/member-1/timesheet');
+  const { expectRequest } = await openScreen('/members/member-1/timesheet');
   await pressControl('Période précédente');
   await expectRequest('get', '/members/{id}/timesheet', { query: { date: '2026-12-26' } });
 });
 
 test('an administrator locks a period that has ended', async () => {
-  const { pressControl, expectRequest } = await openScreen('/hours');
+  const { expectRequest } = await openScreen('/hours');
   await pressControl('Verrouiller la période');
   await pressControl('Verrouiller');
   await expectRequest('post', '/timesheets/lock', { body: { date: '2026-12-27' } });
 });
 
 test('an administrator exports a locked period', async () => {
-  const { pressControl, expectRequest } = await openScreen('/hours', {
+  const { expectRequest } = await openScreen('/hours', {
     timesheet: LOCKED_TIMESHEET,
   });
   await pressControl('Exporter');
@@ -82,8 +81,16 @@ test('the overview names a member who has no employee number', async () => {
   expect(await screen.findByText('Léa Tremblay n’a pas de matricule')).toBeOnTheScreen();
 });
 
+test('the overview asks for no employee number for an anonymized member', async () => {
+  await openScreen('/hours', {
+    timesheet: { ...TIMESHEET, employeeNumber: null, anonymized: true },
+  });
+  await screen.findByText('Total des heures');
+  expect(screen.queryByText(/pas de matricule/)).toBeNull();
+});
+
 test('an incident that passes midnight ends the next day', async () => {
-  const { pressControl, fillField, expectRequest } = await openScreen('/hours?tab=activities', {
+  const { fillField, expectRequest } = await openScreen('/hours?tab=activities', {
     role: 'officer',
   });
   await pressControl('Ajouter une activité');
@@ -106,7 +113,7 @@ test('an incident that passes midnight ends the next day', async () => {
 
 test("an officer edits only the attendees of another station's activity", async () => {
   const activity = { ...FIRE, stationId: 'station-2' };
-  const { pressControl } = await openScreen('/activities/activity-1', {
+  await openScreen('/activities/activity-1', {
     role: 'officer',
     activity,
   });
@@ -122,7 +129,7 @@ test('an activity of a locked period cannot be edited', async () => {
 });
 
 test('a minimum typed in hours is saved in minutes', async () => {
-  const { pressControl, fillField, expectRequest } = await openScreen('/administration/pay');
+  const { fillField, expectRequest } = await openScreen('/administration/pay');
   await pressControl(/Incendie/);
   await fillField('Minimum payé (heures)', '2,5');
   await pressControl('Enregistrer');
@@ -130,7 +137,7 @@ test('a minimum typed in hours is saved in minutes', async () => {
 });
 
 test('an administrator changes the pay frequency', async () => {
-  const { pressControl, expectRequest } = await openScreen('/administration/pay');
+  const { expectRequest } = await openScreen('/administration/pay');
   await pressControl(/Aux deux semaines/);
   await pressControl('Chaque mois', 'checkbox');
   await pressControl('Enregistrer');

@@ -8,6 +8,7 @@ import {
   TRAINING_RECORD,
   TRAINING_SESSION,
 } from '../../../dev/fixtures/training';
+import { pressControl } from '../../../dev/testing/pressButtons';
 import { createTestDevice } from '../../../dev/testing/renderApp';
 
 const CERTIFICATION_PATH = `/certifications/${EXPIRING_CERTIFICATION.id}`;
@@ -15,7 +16,7 @@ const SESSION_PATH = `/training/sessions/${TRAINING_SESSION.id}`;
 
 function createTrainingDevice(role, options = {}) {
   const device = createTestDevice({ role, ...options });
-  const { api, user } = device;
+  const { api } = device;
   api.seed('/courses', [COURSE]);
   api.seed('/training-sessions', [TRAINING_SESSION]);
   api.seed('/certifications', [EXPIRING_CERTIFICATION]);
@@ -36,8 +37,6 @@ function createTrainingDevice(role, options = {}) {
 
   return {
     ...device,
-    pressControl: async (name, controlRole = 'button') =>
-      user.press(await screen.findByRole(controlRole, { name })),
     expectRequestBody: (method, path, body) =>
       waitFor(() => expect(api.listRequests(method, path)).toMatchObject([{ body }])),
   };
@@ -55,7 +54,7 @@ test.each([
 });
 
 test("an expiring certification opens from the administrator's dashboard", async () => {
-  const { api, renderApp, pressControl } = createTrainingDevice('admin');
+  const { api, renderApp } = createTrainingDevice('admin');
   const expiringCertifications = { totalCount: 1, items: [EXPIRING_CERTIFICATION] };
   api.handle('get', '/dashboard', () => buildDashboard({ data: { expiringCertifications } }));
   await renderApp('/');
@@ -74,14 +73,14 @@ test('the matrix names the missing course on a phone', async () => {
 });
 
 test('a missing cell of the grid opens a sheet with that member selected', async () => {
-  const { renderApp, pressControl } = createTrainingDevice('officer', { width: 1280 });
+  const { renderApp } = createTrainingDevice('officer', { width: 1280 });
   await renderApp('/training');
   await pressControl('Léa Tremblay · Premiers soins · Manquante');
   expect(await screen.findByRole('checkbox', { name: /Léa Tremblay/ })).toBeChecked();
 });
 
 describe('attendance', () => {
-  async function recordEveryone({ pressControl }) {
+  async function recordEveryone() {
     await pressControl('Tout cocher');
     await pressControl('Enregistrer 2 présences');
   }
@@ -89,8 +88,8 @@ describe('attendance', () => {
   test("is sent for the officer's members, with the session's duration", async () => {
     const device = createTrainingDevice('officer');
     await device.renderApp(SESSION_PATH);
-    await device.pressControl('Saisir les présences');
-    await recordEveryone(device);
+    await pressControl('Saisir les présences');
+    await recordEveryone();
     await device.expectRequestBody('put', '/attendance-sheets/{id}', {
       memberIds: ['member-1', 'member-2'],
       hours: 2.5,
@@ -100,10 +99,10 @@ describe('attendance', () => {
   test("goes to a session's own sheet when that session is chosen", async () => {
     const device = createTrainingDevice('officer');
     await device.renderApp('/training');
-    await device.pressControl('Saisir les présences');
-    await device.pressControl(/19\sh/);
+    await pressControl('Saisir les présences');
+    await pressControl(/19\sh/);
     await screen.findByDisplayValue('2,5');
-    await recordEveryone(device);
+    await recordEveryone();
     await waitFor(() =>
       expect(device.api.listRequests('put', '/attendance-sheets/{id}')).toMatchObject([
         { path: { id: TRAINING_SESSION.id } },
@@ -114,17 +113,17 @@ describe('attendance', () => {
   test('is shown as pending while the server is unreachable', async () => {
     const device = createTrainingDevice('officer');
     await device.renderApp('/training');
-    await device.pressControl('Saisir les présences');
-    await device.pressControl('Cours, Choisir');
+    await pressControl('Saisir les présences');
+    await pressControl('Cours, Choisir');
     device.api.isReachable = false;
-    await device.pressControl(/Premiers soins/, 'radio');
+    await pressControl(/Premiers soins/, 'radio');
     fireEvent.changeText(screen.getByLabelText('Heures de formation'), '3');
-    await recordEveryone(device);
+    await recordEveryone();
     expect(await screen.findByText('1 feuille de présence en attente d’envoi')).toBeOnTheScreen();
   });
 
   test('reports a member who is unticked as absent', async () => {
-    const { api, renderApp, pressControl, expectRequestBody } = createTrainingDevice('officer');
+    const { api, renderApp, expectRequestBody } = createTrainingDevice('officer');
     api.seed('/training-sessions', [{ ...TRAINING_SESSION, records: [TRAINING_RECORD] }]);
     await renderApp(SESSION_PATH);
     await pressControl('Modifier les présences');
@@ -139,7 +138,7 @@ describe('attendance', () => {
 
 describe('course form', () => {
   test('takes the validity of a suggestion', async () => {
-    const { api, renderApp, pressControl, expectRequestBody } = createTrainingDevice('admin');
+    const { api, renderApp, expectRequestBody } = createTrainingDevice('admin');
     api.seed('/courses', []);
     await renderApp('/training');
     await pressControl('Ajouter un premier cours');
@@ -158,14 +157,14 @@ describe('course form', () => {
 
 describe('session form', () => {
   test('requires a course', async () => {
-    const { renderApp, pressControl } = createTrainingDevice('officer');
+    const { renderApp } = createTrainingDevice('officer');
     await renderApp('/training/sessions/new');
     await pressControl('Enregistrer');
     expect(await screen.findByText('Ce champ est requis.')).toBeOnTheScreen();
   });
 
   test('puts an end time before the start time on the next day', async () => {
-    const { renderApp, user, pressControl, expectRequestBody } = createTrainingDevice('officer');
+    const { renderApp, user, expectRequestBody } = createTrainingDevice('officer');
     await renderApp(`${SESSION_PATH}/edit`);
     await user.paste(await screen.findByLabelText('Fin'), '00:30');
     await pressControl('Enregistrer');
@@ -178,7 +177,7 @@ describe('session form', () => {
 
 describe('certification form', () => {
   test('renews under the same name, from today', async () => {
-    const { api, renderApp, pressControl, expectRequestBody } = createTrainingDevice('officer');
+    const { api, renderApp, expectRequestBody } = createTrainingDevice('officer');
     api.handle('post', '/certifications', () => EXPIRING_CERTIFICATION);
     await renderApp(CERTIFICATION_PATH);
     await pressControl('Renouveler');
@@ -190,7 +189,7 @@ describe('certification form', () => {
   });
 
   test('marks an expiry date before the issue date', async () => {
-    const { renderApp, user, pressControl } = createTrainingDevice('officer');
+    const { renderApp, user } = createTrainingDevice('officer');
     await renderApp(`${CERTIFICATION_PATH}/edit`);
     await user.paste(await screen.findByLabelText('Date d’expiration'), '2020-01-01');
     await pressControl('Enregistrer');

@@ -119,13 +119,16 @@ export async function buildComplianceReport(
         label: translate('Taux de conformité', 'Compliance rate'),
         type: 'percentage',
         value: complianceRate,
-        detail: `${translate('Au', 'On')} ${formatDate(to, language)}`,
+        detail:
+          requirements.length > 0
+            ? `${translate('Au', 'On')} ${formatDate(to, language)}`
+            : translate('Aucun cours exigé', 'No course required'),
       },
       {
-        label: translate('Membres conformes', 'Compliant members'),
+        label: translate('Conformes', 'Compliant'),
         type: 'number',
         value: compliantCount,
-        detail: `${translate('Sur', 'Of')} ${formatCount(memberCount, language, { fr: ['actif', 'actifs'], en: ['active', 'active'] })}`,
+        detail: `${translate('Sur', 'Of')} ${formatCount(memberCount, language, { fr: ['membre', 'membres'], en: ['member', 'members'] })}`,
       },
       {
         label: translate('À renouveler', 'Expiring'),

@@ -17,6 +17,7 @@ export type EntryRecord = Pick<
     memberId: string;
     displayName: string;
     employeeNumber: string | null;
+    anonymized: boolean;
     minutes: number;
     payCode: string;
   };
@@ -28,7 +29,7 @@ export async function selectEntries(
   { from, to, start, end }: ResolvedPeriod,
 ): Promise<EntryRecord[]> {
   const { rows } = await sql<EntryRecord>`
-    SELECT entries.*, display_name, employee_number
+    SELECT entries.*, display_name, employee_number, anonymized
     FROM (
       SELECT assignments.id, member_id, shifts.type::text AS kind, shift_id, stations.name,
         assignments.start, assignments."end", NULL::date AS date, worked_minutes::numeric AS minutes,

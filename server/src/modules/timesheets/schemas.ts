@@ -56,6 +56,7 @@ const summarySchema = z
     id: idSchema.describe("The member's id"),
     displayName: z.string(),
     employeeNumber: z.string().nullable(),
+    anonymized: z.boolean(),
     status: z.enum(['unconfirmed', 'confirmed', 'changed']),
     totals: totalsSchema,
   })

@@ -63,11 +63,12 @@ export async function getTimesheetOverview(
   const records = await selectEntries(db, { actor, stationId }, period);
   const checksums = await selectConfirmedChecksums(db, { firstDate: period.from });
   const items = [...groupBy(records, record => record.memberId)].map(([id, memberRecords]) => {
-    const [{ displayName, employeeNumber }] = memberRecords;
+    const [{ displayName, employeeNumber, anonymized }] = memberRecords;
     return {
       id,
       displayName,
       employeeNumber,
+      anonymized,
       ...summarizeEntries(memberRecords, checksums.get(id)),
     };
   });

@@ -3,19 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { FormSection } from '../../../components/forms/FormSection';
 import { NotesField } from '../../../components/forms/NotesField';
 import { SelectField } from '../../../components/forms/SelectField';
+import { StationField } from '../../../components/forms/StationField';
 import { TextField } from '../../../components/forms/TextField';
 import { TimeRangeFields } from '../../../components/forms/TimeRangeFields';
 import { QueryView } from '../../../components/QueryView';
 import { ListSkeleton } from '../../../components/skeletons/ListSkeleton';
 import { useActivityTypes } from '../../../hooks/activities';
-import { useManagedStationOptions } from '../../../hooks/stations';
 import { useFormField } from '../../../hooks/useFormField';
 import { formatMinimum } from '../activityText';
 
 export function ActivityFields(): ReactNode {
   const { t } = useTranslation();
   const typesQuery = useActivityTypes();
-  const stationOptions = useManagedStationOptions();
   const { value: typeId } = useFormField<string>('typeId');
 
   return (
@@ -42,9 +41,7 @@ export function ActivityFields(): ReactNode {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      {stationOptions.length !== 1 && (
-        <SelectField name="stationId" label={t('common.station')} options={stationOptions} />
-      )}
+      <StationField />
       <TimeRangeFields />
       <NotesField name="notes" label={t('activities.notes')} isOptional />
     </FormSection>

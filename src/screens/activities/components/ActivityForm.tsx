@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { QueryView } from '../../../components/QueryView';
 import { useActiveMembers } from '../../../hooks/members';
 import { useForm } from '../../../hooks/useForm';
 import { useMembership } from '../../../hooks/useMembership';
 import { FormScreen } from '../../../layout/FormScreen';
+import { QueryScreen } from '../../../layout/QueryScreen';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { Activity, NewActivity } from '../../../services/activities';
 import { showToast } from '../../../services/toast';
@@ -56,22 +56,22 @@ export function ActivityForm({
   const count = form.values.memberIds.length;
 
   return (
-    <FormScreen
-      title={title}
-      containsList
-      form={form}
-      submitLabel={count > 0 ? t('training.attendance.submit', { count }) : t('common.save')}
-    >
-      <QueryView query={membersQuery}>
-        {members => (
+    <QueryScreen title={title} query={membersQuery}>
+      {members => (
+        <FormScreen
+          title={title}
+          containsList
+          form={form}
+          submitLabel={count > 0 ? t('training.attendance.submit', { count }) : t('common.save')}
+        >
           <MemberPicker
             title={t('training.attendance.members')}
             members={members.filter(member => canManageMember(viewer, member))}
           >
             {fields}
           </MemberPicker>
-        )}
-      </QueryView>
-    </FormScreen>
+        </FormScreen>
+      )}
+    </QueryScreen>
   );
 }

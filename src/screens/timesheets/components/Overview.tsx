@@ -33,7 +33,7 @@ export function Overview({ overview }: { overview: TimesheetOverview }): ReactNo
       <DataTable<OverviewRow>
         columns={buildOverviewColumns()}
         rows={items}
-        totalRow={{ id: 'total', displayName: totalLabel, employeeNumber: null, totals }}
+        totalRow={{ id: 'total', displayName: totalLabel, totals }}
         highlightedKey="totalHours"
         initialSort={{ key: 'displayName', isDescending: false }}
         onPressRow={openTimesheet}

@@ -15,7 +15,7 @@ export function OverviewHeader({ overview }: { overview: TimesheetOverview }): R
   const isAdministrator = useMembership().member.role === 'admin';
   const { period, items, totals } = overview;
   const confirmedCount = items.filter(item => item.status === 'confirmed').length;
-  const unnumbered = items.filter(item => item.employeeNumber === null);
+  const unnumbered = items.filter(item => item.employeeNumber === null && !item.anonymized);
   const [firstUnnumbered] = unnumbered;
 
   return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/common/Button';
 import { DetailsText } from '../../../components/common/DetailsText';
 import { IconButton } from '../../../components/common/IconButton';
 import { Text } from '../../../components/common/Text';
@@ -30,47 +31,39 @@ export function PeriodSelector({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
-  const isCurrent = period !== undefined && period.to >= today;
+  const currentPeriodAction = {
+    icon: 'calendar-today-outline',
+    label: t('timesheets.currentPeriod'),
+    onPress: () => navigation.setParams({ date: today }),
+  } as const;
+  if (!period) return date !== today && <Button variant="outlined" {...currentPeriodAction} />;
 
+  const isCurrent = period.to >= today;
   return (
     <View style={styles.selector}>
       <View aria-live="polite" style={styles.dates}>
-        {period && (
-          <>
-            <Text role="heading" aria-level={2} variant="heading">
-              {formatDateRange(period.from, period.to)}
-            </Text>
-            <DetailsText>
-              {joinDetails(
-                period.to.slice(0, 4),
-                t(`timesheets.stages.${getPeriodStage(period, today)}`),
-              )}
-            </DetailsText>
-          </>
-        )}
+        <Text role="heading" aria-level={2} variant="heading">
+          {formatDateRange(period.from, period.to)}
+        </Text>
+        <DetailsText>
+          {joinDetails(
+            period.to.slice(0, 4),
+            t(`timesheets.stages.${getPeriodStage(period, today)}`),
+          )}
+        </DetailsText>
       </View>
-      {date !== today && !isCurrent && (
-        <IconButton
-          icon="calendar-today-outline"
-          label={t('timesheets.currentPeriod')}
-          onPress={() => navigation.setParams({ date: today })}
-        />
-      )}
-      {period && (
-        <>
-          <IconButton
-            icon="chevron-left"
-            label={t('timesheets.previousPeriod')}
-            onPress={() => navigation.setParams({ date: addDays(period.from, -1) })}
-          />
-          <IconButton
-            icon="chevron-right"
-            label={t('timesheets.nextPeriod')}
-            disabled={isCurrent}
-            onPress={() => navigation.setParams({ date: addDays(period.to, 1) })}
-          />
-        </>
-      )}
+      {!isCurrent && <IconButton {...currentPeriodAction} />}
+      <IconButton
+        icon="chevron-left"
+        label={t('timesheets.previousPeriod')}
+        onPress={() => navigation.setParams({ date: addDays(period.from, -1) })}
+      />
+      <IconButton
+        icon="chevron-right"
+        label={t('timesheets.nextPeriod')}
+        disabled={isCurrent}
+        onPress={() => navigation.setParams({ date: addDays(period.to, 1) })}
+      />
     </View>
   );
 }

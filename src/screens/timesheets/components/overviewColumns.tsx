@@ -7,7 +7,8 @@ import { formatHours } from '../../../utils/numberFormat';
 import { TimesheetStatusBadge } from './TimesheetStatusBadge';
 
 /** The total row has no status. */
-export type OverviewRow = Omit<TimesheetSummary, 'status'> & Partial<TimesheetSummary>;
+export type OverviewRow = Pick<TimesheetSummary, 'id' | 'displayName' | 'totals'> &
+  Partial<TimesheetSummary>;
 
 function buildHoursColumn(key: keyof TimesheetTotals): TableColumn<OverviewRow> {
   return {

@@ -7,6 +7,8 @@ import { DocumentField } from '../../../components/forms/DocumentField';
 import { FormSection } from '../../../components/forms/FormSection';
 import { SelectField } from '../../../components/forms/SelectField';
 import { TextField } from '../../../components/forms/TextField';
+import { QueryView } from '../../../components/QueryView';
+import { ListSkeleton } from '../../../components/skeletons/ListSkeleton';
 import { useSaveCertification } from '../../../hooks/certifications';
 import { useActiveCourses } from '../../../hooks/courses';
 import { useActiveMembers } from '../../../hooks/members';
@@ -60,7 +62,7 @@ export function CertificationForm({
   const { t } = useTranslation();
   const today = useToday();
   const { member: viewer } = useMembership();
-  const { data: activeMembers = [] } = useActiveMembers();
+  const membersQuery = useActiveMembers();
   const courses = useActiveCourses();
   const saveCertification = useSaveCertification();
   const form = useForm({
@@ -83,7 +85,7 @@ export function CertificationForm({
   const validityMonths = courses.find(
     course => normalizeSearchText(course.name) === normalizeSearchText(name.trim()),
   )?.validityMonths;
-  const memberOptions = activeMembers
+  const memberOptions = (membersQuery.data ?? [])
     .filter(member => canManageMember(viewer, member))
     .map(({ id, displayName, rank, employeeNumber }) => ({
       value: id,
@@ -102,11 +104,15 @@ export function CertificationForm({
     >
       <FormSection title={isNameFixed ? name : t('training.certifications.one')}>
         {initial.memberId === undefined && (
-          <SelectField
-            name="memberId"
-            label={t('training.fields.member')}
-            options={memberOptions}
-          />
+          <QueryView query={membersQuery} skeleton={<ListSkeleton rowCount={1} />}>
+            {() => (
+              <SelectField
+                name="memberId"
+                label={t('training.fields.member')}
+                options={memberOptions}
+              />
+            )}
+          </QueryView>
         )}
         {!isNameFixed && <TextField name="name" label={t('training.fields.certificationName')} />}
         {!isNameFixed && name === '' && courses.length > 0 && (

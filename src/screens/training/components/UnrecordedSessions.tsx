@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../../components/common/Card';
 import { Section } from '../../../components/common/Section';
-import { useTrainingSessions } from '../../../hooks/trainingSessions';
+import { useNearbySessions } from '../../../hooks/trainingSessions';
+import { useToday } from '../../../hooks/useDepartmentTime';
+import { useMembership } from '../../../hooks/useMembership';
 import { useStationFilter } from '../../../hooks/useStationFilter';
-import { addDays, type CalendarDate } from '../../../utils/calendarDate';
+import { toCalendarDate, type CalendarDate } from '../../../utils/calendarDate';
+import { canManageStation } from '../../../utils/permissions';
 import { TrainingSessionRow } from './TrainingSessionRow';
-
-const LOOKBACK_DAY_COUNT = 30;
 
 interface UnrecordedSessionsProps {
   /** The last date to list. */
@@ -19,9 +20,11 @@ interface UnrecordedSessionsProps {
 export function UnrecordedSessions({ to, onSelect }: UnrecordedSessionsProps): ReactNode {
   const { t } = useTranslation();
   const { stationId } = useStationFilter();
-  const from = addDays(to, -LOOKBACK_DAY_COUNT);
-  const { data: recentSessions = [] } = useTrainingSessions({ stationId, from, to });
-  const sessions = recentSessions.filter(session => session.attendeeCount === 0);
+  const { member } = useMembership();
+  const { data: nearbySessions = [] } = useNearbySessions(useToday(), stationId);
+  const sessions = nearbySessions
+    .filter(session => session.attendeeCount === 0 && toCalendarDate(session.start) <= to)
+    .filter(session => session.stationId === null || canManageStation(member, session.stationId));
   if (sessions.length === 0) return null;
 
   return (
