@@ -1,7 +1,7 @@
 import { addMonths } from '../../utils/calendarDate';
 import { getMonthGridPeriod } from '../../utils/calendarPeriod';
 import { buildShiftQuery, buildShiftsQuery, buildUpcomingShiftsQuery } from '../shifts';
-import { shiftTemplatesQuery } from '../shiftTemplates';
+import { buildTrainingSessionsQuery } from '../trainingSessions';
 import { prefetchQuery, type WorkingSetScope } from './prefetch';
 
 export async function prefetchShifts({
@@ -10,10 +10,11 @@ export async function prefetchShifts({
   today,
   stationId,
 }: WorkingSetScope): Promise<void> {
-  await prefetchQuery(shiftTemplatesQuery);
   for (const date of [today, addMonths(today, 1)]) {
     const period = getMonthGridPeriod(date, department.weekStartDay);
     await prefetchQuery(buildShiftsQuery({ ...period, stationId }));
+    await prefetchQuery(buildShiftsQuery({ ...period, memberId: member.id }));
+    await prefetchQuery(buildTrainingSessionsQuery({ ...period, stationId }));
   }
   const { items } = await prefetchQuery(buildUpcomingShiftsQuery(member.id));
   for (const { id } of items) await prefetchQuery(buildShiftQuery(id));
