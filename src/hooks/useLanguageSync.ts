@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
+import { reportUnexpectedError } from '../services/crashReporting';
 import { updateOwnProfile } from '../services/members';
-import { reportUnexpectedError } from '../services/notifications/errors';
 import { usePreferencesStore } from '../store/preferencesStore';
 import { useIsOnline } from './useIsOnline';
 import { useMembership } from './useMembership';

@@ -3,7 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { navigationRef } from '../navigation/navigationRef';
 import { markAlertsRead } from '../services/alerts';
-import { reportUnexpectedError } from '../services/notifications/errors';
+import { reportUnexpectedError } from '../services/crashReporting';
 import { invalidateTopics } from '../services/queryClient';
 import { useNotificationStatusStore } from '../store/notificationStore';
 import { useUnreadAlerts } from './alerts';

@@ -3,10 +3,10 @@ import { useConnectionStore } from '../../store/connectionStore';
 import { getOrCreatePushToken } from '../../store/pushStore';
 import { callApi } from '../apiClient';
 import type { Schemas } from '../apiTypes';
+import { reportUnexpectedError } from '../crashReporting';
 import { getApiUrl } from '../httpClient';
 import { queryClient } from '../queryClient';
 import { reloadAccount } from '../session';
-import { reportUnexpectedError } from './errors';
 import {
   discardChangedTopics,
   flushChangedTopics,

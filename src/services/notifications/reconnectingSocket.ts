@@ -1,6 +1,6 @@
 import { getPlatform } from '../../platform';
 import type { LiveSocket } from '../../platform/notifications';
-import { reportUnexpectedError } from './errors';
+import { reportUnexpectedError } from '../crashReporting';
 
 const CONNECT_TIMEOUT_MS = 15_000;
 /** The server sends a heartbeat every 25 seconds. */

@@ -6,8 +6,8 @@ import { getMembership } from '../../store/sessionStore';
 import { formatTimeRange, formatWeekday } from '../../utils/dateFormat';
 import { capitalizeFirstLetter, joinDetails } from '../../utils/text';
 import { listShiftReminders, type ShiftReminder } from '../alerts';
+import { reportUnexpectedError } from '../crashReporting';
 import { getChannel } from './channels';
-import { reportUnexpectedError } from './errors';
 
 const HOUR_MS = 3_600_000;
 
