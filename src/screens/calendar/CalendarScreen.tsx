@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useMembership } from '../../hooks/useMembership';
 import { Screen } from '../../layout/Screen';
@@ -17,32 +17,29 @@ import { DragArea } from './gestures/DragArea';
 import { SwipeArea } from './gestures/SwipeArea';
 import { StationLabelProvider } from './StationLabelProvider';
 import { useCalendarDays } from './useCalendarDays';
+import { useCalendarLayout } from './useCalendarLayout';
 import { useCalendarState } from './useCalendarState';
-import { useHasDayPanel } from './useHasDayPanel';
-
-const MIN_WIDTH_FOR_SINGLE_ROW_HEADER = 1400;
 
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
-  const hasSingleRowHeader = useWindowDimensions().width >= MIN_WIDTH_FOR_SINGLE_ROW_HEADER;
+  const { hasCompactCells, fitsDayPanel, isExtraWide } = useCalendarLayout();
   const layoutSize = useLayoutSize();
-  const isCompact = layoutSize === 'compact';
   const isOfficer = OFFICER_ROLES.includes(useMembership().member.role);
   const [isAdding, setIsAdding] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   const calendar = useCalendarState();
   const calendarDays = useCalendarDays(calendar);
-  const hasDayPanel = useHasDayPanel(calendar.view);
+  const hasDayPanel = fitsDayPanel && calendar.view === 'month';
 
   const { view, filter, period, selectedDate, selectDate } = calendar;
-  const formatWeek = isCompact ? formatShortDateRange : formatDateRange;
+  const formatWeek = hasCompactCells ? formatShortDateRange : formatDateRange;
   const title = view === 'month' ? formatMonth(period.from) : formatWeek(period.from, period.to);
   const controls = (
     <CalendarToolbar calendar={calendar}>
-      {isOfficer && !isCompact && <FillMonthButton date={selectedDate} />}
+      {isOfficer && !hasCompactCells && <FillMonthButton date={selectedDate} />}
     </CalendarToolbar>
   );
-  const weekStrip = isCompact && view === 'week' && (
+  const weekStrip = hasCompactCells && view === 'week' && (
     <SwipeArea onSwipe={calendar.changePeriod}>
       <WeekGrid days={calendarDays.days} onSelect={selectDate} />
     </SwipeArea>
@@ -66,7 +63,7 @@ export function CalendarScreen(): ReactNode {
           }
           scrollRef={scrollRef}
           toolbar={
-            !hasSingleRowHeader && (
+            !isExtraWide && (
               <>
                 {controls}
                 {weekStrip}
@@ -76,7 +73,7 @@ export function CalendarScreen(): ReactNode {
           headerActions={
             <>
               <PeriodButtons calendar={calendar} />
-              {hasSingleRowHeader && controls}
+              {isExtraWide && controls}
             </>
           }
         >

@@ -32,6 +32,12 @@ export interface DayGridProps extends Pick<DayCellProps, 'onSelect'> {
   days: CalendarDay[];
 }
 
+export function isPeriodEmpty(days: CalendarDay[]): boolean {
+  return days.every(
+    ({ isInPeriod, shifts, sessions }) => !isInPeriod || shifts.length + sessions.length === 0,
+  );
+}
+
 export function getDayOfMonth({ date }: CalendarDay): number {
   return Number(date.slice(-2));
 }

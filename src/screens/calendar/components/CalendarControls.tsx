@@ -10,16 +10,18 @@ import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { CALENDAR_VIEWS, isInPeriod } from '../../../utils/calendarPeriod';
 import { buildOptions } from '../../../utils/options';
 import { SHIFT_FILTERS } from '../calendarParams';
+import { useCalendarLayout } from '../useCalendarLayout';
 import type { CalendarState } from '../useCalendarState';
 
 export function PeriodButtons({ calendar }: { calendar: CalendarState }): ReactNode {
   const { t } = useTranslation();
   const isCompact = useLayoutSize() === 'compact';
+  const { hasCompactCells } = useCalendarLayout();
   const { view, today, period, changePeriod, selectDate } = calendar;
   const todayAction = { label: t('shifts.calendar.today'), onPress: (): void => selectDate(today) };
   return (
     <View style={[styles.row, isCompact && styles.flush]}>
-      {isCompact && !isInPeriod(today, period) && (
+      {hasCompactCells && !isInPeriod(today, period) && (
         <IconButton icon="calendar-today-outline" {...todayAction} />
       )}
       <IconButton
@@ -32,7 +34,7 @@ export function PeriodButtons({ calendar }: { calendar: CalendarState }): ReactN
         label={t(`shifts.calendar.next.${view}`)}
         onPress={() => changePeriod(1)}
       />
-      {!isCompact && <Chip {...todayAction} />}
+      {!hasCompactCells && <Chip {...todayAction} />}
     </View>
   );
 }

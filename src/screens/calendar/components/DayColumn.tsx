@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/common/Text';
 import { TONE_COLORS } from '../../../constants/colors';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import type { ShiftSummary } from '../../../services/shifts';
 import { formatTimeRange } from '../../../utils/dateFormat';
 import { abbreviateFirstName } from '../../../utils/text';
@@ -15,7 +14,7 @@ import {
   MAX_LISTED_SHIFT_COUNT,
   type DayCellProps,
 } from '../calendarDay';
-import { useGridHeight } from '../useGridHeight';
+import { useCalendarLayout } from '../useCalendarLayout';
 import { DayFrame } from './DayFrame';
 import { OverflowHint } from './OverflowHint';
 import { SessionPill } from './SessionPill';
@@ -24,12 +23,12 @@ import { ShiftPill } from './ShiftPill';
 function Vacancies({ shift }: { shift: ShiftSummary }): ReactNode {
   const { t } = useTranslation();
   const getSlotName = useSlotNameLookup();
-  const isExpanded = useLayoutSize() === 'expanded';
+  const { isExtraWide } = useCalendarLayout();
   const count = countVacancies(shift);
   const slotNames = shift.missingSkills.map(({ skill }) => getSlotName(skill)).join(', ');
   return (
     <Text variant="label" color={TONE_COLORS[getVacancyTone(count)].foreground}>
-      {isExpanded
+      {isExtraWide
         ? t('shifts.missingSkill', { skill: slotNames })
         : t('shifts.vacancyCount', { count })}
     </Text>
@@ -37,16 +36,16 @@ function Vacancies({ shift }: { shift: ShiftSummary }): ReactNode {
 }
 
 function Roster({ shift }: { shift: ShiftSummary }): ReactNode {
-  const isExpanded = useLayoutSize() === 'expanded';
-  const variant = isExpanded ? 'secondary' : 'caption';
+  const { isExtraWide } = useCalendarLayout();
+  const variant = isExtraWide ? 'secondary' : 'caption';
   const { start, end } = shift.block ?? shift;
   return (
     <View style={styles.roster}>
-      <Text variant={isExpanded ? 'secondaryStrong' : 'label'}>{formatTimeRange(start, end)}</Text>
+      <Text variant={isExtraWide ? 'secondaryStrong' : 'label'}>{formatTimeRange(start, end)}</Text>
       {shift.teamName ? <Text variant={variant}>{shift.teamName}</Text> : null}
       {shift.crew.map(({ memberId, displayName }) => (
         <Text key={memberId} variant={variant} color="onSurface">
-          {isExpanded ? displayName : abbreviateFirstName(displayName)}
+          {isExtraWide ? displayName : abbreviateFirstName(displayName)}
         </Text>
       ))}
       {countVacancies(shift) > 0 && <Vacancies shift={shift} />}
@@ -55,17 +54,16 @@ function Roster({ shift }: { shift: ShiftSummary }): ReactNode {
 }
 
 export const DayColumn = memo(function DayColumn({ day, onSelect }: DayCellProps): ReactNode {
-  const minHeight = useGridHeight();
-  const isExpanded = useLayoutSize() === 'expanded';
+  const { isExtraWide } = useCalendarLayout();
   return (
-    <DayFrame day={day} onSelect={onSelect} style={[styles.column, { minHeight }]}>
+    <DayFrame day={day} onSelect={onSelect} style={styles.column}>
       {day.shifts.slice(0, MAX_LISTED_SHIFT_COUNT).map(shift => (
         <ShiftPill key={shift.id} shift={shift}>
           <Roster shift={shift} />
         </ShiftPill>
       ))}
       {day.sessions.map(session => (
-        <SessionPill key={session.id} session={session} isDetailed={isExpanded} />
+        <SessionPill key={session.id} session={session} isDetailed={isExtraWide} />
       ))}
       {day.availability && (
         <Text variant="caption" color={getAvailabilityColor(day)} style={styles.availability}>

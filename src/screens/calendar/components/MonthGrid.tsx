@@ -1,11 +1,10 @@
 import { createContext, memo, useContext, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
-import { useIsWideEnough } from '../../../hooks/useLayoutSize';
 import { useMembership } from '../../../hooks/useMembership';
 import type { CalendarDate } from '../../../utils/calendarDate';
 import type { DayGridProps } from '../calendarDay';
-import { useGridHeight } from '../useGridHeight';
+import { useCalendarLayout } from '../useCalendarLayout';
 import { CompactDayCell } from './CompactDayCell';
 import { GridCard } from './GridCard';
 import { Legend } from './Legend';
@@ -46,12 +45,12 @@ export function MonthGrid({
   days,
   onSelect,
 }: DayGridProps & { monthStart: CalendarDate }): ReactNode {
-  const isCompact = !useIsWideEnough('twoColumns');
-  const minHeight = Math.floor(useGridHeight() / (days.length / 7));
+  const { hasCompactCells, gridHeight } = useCalendarLayout();
+  const minHeight = Math.floor(gridHeight / (days.length / 7));
   const cells = Object.fromEntries(
     days.map((day, index) => [
       day.date,
-      isCompact ? (
+      hasCompactCells ? (
         <CompactDayCell day={day} onSelect={onSelect} />
       ) : (
         <WideDayCell
@@ -65,11 +64,11 @@ export function MonthGrid({
   );
 
   return (
-    <GridCard days={days} hasCompactCells={isCompact}>
+    <GridCard days={days} hasCompactCells={hasCompactCells}>
       <CellsContext value={cells}>
         <Weeks monthStart={monthStart} />
       </CellsContext>
-      {isCompact && <Legend days={days} />}
+      {hasCompactCells && <Legend days={days} />}
     </GridCard>
   );
 }

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { StatusBadge } from '../../../components/common/StatusBadge';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { FillMonthButton } from '../../planning/components/FillMonthButton';
 import { countVacancies } from '../../shifts/shiftAppearance';
 import type { CalendarDay } from '../calendarDay';
 import { SwipeArea } from '../gestures/SwipeArea';
-import { useHasDayPanel } from '../useHasDayPanel';
+import { useCalendarLayout } from '../useCalendarLayout';
 import { DayPanel } from './DayPanel';
 import { DaySection } from './DaySection';
 import { MonthGrid } from './MonthGrid';
@@ -28,15 +27,14 @@ function VacancyBadge({ days }: { days: CalendarDay[] }): ReactNode {
 
 /** With a day panel, the grid and the panel scroll separately, so the screen must not scroll. */
 export function MonthView(props: PeriodViewProps): ReactNode {
-  const hasDayPanel = useHasDayPanel('month');
-  const isCompact = useLayoutSize() === 'compact';
+  const { hasCompactCells, fitsDayPanel } = useCalendarLayout();
   const { days, calendar, onAdd } = props;
   const day = days.find(({ isSelected }) => isSelected);
   const grid = (
     <MonthGrid monthStart={calendar.period.from} days={days} onSelect={calendar.selectDate} />
   );
 
-  if (hasDayPanel) {
+  if (fitsDayPanel) {
     return (
       <View style={styles.columns}>
         <ScrollView contentContainerStyle={styles.column}>
@@ -52,9 +50,9 @@ export function MonthView(props: PeriodViewProps): ReactNode {
   return (
     <SwipeArea onSwipe={calendar.changePeriod}>
       {grid}
-      {!isCompact && <VacancyBadge days={days} />}
+      {!hasCompactCells && <VacancyBadge days={days} />}
       <PeriodQueryView {...props}>{day && <DaySection day={day} />}</PeriodQueryView>
-      {isCompact && onAdd && <FillMonthButton date={calendar.selectedDate} />}
+      {hasCompactCells && onAdd && <FillMonthButton date={calendar.selectedDate} />}
     </SwipeArea>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryView } from '../../../components/QueryView';
 import { ListSkeleton } from '../../../components/skeletons/ListSkeleton';
+import { isPeriodEmpty } from '../calendarDay';
 import type { CalendarDays } from '../useCalendarDays';
 import type { CalendarState } from '../useCalendarState';
 
@@ -42,12 +43,9 @@ export function PeriodQueryView({
   children,
   ...props
 }: PeriodViewProps & { children?: ReactNode }): ReactNode {
-  const hasContent = props.days.some(
-    ({ isInPeriod, shifts, sessions }) => isInPeriod && shifts.length + sessions.length > 0,
-  );
   return (
     <QueryView query={props.query} skeleton={<ListSkeleton rowCount={2} />}>
-      {() => (hasContent ? children : <EmptyPeriod {...props} />)}
+      {() => (isPeriodEmpty(props.days) ? <EmptyPeriod {...props} /> : children)}
     </QueryView>
   );
 }
