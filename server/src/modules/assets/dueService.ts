@@ -1,11 +1,11 @@
 import type { DepartmentContext } from '../../context.ts';
 import { SUMMARY_ROW_COUNT } from '../../db/pagination.ts';
+import { addDueStatus, getDueStatus } from '../../time/dueStatus.ts';
 import { getToday } from '../../time/today.ts';
 import type { AlertKind } from '../alerts/alertKind.ts';
 import { createAlerts, resolveAlerts } from '../alerts/service.ts';
 import { listManagerIds } from '../members/service.ts';
 import { MAINTENANCE_DUE_SOON_ALERT, MAINTENANCE_OVERDUE_ALERT } from './alertKinds.ts';
-import { addDueStatus, getDueStatus } from './dueStatus.ts';
 import { selectDueSchedules, type ScheduleRow } from './maintenanceQueries.ts';
 import type { DueMaintenanceSummary } from './maintenanceSchemas.ts';
 

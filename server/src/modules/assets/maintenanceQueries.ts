@@ -2,7 +2,7 @@ import { sql, type Insertable, type Kysely, type Selectable, type Updateable } f
 import { selectPage, type Page, type PageQuery } from '../../db/pagination.ts';
 import type { DB, MaintenanceRecords, MaintenanceSchedules } from '../../db/schema.generated.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
-import { getWarningHorizon } from './dueStatus.ts';
+import { getWarningHorizon } from '../../time/dueStatus.ts';
 import type {
   DueMaintenance,
   DueMaintenanceSummary,

@@ -7,8 +7,8 @@ import {
   nameSchema,
   notesSchema,
 } from '../../http/schemas.ts';
+import { dueStatusSchema } from '../../time/dueStatus.ts';
 import { resolvedDeficiencyIdsSchema } from '../inspections/schemas.ts';
-import { dueStatusSchema } from './dueStatus.ts';
 import { odometerSchema } from './inspectionDetails.ts';
 
 export const intervalDaysSchema = z.int().min(1).max(7305);

@@ -1,9 +1,9 @@
 import type { DepartmentContext, MemberContext } from '../../context.ts';
 import { ApiError, requireFound } from '../../http/errors.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
+import { addDueStatus } from '../../time/dueStatus.ts';
 import { getToday } from '../../time/today.ts';
 import { resolveDueAlerts } from './dueService.ts';
-import { addDueStatus } from './dueStatus.ts';
 import {
   deleteScheduleRow,
   insertSchedule,

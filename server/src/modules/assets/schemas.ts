@@ -12,8 +12,8 @@ import {
   searchSchema,
   versionSchema,
 } from '../../http/schemas.ts';
+import { dueStatusSchema } from '../../time/dueStatus.ts';
 import { resolvedDeficiencyIdsSchema } from '../inspections/schemas.ts';
-import { dueStatusSchema } from './dueStatus.ts';
 import { intervalDaysSchema, maintenanceScheduleSchema } from './maintenanceSchemas.ts';
 
 const assetKindSchema = z.enum(['vehicle', 'equipment']).meta({ id: 'AssetKind' });

@@ -2,9 +2,9 @@ import type { DepartmentContext, MemberContext } from '../../context.ts';
 import type { Page, PageQuery } from '../../db/pagination.ts';
 import { requireFound } from '../../http/errors.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
+import { addDueStatus, getWarningHorizon } from '../../time/dueStatus.ts';
 import { getToday } from '../../time/today.ts';
 import { assertCanManageStation } from '../auth/permissions.ts';
-import { addDueStatus, getWarningHorizon } from './dueStatus.ts';
 import {
   lockAssetRow,
   selectAssetEventPage,

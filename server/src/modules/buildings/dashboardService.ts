@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { MemberContext } from '../../context.ts';
 import { createSummarySchema, SUMMARY_ROW_COUNT } from '../../db/pagination.ts';
+import { getWarningHorizon } from '../../time/dueStatus.ts';
 import { getToday } from '../../time/today.ts';
-import { getWarningHorizon } from '../assets/dueStatus.ts';
 import { countBuildings, selectOpenDeficiencies } from './queries.ts';
 import { buildingSchema, openDeficiencySchema } from './schemas.ts';
 import { listBuildings } from './service.ts';

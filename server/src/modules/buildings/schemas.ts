@@ -12,7 +12,7 @@ import {
   searchSchema,
   versionSchema,
 } from '../../http/schemas.ts';
-import { dueStatusSchema } from '../assets/dueStatus.ts';
+import { dueStatusSchema } from '../../time/dueStatus.ts';
 
 const riskLevelSchema = z.enum(['low', 'medium', 'high', 'very_high']).meta({ id: 'RiskLevel' });
 

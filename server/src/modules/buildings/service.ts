@@ -3,8 +3,8 @@ import type { Page } from '../../db/pagination.ts';
 import { assertInCanada } from '../../geo/coordinates.ts';
 import { ApiError, assertCurrentVersion, requireFound } from '../../http/errors.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
+import { getDueStatus, getWarningHorizon } from '../../time/dueStatus.ts';
 import { getToday } from '../../time/today.ts';
-import { getWarningHorizon, getDueStatus } from '../assets/dueStatus.ts';
 import { assertPastDate } from './pastDate.ts';
 import {
   insertBuilding,

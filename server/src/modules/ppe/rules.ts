@@ -1,11 +1,7 @@
 import type { PpeEventType, PpeStatus, PpeType } from '../../db/schema.generated.ts';
 import { ApiError } from '../../http/errors.ts';
-import {
-  addDays,
-  addMonths,
-  countDaysBetween,
-  type CalendarDate,
-} from '../../time/calendarDate.ts';
+import { addDays, addMonths, type CalendarDate } from '../../time/calendarDate.ts';
+import { getDueStatus } from '../../time/dueStatus.ts';
 import { ppeTypeSchema, type PpeDueStatus, type PpeItem } from './schemas.ts';
 
 const SERVICE_LIFE_MONTH_COUNT = 120;
@@ -77,13 +73,13 @@ export function assertPlausibleDate(
   }
 }
 
-function getDueStatus(
+function getPpeDueStatus(
   dueDate: CalendarDate | null,
   today: CalendarDate,
   warningDayCount: number,
 ): PpeDueStatus {
-  if (dueDate === null || countDaysBetween(today, dueDate) > warningDayCount) return 'current';
-  return dueDate < today ? 'overdue' : 'due_soon';
+  const status = getDueStatus(dueDate, today, warningDayCount);
+  return status === 'unscheduled' ? 'current' : status;
 }
 
 /** An item is usable on its retirement date, and retired from the next day. */
@@ -91,15 +87,19 @@ export function computeStatuses(item: StoredPpeItem, today: CalendarDate): PpeIt
   const noCareDue = { inspectionStatus: 'current', cleaningStatus: 'current' } as const;
   if (item.status === 'retired') return { ...item, ...noCareDue, retirementStatus: 'current' };
 
-  const retirementStatus = getDueStatus(item.retirementDate, today, RETIREMENT_WARNING_DAY_COUNT);
+  const retirementStatus = getPpeDueStatus(
+    item.retirementDate,
+    today,
+    RETIREMENT_WARNING_DAY_COUNT,
+  );
   if (retirementStatus === 'overdue') {
     const statusSince = addDays(item.retirementDate, 1);
     return { ...item, ...noCareDue, retirementStatus, status: 'retired', statusSince };
   }
   return {
     retirementStatus,
-    inspectionStatus: getDueStatus(item.nextAdvancedInspection, today, CARE_WARNING_DAY_COUNT),
-    cleaningStatus: getDueStatus(item.nextCleaning, today, CARE_WARNING_DAY_COUNT),
+    inspectionStatus: getPpeDueStatus(item.nextAdvancedInspection, today, CARE_WARNING_DAY_COUNT),
+    cleaningStatus: getPpeDueStatus(item.nextCleaning, today, CARE_WARNING_DAY_COUNT),
     ...item,
   };
 }

@@ -9,7 +9,7 @@ import {
   notesSchema,
   versionSchema,
 } from '../../http/schemas.ts';
-import { dueStatusSchema } from '../assets/dueStatus.ts';
+import { dueStatusSchema } from '../../time/dueStatus.ts';
 import { addressSchema, intervalMonthsSchema } from '../buildings/schemas.ts';
 
 const kindSchema = z

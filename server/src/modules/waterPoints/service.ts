@@ -3,9 +3,9 @@ import type { Page } from '../../db/pagination.ts';
 import type { MemberRole } from '../../db/schema.generated.ts';
 import { assertPermitted, requireFound } from '../../http/errors.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
+import { getDueStatus } from '../../time/dueStatus.ts';
 import { getToday } from '../../time/today.ts';
 import { canManageStation, PREVENTION_ROLES } from '../auth/permissions.ts';
-import { getDueStatus } from '../assets/dueStatus.ts';
 import { getFlowClass } from './flowClass.ts';
 import {
   lockWaterPointRow,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addDays, countDaysBetween, type CalendarDate } from '../../time/calendarDate.ts';
+import { addDays, countDaysBetween, type CalendarDate } from './calendarDate.ts';
 
 const WARNING_DAY_COUNT = 14;
 
@@ -14,10 +14,14 @@ export function getWarningHorizon(today: CalendarDate): CalendarDate {
   return addDays(today, WARNING_DAY_COUNT);
 }
 
-export function getDueStatus(nextDue: CalendarDate | null, today: CalendarDate): DueStatus {
+export function getDueStatus(
+  nextDue: CalendarDate | null,
+  today: CalendarDate,
+  warningDayCount = WARNING_DAY_COUNT,
+): DueStatus {
   if (nextDue === null) return 'unscheduled';
   if (nextDue < today) return 'overdue';
-  return countDaysBetween(today, nextDue) <= WARNING_DAY_COUNT ? 'due_soon' : 'current';
+  return countDaysBetween(today, nextDue) <= warningDayCount ? 'due_soon' : 'current';
 }
 
 export function addDueStatus<Schedule extends { nextDue: CalendarDate | null }>(
