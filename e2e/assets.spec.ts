@@ -62,6 +62,19 @@ test('a failed inspection takes the asset out of service, and a colleague sees i
   await expect.poll(() => image.evaluate(element => element.naturalWidth)).toBeGreaterThan(0);
 });
 
+test('a defect reported at two inspections is one deficiency, with both photos', async ({
+  department,
+  openApp,
+}) => {
+  const page = await openApp(department.admin, `/assets/${asset.id}`);
+  await recordFailureWithPhoto(page);
+  await recordFailureWithPhoto(page);
+
+  await expect
+    .poll(async () => (await department.admin.api.get('/deficiencies')).items)
+    .toMatchObject([{ item: 'Vannes de refoulement', photoKeys: { length: 2 } }]);
+});
+
 test('three lost responses give one inspection, one photo and an empty queue', async ({
   department,
   openApp,

@@ -10,9 +10,6 @@ function createFieldDevice(options) {
   const { api, user, renderApp } = device;
   return {
     ...device,
-    /** Of several matches, the last is the one on top. */
-    pressControl: async (name, role = 'button') =>
-      user.press((await screen.findAllByRole(role, { name })).at(-1)),
     fillField: async (label, text) => user.paste(await screen.findByLabelText(label), text),
     listBodies: (method, path) => api.listRequests(method, path).map(({ body }) => body),
     /** Lets the app store its working set, then restarts it on `path` without a connection. */

@@ -46,7 +46,7 @@ export function useTargetDeficiencies({
     enabled: needsStoredCopy,
   });
   const deficiencies =
-    needsStoredCopy && stored.dataUpdatedAt > dataUpdatedAt
+    (needsStoredCopy || !data) && stored.dataUpdatedAt > dataUpdatedAt
       ? stored.data?.filter(deficiency => deficiency.targetId === targetId)
       : data;
 

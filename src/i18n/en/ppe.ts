@@ -174,7 +174,7 @@ export const ppe: typeof french = {
     deleteCleaningMessage: 'The next due date will be recalculated without this cleaning.',
   },
   notices: {
-    inRepair: 'This item must not be worn until it returns to service.',
+    inRepair: 'This item cannot be worn or issued until it returns to service.',
     retired: 'This item must no longer be worn.',
     expiredOn: 'Its service life ended on {{date}}.',
     retirementIsFinal: 'Retirement is final: the item can never be issued again.',

@@ -49,7 +49,7 @@ export const inspections = {
     reading: 'Lecture en {{unit}}',
     annotateItem: 'Annoter : {{item}}',
     itemNote: 'Note : {{item}}',
-    notePlaceholder: 'Ce que vous constatez',
+    notePlaceholder: 'Votre constat',
     defaultDeadline: 'Sans date, le délai est de {{count}} jours.',
     alreadyReported: 'Déjà signalé le {{date}}',
     willBeResolved: 'Sera inscrit comme corrigé',

@@ -173,7 +173,7 @@ export const ppe = {
     deleteCleaningMessage: 'La prochaine échéance sera recalculée sans ce nettoyage.',
   },
   notices: {
-    inRepair: 'Cet article ne doit pas être porté avant sa remise en service.',
+    inRepair: 'Cet article ne peut être ni porté ni attribué avant sa remise en service.',
     retired: 'Cet article ne doit plus être porté.',
     expiredOn: 'Sa vie utile a pris fin le {{date}}.',
     retirementIsFinal: 'Le retrait est définitif : l’article ne pourra plus être attribué.',

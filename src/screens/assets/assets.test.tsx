@@ -3,6 +3,7 @@ import { ASSET, DEFICIENCY, DUE_SOON_SCHEDULE } from '../../../dev/fixtures/asse
 import { buildDashboard } from '../../../dev/fixtures/dashboard';
 import { setIsOnline } from '../../../dev/testing/connection';
 import { createAssetDevice } from '../../../dev/testing/fieldDevices';
+import { pressControl } from '../../../dev/testing/pressButtons';
 
 const ASSET_PATH = `/assets/${ASSET.id}`;
 let device;
@@ -27,9 +28,9 @@ test('a first vehicle is added from the empty list', async () => {
   device.api.seed('/assets', []);
   device.api.handle('post', '/assets', () => ASSET);
   await device.renderApp('/assets');
-  await device.pressControl('Ajouter un premier véhicule');
+  await pressControl('Ajouter un premier véhicule');
   await device.fillField('Nom', 'Autopompe 201');
-  await device.pressControl('Enregistrer');
+  await pressControl('Enregistrer');
   expect(device.listBodies('post', '/assets')).toMatchObject([
     { name: 'Autopompe 201', kind: 'vehicle', stationId: 'station-1' },
   ]);
@@ -37,10 +38,10 @@ test('a first vehicle is added from the empty list', async () => {
 
 test('an edit shows on the asset', async () => {
   await device.renderApp(ASSET_PATH);
-  await device.pressControl('Autres actions');
-  await device.pressControl('Modifier la fiche');
+  await pressControl('Autres actions');
+  await pressControl('Modifier la fiche');
   await device.fillField('Marque et modèle', 'Pierce Saber');
-  await device.pressControl('Enregistrer');
+  await pressControl('Enregistrer');
   expect(await screen.findByText('Pierce Saber')).toBeOnTheScreen();
 });
 
@@ -55,9 +56,9 @@ test('a firefighter sees an asset without its actions', async () => {
 test('maintenance is recorded against the schedule that is due', async () => {
   await device.renderApp(ASSET_PATH);
   device.api.handle('post', '/assets/{id}/maintenance-records', ({ body }) => body);
-  await device.pressControl('Consigner un entretien');
+  await pressControl('Consigner un entretien');
   await device.fillField('Coût, en dollars', '1 240,50');
-  await device.pressControl('Enregistrer');
+  await pressControl('Enregistrer');
   expect(device.listBodies('post', '/assets/{id}/maintenance-records')).toMatchObject([
     { scheduleId: DUE_SOON_SCHEDULE.id, date: '2027-01-12', cost: 1240.5 },
   ]);
@@ -65,9 +66,9 @@ test('maintenance is recorded against the schedule that is due', async () => {
 
 test('a suggested schedule fills its name and interval', async () => {
   await device.renderApp(ASSET_PATH);
-  await device.pressControl('Planifier');
-  await device.pressControl('Essai de pompe', 'checkbox');
-  await device.pressControl('Enregistrer');
+  await pressControl('Planifier');
+  await pressControl('Essai de pompe', 'checkbox');
+  await pressControl('Enregistrer');
   expect(device.listBodies('post', '/assets/{id}/maintenance-schedules')).toEqual([
     { name: 'Essai de pompe', intervalDays: 365, lastMaintenance: null },
   ]);
@@ -77,8 +78,8 @@ test('a return to service sends the repaired deficiencies', async () => {
   device.api.seed('/assets', [{ ...ASSET, status: 'out_of_service' }]);
   device.api.seed('/deficiencies', [DEFICIENCY]);
   await device.renderApp(ASSET_PATH);
-  await device.pressControl('Remettre en service');
-  await device.pressControl(/Vannes/, 'checkbox');
+  await pressControl('Remettre en service');
+  await pressControl(/Vannes/, 'checkbox');
   await device.user.press(screen.getAllByRole('button', { name: 'Remettre en service' }).at(-1));
   expect(device.listBodies('patch', '/assets/{id}')).toMatchObject([
     { status: 'in_service', resolvedDeficiencyIds: [DEFICIENCY.id] },
@@ -88,15 +89,15 @@ test('a return to service sends the repaired deficiencies', async () => {
 test('a corrected deficiency leaves the open list', async () => {
   device.api.seed('/deficiencies', [DEFICIENCY]);
   await device.renderApp(ASSET_PATH);
-  await device.pressControl(/Fuite à la vanne/);
-  await device.pressControl('Corrigée', 'checkbox');
-  await device.pressControl('Enregistrer');
+  await pressControl(/Fuite à la vanne/);
+  await pressControl('Corrigée', 'checkbox');
+  await pressControl('Enregistrer');
   expect(await screen.findByText('Rien à corriger')).toBeOnTheScreen();
 });
 
 test('an asset that was never opened is found offline after a restart', async () => {
   await device.restartOffline('/assets');
-  await device.pressControl(/Autopompe 201/);
+  await pressControl(/Autopompe 201/);
   expect(await findAssetScreen()).toBeOnTheScreen();
 });
 
@@ -104,7 +105,7 @@ test("an asset opened from the list offline shows the list's age", async () => {
   await device.renderApp('/assets');
   await screen.findByText(ASSET.name);
   await setIsOnline(device, false);
-  await device.pressControl(/Autopompe 201/);
+  await pressControl(/Autopompe 201/);
   await findAssetScreen();
   expect(screen.getByText(/données de \d+\sh/)).toBeOnTheScreen();
 });

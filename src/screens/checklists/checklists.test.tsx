@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createAssetDevice } from '../../../dev/testing/fieldDevices';
+import { pressControl } from '../../../dev/testing/pressButtons';
 
 let device;
 
@@ -9,17 +10,17 @@ beforeEach(() => {
 
 test('a numeric item can be added to a checklist', async () => {
   await device.renderApp('/checklists');
-  await device.pressControl(/^Autopompe/);
-  await device.pressControl('Ajouter un point');
+  await pressControl(/^Autopompe/);
+  await pressControl('Ajouter un point');
   await device.fillField('Libellé', 'Mousse');
   await device.fillField('Unité de mesure', 'L');
-  await device.pressControl('Terminé');
-  await device.pressControl('Enregistrer');
+  await pressControl('Terminé');
+  await pressControl('Enregistrer');
   expect(await screen.findByText('4 points')).toBeOnTheScreen();
 });
 
 test('a section without an item is refused', async () => {
   await device.renderApp('/checklists/asset/edit');
-  await device.pressControl('Enregistrer');
+  await pressControl('Enregistrer');
   expect(await screen.findByText('Ajoutez au moins un point.')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { DeviceEventEmitter } from 'react-native';
 import { ASSET, DEFICIENCY, INSPECTION } from '../../../dev/fixtures/assets';
 import { setIsOnline } from '../../../dev/testing/connection';
 import { createAssetDevice } from '../../../dev/testing/fieldDevices';
+import { pressControl } from '../../../dev/testing/pressButtons';
 import { advanceTime } from '../../../dev/testing/renderApp';
 
 const FORM_PATH = `/inspect/asset/${ASSET.id}`;
@@ -26,39 +27,39 @@ async function answerItem(item, name) {
 }
 
 async function saveInspection(label = 'Enregistrer l’inspection') {
-  await device.pressControl(label);
+  await pressControl(label);
   await advanceTime(1000);
   return device.listBodies('put', '/inspections/{id}')[0];
 }
 
 test('a failed inspection shows the asset out of service, and its photo', async () => {
   await device.renderApp(`/assets/${ASSET.id}`);
-  await device.pressControl('Faire une inspection');
-  await device.pressControl('Tout conforme, Pompe');
+  await pressControl('Faire une inspection');
+  await pressControl('Tout conforme, Pompe');
   await setIsOnline(device, false);
-  await device.pressControl('Ajouter une photo');
-  await device.pressControl('Prendre une photo');
-  await device.pressControl(/^Non conforme/, 'radio');
+  await pressControl('Ajouter une photo');
+  await pressControl('Prendre une photo');
+  await pressControl(/^Non conforme/, 'radio');
   await saveInspection();
   expect(await screen.findByText('Hors service')).toBeOnTheScreen();
-  await device.pressControl('À envoyer');
+  await pressControl('À envoyer');
   expect(await screen.findByTestId('photo')).toBeOnTheScreen();
 });
 
 test('an inspection saves without a photo when the camera is denied', async () => {
   device.platform.pickerResults.camera = 'denied';
   await device.renderApp(FORM_PATH);
-  await device.pressControl('Tout conforme, Pompe');
-  await device.pressControl('Ajouter une photo');
-  await device.pressControl('Prendre une photo');
-  await device.pressControl('Fermer');
+  await pressControl('Tout conforme, Pompe');
+  await pressControl('Ajouter une photo');
+  await pressControl('Prendre une photo');
+  await pressControl('Fermer');
   expect(await saveInspection()).toMatchObject({ result: 'pass', photoKeys: [] });
 });
 
 test('passing a section keeps the defect already reported in it', async () => {
   await device.renderApp(FORM_PATH);
   await answerItem('Vannes', 'Défaut');
-  await device.pressControl('Tout conforme, Pompe');
+  await pressControl('Tout conforme, Pompe');
   expect(await saveInspection()).toMatchObject({
     result: 'deficiency',
     checklist: [{ ok: false, severity: 'minor' }, { ok: true }, { ok: true }],
@@ -69,7 +70,7 @@ describe('a major defect', () => {
   beforeEach(async () => {
     await device.renderApp(FORM_PATH);
     await answerItem('Vannes', 'Défaut');
-    await device.pressControl('Majeur', 'tab');
+    await pressControl('Majeur', 'tab');
   });
 
   test('selects a failure and states its consequence', () => {
@@ -87,7 +88,7 @@ describe('a major defect', () => {
 test('an invalid reading is marked and nothing is sent', async () => {
   await device.renderApp(FORM_PATH);
   await device.fillField('Lecture en kPa', '10,5,0');
-  await device.pressControl('Tout conforme, Pompe');
+  await pressControl('Tout conforme, Pompe');
   expect(await saveInspection()).toBeUndefined();
   expect(screen.getByText('Entrez un nombre.')).toBeOnTheScreen();
 });
@@ -96,13 +97,13 @@ test('an invalid reading does not block an item that became not applicable', asy
   await device.renderApp(FORM_PATH);
   await device.fillField('Lecture en kPa', '10,5,0');
   await answerItem('Pression', 'S. O.');
-  await device.pressControl('Tout conforme, Pompe');
+  await pressControl('Tout conforme, Pompe');
   expect(await saveInspection()).toMatchObject({ result: 'pass' });
 });
 
 test('the result leaves the footer while the keyboard is open', async () => {
   await device.renderApp(FORM_PATH);
-  await device.pressControl('Tout conforme, Pompe');
+  await pressControl('Tout conforme, Pompe');
   await act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }));
   expect(screen.queryByText('Résultat : Conforme')).toBeNull();
   await act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
@@ -114,7 +115,7 @@ describe('an item with an open deficiency', () => {
     device.api.seed('/deficiencies', [DEFICIENCY]);
     await device.renderApp(FORM_PATH);
     await screen.findByText('Déjà signalé le 11 janvier 2027');
-    await device.pressControl('Tout conforme, Pompe');
+    await pressControl('Tout conforme, Pompe');
   }
 
   test('stays unanswered when its section is passed', async () => {
@@ -155,9 +156,9 @@ describe('an item with an open deficiency', () => {
 test('a deficiency corrected offline leaves the open list before it is sent', async () => {
   device.api.seed('/deficiencies', [DEFICIENCY]);
   await device.restartOffline(`/assets/${ASSET.id}`);
-  await device.pressControl('Faire une inspection');
-  await device.pressControl(/Vannes/, 'checkbox');
-  await device.pressControl('Tout conforme, Pompe');
+  await pressControl('Faire une inspection');
+  await pressControl(/Vannes/, 'checkbox');
+  await pressControl('Tout conforme, Pompe');
   await saveInspection();
   expect(await screen.findByText('Rien à corriger')).toBeOnTheScreen();
 });
@@ -170,7 +171,7 @@ describe('draft', () => {
 
   beforeEach(async () => {
     await device.renderApp(FORM_PATH);
-    await device.pressControl('Tout conforme, Pompe');
+    await pressControl('Tout conforme, Pompe');
   });
 
   test('is restored after a restart', async () => {
@@ -187,7 +188,7 @@ describe('draft', () => {
 
 test('spoken answers fill the items in order', async () => {
   await device.renderApp(FORM_PATH);
-  await device.pressControl('Mode mains libres');
+  await pressControl('Mode mains libres');
   for (const phrase of ['Défaut fuite à la vanne', '1050', 'sans objet']) {
     await act(() => device.platform.dictation.speakPhrase(phrase));
     await advanceTime(1000);
@@ -202,7 +203,7 @@ test('spoken answers fill the items in order', async () => {
 test("an inspection at 21:30 takes the department's date", async () => {
   jest.setSystemTime(new Date('2027-01-15T21:30:00-05:00'));
   await device.renderApp(FORM_PATH);
-  await device.pressControl('Tout conforme, Pompe');
+  await pressControl('Tout conforme, Pompe');
   expect((await saveInspection()).date).toBe('2027-01-15');
 });
 
@@ -216,7 +217,7 @@ test('the full history opens a saved inspection with its readings', async () => 
     { ...INSPECTION, checklist: [{ item: 'Pression', ok: true, value: 950.5, unit: 'kPa' }] },
   ]);
   await device.renderApp(`/inspections/asset/${ASSET.id}`);
-  await device.pressControl(/5 janvier 2027/);
+  await pressControl(/5 janvier 2027/);
   expect(await screen.findByText('950,5 kPa')).toBeOnTheScreen();
 });
 
@@ -225,6 +226,6 @@ test('a listed inspection opens offline', async () => {
   await device.renderApp(`/assets/${ASSET.id}`);
   await screen.findByText('5 janvier 2027');
   await setIsOnline(device, false);
-  await device.pressControl(/5 janvier 2027/);
+  await pressControl(/5 janvier 2027/);
   expect(await screen.findByText('Plein fait')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ASSET } from '../../../dev/fixtures/assets';
 import { buildPpeItem } from '../../../dev/fixtures/ppe';
 import { createAssetDevice, createPpeDevice } from '../../../dev/testing/fieldDevices';
+import { pressControl } from '../../../dev/testing/pressButtons';
 
 const ASSET_PATH = `/assets/${ASSET.id}`;
 const LABEL = {
@@ -34,7 +35,7 @@ describe('scanning', () => {
   test('a shared serial number asks which record to open', async () => {
     device.api.seed('/labels', [{ ...LABEL, name: 'Gants', path: '/ppe/ppe-1' }, LABEL]);
     await scanCode(ASSET.serial);
-    await device.pressControl(/Autopompe 201/, 'radio');
+    await pressControl(/Autopompe 201/, 'radio');
     expect(await findAssetScreen()).toBeOnTheScreen();
   });
 
@@ -59,15 +60,15 @@ describe('scanning', () => {
     await device.renderApp('/scan');
     await screen.findByText(explanation);
     await device.fillField('Code ou numéro de série', ASSET.serial);
-    await device.pressControl('Rechercher');
+    await pressControl('Rechercher');
     expect(await findAssetScreen()).toBeOnTheScreen();
   });
 });
 
 test('a label sheet starts at the chosen label', async () => {
   await device.renderApp('/labels/asset');
-  await device.pressControl('4', 'radio');
-  await device.pressControl('Créer le PDF');
+  await pressControl('4', 'radio');
+  await pressControl('Créer le PDF');
   expect(device.api.listRequests('get', '/labels/sheet')).toMatchObject([
     { query: { stationId: 'station-1', skippedCount: 3 } },
   ]);

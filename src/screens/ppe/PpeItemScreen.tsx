@@ -9,7 +9,6 @@ import { QueryScreen } from '../../layout/QueryScreen';
 import { Screen } from '../../layout/Screen';
 import { useRouteParams } from '../../navigation/hooks';
 import type { PpeEventType, PpeItem } from '../../services/ppe';
-import { showToast } from '../../services/toast';
 import { DeficiencySection } from '../inspections/components/DeficiencySection';
 import { InspectButton } from '../inspections/components/InspectButton';
 import { InspectionHistory } from '../inspections/components/InspectionHistory';
@@ -19,14 +18,10 @@ import { ItemDetails } from './components/ItemDetails';
 import { ItemHistory } from './components/ItemHistory';
 import { ItemMenu } from './components/ItemMenu';
 import { ItemSummary } from './components/ItemSummary';
+import { NextEventButton } from './components/NextEventButton';
 import { EVENT_ICONS } from './eventIcons';
 import { listPossibleEvents, proposeInspectionLevel } from './itemActions';
 import { canInspectItem, canManageItem } from './permissions';
-
-const ISSUE_REFUSALS = {
-  retired: 'ppe.errors.ppe_retired',
-  repair: 'ppe.errors.ppe_in_repair',
-} as const;
 
 function ItemView({ item }: { item: PpeItem }): ReactNode {
   const { t } = useTranslation();
@@ -41,9 +36,6 @@ function ItemView({ item }: { item: PpeItem }): ReactNode {
     isDestructive: type === 'retired',
     onPress: () => setEventType(type),
   }));
-  // Until its retirement is recorded, an expired item keeps the button, which explains the refusal.
-  const isInReserve =
-    item.memberId === null && (item.status !== 'retired' || item.retirementStatus === 'overdue');
 
   function renderMainAction(): ReactNode {
     if (!canInspectItem(membership, item)) {
@@ -52,11 +44,6 @@ function ItemView({ item }: { item: PpeItem }): ReactNode {
     const isAdvanced = proposeInspectionLevel(membership.member, item) === 'advanced';
     const label = isAdvanced ? t('ppe.recordAdvancedInspection') : undefined;
     return <InspectButton targetType="ppe" targetIds={[item.id]} label={label} />;
-  }
-
-  function issueItem(): void {
-    if (item.status === 'in_service') setEventType('issued');
-    else showToast({ message: t(ISSUE_REFUSALS[item.status]), tone: 'error' });
   }
 
   return (
@@ -70,22 +57,7 @@ function ItemView({ item }: { item: PpeItem }): ReactNode {
           <>
             <ItemSummary item={item} />
             <PendingFailureNotice targetId={item.id} />
-            {canManage && item.status === 'repair' && (
-              <Button
-                variant="outlined"
-                icon={EVENT_ICONS.repaired}
-                label={t('ppe.returnToService')}
-                onPress={() => setEventType('repaired')}
-              />
-            )}
-            {canManage && isInReserve && (
-              <Button
-                variant="outlined"
-                icon={EVENT_ICONS.issued}
-                label={t('ppe.actions.issued')}
-                onPress={issueItem}
-              />
-            )}
+            {canManage && <NextEventButton item={item} onRecordEvent={setEventType} />}
             <DeficiencySection targetType="ppe" targetId={item.id} canResolve={canManage} />
             <ItemDetails item={item} />
           </>

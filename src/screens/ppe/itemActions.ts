@@ -19,3 +19,11 @@ export function proposeInspectionLevel(viewer: Member, item: PpeItem): 'routine'
     ? 'advanced'
     : 'routine';
 }
+
+/** An expired item in reserve gives `issued` until its retirement is recorded, to explain the refusal. */
+export function findNextEvent(item: PpeItem): PpeEventType | undefined {
+  if (item.status === 'repair') return 'repaired';
+  if (item.cleaningStatus !== 'current') return 'cleaned';
+  const isRetirementRecorded = item.status === 'retired' && item.retirementStatus !== 'overdue';
+  return item.memberId === null && !isRetirementRecorded ? 'issued' : undefined;
+}

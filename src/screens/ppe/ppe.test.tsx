@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { DEFICIENCY } from '../../../dev/fixtures/assets';
 import { buildPpeItem, buildReserveItem, PPE_SET } from '../../../dev/fixtures/ppe';
 import { createPpeDevice } from '../../../dev/testing/fieldDevices';
+import { pressControl } from '../../../dev/testing/pressButtons';
 import { advanceTime } from '../../../dev/testing/renderApp';
 
 let device;
@@ -19,7 +20,7 @@ describe('list', () => {
 
   test('expanding a set shows its other items', async () => {
     await device.renderApp('/ppe');
-    await device.pressControl(/1 autre en service/);
+    await pressControl(/1 autre en service/);
     expect(screen.getByText('Pantalon')).toBeOnTheScreen();
   });
 
@@ -46,8 +47,8 @@ describe('list', () => {
 
   test("a filtered list opens the wearer's set", async () => {
     await device.renderApp('/ppe');
-    await device.pressControl(/^À inspecter/, 'checkbox');
-    await device.pressControl('Voir l’ensemble');
+    await pressControl(/^À inspecter/, 'checkbox');
+    await pressControl('Voir l’ensemble');
     expect(await screen.findByText('Inspecter l’ensemble')).toBeOnTheScreen();
   });
 
@@ -55,7 +56,7 @@ describe('list', () => {
     await device.renderApp('/ppe');
     await screen.findByText('Manteau');
     device.api.isReachable = false;
-    await device.pressControl(/Manteau/);
+    await pressControl(/Manteau/);
     expect(await screen.findByText('1er mai 2031')).toBeOnTheScreen();
   });
 });
@@ -70,7 +71,7 @@ describe('issuing', () => {
     });
     device = createPpeDevice({ items: [item] });
     await device.renderApp('/ppe/ppe-1');
-    await device.pressControl('Attribuer à un membre');
+    await pressControl('Attribuer à un membre');
     expect(await screen.findByText(/il ne peut plus être attribué/)).toBeOnTheScreen();
     expect(screen.getByText('Retiré')).toBeOnTheScreen();
   });
@@ -79,9 +80,9 @@ describe('issuing', () => {
     const items = [buildReserveItem({ id: 'ppe-9', type: 'hood', serial: 'CG-9' })];
     device = createPpeDevice({ items });
     await device.renderApp('/members/member-1/ppe');
-    await device.pressControl(/Cagoule/);
-    await device.pressControl(/CG-9/);
-    await device.pressControl('Enregistrer');
+    await pressControl(/Cagoule/);
+    await pressControl(/CG-9/);
+    await pressControl('Enregistrer');
     await screen.findByText('Article attribué');
     expect(device.api.listRequests('post', '/ppe-events')).toMatchObject([
       { body: { type: 'issued', itemIds: ['ppe-9'], memberId: 'member-1' } },
@@ -94,7 +95,7 @@ describe('form', () => {
     await device.renderApp('/ppe/new');
     await device.fillField('No de série ou de lot', 'MA-1');
     await device.fillField('Date de fabrication', '2027-01-13');
-    await device.pressControl('Enregistrer');
+    await pressControl('Enregistrer');
     expect(await screen.findByText(/ne peut pas être dans le futur/)).toBeOnTheScreen();
   });
 
@@ -102,19 +103,19 @@ describe('form', () => {
     await device.renderApp('/ppe/ppe-1/edit');
     await device.fillField('Date de fabrication', '2020-02-29');
     await device.fillField('Date de retrait', '2030-03-01');
-    await device.pressControl('Enregistrer');
+    await pressControl('Enregistrer');
     expect(await screen.findByText(/soit le 28 février 2030/)).toBeOnTheScreen();
   });
 });
 
 test('a whole set is inspected in one pass, at the level chosen first', async () => {
   await device.renderApp('/members/member-1/ppe');
-  await device.pressControl('Inspecter l’ensemble');
-  await device.pressControl('Avancée', 'checkbox');
-  await device.pressControl('Enregistrer et continuer');
+  await pressControl('Inspecter l’ensemble');
+  await pressControl('Avancée', 'checkbox');
+  await pressControl('Enregistrer et continuer');
   await screen.findByText('Article 2 sur 3');
-  await device.pressControl('Enregistrer et continuer');
-  await device.pressControl('Enregistrer l’inspection');
+  await pressControl('Enregistrer et continuer');
+  await pressControl('Enregistrer l’inspection');
   await advanceTime(1000);
   expect(device.api.listRequests('put', '/inspections/{id}')).toMatchObject(
     PPE_SET.items.map(({ id }) => ({ body: { targetId: id, details: { level: 'advanced' } } })),
@@ -131,15 +132,15 @@ test('the forecast gives the retirements of the current year', async () => {
 
 test('an item that is due proposes an advanced inspection', async () => {
   await device.renderApp('/ppe/ppe-3');
-  await device.pressControl('Faire l’inspection avancée');
+  await pressControl('Faire l’inspection avancée');
   expect(await screen.findByRole('checkbox', { name: 'Avancée' })).toBeChecked();
 });
 
 test('an item that failed offline reads as in repair before it is sent', async () => {
   await device.restartOffline('/ppe/ppe-1');
-  await device.pressControl('Faire une inspection');
-  await device.pressControl(/^Non conforme/, 'radio');
-  await device.pressControl('Enregistrer l’inspection');
+  await pressControl('Faire une inspection');
+  await pressControl(/^Non conforme/, 'radio');
+  await pressControl('Enregistrer l’inspection');
   expect(await screen.findByText('Réparation')).toBeOnTheScreen();
 });
 
@@ -147,9 +148,9 @@ test('a repair sends the corrected deficiencies', async () => {
   device.api.seed('/ppe', [buildPpeItem({ status: 'repair' })]);
   device.api.seed('/deficiencies', [DEFICIENCY]);
   await device.renderApp('/ppe/ppe-1');
-  await device.pressControl('Remettre en service');
-  await device.pressControl(/Vannes/, 'checkbox');
-  await device.pressControl('Enregistrer');
+  await pressControl('Remettre en service');
+  await pressControl(/Vannes/, 'checkbox');
+  await pressControl('Enregistrer');
   expect(device.listBodies('post', '/ppe-events')).toMatchObject([
     { type: 'repaired', resolvedDeficiencyIds: [DEFICIENCY.id] },
   ]);
@@ -158,9 +159,23 @@ test('a repair sends the corrected deficiencies', async () => {
 test("a deactivated member's whole set is returned from the main action", async () => {
   device.api.seed('/ppe-sets', [{ ...PPE_SET, id: 'member-2', active: false }]);
   await device.renderApp('/members/member-2/ppe');
-  await device.pressControl('Remettre en réserve');
-  await device.pressControl('Enregistrer');
+  await pressControl('Remettre en réserve');
+  await pressControl('Enregistrer');
   expect(device.listBodies('post', '/ppe-events')).toMatchObject([
     { type: 'returned', itemIds: ['ppe-1', 'ppe-2', 'ppe-3'] },
+  ]);
+});
+
+test("a set's due cleaning is recorded without its retired item", async () => {
+  const items = [
+    buildPpeItem({ cleaningStatus: 'due_soon' }),
+    buildPpeItem({ id: 'ppe-2', status: 'retired' }),
+  ];
+  device.api.seed('/ppe-sets', [{ ...PPE_SET, items }]);
+  await device.renderApp('/members/member-1/ppe');
+  await pressControl('Consigner un nettoyage');
+  await pressControl('Enregistrer');
+  expect(device.listBodies('post', '/ppe-events')).toMatchObject([
+    { type: 'cleaned', itemIds: ['ppe-1'] },
   ]);
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { BUILDING } from '../../../dev/fixtures/prevention';
 import { createPreventionDevice } from '../../../dev/testing/fieldDevices';
+import { pressControl } from '../../../dev/testing/pressButtons';
 import { advanceTime } from '../../../dev/testing/renderApp';
 
 let device;
@@ -23,23 +24,23 @@ test('an address and a risk level are enough to add a building', async () => {
   device.api.handle('post', '/buildings', () => BUILDING);
   await device.renderApp('/buildings/new');
   await device.fillField('Adresse', '8, rue du Moulin');
-  await device.pressControl('Risque élevé', 'checkbox');
-  await device.pressControl('Enregistrer');
+  await pressControl('Risque élevé', 'checkbox');
+  await pressControl('Enregistrer');
   expect(device.listBodies('post', '/buildings')).toMatchObject([{ riskLevel: 'high', lat: null }]);
 });
 
 test('emptying the coordinates removes them', async () => {
   await device.renderApp(`/buildings/${BUILDING.id}/edit`);
   await device.user.clear(await screen.findByLabelText('Coordonnées'));
-  await device.pressControl('Enregistrer');
+  await pressControl('Enregistrer');
   expect(device.listBodies('patch', '/buildings/{id}')).toMatchObject([{ lat: null, lng: null }]);
 });
 
 test('a visit with nobody present is saved without a result', async () => {
   await device.renderApp(`/buildings/${BUILDING.id}`);
-  await device.pressControl('Faire une inspection');
-  await device.pressControl('Occupant absent', 'checkbox');
-  await device.pressControl('Enregistrer l’inspection');
+  await pressControl('Faire une inspection');
+  await pressControl('Occupant absent', 'checkbox');
+  await pressControl('Enregistrer l’inspection');
   await advanceTime(1000);
   expect(device.listBodies('put', '/inspections/{id}')).toMatchObject([
     { result: null, details: { visitOutcome: 'absent' } },
@@ -57,11 +58,11 @@ test('buildings are searched offline, ignoring accents', async () => {
 
 test('a building visited offline is labelled in the list', async () => {
   await device.restartOffline('/prevention');
-  await device.pressControl(/rue de l’Église/);
-  await device.pressControl('Faire une inspection');
-  await device.pressControl('Enregistrer l’inspection');
+  await pressControl(/rue de l’Église/);
+  await pressControl('Faire une inspection');
+  await pressControl('Enregistrer l’inspection');
   await screen.findByText('À envoyer');
-  await device.pressControl('Retour');
+  await pressControl('Retour');
   expect(await screen.findByRole('button', { name: /rue de l’Église/ })).toHaveTextContent(
     /À envoyer/,
   );

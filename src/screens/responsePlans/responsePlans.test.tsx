@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { BUILDING, PLAN_FILE, RESPONSE_PLAN } from '../../../dev/fixtures/prevention';
 import { createPreventionDevice } from '../../../dev/testing/fieldDevices';
+import { pressControl } from '../../../dev/testing/pressButtons';
 
 let device;
 
@@ -11,7 +12,7 @@ beforeEach(() => {
 test('a plan that was never opened shows its PDF offline', async () => {
   device = createPreventionDevice({ role: 'firefighter' });
   await device.restartOffline(`/plans/${RESPONSE_PLAN.id}`);
-  await device.pressControl(/Plan d’étage\.pdf/);
+  await pressControl(/Plan d’étage\.pdf/);
   expect(await screen.findByTestId('pdf')).toBeOnTheScreen();
 });
 
@@ -30,9 +31,9 @@ test('the first linked building becomes the main one', async () => {
   device.api.handle('post', '/plans', () => RESPONSE_PLAN);
   await device.renderApp('/plans/new');
   await device.fillField('Titre', 'Aréna');
-  await device.pressControl('Lier un bâtiment');
-  await device.pressControl(/rue de l’Église/);
-  await device.pressControl('Enregistrer');
+  await pressControl('Lier un bâtiment');
+  await pressControl(/rue de l’Église/);
+  await pressControl('Enregistrer');
   expect(device.listBodies('post', '/plans')).toMatchObject([
     { buildingId: BUILDING.id, linkedBuildingIds: [] },
   ]);
@@ -41,7 +42,7 @@ test('the first linked building becomes the main one', async () => {
 test('editing a section keeps the files', async () => {
   await device.renderApp(`/plans/${RESPONSE_PLAN.id}/edit`);
   await device.fillField('Tactique', 'Dos au vent');
-  await device.pressControl('Enregistrer');
+  await pressControl('Enregistrer');
   expect(device.listBodies('patch', '/plans/{id}')).toMatchObject([
     { tactics: 'Dos au vent', fileKeys: [PLAN_FILE.key] },
   ]);
@@ -50,7 +51,7 @@ test('editing a section keeps the files', async () => {
 test('the main building proposes the title', async () => {
   device.api.seed('/buildings', [{ ...BUILDING, name: 'Aréna municipal' }]);
   await device.renderApp('/plans/new');
-  await device.pressControl('Lier un bâtiment');
-  await device.pressControl(/rue de l’Église/);
+  await pressControl('Lier un bâtiment');
+  await pressControl(/rue de l’Église/);
   expect(screen.getByLabelText('Titre')).toHaveDisplayValue('Aréna municipal');
 });

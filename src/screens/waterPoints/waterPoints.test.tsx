@@ -4,6 +4,7 @@ import { DEFICIENCY } from '../../../dev/fixtures/assets';
 import { STREET_MAP, WATER_POINT } from '../../../dev/fixtures/prevention';
 import { setIsOnline } from '../../../dev/testing/connection';
 import { createPreventionDevice } from '../../../dev/testing/fieldDevices';
+import { pressControl } from '../../../dev/testing/pressButtons';
 import { advanceTime } from '../../../dev/testing/renderApp';
 
 const WATER_POINT_PATH = `/water-points/${WATER_POINT.id}`;
@@ -22,9 +23,9 @@ async function layOutMap() {
 describe('after an offline restart', () => {
   test('a water point inspection is recorded, then sent on reconnection', async () => {
     await device.restartOffline(WATER_POINT_PATH);
-    await device.pressControl('Faire une inspection');
+    await pressControl('Faire une inspection');
     await device.fillField('Débit mesuré en L/min', '3 850,5');
-    await device.pressControl('Enregistrer l’inspection');
+    await pressControl('Enregistrer l’inspection');
     expect(await screen.findByText('À envoyer')).toBeOnTheScreen();
 
     await setIsOnline(device, true);
@@ -36,10 +37,10 @@ describe('after an offline restart', () => {
 
   test('a failed inspection shows the new status before it is sent', async () => {
     await device.restartOffline(WATER_POINT_PATH);
-    await device.pressControl('Faire une inspection');
-    await device.pressControl(/^Non conforme/, 'radio');
-    await device.pressControl('Restreint', 'checkbox');
-    await device.pressControl('Enregistrer l’inspection');
+    await pressControl('Faire une inspection');
+    await pressControl(/^Non conforme/, 'radio');
+    await pressControl('Restreint', 'checkbox');
+    await pressControl('Enregistrer l’inspection');
     await screen.findByText('À envoyer');
     expect(screen.getByText('Restreint')).toBeOnTheScreen();
   });
@@ -64,22 +65,22 @@ test('a cluster expands into markers, and a marker opens its point', async () =>
   device.api.seed('/water-points', [WATER_POINT, neighbor, ...distantPoints]);
   await device.renderApp('/prevention?tab=water-points');
   await layOutMap();
-  await device.pressControl(/^Groupe de/);
-  await device.pressControl('Borne sèche BS-01, Utilisable');
+  await pressControl(/^Groupe de/);
+  await pressControl('Borne sèche BS-01, Utilisable');
   expect(await screen.findByText(WATER_POINT.accessNotes)).toBeOnTheScreen();
 });
 
 test('swapped coordinates are reported beside their field', async () => {
   await device.renderApp('/water-points/new');
   await device.fillField('Coordonnées', '-74.93, 46.33');
-  await device.pressControl('Enregistrer');
+  await pressControl('Enregistrer');
   expect(await screen.findByText(/semblent inversées/)).toBeOnTheScreen();
 });
 
 test('coordinates with decimal commas are saved as numbers', async () => {
   await device.renderApp(`${WATER_POINT_PATH}/edit`);
   await device.fillField('Coordonnées', '45,500612;-75,738712');
-  await device.pressControl('Enregistrer');
+  await pressControl('Enregistrer');
   expect(device.listBodies('patch', '/water-points/{id}')).toMatchObject([
     { lat: 45.500612, lng: -75.738712 },
   ]);
@@ -87,9 +88,9 @@ test('coordinates with decimal commas are saved as numbers', async () => {
 
 test('an added flow test appears in the history', async () => {
   await device.renderApp(WATER_POINT_PATH);
-  await device.pressControl('Ajouter un essai');
+  await pressControl('Ajouter un essai');
   await device.fillField('Débit en L/min', '950');
-  await device.pressControl('Enregistrer');
+  await pressControl('Enregistrer');
   expect(await screen.findByText('950 L/min')).toBeOnTheScreen();
 });
 
@@ -111,9 +112,9 @@ test('a return to service sends the corrected deficiencies', async () => {
   device.api.seed('/water-points', [{ ...WATER_POINT, status: 'out_of_service' }]);
   device.api.seed('/deficiencies', [DEFICIENCY]);
   await device.renderApp(WATER_POINT_PATH);
-  await device.pressControl('Remettre en service');
-  await device.pressControl(/Vannes/, 'checkbox');
-  await device.pressControl('Remettre en service');
+  await pressControl('Remettre en service');
+  await pressControl(/Vannes/, 'checkbox');
+  await device.user.press(screen.getAllByRole('button', { name: 'Remettre en service' }).at(-1));
   expect(device.listBodies('post', '/water-points/{id}/return-to-service')).toMatchObject([
     { resolvedDeficiencyIds: [DEFICIENCY.id] },
   ]);
@@ -125,6 +126,6 @@ test('a refused road file shows how to correct it', async () => {
     Promise.reject(createRefusal(400, 'road_file_projected')),
   );
   await device.renderApp('/street-map');
-  await device.pressControl('Importer un fichier de rues');
+  await pressControl('Importer un fichier de rues');
   expect(await screen.findByText(/Exportez-le en WGS 84/)).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import { SubmitButton } from '../../../components/forms/SubmitButton';
 import { RESULT_APPEARANCES } from '../../../constants/inspections';
 import type { Form } from '../../../hooks/useForm';
 import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
-import { useHasLargeText } from '../../../hooks/useLayoutSize';
+import { useHasLargeText, useIsShortWindow } from '../../../hooks/useLayoutSize';
 import type { InspectionTarget } from '../targetDefinition';
 import { isUnanswered, resolveResult } from './answers';
 import { describeConsequence } from './consequence';
@@ -22,7 +22,7 @@ interface FormFooterProps {
   onShowNextItem(): void;
 }
 
-/** It does not scroll, so it says less when the keyboard or large text leaves little room. */
+/** It does not scroll, so it says less when there is little room. */
 export function FormFooter({
   form,
   target,
@@ -32,6 +32,7 @@ export function FormFooter({
 }: FormFooterProps): ReactNode {
   const { t } = useTranslation();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isShortWindow = useIsShortWindow();
   const hasLargeText = useHasLargeText();
   const { answers, details } = form.values;
   if (target.skipsChecklist?.(details)) return <SubmitButton form={form} label={submitLabel} />;
@@ -50,7 +51,7 @@ export function FormFooter({
   }
   return (
     <>
-      {!isKeyboardVisible && (
+      {!isKeyboardVisible && !isShortWindow && (
         <Notice
           tone={RESULT_APPEARANCES[result].tone}
           message={t('inspections.form.resultSummary', {

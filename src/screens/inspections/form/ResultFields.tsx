@@ -18,7 +18,9 @@ export function ResultFields({ target }: { target: InspectionTarget }): ReactNod
   const proposedResult = proposeResult(values.answers);
   const result = resolveResult(values);
   const isChosenFailure = result === 'fail' && proposedResult !== 'fail';
+  const isUnfinished = values.answers.some(isUnanswered);
   const choices = INSPECTION_RESULTS.slice(INSPECTION_RESULTS.indexOf(proposedResult));
+  if (choices.length === 1 && !isUnfinished) return null;
 
   return (
     <Section title={t('inspections.fields.result')}>
@@ -41,7 +43,7 @@ export function ResultFields({ target }: { target: InspectionTarget }): ReactNod
         ))}
       </CardList>
       {isChosenFailure && target.failureFields ? <Card>{target.failureFields}</Card> : null}
-      {result === 'fail' && values.answers.some(isUnanswered) && (
+      {result === 'fail' && isUnfinished && (
         <Button
           variant="destructive"
           size="large"

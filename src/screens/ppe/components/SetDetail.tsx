@@ -49,6 +49,14 @@ function SetView({ set, title }: { set: PpeSet; title: string }): ReactNode {
       footer={renderMainAction()}
     >
       <SetCard set={set} />
+      {canManage && set.items.some(item => item.cleaningStatus !== 'current') && (
+        <Button
+          variant="outlined"
+          icon={EVENT_ICONS.cleaned}
+          label={t('ppe.actions.cleaned')}
+          onPress={() => setEventType('cleaned')}
+        />
+      )}
       {eventType && (
         <EventSheet
           type={eventType}
