@@ -1,4 +1,4 @@
-import { CompiledQuery, PostgresDriver } from 'kysely';
+import pg from 'pg';
 import { afterAll, beforeAll, vi } from 'vitest';
 import { createDemoDepartment } from '../../dev/demo/index.ts';
 import { TEST_LOGINS } from '../../dev/demo/testLogins.ts';
@@ -61,12 +61,15 @@ export async function createWalkDepartment(server) {
 
 /** Turns every later commit into a rollback, so that each request finds the same records. */
 export function rollBackTransactions() {
-  return vi
-    .spyOn(PostgresDriver.prototype, 'commitTransaction')
-    .mockImplementation(async connection => {
-      await connection.executeQuery(CompiledQuery.raw('SET CONSTRAINTS ALL IMMEDIATE'));
-      await connection.executeQuery(CompiledQuery.raw('ROLLBACK'));
-    });
+  const { query } = pg.Client.prototype;
+  return vi.spyOn(pg.Client.prototype, 'query').mockImplementation(function (statement, ...rest) {
+    const isCommit = statement === 'COMMIT';
+    return query.call(
+      this,
+      isCommit ? 'SET CONSTRAINTS ALL IMMEDIATE; ROLLBACK' : statement,
+      ...rest,
+    );
+  });
 }
 
 async function listDepartmentTables(pool) {
