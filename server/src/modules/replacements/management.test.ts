@@ -148,6 +148,12 @@ describe('assigning directly', () => {
 });
 
 describe('reversing', () => {
+  test('succeeds again when it is retried', async () => {
+    const request = await fillRequest({});
+    const reversed = await runAction(officer, request, 'reverse');
+    expect(await runAction(officer, request, 'reverse')).toEqual(reversed);
+  });
+
   const fillRequest = async fields =>
     runAction(member, await scenario.createRequest(fields), 'accept');
 

@@ -12,6 +12,7 @@ import {
 import { getShift } from '../shifts/service.ts';
 import { REVERSED_ALERT } from './alertKinds.ts';
 import { alertMembers } from './alertService.ts';
+import { selectEvents } from './eventQueries.ts';
 import { handleAssignmentsCancelled } from './lifecycleService.ts';
 import { lockActiveMember, lockManagedRequest } from './managementService.ts';
 import { selectRequests, type RequestRecord } from './queries.ts';
@@ -59,9 +60,12 @@ async function reverseAssignment(
   await restoreAssignment(context, assignment.replacedAssignmentId, assignment, segments);
 }
 
-/** Gives the range back to the requester, or makes the slot vacant again. */
+/** Gives the range back to the requester, or makes the slot vacant again. A retry succeeds. */
 export async function reverseReplacement(context: MemberContext, id: string): Promise<Replacement> {
   const request = await lockManagedRequest(context, id);
+  const events = await selectEvents(context.db, id);
+  if (events.some(({ kind }) => kind === 'reversed')) return getReplacement(context, id);
+
   const { requesterId } = request;
   const assignments = await listFillingAssignments(context, request);
   if (assignments.length === 0) {
