@@ -1,5 +1,8 @@
 import { sql, type RawBuilder } from 'kysely';
 
+/** Every update of a versioned row sets this, so that an edit based on the earlier row is refused. */
+export const NEXT_VERSION = sql<number>`version + 1`;
+
 /** True when `column`, a normalized search column, contains every word of `search`. */
 export function matchesSearch(column: string, search: string): RawBuilder<boolean> {
   // The subquery makes a reused plan normalize each word once, rather than once per row.

@@ -1,6 +1,6 @@
 import { sql, type Kysely } from 'kysely';
 import type { CatalogColumn } from '../../db/catalog.ts';
-import { isAnyOf } from '../../db/expressions.ts';
+import { isAnyOf, NEXT_VERSION } from '../../db/expressions.ts';
 import type { DB } from '../../db/schema.generated.ts';
 import type { IdentityPatterns } from './identityPattern.ts';
 import type { ColumnValues } from './personalColumns.ts';
@@ -23,7 +23,7 @@ export async function overwriteMemberValues(
 export async function markMemberAnonymized(db: Kysely<DB>, memberId: string): Promise<void> {
   await db
     .updateTable('members')
-    .set(eb => ({ anonymized: true, version: eb('version', '+', 1) }))
+    .set({ anonymized: true, version: NEXT_VERSION })
     .where('id', '=', memberId)
     .execute();
 }

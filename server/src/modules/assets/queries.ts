@@ -1,6 +1,6 @@
 import { sql, type Insertable, type Kysely, type Selectable, type Updateable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { isAnyOf, matchesSearch } from '../../db/expressions.ts';
+import { isAnyOf, matchesSearch, NEXT_VERSION } from '../../db/expressions.ts';
 import { selectPage, selectPageByIds, type Page, type PageQuery } from '../../db/pagination.ts';
 import type { AssetEvents, Assets, DB } from '../../db/schema.generated.ts';
 import { applySort, type SortExpressions } from '../../db/sorting.ts';
@@ -115,7 +115,7 @@ export function updateAssetRow(
 ): Promise<AssetRow> {
   return db
     .updateTable('assets')
-    .set(eb => ({ ...row, version: eb('version', '+', 1) }))
+    .set({ ...row, version: NEXT_VERSION })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -1,4 +1,5 @@
 import { sql, type Kysely, type SelectQueryBuilder } from 'kysely';
+import { NEXT_VERSION } from '../../db/expressions.ts';
 import type { DB } from '../../db/schema.generated.ts';
 import type { Checklist, ChecklistChanges, NewChecklist } from './checklistSchemas.ts';
 
@@ -35,11 +36,11 @@ export function updateChecklistRow(
 ): Promise<Checklist> {
   return db
     .updateTable('checklists')
-    .set(eb => ({
+    .set({
       ...changes,
       sections: sections && JSON.stringify(sections),
-      version: eb('version', '+', 1),
-    }))
+      version: NEXT_VERSION,
+    })
     .where('id', '=', id)
     .returningAll()
     .$narrowType<Sections>()

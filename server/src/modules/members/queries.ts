@@ -5,7 +5,7 @@ import {
   type SelectQueryBuilder,
   type Updateable,
 } from 'kysely';
-import { isAnyOf, matchesSearch } from '../../db/expressions.ts';
+import { isAnyOf, matchesSearch, NEXT_VERSION } from '../../db/expressions.ts';
 import { selectPageByIds, type Page } from '../../db/pagination.ts';
 import type { DB, Members } from '../../db/schema.generated.ts';
 import { applySort, type SortExpressions } from '../../db/sorting.ts';
@@ -113,7 +113,7 @@ export async function updateMemberRow(
 ): Promise<void> {
   await db
     .updateTable('members')
-    .set(eb => ({ ...row, version: eb('version', '+', 1) }))
+    .set({ ...row, version: NEXT_VERSION })
     .where('id', '=', id)
     .execute();
 }

@@ -1,5 +1,5 @@
 import type { Insertable, Kysely } from 'kysely';
-import { isAnyOf } from '../../db/expressions.ts';
+import { isAnyOf, NEXT_VERSION } from '../../db/expressions.ts';
 import type { Assignments, DB, Shifts, Slots } from '../../db/schema.generated.ts';
 import { isInBlockOf } from '../../db/shiftBlocks.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
@@ -85,7 +85,7 @@ export async function insertAssignments(
 export async function updateShiftsAsConfirmed(db: Kysely<DB>, ids: string[]): Promise<void> {
   await db
     .updateTable('shifts')
-    .set(eb => ({ status: 'confirmed', version: eb('version', '+', 1) }))
+    .set({ status: 'confirmed', version: NEXT_VERSION })
     .where(isAnyOf('id', ids))
     .execute();
 }

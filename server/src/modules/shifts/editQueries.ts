@@ -1,5 +1,5 @@
 import type { Insertable, Kysely, Updateable } from 'kysely';
-import { isAnyOf } from '../../db/expressions.ts';
+import { isAnyOf, NEXT_VERSION } from '../../db/expressions.ts';
 import type { DB, Shifts, Slots } from '../../db/schema.generated.ts';
 import type { ShiftRecord } from './queries.ts';
 
@@ -14,7 +14,7 @@ export function updateShiftRow(
 ): Promise<ShiftRecord> {
   return db
     .updateTable('shifts')
-    .set(eb => ({ ...row, version: eb('version', '+', 1) }))
+    .set({ ...row, version: NEXT_VERSION })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();

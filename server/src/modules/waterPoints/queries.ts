@@ -6,6 +6,7 @@ import {
   type SelectQueryBuilder,
   type Updateable,
 } from 'kysely';
+import { NEXT_VERSION } from '../../db/expressions.ts';
 import { selectPage, type Page } from '../../db/pagination.ts';
 import type { DB, WaterPoints } from '../../db/schema.generated.ts';
 import type { WaterPointFilter, WaterPointListQuery } from './schemas.ts';
@@ -75,7 +76,7 @@ export async function updateWaterPointRow(
 ): Promise<void> {
   await db
     .updateTable('waterPoints')
-    .set(eb => ({ ...row, version: eb('version', '+', 1) }))
+    .set({ ...row, version: NEXT_VERSION })
     .where('id', '=', id)
     .execute();
 }
