@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { RADIUS } from '../constants/dimensions';
+import { useLayoutSize } from '../hooks/useLayoutSize';
 import type { ToastContent } from '../services/toast';
 import { Notice } from './common/Notice';
 
-/** Clears the bottom bar and a pinned action. */
-const BOTTOM_OFFSET = 96;
+/** Clears a pinned or floating button and, on phones, the bottom bar under it. */
+const BOTTOM_OFFSETS = { compact: 156, medium: 96, expanded: 96 };
 
 function ToastMessage({ message, tone = 'success', action }: ToastContent): ReactNode {
   function runAction(): void {
@@ -32,12 +33,13 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  const layoutSize = useLayoutSize();
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      bottomOffset={insets.bottom + BOTTOM_OFFSETS[layoutSize]}
     />
   );
 }
