@@ -91,7 +91,8 @@ test('a drawing whose upload was cut off is sent after a reload', async ({
   // A handler that never answers leaves each upload in flight.
   await page.route('**/api/media', () => {});
 
-  await page.getByRole('button', { name: 'Tout conforme' }).click();
+  await page.getByRole('button', { name: 'Tout conforme, État général' }).click();
+  await page.getByRole('button', { name: 'Tout conforme, Examen approfondi' }).click();
   await page.getByRole('button', { name: 'Ajouter une photo' }).click();
   const buffer = await createImage().png().toBuffer();
   await chooseFile(page, 'Choisir une photo', {
