@@ -15,7 +15,7 @@ test('a recorded incident reaches the payroll export with its minimum', async ({
   await page.getByLabel('Fin', { exact: true }).fill('14:45');
   await page.getByRole('checkbox', { name: /Léa Tremblay/ }).click();
   await page.getByRole('button', { name: /Enregistrer/ }).click();
-  await expect(page.getByText(/3\sh · Minimum payé/)).toBeVisible();
+  await expect(page.getByText(/3\sh·Minimum payé/)).toBeVisible();
 
   await page.goto('/hours?date=2025-06-10');
   await page.getByRole('button', { name: 'Verrouiller la période' }).click();
