@@ -17,7 +17,7 @@ export function useMemberHours(memberId: string): UseQueryResult<MemberHours> {
   return useQuery({
     queryKey: ['shifts', 'hours', memberId],
     queryFn: () => getMemberHours(memberId),
-    meta: { topics: ['departments', 'activities'] },
+    meta: { topics: ['training', 'departments', 'activities'] },
   });
 }
 

@@ -40,7 +40,7 @@ export function useTimesheet(
 
 export function useTimesheetOverview(
   query: OverviewQuery,
-  { enabled }: { enabled: boolean },
+  { enabled } = { enabled: true },
 ): UseQueryResult<TimesheetOverview> {
   return useQuery({
     queryKey: ['timesheets', 'overview', query],

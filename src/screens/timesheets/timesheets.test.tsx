@@ -52,6 +52,16 @@ test('the current timesheet leads to the previous one while it is unconfirmed', 
   expect(await screen.findByText('Terminée')).toBeOnTheScreen();
 });
 
+test('an administrator is told that the previous period is not locked', async () => {
+  const { api, renderApp } = createTestDevice({ role: 'admin' });
+  api.handle('get', '/timesheets', ({ query }) => {
+    const timesheet = query.date < CURRENT_TIMESHEET.period.from ? TIMESHEET : CURRENT_TIMESHEET;
+    return { ...timesheet, items: [timesheet] };
+  });
+  await renderApp('/hours');
+  expect(await screen.findByText(/reste à verrouiller/)).toBeOnTheScreen();
+});
+
 test('the previous period is the one that ends the day before', async () => {
   const { expectRequest } = await openScreen('/members/member-1/timesheet');
   await pressControl('Période précédente');

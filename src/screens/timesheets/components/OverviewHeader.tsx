@@ -2,16 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/common/Notice';
 import { KeyFigures } from '../../../components/KeyFigures';
+import { useToday } from '../../../hooks/useDepartmentTime';
 import { useMembership } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { TimesheetOverview } from '../../../services/timesheets';
 import { formatDateTime } from '../../../utils/dateFormat';
 import { formatHours } from '../../../utils/numberFormat';
-import { PreviousPeriodNotice } from './PreviousPeriodNotice';
+import { UnlockedPeriodNotice } from './PreviousPeriodNotices';
 
 export function OverviewHeader({ overview }: { overview: TimesheetOverview }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const today = useToday();
   const isAdministrator = useMembership().member.role === 'admin';
   const { period, items, totals } = overview;
   const confirmedCount = items.filter(item => item.status === 'confirmed').length;
@@ -20,7 +22,7 @@ export function OverviewHeader({ overview }: { overview: TimesheetOverview }): R
 
   return (
     <>
-      {isAdministrator && <PreviousPeriodNotice period={period} task="lock" />}
+      {isAdministrator && period.to >= today && <UnlockedPeriodNotice currentPeriod={period} />}
       {period.lockedAt !== null && (
         <Notice
           tone="info"

@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { VirtualList } from '../../../components/common/VirtualList';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryView, type QueryState } from '../../../components/QueryView';
+import { useToday } from '../../../hooks/useDepartmentTime';
 import { useMembership } from '../../../hooks/useMembership';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import type { Timesheet } from '../../../services/timesheets';
 import { formatDay } from '../../../utils/dateFormat';
 import { capitalizeFirstLetter } from '../../../utils/text';
 import { EntryRow } from './EntryRow';
-import { PreviousPeriodNotice } from './PreviousPeriodNotice';
+import { UnconfirmedPeriodNotice } from './PreviousPeriodNotices';
 import { TotalsCard } from './TotalsCard';
 
 export function NoHoursState(): ReactNode {
@@ -26,6 +27,7 @@ export function NoHoursState(): ReactNode {
 
 export function TimesheetEntries({ query }: { query: QueryState<Timesheet> }): ReactNode {
   const { member: viewer } = useMembership();
+  const today = useToday();
   const pullToRefresh = usePullToRefresh();
   return (
     <QueryView query={query}>
@@ -38,8 +40,8 @@ export function TimesheetEntries({ query }: { query: QueryState<Timesheet> }): R
           renderRow={entry => <EntryRow entry={entry} />}
           ListHeaderComponent={
             <View style={styles.header}>
-              {timesheet.id === viewer.id && (
-                <PreviousPeriodNotice period={timesheet.period} task="confirm" />
+              {timesheet.id === viewer.id && timesheet.period.to >= today && (
+                <UnconfirmedPeriodNotice currentPeriod={timesheet.period} />
               )}
               {timesheet.entries.length > 0 && <TotalsCard timesheet={timesheet} />}
             </View>
