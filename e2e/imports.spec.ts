@@ -1,5 +1,6 @@
-import { ROLES_BY_ENTITY_TYPE as SERVER_ROLES } from '../server/src/modules/imports/permissions.ts';
-import { ROLES_BY_ENTITY_TYPE as APP_ROLES } from '../src/utils/importPermissions.ts';
+import { createRequire } from 'node:module';
+import { ALL_ROLES } from '../server/src/modules/auth/permissions.ts';
+import { ROLES_BY_ENTITY_TYPE } from '../server/src/modules/imports/permissions.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const LINES = ['Nom;Prénom;Embauche', 'Côté;Zoé;03/04/2020', 'Roy;Luc;hier'];
@@ -27,5 +28,10 @@ test('a Windows-1252 file of members is imported after one question', async ({
 });
 
 test('the app offers each import to the roles that the server accepts', () => {
-  expect(APP_ROLES).toEqual(SERVER_ROLES);
+  // Playwright compiles the app's files to CommonJS.
+  const { canImport } = createRequire(import.meta.url)('../src/utils/importPermissions.ts');
+  for (const [entityType, acceptedRoles] of Object.entries(ROLES_BY_ENTITY_TYPE)) {
+    const offeredRoles = ALL_ROLES.filter(role => canImport({ role }, entityType));
+    expect(new Set(offeredRoles), entityType).toEqual(new Set(acceptedRoles));
+  }
 });

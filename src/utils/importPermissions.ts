@@ -2,7 +2,7 @@ import type { ImportEntityType } from '../services/imports';
 import type { Member, Role } from '../services/members';
 import { ADMIN_ROLES, OFFICER_ROLES, PREVENTION_ROLES } from './permissions';
 
-export const ROLES_BY_ENTITY_TYPE: Record<ImportEntityType, readonly Role[]> = {
+const ROLES_BY_ENTITY_TYPE: Record<ImportEntityType, readonly Role[]> = {
   station: ADMIN_ROLES,
   member: ADMIN_ROLES,
   asset: OFFICER_ROLES,
