@@ -80,6 +80,14 @@ export function selectBuildingRecords(db: Kysely<DB>): Promise<FieldValues[]> {
     .execute();
 }
 
+export function selectBuildingIdentities(db: Kysely<DB>): Promise<FieldValues[]> {
+  return db
+    .selectFrom('buildings')
+    .select(['address', 'municipality', 'name'])
+    .orderBy('id')
+    .execute();
+}
+
 export function selectWaterPointRecords(db: Kysely<DB>): Promise<FieldValues[]> {
   return db
     .selectFrom('waterPoints')

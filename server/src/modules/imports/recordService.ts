@@ -10,6 +10,7 @@ import { listStations } from '../stations/service.ts';
 import { listCourses } from '../training/courseService.ts';
 import type { FieldValues, References } from './entities/definition.ts';
 import {
+  selectBuildingIdentities,
   selectBuildingRecords,
   selectCertificationRecords,
   selectWaterPointRecords,
@@ -42,6 +43,16 @@ export function loadRecords(
   entityType: EntityType,
 ): Promise<FieldValues[]> {
   return RECORD_LOADERS[entityType](context);
+}
+
+/** What duplicates are detected against. Buildings are too many to load with every column. */
+export function loadExistingRecords(
+  context: MemberContext,
+  entityType: EntityType,
+): Promise<FieldValues[]> {
+  return entityType === 'building'
+    ? selectBuildingIdentities(context.db)
+    : loadRecords(context, entityType);
 }
 
 export async function loadReferences(

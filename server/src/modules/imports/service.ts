@@ -13,7 +13,7 @@ import {
   updateImportRow,
   type ImportRow,
 } from './queries.ts';
-import { loadRecords, loadReferences } from './recordService.ts';
+import { loadExistingRecords, loadReferences } from './recordService.ts';
 import { fileNameSchema, type Import, type ImportSettings, type NewImport } from './schemas.ts';
 import { deleteImportFiles, readImportFile, writeImportFile } from './storage.ts';
 
@@ -40,7 +40,7 @@ export async function buildAnalysisRequest(
     content:
       content ?? requireFound(await readImportFile(context, id, 'source'), 'import file', id),
     references: await loadReferences(context, language),
-    existingRecords: await loadRecords(context, entityType),
+    existingRecords: await loadExistingRecords(context, entityType),
   };
 }
 
