@@ -28,6 +28,8 @@ export interface InspectionTarget {
   getChecklistCategories(details: DetailValues): string[];
   /** What saving a failure will do, as one sentence. */
   describeFailure(details: DetailValues): string;
+  /** Replaces these details when a failure is saved with unanswered items. */
+  unfinishedDetails?: InspectionDetails;
   /** True when nothing could be inspected. */
   skipsChecklist?(details: DetailValues): boolean;
 }

@@ -23,6 +23,7 @@ function buildTarget(item: PpeItem, membership: Membership): InspectionTarget {
     canInspect: canInspectItem(membership, item),
     canResolveDeficiencies: canManage,
     initialDetails: { level: proposeInspectionLevel(membership.member, item) },
+    unfinishedDetails: { level: 'routine' },
     detailsSchema,
     detailFields: canManage ? (
       <ChoiceField

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { DEFICIENCY } from '../../../dev/fixtures/assets';
+import { DEFICIENCY, PUMPER_CHECKLIST } from '../../../dev/fixtures/assets';
 import { buildPpeItem, buildReserveItem, PPE_SET } from '../../../dev/fixtures/ppe';
 import { createPpeDevice } from '../../../dev/testing/fieldDevices';
 import { pressControl } from '../../../dev/testing/pressButtons';
@@ -134,6 +134,18 @@ test('an item that is due proposes an advanced inspection', async () => {
   await device.renderApp('/ppe/ppe-3');
   await pressControl('Faire l’inspection avancée');
   expect(await screen.findByRole('checkbox', { name: 'Avancée' })).toBeChecked();
+});
+
+test('an unfinished advanced inspection is recorded as routine', async () => {
+  device.api.seed('/checklists', [{ ...PUMPER_CHECKLIST, targetType: 'ppe', category: null }]);
+  await device.renderApp('/ppe/ppe-3');
+  await pressControl('Faire l’inspection avancée');
+  await pressControl(/^Non conforme/, 'radio');
+  await pressControl('Enregistrer sans terminer');
+  await advanceTime(1000);
+  expect(device.api.listRequests('put', '/inspections/{id}')).toMatchObject([
+    { body: { result: 'fail', details: { level: 'routine' } } },
+  ]);
 });
 
 test('an item that failed offline reads as in repair before it is sent', async () => {

@@ -56,7 +56,7 @@ function toChecklistAnswer(answer: z.output<typeof answerSchema>): ChecklistAnsw
 }
 
 export function createFormSchema(
-  { detailsSchema }: InspectionTarget,
+  { detailsSchema, unfinishedDetails }: InspectionTarget,
   today: CalendarDate,
 ): z.ZodType<InspectionContent, InspectionFormValues> {
   return z
@@ -80,7 +80,7 @@ export function createFormSchema(
     })
     .transform(values => ({
       date: values.date,
-      details: values.details,
+      details: { ...values.details, ...(values.answers.some(isUnanswered) && unfinishedDetails) },
       checklistName: values.checklistName,
       checklist: values.answers.filter(answer => !isUnanswered(answer)).map(toChecklistAnswer),
       result: resolveResult(values),
