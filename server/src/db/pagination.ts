@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 
 export const pageQuerySchema = z.object({
@@ -22,6 +22,9 @@ export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<P
 
 /** How many rows of a list a dashboard widget shows. */
 export const SUMMARY_ROW_COUNT = 5;
+
+/** A column that repeats, on each row, the number of rows before the query's limit. */
+export const TOTAL_COUNT = sql<number>`count(*) OVER ()`.as('totalCount');
 
 /** The first `SUMMARY_ROW_COUNT` items of a list, with the size of the whole list. */
 export function createSummarySchema<ItemSchema extends z.ZodType>(

@@ -17,8 +17,8 @@ export function isRangeCovered(target: TimeRange, ranges: TimeRange[]): boolean 
 /** The part of `range` inside `bounds`, which it must overlap. */
 export function clipRange({ start, end }: TimeRange, bounds: TimeRange): TimeRange {
   return {
-    start: start < bounds.start ? bounds.start : start,
-    end: end > bounds.end ? bounds.end : end,
+    start: start.getTime() < bounds.start.getTime() ? bounds.start : start,
+    end: end.getTime() > bounds.end.getTime() ? bounds.end : end,
   };
 }
 

@@ -1,5 +1,5 @@
 import { sql, type Insertable, type Kysely, type Selectable, type Updateable } from 'kysely';
-import { selectPage, type Page, type PageQuery } from '../../db/pagination.ts';
+import { selectPage, TOTAL_COUNT, type Page, type PageQuery } from '../../db/pagination.ts';
 import type { DB, MaintenanceRecords, MaintenanceSchedules } from '../../db/schema.generated.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
 import { getWarningHorizon } from '../../time/dueStatus.ts';
@@ -29,7 +29,7 @@ export function selectDueSchedules(
     .select([
       'assets.name as assetName',
       'assets.stationId',
-      sql<number>`count(*) OVER ()`.as('totalCount'),
+      TOTAL_COUNT,
       sql<number>`count(*) FILTER (WHERE next_due < ${today}) OVER ()`.as('overdueCount'),
     ])
     .where('nextDue', '<=', getWarningHorizon(today))

@@ -6,7 +6,7 @@ import {
   type Updateable,
 } from 'kysely';
 import { isAnyOf, matchesSearch } from '../../db/expressions.ts';
-import { selectPageByIds, type Page, type PageQuery } from '../../db/pagination.ts';
+import { selectPageByIds, TOTAL_COUNT, type Page, type PageQuery } from '../../db/pagination.ts';
 import type { Buildings, DB } from '../../db/schema.generated.ts';
 import { applySort, type SortExpressions } from '../../db/sorting.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
@@ -87,7 +87,7 @@ export function selectOpenDeficiencies(
       'deadline',
     ])
     .select(sql<boolean>`coalesce(deadline < ${today}, false)`.as('overdue'))
-    .select(db.fn.countAll<number>().over().as('totalCount'))
+    .select(TOTAL_COUNT)
     .where('status', '=', 'open')
     .orderBy('deadline')
     .orderBy('deficiencies.id')

@@ -1,7 +1,7 @@
 import { sql, type Kysely, type SelectQueryBuilder } from 'kysely';
 import { isAnyOf } from '../../db/expressions.ts';
 import { isInMemberScope, type MemberScope } from '../../db/memberScope.ts';
-import { selectPage, type Page, type PageQuery } from '../../db/pagination.ts';
+import { selectPage, TOTAL_COUNT, type Page, type PageQuery } from '../../db/pagination.ts';
 import type { DB } from '../../db/schema.generated.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
 import type { Expiry } from './expiry.ts';
@@ -78,10 +78,7 @@ export function selectFirstCertifications(
   filter: CertificationFilter,
   limit: number,
 ): Promise<(CertificationRow & { totalCount: number })[]> {
-  return buildCertificationQuery(db, filter)
-    .select(sql<number>`count(*) OVER ()`.as('totalCount'))
-    .limit(limit)
-    .execute();
+  return buildCertificationQuery(db, filter).select(TOTAL_COUNT).limit(limit).execute();
 }
 
 export async function selectAlertKeys(db: Kysely<DB>, ids: string[]): Promise<Set<string | null>> {

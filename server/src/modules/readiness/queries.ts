@@ -92,6 +92,16 @@ function buildLapsesQuery({ firstDate, lastDate }: ReadinessScope): RawBuilder<u
   `;
 }
 
+/** Redundant, but spares a few stations from reading the whole department's records. */
+function isScheduledMember(scope: ReadinessScope): RawBuilder<boolean> {
+  const coversDepartment = scope.actor.role === 'admin' && scope.stationIds.length > 1;
+  if (coversDepartment) return sql`true`;
+  return sql`lapses.member_id = ANY(ARRAY(
+    SELECT DISTINCT unnest(ARRAY(SELECT member_id FROM assignments WHERE shift_id = shifts.id))
+    FROM shifts WHERE ${isShiftInScope(scope)}
+  ))`;
+}
+
 export async function selectMemberIssues(
   db: Kysely<DB>,
   scope: ReadinessScope,
@@ -115,11 +125,7 @@ export async function selectMemberIssues(
         AND dates @> (${startDate}) AND ${isShiftInScope(scope)}
       ORDER BY station_id, assignments.start
     ) AS first_shifts
-    -- Redundant, but spares one station from reading the whole department's records.
-    WHERE lapses.member_id = ANY(ARRAY(
-      SELECT DISTINCT unnest(ARRAY(SELECT member_id FROM assignments WHERE shift_id = shifts.id))
-      FROM shifts WHERE ${isShiftInScope(scope)}
-    ))
+    WHERE ${isScheduledMember(scope)}
     GROUP BY kind, record_id, station_id, member_name, name
     ORDER BY member_name, kind
   `.execute(db);

@@ -8,7 +8,7 @@ import {
   type Updateable,
 } from 'kysely';
 import { isAnyOf } from '../../db/expressions.ts';
-import { selectPage, type Page, type PageQuery } from '../../db/pagination.ts';
+import { selectPage, TOTAL_COUNT, type Page, type PageQuery } from '../../db/pagination.ts';
 import type {
   DB,
   OfferAnswer,
@@ -113,19 +113,13 @@ export function selectRequests(
   db: Kysely<DB>,
   filter: RequestFilter,
   limit: number | null = null,
-): Promise<RequestRecord[]> {
+): Promise<(RequestRecord & { totalCount: number })[]> {
   return buildRecordQuery(db, filter)
+    .select(TOTAL_COUNT)
     .orderBy('replacementRequests.start')
     .orderBy('replacementRequests.id')
     .limit(limit)
     .execute();
-}
-
-export async function countRequests(db: Kysely<DB>, filter: RequestFilter): Promise<number> {
-  const { count } = await buildFilteredQuery(db, filter)
-    .select(eb => eb.fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
-  return count;
 }
 
 /** An active list starts with what `viewerId` has to answer; any other with the latest shift. */

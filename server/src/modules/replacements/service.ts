@@ -2,7 +2,6 @@ import type { Actor, MemberContext } from '../../context.ts';
 import { SUMMARY_ROW_COUNT, type Page } from '../../db/pagination.ts';
 import { canManageStation, canViewPrivateRecords } from '../auth/permissions.ts';
 import {
-  countRequests,
   selectRequestPage,
   selectRequests,
   type RequestFilter,
@@ -37,9 +36,8 @@ export async function getReplacement(context: MemberContext, id: string): Promis
 export async function findReplacements(
   { db, actor }: MemberContext,
   filter: RequestFilter,
-  limit?: number,
 ): Promise<Replacement[]> {
-  return (await selectRequests(db, filter, limit)).map(request => toReplacement(actor, request));
+  return (await selectRequests(db, filter)).map(request => toReplacement(actor, request));
 }
 
 export async function listReplacements(
@@ -52,12 +50,14 @@ export async function listReplacements(
 }
 
 async function summarizeRequests(
-  context: MemberContext,
+  { db, actor }: MemberContext,
   filter: RequestFilter,
 ): Promise<ReplacementSummary> {
-  const items = await findReplacements(context, filter, SUMMARY_ROW_COUNT);
-  const isComplete = items.length < SUMMARY_ROW_COUNT;
-  return { items, totalCount: isComplete ? items.length : await countRequests(context.db, filter) };
+  const requests = await selectRequests(db, filter, SUMMARY_ROW_COUNT);
+  return {
+    totalCount: requests[0]?.totalCount ?? 0,
+    items: requests.map(request => toReplacement(actor, request)),
+  };
 }
 
 /** The offers that the actor has to answer, at any station. */

@@ -15,7 +15,6 @@ import type {
   UpcomingShifts,
 } from './schemas.ts';
 import { findStaffedShifts, type StaffedShift } from './staffingService.ts';
-import { countShifts } from './summaryQueries.ts';
 
 function canViewDrafts(actor: Actor): boolean {
   return OFFICER_ROLES.includes(actor.role);
@@ -69,13 +68,11 @@ export async function getUpcomingShifts(
   context: MemberContext,
   memberId: string,
 ): Promise<UpcomingShifts> {
-  const { db, actor, now } = context;
+  const { actor, now } = context;
   const filter = { memberId, endsAfter: now, includesDrafts: false };
-  const { items, nextCursor } = await findStaffedShifts(context, filter, {
-    limit: SUMMARY_ROW_COUNT,
-  });
+  const { items } = await findStaffedShifts(context, filter, { limit: SUMMARY_ROW_COUNT });
   return {
-    totalCount: nextCursor === null ? items.length : await countShifts(db, filter),
+    totalCount: items[0]?.totalCount ?? 0,
     items: items.map(shift => toShiftSummary(shift, actor)),
   };
 }

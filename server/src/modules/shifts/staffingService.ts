@@ -12,7 +12,7 @@ import {
 } from './summaryQueries.ts';
 
 export type StaffedShift = ShiftRecord &
-  Pick<ShiftSummary, 'crew' | 'teamName' | 'block'> & { slots: Slot[] };
+  Pick<ShiftSummary, 'crew' | 'teamName' | 'block'> & { slots: Slot[]; totalCount: number };
 
 /** A slot's active assignments never overlap, so it is filled when their durations add up. */
 function addStaffing(shift: ShiftRow, rows: SlotStaffingRow[]): StaffedShift {

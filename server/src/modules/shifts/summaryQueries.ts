@@ -1,6 +1,6 @@
 import { sql, type Kysely, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { isAnyOf } from '../../db/expressions.ts';
-import { selectPage, type Page, type PageQuery } from '../../db/pagination.ts';
+import { selectPage, TOTAL_COUNT, type Page, type PageQuery } from '../../db/pagination.ts';
 import type { DB } from '../../db/schema.generated.ts';
 import { addMilliseconds, type TimeRange } from '../../time/duration.ts';
 import type { ShiftRecord } from './queries.ts';
@@ -11,6 +11,7 @@ export interface ShiftRow extends ShiftRecord {
   teamName: string | null;
   blockStart: Date | null;
   blockEnd: Date | null;
+  totalCount: number;
 }
 
 /** A slot with one of its active assignments. The last three fields are null for an empty slot. */
@@ -91,18 +92,12 @@ export function selectShiftPage(
       sql<string | null>`(SELECT name FROM teams WHERE teams.id = team_id)`.as('teamName'),
       aggregateBlock(sql`min(start)`).as('blockStart'),
       aggregateBlock(sql`max("end")`).as('blockEnd'),
+      TOTAL_COUNT,
     ])
     .orderBy('start')
     .orderBy(sql`(SELECT name FROM stations WHERE stations.id = station_id)`)
     .orderBy('id');
   return selectPage(query, page);
-}
-
-export async function countShifts(db: Kysely<DB>, filter: ShiftFilter): Promise<number> {
-  const { count } = await buildShiftQuery(db, filter)
-    .select(eb => eb.fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
-  return count;
 }
 
 export function selectSlotStaffing(db: Kysely<DB>, shiftIds: string[]): Promise<SlotStaffingRow[]> {

@@ -7,7 +7,7 @@ import {
   type Updateable,
 } from 'kysely';
 import { NEXT_VERSION } from '../../db/expressions.ts';
-import { selectPage, type Page } from '../../db/pagination.ts';
+import { selectPage, TOTAL_COUNT, type Page } from '../../db/pagination.ts';
 import type { DB, WaterPoints } from '../../db/schema.generated.ts';
 import type { WaterPointFilter, WaterPointListQuery } from './schemas.ts';
 
@@ -39,7 +39,7 @@ export function selectUnusableWaterPoints(
   { stationId, limit }: { stationId?: string; limit: number },
 ): Promise<(WaterPointRow & { totalCount: number })[]> {
   return filterWaterPoints(db, { stationId })
-    .select(db.fn.countAll<number>().over().as('totalCount'))
+    .select(TOTAL_COUNT)
     .where('status', '<>', 'usable')
     .clearOrderBy()
     .orderBy('status', 'desc')
