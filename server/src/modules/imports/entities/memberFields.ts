@@ -91,7 +91,6 @@ export const MEMBER_FIELDS: Field[] = [
     key: 'stationIds',
     type: 'list',
     labels: { fr: 'Casernes', en: 'Stations' },
-    isRequired: true,
     suggestValue: suggestOnlyStation,
   },
   {
