@@ -32,3 +32,9 @@ export function isInMemberScope({ actor, stationId }: MemberScope): RawBuilder<b
     : sql`true`;
   return sql`(${isVisibleMember('members.id', actor)} AND ${isAtStation})`;
 }
+
+/** Selects the members first, so that PostgreSQL can use an index on `column`, also inside a UNION. */
+export function refersToMemberInScope(column: string, scope: MemberScope): RawBuilder<boolean> {
+  if (scope.actor.role === 'admin' && !scope.stationId) return sql`true`;
+  return sql`${sql.ref(column)} = ANY(ARRAY(SELECT id FROM members WHERE ${isInMemberScope(scope)}))`;
+}

@@ -88,6 +88,7 @@ export function selectOpenDeficiencies(
     ])
     .select(sql<boolean>`coalesce(deadline < ${today}, false)`.as('overdue'))
     .select(TOTAL_COUNT)
+    .where('targetType', '=', 'building')
     .where('status', '=', 'open')
     .orderBy('deadline')
     .orderBy('deficiencies.id')

@@ -23,11 +23,12 @@ const isCurrent = sql<boolean>`(
     (requested_assignment_id, requested_start, requested_end)
   ) AS proposed (id, start, "end")
   JOIN assignments AS first_segment USING (id, start)
-  WHERE first_segment.status = 'assigned' AND proposed.start > current_instant() AND EXISTS (
-    SELECT FROM assignments AS last_segment
-    WHERE last_segment.member_id = first_segment.member_id AND last_segment.status = 'assigned'
-      AND last_segment.start >= proposed.start AND last_segment."end" = proposed."end"
-  )
+  WHERE first_segment.status = 'assigned' AND proposed.start > current_instant()
+    AND (first_segment."end" = proposed."end" OR EXISTS (
+      SELECT FROM assignments AS last_segment
+      WHERE last_segment.member_id = first_segment.member_id AND last_segment.status = 'assigned'
+        AND last_segment.start >= proposed.start AND last_segment."end" = proposed."end"
+    ))
 )`;
 
 /** An outdated swap reads as expired before the job stores that status. */

@@ -1,5 +1,5 @@
 import { sql, type Insertable, type Kysely } from 'kysely';
-import { isInMemberScope, type MemberScope } from '../../db/memberScope.ts';
+import { refersToMemberInScope, type MemberScope } from '../../db/memberScope.ts';
 import type { DB, TimesheetConfirmations } from '../../db/schema.generated.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
 import type { TimeRange } from '../../time/duration.ts';
@@ -56,7 +56,7 @@ export async function selectEntries(
         JOIN activity_attendees ON activity_id = activities.id
       WHERE start >= ${start} AND start < ${end}
     ) AS entries JOIN members ON members.id = member_id
-    WHERE ${isInMemberScope(scope)}
+    WHERE ${refersToMemberInScope('memberId', scope)}
       AND ${scope.memberId ? sql`member_id = ${scope.memberId}` : sql`true`}
     ORDER BY members.search_text, member_id, entries.id
   `.execute(db);
