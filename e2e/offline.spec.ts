@@ -83,8 +83,8 @@ test('two tabs share one queue and send its write once', async ({ department, op
   await expect(getMondayCell(secondTab)).toHaveAccessibleName(/À envoyer$/);
   await context.setOffline(false);
 
-  await expect(getMondayCell(page)).toHaveAccessibleName(/· Disponible$/);
-  await expect(getMondayCell(secondTab)).toHaveAccessibleName(/· Disponible$/);
+  await expect(getMondayCell(page)).toHaveAccessibleName(/· Non disponible$/);
+  await expect(getMondayCell(secondTab)).toHaveAccessibleName(/· Non disponible$/);
   expect(answeredMethods.filter(method => method === 'PUT')).toHaveLength(1);
 });
 
