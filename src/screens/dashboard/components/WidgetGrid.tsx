@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { TwoColumns } from '../../../components/common/TwoColumns';
 import { useIsWideEnough } from '../../../hooks/useLayoutSize';
 import type { Dashboard } from '../../../services/dashboard';
@@ -6,8 +6,15 @@ import { OfferCard } from '../../replacements/components/OfferCard';
 import { SetupSteps } from './SetupSteps';
 import { Widget } from './Widget';
 
-/** First steps and offers come before the widgets. Wide screens alternate between two columns. */
-export function WidgetGrid({ dashboard }: { dashboard: Dashboard }): ReactNode {
+/**
+ * First steps and offers come before the widgets. Wide screens alternate between two columns.
+ * Memoized, since the screen renders each time that it is covered or shown.
+ */
+export const WidgetGrid = memo(function WidgetGrid({
+  dashboard,
+}: {
+  dashboard: Dashboard;
+}): ReactNode {
   const hasTwoColumns = useIsWideEnough('twoColumns');
   const { setup, pendingOffers, widgets, data } = dashboard;
   const blocks = [
@@ -23,4 +30,4 @@ export function WidgetGrid({ dashboard }: { dashboard: Dashboard }): ReactNode {
       second={blocks.filter((_, index) => index % 2 === 1)}
     />
   );
-}
+});
