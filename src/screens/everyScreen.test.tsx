@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { advanceTime, createTestDevice } from '../../dev/testing/renderApp';
 import { SAMPLE_ID, serveSampleResponses } from '../../dev/testing/sampleResponses';
-import { NotPermittedState } from '../components/EmptyState';
+import { NotFoundState, NotPermittedState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { navigationRef } from '../navigation/navigationRef';
 import { routes } from '../navigation/routes';
@@ -10,7 +10,7 @@ import { routes } from '../navigation/routes';
 /** Home comes last, because once loaded it also renders under every other screen. */
 const ROUTE_NAMES = Object.keys(routes).reverse();
 const PATH_PARAMETER = /:(\w+)(\([^)]*\))?/g;
-const PARAMETER_VALUES = { targetType: 'asset', entityType: 'members' };
+const PARAMETER_VALUES = { targetType: 'asset', entityType: 'member' };
 const TABLET_WITH_LARGE_TEXT = { width: 1366, height: 1024, scale: 2, fontScale: 2 };
 
 /** A browser shows such a string. A phone throws. */
@@ -52,6 +52,7 @@ test.each(ROUTE_NAMES)('%s renders its data without a warning', async routeName 
   await advanceTime(100);
   await advanceTime(100);
   expect(navigationRef.getCurrentRoute().name).toBe(routeName);
+  expect(screen.UNSAFE_queryAllByType(NotFoundState).length).toBe(routeName === 'NotFound' ? 1 : 0);
   expectLoadedScreen();
 
   act(() => Dimensions.set({ window: TABLET_WITH_LARGE_TEXT }));
