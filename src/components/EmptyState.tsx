@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../constants/dimensions';
 import { useAppTheme } from '../hooks/useAppTheme';
+import { useMainAction } from '../hooks/useMainAction';
 import { Button, type Action } from './common/Button';
 import { Card } from './common/Card';
 import { Icon, type IconName } from './common/Icon';
@@ -25,6 +26,7 @@ export function EmptyState({
   secondaryAction,
 }: EmptyStateProps): ReactNode {
   const { colors } = useAppTheme();
+  useMainAction(action !== undefined);
   return (
     <Card style={styles.card}>
       <View style={[styles.icon, { backgroundColor: colors.surfaceVariant }]}>

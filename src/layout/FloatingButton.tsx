@@ -9,12 +9,19 @@ import { useAppTheme } from '../hooks/useAppTheme';
 const CORNER_RADIUS = 16;
 
 /** Paper's FAB asks for the native animation driver, which logs a warning in browsers. */
-export function FloatingButton({ label, icon = 'plus', onPress }: Action): ReactNode {
+export function FloatingButton({
+  label,
+  icon = 'plus',
+  isNeutral,
+  onPress,
+}: Action & { isNeutral: boolean }): ReactNode {
   const { colors } = useAppTheme();
   return (
-    <View style={[styles.surface, { backgroundColor: colors.primary }]}>
+    <View
+      style={[styles.surface, { backgroundColor: isNeutral ? colors.surface : colors.primary }]}
+    >
       <Touchable aria-label={label} style={styles.button} onPress={onPress}>
-        <Icon name={icon} size={24} color="onPrimary" />
+        <Icon name={icon} size={24} color={isNeutral ? 'onSurface' : 'onPrimary'} />
       </Touchable>
     </View>
   );

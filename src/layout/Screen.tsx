@@ -1,4 +1,4 @@
-import { useContext, useRef, type ReactNode, type RefObject } from 'react';
+import { useContext, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type Action } from '../components/common/Button';
@@ -6,6 +6,7 @@ import { OfflineBanner } from '../components/OfflineBanner';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { ErrorScrollContext, useErrorScroll } from '../hooks/useErrorScroll';
 import { useLayoutSize } from '../hooks/useLayoutSize';
+import { MainActionContext } from '../hooks/useMainAction';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { useScreenFocus } from '../hooks/useScreenFocus';
 import { FloatingButton } from './FloatingButton';
@@ -53,8 +54,12 @@ export function Screen({
     styles.column,
     { maxWidth: MAX_WIDTHS[width], paddingHorizontal: isCompact ? 16 : 24 },
   ];
+  const [isMainActionInContent, setIsMainActionInContent] = useState(false);
   const hasFloatingButton = addAction !== undefined && isCompact;
   const hasTrailingFooter = !isCompact && width !== 'narrow';
+  const content = (
+    <MainActionContext value={setIsMainActionInContent}>{children}</MainActionContext>
+  );
   useScreenFocus();
 
   return (
@@ -74,7 +79,13 @@ export function Screen({
             headerActions={
               <>
                 {headerActions}
-                {addAction && !isCompact && <Button icon="plus" {...addAction} />}
+                {addAction && !isCompact && (
+                  <Button
+                    icon="plus"
+                    variant={isMainActionInContent ? 'outlined' : 'filled'}
+                    {...addAction}
+                  />
+                )}
               </>
             }
           />
@@ -84,7 +95,7 @@ export function Screen({
 
         <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>
           {containsList ? (
-            <View style={[column, styles.fill]}>{children}</View>
+            <View style={[column, styles.fill]}>{content}</View>
           ) : (
             <ScrollView
               ref={scrollRef}
@@ -99,11 +110,11 @@ export function Screen({
                 collapsable={false}
                 style={[column, styles.content, hasFloatingButton && styles.clearOfFloatingButton]}
               >
-                {children}
+                {content}
               </View>
             </ScrollView>
           )}
-          {hasFloatingButton && <FloatingButton {...addAction} />}
+          {hasFloatingButton && <FloatingButton isNeutral={isMainActionInContent} {...addAction} />}
         </View>
 
         {footer ? (
