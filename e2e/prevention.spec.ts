@@ -106,6 +106,23 @@ test('the streets of an imported road file show after an offline restart', async
   await expect(getPaintedTile(page)).toBeVisible();
 });
 
+test("the wheel scrolls a water point's screen from over its map", async ({
+  department,
+  openApp,
+}) => {
+  const { id } = await addWaterPoint(department.admin);
+  const page = await openApp(department.admin, `/water-points/${id}`);
+  await page.setViewportSize({ width: 360, height: 640 });
+  const lastSection = page.getByRole('heading', { name: 'Essais de débit' });
+  await expect(page.getByRole('button', { name: 'Borne sèche BS-01, Utilisable' })).toBeVisible();
+  await page.getByRole('region', { name: 'Carte' }).hover();
+  await expect(lastSection).not.toBeInViewport();
+
+  await page.mouse.wheel(0, 1000);
+
+  await expect(lastSection).toBeInViewport();
+});
+
 test('the overview of Canada shows offline, although it was never opened', async ({
   department,
   openApp,

@@ -1,4 +1,5 @@
-import { Suspense, useCallback, useMemo, type ReactNode } from 'react';
+import { Suspense, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
 import { useStreetMap } from '../../hooks/streetMaps';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -39,10 +40,12 @@ export function MapContent({
   building,
   onPressWaterPoint,
   size,
-}: MapContentProps & { size: MapSize }): ReactNode {
+  isInScrollView,
+}: MapContentProps & { size: MapSize; isInScrollView: boolean }): ReactNode {
   const { MapView } = getPlatform();
   const { dark: isDark } = useAppTheme();
   const isOnline = useIsOnline();
+  const [isLocked, setIsLocked] = useState(isInScrollView);
   const { data: streetMap } = useStreetMap();
   const layers = useMemo(
     () =>
@@ -86,10 +89,20 @@ export function MapContent({
         />
       </Suspense>
       <ScaleBar camera={camera} />
+      {isLocked && (
+        // Covers the map, so that drag and wheel events reach the scroll view.
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={() => setIsLocked(false)}
+        />
+      )}
       <MapControls
         camera={camera}
         fittedCamera={fittedCamera}
         mapHeight={size.height}
+        lock={isInScrollView ? { isLocked, onToggle: () => setIsLocked(!isLocked) } : undefined}
         onMove={moveCamera}
       />
     </>

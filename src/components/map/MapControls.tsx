@@ -11,6 +11,8 @@ interface MapControlsProps {
   camera: MapCamera;
   fittedCamera: MapCamera;
   mapHeight: number;
+  /** Adds a lock button, which is the only one shown while `isLocked`. */
+  lock?: { isLocked: boolean; onToggle(): void };
   onMove(camera: MapCamera): void;
 }
 
@@ -18,6 +20,7 @@ export function MapControls({
   camera,
   fittedCamera,
   mapHeight,
+  lock,
   onMove,
 }: MapControlsProps): ReactNode {
   const { t } = useTranslation();
@@ -25,28 +28,39 @@ export function MapControls({
   const zoom = Math.round(camera.zoom);
   return (
     <Card style={[styles.controls, mapHeight < MAP_CONTROLS_SIZE.height && styles.row]}>
-      <IconButton
-        icon="plus"
-        label={t('waterPoints.map.zoomIn')}
-        disabled={zoom >= MAP_ZOOM.max}
-        onPress={() => onMove({ ...camera, zoom: zoom + 1 })}
-      />
-      <IconButton
-        icon="minus"
-        label={t('waterPoints.map.zoomOut')}
-        disabled={zoom <= MAP_ZOOM.min}
-        onPress={() => onMove({ ...camera, zoom: zoom - 1 })}
-      />
-      <IconButton
-        icon="image-filter-center-focus"
-        label={t('waterPoints.map.recenter')}
-        onPress={() => onMove(fittedCamera)}
-      />
-      <IconButton
-        icon="information-outline"
-        label={t('waterPoints.map.legend')}
-        onPress={() => setIsLegendOpen(true)}
-      />
+      {lock && (
+        <IconButton
+          icon={lock.isLocked ? 'cursor-move' : 'lock-outline'}
+          label={t(lock.isLocked ? 'waterPoints.map.unlock' : 'waterPoints.map.lock')}
+          onPress={lock.onToggle}
+        />
+      )}
+      {!lock?.isLocked && (
+        <>
+          <IconButton
+            icon="plus"
+            label={t('waterPoints.map.zoomIn')}
+            disabled={zoom >= MAP_ZOOM.max}
+            onPress={() => onMove({ ...camera, zoom: zoom + 1 })}
+          />
+          <IconButton
+            icon="minus"
+            label={t('waterPoints.map.zoomOut')}
+            disabled={zoom <= MAP_ZOOM.min}
+            onPress={() => onMove({ ...camera, zoom: zoom - 1 })}
+          />
+          <IconButton
+            icon="image-filter-center-focus"
+            label={t('waterPoints.map.recenter')}
+            onPress={() => onMove(fittedCamera)}
+          />
+          <IconButton
+            icon="information-outline"
+            label={t('waterPoints.map.legend')}
+            onPress={() => setIsLegendOpen(true)}
+          />
+        </>
+      )}
       {isLegendOpen && <LegendSheet onClose={() => setIsLegendOpen(false)} />}
     </Card>
   );

@@ -50,7 +50,7 @@ export const waterPoints: typeof french = {
     out_of_service: 'Out of service',
   },
   fields: {
-    kind: 'Kind',
+    kind: 'Type',
     number: 'Number or name',
     status: 'Status',
     address: 'Address or landmark',
@@ -81,6 +81,8 @@ export const waterPoints: typeof french = {
   },
   map: {
     title: 'Map',
+    unlock: 'Explore the map',
+    lock: 'Lock the map',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     recenter: 'Recentre',

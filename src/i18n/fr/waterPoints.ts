@@ -81,6 +81,8 @@ export const waterPoints = {
   },
   map: {
     title: 'Carte',
+    unlock: 'Explorer la carte',
+    lock: 'Verrouiller la carte',
     zoomIn: 'Zoom avant',
     zoomOut: 'Zoom arrière',
     recenter: 'Recentrer',

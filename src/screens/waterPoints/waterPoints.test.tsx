@@ -70,6 +70,14 @@ test('a cluster expands into markers, and a marker opens its point', async () =>
   expect(await screen.findByText(WATER_POINT.accessNotes)).toBeOnTheScreen();
 });
 
+test("a water point's map shows its zoom buttons once it is unlocked", async () => {
+  await device.renderApp(WATER_POINT_PATH);
+  await layOutMap();
+  expect(screen.queryByRole('button', { name: 'Zoom avant' })).toBeNull();
+  await pressControl('Explorer la carte');
+  expect(screen.getByRole('button', { name: 'Zoom avant' })).toBeOnTheScreen();
+});
+
 test('swapped coordinates are reported beside their field', async () => {
   await device.renderApp('/water-points/new');
   await device.fillField('Coordonnées', '-74.93, 46.33');
