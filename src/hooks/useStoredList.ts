@@ -6,6 +6,10 @@ import { usePagedQuery, type PagedQuery, type PagedQueryDefinition } from './use
 
 export type StoredListQuery<Item> = PagedQuery<Item> | UseQueryResult<Item[]>;
 
+export function isStoredCopy<Item>(query: StoredListQuery<Item>): boolean {
+  return !('fetchNextPage' in query);
+}
+
 /** A server list or, while the server is unreachable, the matching items of the device's copy. */
 export function useStoredList<Item>(
   serverQuery: PagedQueryDefinition<Item>,

@@ -5,7 +5,7 @@ export const ppe: typeof french = {
   add: 'Add an item',
   addFirst: 'Add a first item',
   added: 'Item added',
-  editTitle: 'Edit the item',
+  editTitle: 'Edit item',
   returnToService: 'Return to service',
   searchPlaceholder: 'Member or serial number',
   itemCount_one: '{{count}} item',
@@ -174,6 +174,7 @@ export const ppe: typeof french = {
     deleteCleaningMessage: 'The next due date will be recalculated without this cleaning.',
   },
   notices: {
+    storedCopy: 'Only the PPE saved on this device is shown.',
     inRepair: 'This item cannot be worn or issued until it returns to service.',
     retired: 'This item must no longer be worn.',
     expiredOn: 'Its service life ended on {{date}}.',

@@ -15,7 +15,7 @@ export const ppe = {
   issuedOn: 'Attribution le {{date}}',
   sizeValue: 'Taille {{size}}',
   since: 'Depuis le {{date}}',
-  retiresIn: 'Retrait en {{month}}',
+  retiresIn: 'Retrait\u00a0: {{month}}',
   expired: 'Vie utile terminée',
   inspected: 'Inspection faite',
   toReplace: 'À remplacer',
@@ -98,7 +98,7 @@ export const ppe = {
     missing: 'Manquant',
     missingTypes: 'Il manque : {{types}}',
     issueHint: 'Attribuer un article',
-    askHint: 'À demander à un officier',
+    askHint: 'Avisez un officier',
   },
   sections: {
     label: 'Étiquette du fabricant',
@@ -173,6 +173,7 @@ export const ppe = {
     deleteCleaningMessage: 'La prochaine échéance sera recalculée sans ce nettoyage.',
   },
   notices: {
+    storedCopy: 'Seuls les EPI enregistrés sur cet appareil sont affichés.',
     inRepair: 'Cet article ne peut être ni porté ni attribué avant sa remise en service.',
     retired: 'Cet article ne doit plus être porté.',
     expiredOn: 'Sa vie utile a pris fin le {{date}}.',

@@ -33,7 +33,7 @@ describe('list', () => {
   test('a firefighter sees their own set and its missing piece', async () => {
     device = createPpeDevice({ role: 'firefighter' });
     await device.renderApp('/ppe');
-    expect(await screen.findByText('À demander à un officier')).toBeOnTheScreen();
+    expect(await screen.findByText('Avisez un officier')).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Mes EPI' })).toBeOnTheScreen();
   });
 
@@ -43,6 +43,11 @@ describe('list', () => {
     await device.fillField('Rechercher', 'cg-9');
     await advanceTime(500);
     expect(await screen.findByRole('button', { name: /En service/ })).toHaveTextContent(/CG-9/);
+  });
+
+  test("a list read from the device's copy says so", async () => {
+    await device.restartOffline('/ppe');
+    expect(await screen.findByText(/enregistrés sur cet appareil/)).toBeOnTheScreen();
   });
 
   test("a filtered list opens the wearer's set", async () => {

@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/common/Avatar';
 import { CardList } from '../../../components/common/Card';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
 import { Notice } from '../../../components/common/Notice';
 import { StatusBadge } from '../../../components/common/StatusBadge';
+import { Text } from '../../../components/common/Text';
 import { useStationNameLookup } from '../../../hooks/stations';
 import { useToday } from '../../../hooks/useDepartmentTime';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { PpeItem } from '../../../services/ppe';
-import { formatDate } from '../../../utils/dateFormat';
+import { formatDate, formatShortDate } from '../../../utils/dateFormat';
 import { getItemStatus } from '../itemStatus';
 import { PpeTypeTile } from './PpeTypeTile';
 
@@ -43,17 +45,21 @@ export function ItemSummary({ item }: { item: PpeItem }): ReactNode {
     <>
       <StatusNotice item={item} />
       <CardList>
-        <ListRow
-          leading={<PpeTypeTile type={item.type} tone={badge.tone} />}
-          title={item.serial}
-          subtitle={detail}
-          trailing={<StatusBadge {...badge} />}
-        />
+        <View style={styles.header}>
+          <PpeTypeTile type={item.type} tone={badge.tone} size={76} />
+          <View style={styles.identity}>
+            <StatusBadge {...badge} />
+            <Text variant="heading" selectable>
+              {item.serial}
+            </Text>
+            {detail !== '' && <Text variant="secondary">{detail}</Text>}
+          </View>
+        </View>
         {memberId !== null && memberName !== null && issuedOn !== null && (
           <ListRow
             leading={<Avatar name={memberName} />}
             title={memberName}
-            subtitle={t('ppe.issuedOn', { date: formatDate(issuedOn) })}
+            subtitle={t('ppe.issuedOn', { date: formatShortDate(issuedOn) })}
             onPress={() => navigation.navigate('PpeSet', { memberId })}
           />
         )}
@@ -68,3 +74,8 @@ export function ItemSummary({ item }: { item: PpeItem }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 14 },
+  identity: { flex: 1, gap: 4 },
+});

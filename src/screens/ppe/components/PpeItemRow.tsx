@@ -21,7 +21,9 @@ export function PpeItemRow({
   const getStatus = useItemStatusLookup();
   const { detail, ...badge } = getStatus(item);
   const isCompact = useLayoutSize() === 'compact';
-  const identification = joinDetails(item.serial, item.size);
+  const { serial, size } = item;
+  const sizeText = isCompact || size === '' ? size : t('ppe.sizeValue', { size });
+  const identification = joinDetails(serial, sizeText);
   return (
     <ListRow
       leading={<PpeTypeTile type={item.type} tone={badge.tone} />}

@@ -19,14 +19,15 @@ const OUTLINES: Record<PpeType, string> = {
 interface PpeTypeTileProps {
   type: PpeType;
   tone: Tone;
+  size?: number;
 }
 
-export function PpeTypeTile({ type, tone }: PpeTypeTileProps): ReactNode {
+export function PpeTypeTile({ type, tone, size = 40 }: PpeTypeTileProps): ReactNode {
   const { colors } = useAppTheme();
   // A normal state stays quiet.
   const { foreground, background } = TONE_COLORS[tone === 'success' ? 'neutral' : tone];
   return (
-    <Svg aria-hidden width={40} height={40} viewBox="-8 -8 40 40">
+    <Svg aria-hidden width={size} height={size} viewBox="-8 -8 40 40">
       <Rect x={-8} y={-8} width={40} height={40} rx={10} fill={colors[background]} />
       <Path
         d={OUTLINES[type]}

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { usePpeSet } from '../../../hooks/ppe';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useMembership } from '../../../hooks/useMembership';
 import { QueryScreen } from '../../../layout/QueryScreen';
 import { Screen } from '../../../layout/Screen';
@@ -17,6 +18,7 @@ import { SetMenu } from './SetMenu';
 function SetView({ set, title }: { set: PpeSet; title: string }): ReactNode {
   const { t } = useTranslation();
   const membership = useMembership();
+  const isCompact = useLayoutSize() === 'compact';
   const [eventType, setEventType] = useState<PpeEventType>();
   const canManage = canManageMember(membership.member, set);
   const usableItems = set.items.filter(item => item.status !== 'retired');
@@ -48,7 +50,7 @@ function SetView({ set, title }: { set: PpeSet; title: string }): ReactNode {
       headerActions={canManage && <SetMenu set={set} onRecordEvent={setEventType} />}
       footer={renderMainAction()}
     >
-      <SetCard set={set} />
+      <SetCard set={set} showsSerials={!isCompact} />
       {canManage && set.items.some(item => item.cleaningStatus !== 'current') && (
         <Button
           variant="outlined"
