@@ -18,6 +18,8 @@ interface ListRowProps {
   /** A button or switch, placed beside the pressable area rather than inside it. */
   control?: ReactNode;
   hidesChevron?: boolean;
+  /** Moves `trailing` under the text in a narrow row. By default, the text's length decides. */
+  hasLongText?: boolean;
   onPress?(): void;
 }
 
@@ -28,9 +30,9 @@ export function ListRow({
   trailing,
   control,
   hidesChevron,
+  hasLongText = title.length + (subtitle?.length ?? 0) > MAX_TEXT_LENGTH_BESIDE_STATUS,
   onPress,
 }: ListRowProps): ReactNode {
-  const hasLongText = title.length + (subtitle?.length ?? 0) > MAX_TEXT_LENGTH_BESIDE_STATUS;
   const needsFullWidth = useHasLargeText() || hasLongText;
   const content = (
     <>

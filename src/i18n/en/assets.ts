@@ -53,7 +53,7 @@ export const assets: typeof french = {
     name: 'Name',
     kind: 'Type',
     category: 'Category',
-    categoryHint: 'The category decides which checklist is proposed.',
+    categoryHint: 'The category decides which checklist is suggested.',
     serial: 'Serial number',
     serialHint: 'The manufacturer’s barcode will open this record.',
     model: 'Make and model',

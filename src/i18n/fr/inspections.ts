@@ -2,7 +2,7 @@ export const inspections = {
   title: 'Inspection',
   listTitle: 'Inspections',
   record: 'Faire une inspection',
-  emptyTitle: 'Aucune inspection',
+  emptyTitle: 'Aucune inspection consignée',
   emptyMessage: 'Celles faites dans Tocsin s’afficheront ici.',
   openTarget: 'Ouvrir la fiche',
   pendingNotice: 'Cette inspection est sur cet appareil. Elle sera envoyée dès que possible.',

@@ -3,7 +3,7 @@ export const labels = {
   print: 'Imprimer des étiquettes',
   printOne: 'Imprimer l’étiquette',
   sheet: {
-    subjects: { asset: 'Véhicules et équipements', ppe: 'EPI' },
+    subjects: { asset: 'Matériel', ppe: 'EPI' },
     singleLabel: 'Une seule étiquette',
     format: 'Feuilles de 14 étiquettes de 4 × 1⅓\u00a0po',
     formatHint: 'Comme les Avery 5162. Imprimez à 100\u00a0%, sans ajuster à la page.',

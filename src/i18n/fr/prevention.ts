@@ -44,7 +44,7 @@ export const prevention = {
     address: 'Adresse',
     municipality: 'Municipalité',
     coordinates: 'Coordonnées',
-    coordinatesHint: 'Latitude, puis longitude.\nExemple : 46,3301; -74,9302',
+    coordinatesHint: 'Latitude, puis longitude.\nExemple : 46.3301, -74.9302',
     name: 'Nom de l’établissement',
     use: 'Usage',
     riskLevel: 'Niveau de risque',

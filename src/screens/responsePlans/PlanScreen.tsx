@@ -1,34 +1,31 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/common/Card';
-import { FactRow } from '../../components/common/FactRow';
 import { Section } from '../../components/common/Section';
 import { TwoColumns } from '../../components/common/TwoColumns';
+import { useIsWideEnough } from '../../hooks/useLayoutSize';
 import { useResponsePlan, useUpdateResponsePlan } from '../../hooks/responsePlans';
 import { QueryScreen } from '../../layout/QueryScreen';
 import { Screen } from '../../layout/Screen';
 import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
 import type { ResponsePlan } from '../../services/responsePlans';
-import { formatShortDate } from '../../utils/dateFormat';
 import { joinDetails } from '../../utils/text';
 import { ArchivedNotice } from '../prevention/components/ArchivedNotice';
 import { BuildingMap } from '../prevention/components/BuildingMap';
 import { BuildingRow } from '../prevention/components/BuildingRow';
 import { ContactSection } from '../prevention/components/ContactSection';
 import { RecordActions } from '../prevention/components/RecordActions';
-import { RiskBadge } from '../prevention/components/RiskBadge';
-import { SummaryCard } from '../prevention/components/SummaryCard';
 import { NearestWaterPoints } from './components/NearestWaterPoints';
 import { PlanFiles } from './components/PlanFiles';
 import { PlanSections } from './components/PlanSections';
-import { PrintPlanButton } from './components/PrintPlanButton';
-import { ReviewBadge } from './components/ReviewBadge';
+import { PlanSummary } from './components/PlanSummary';
 
 function PlanView({ plan }: { plan: ResponsePlan }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const updatePlan = useUpdateResponsePlan();
-  const { building, reviewDate } = plan;
+  const hasTwoColumns = useIsWideEnough('twoColumns');
+  const { building } = plan;
 
   return (
     <Screen
@@ -50,6 +47,7 @@ function PlanView({ plan }: { plan: ResponsePlan }): ReactNode {
             <PlanSections plan={plan} />
             <PlanFiles plan={plan} />
             <ContactSection contacts={plan.contacts} />
+            {hasTwoColumns && <PlanSummary plan={plan} />}
           </>
         }
         second={
@@ -63,28 +61,7 @@ function PlanView({ plan }: { plan: ResponsePlan }): ReactNode {
                 ))}
               </CardList>
             </Section>
-            <SummaryCard
-              badges={
-                <>
-                  <RiskBadge riskLevel={building.riskLevel} />
-                  {plan.reviewOverdue && <ReviewBadge />}
-                </>
-              }
-            >
-              <FactRow
-                facts={[
-                  {
-                    label: t('prevention.plans.updatedAt'),
-                    value: formatShortDate(plan.updatedAt),
-                  },
-                  reviewDate !== null && {
-                    label: t('prevention.plans.reviewDate'),
-                    value: formatShortDate(reviewDate),
-                  },
-                ]}
-              />
-              <PrintPlanButton plan={plan} />
-            </SummaryCard>
+            {!hasTwoColumns && <PlanSummary plan={plan} />}
           </>
         }
       />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TwoColumns } from '../../components/common/TwoColumns';
 import { WaterPointMap } from '../../components/map/WaterPointMap';
+import { useIsWideEnough } from '../../hooks/useLayoutSize';
 import { useMembership } from '../../hooks/useMembership';
 import { useUpdateWaterPoint, useWaterPoint } from '../../hooks/waterPoints';
 import { QueryScreen } from '../../layout/QueryScreen';
@@ -28,6 +29,8 @@ function WaterPointView({ waterPoint }: { waterPoint: WaterPoint }): ReactNode {
   const { id, archived } = waterPoint;
   const canInspect = canInspectWaterPoint(useMembership().member, waterPoint) && !archived;
   const name = formatWaterPointName(waterPoint);
+  const hasTwoColumns = useIsWideEnough('twoColumns');
+  const map = <WaterPointMap waterPoints={[waterPoint]} />;
 
   return (
     <Screen
@@ -53,7 +56,7 @@ function WaterPointView({ waterPoint }: { waterPoint: WaterPoint }): ReactNode {
               <ReturnToServiceButton waterPoint={waterPoint} />
             )}
             <DeficiencySection targetType="water_point" targetId={id} canResolve={canInspect} />
-            <WaterPointMap waterPoints={[waterPoint]} />
+            {!hasTwoColumns && map}
             <DetailsSection
               record={waterPoint}
               rows={[
@@ -68,6 +71,7 @@ function WaterPointView({ waterPoint }: { waterPoint: WaterPoint }): ReactNode {
         }
         second={
           <>
+            {hasTwoColumns && map}
             <InspectionHistory targetType="water_point" targetId={id} />
             <FlowTestSection waterPointId={id} canAdd={canInspect} />
           </>

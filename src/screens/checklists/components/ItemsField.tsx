@@ -23,25 +23,27 @@ export function ItemsField({ name }: { name: string }): ReactNode {
 
   return (
     <Field label={t('inspections.checklists.items')} error={error}>
-      <CardList>
-        {items.map(({ label, unit, codeReference }, index) => (
-          <ListRow
-            key={index}
-            title={label}
-            subtitle={joinDetails(unit && t('inspections.form.reading', { unit }), codeReference)}
-            control={
-              <ReorderButtons items={items} index={index} name={label} onReorder={setValue} />
-            }
-            onPress={() => setEditedIndex(index)}
-          />
-        ))}
-        <Button
-          variant="text"
-          icon="plus"
-          label={t('inspections.checklists.addItem')}
-          onPress={() => setEditedIndex(items.length)}
-        />
-      </CardList>
+      {items.length > 0 && (
+        <CardList>
+          {items.map(({ label, unit, codeReference }, index) => (
+            <ListRow
+              key={index}
+              title={label}
+              subtitle={joinDetails(unit && t('inspections.form.reading', { unit }), codeReference)}
+              control={
+                <ReorderButtons items={items} index={index} name={label} onReorder={setValue} />
+              }
+              onPress={() => setEditedIndex(index)}
+            />
+          ))}
+        </CardList>
+      )}
+      <Button
+        variant="outlined"
+        icon="plus"
+        label={t('inspections.checklists.addItem')}
+        onPress={() => setEditedIndex(items.length)}
+      />
       {editedIndex !== undefined && (
         <ItemSheet
           item={items[editedIndex]}

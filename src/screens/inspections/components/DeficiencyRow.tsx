@@ -43,6 +43,7 @@ export function DeficiencyRow({
         }
         title={showsTarget ? targetName : title}
         subtitle={subtitleLines.filter(Boolean).join('\n')}
+        hasLongText
         trailing={<DeficiencyBadge deficiency={deficiency} />}
         onPress={() => setOpenId(id)}
       />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsWideEnough } from '../../../hooks/useLayoutSize';
+import { useIsShortWindow, useLayoutSize } from '../../../hooks/useLayoutSize';
 
 interface TabLayoutProps {
   searchBar: ReactNode;
@@ -9,7 +9,8 @@ interface TabLayoutProps {
 }
 
 export function TabLayout({ searchBar, chips, children }: TabLayoutProps): ReactNode {
-  const isOneRow = useIsWideEnough('twoColumns');
+  const isShortWindow = useIsShortWindow();
+  const isOneRow = useLayoutSize() === 'expanded' || isShortWindow;
   return (
     <>
       <View style={[styles.toolbar, isOneRow && styles.row]}>

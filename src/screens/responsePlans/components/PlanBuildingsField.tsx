@@ -29,28 +29,30 @@ export function PlanBuildingsField(): ReactNode {
 
   return (
     <Field label={t('prevention.tabs.buildings')} error={error}>
-      <CardList>
-        {buildings.map(({ id, address, name }, index) => (
-          <ListRow
-            key={id}
-            title={address}
-            subtitle={joinDetails(index === 0 && t('prevention.plans.mainBuilding'), name)}
-            control={
-              <IconButton
-                icon="close"
-                label={t('prevention.plans.unlinkBuilding', { address })}
-                onPress={() => setBuildings(buildings.filter(other => other.id !== id))}
-              />
-            }
-          />
-        ))}
-        <Button
-          variant="text"
-          icon="link-variant"
-          label={t('prevention.plans.linkBuilding')}
-          onPress={() => setIsPicking(true)}
-        />
-      </CardList>
+      {buildings.length > 0 && (
+        <CardList>
+          {buildings.map(({ id, address, name }, index) => (
+            <ListRow
+              key={id}
+              title={address}
+              subtitle={joinDetails(index === 0 && t('prevention.plans.mainBuilding'), name)}
+              control={
+                <IconButton
+                  icon="close"
+                  label={t('prevention.plans.unlinkBuilding', { address })}
+                  onPress={() => setBuildings(buildings.filter(other => other.id !== id))}
+                />
+              }
+            />
+          ))}
+        </CardList>
+      )}
+      <Button
+        variant="outlined"
+        icon="link-variant"
+        label={t('prevention.plans.linkBuilding')}
+        onPress={() => setIsPicking(true)}
+      />
       {isPicking && (
         <BuildingPickerSheet onSelect={addBuilding} onClose={() => setIsPicking(false)} />
       )}

@@ -25,6 +25,7 @@ export function PlanRow({ plan }: { plan: ResponsePlan }): ReactNode {
         plan.building.address,
         hasHazards && t('prevention.plans.sections.hazards'),
       )}
+      hasLongText
       trailing={plan.reviewOverdue && <ReviewBadge />}
       onPress={() => navigation.navigate('ResponsePlan', { planId: plan.id })}
     />
