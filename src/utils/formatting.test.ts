@@ -4,6 +4,7 @@ import { formatDate, formatDateRange, formatTime } from './dateFormat';
 import { parseTypedDate, parseTypedTime } from './dateParsing';
 import { toDepartmentTime } from './departmentTime';
 import { parseServerUrl } from './serverUrl';
+import { removeStationPrefix } from './text';
 import { parseDecimal } from './validation';
 
 beforeEach(() => i18n.changeLanguage('fr'));
@@ -90,4 +91,13 @@ test.each([
 
 test.each(['', '25', '6:75', '6 pm'])('the typed time "%s" is refused', text => {
   expect(parseTypedTime(text)).toBeUndefined();
+});
+
+test.each([
+  ['Caserne de Lac-Supérieur', 'Lac-Supérieur'],
+  ['Caserne 12 – Saint-Jovite', '12 – Saint-Jovite'],
+  ['Caserne Deschambault', 'Deschambault'],
+  ['Quartier général', 'Quartier général'],
+])('the station name "%s" is shortened to "%s"', (name, expected) => {
+  expect(removeStationPrefix(name)).toBe(expected);
 });

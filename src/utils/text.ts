@@ -36,6 +36,11 @@ export function abbreviateFirstName(name: string): string {
   return name.replace(/^(\S)\S*\s+(?=\S)/u, '$1. ');
 }
 
+/** `Lac-Supérieur` for "Caserne de Lac-Supérieur". */
+export function removeStationPrefix(name: string): string {
+  return name.replace(/^(Caserne|Station) (de la |de l[’']|des |de |du |d[’'])?/, '');
+}
+
 export function getInitials(name: string): string {
   const [first, ...others] = name.trim().split(/\s+/);
   return [first, others.at(-1)]

@@ -16,6 +16,8 @@ export interface ChipProps {
   trailingIcon?: IconName;
   /** Truncates a longer label, which otherwise wraps. */
   maxWidth?: number;
+  /** Uses smaller text, so that two lines fit within `maxWidth`. */
+  isDense?: boolean;
 }
 
 export function Chip({
@@ -25,9 +27,11 @@ export function Chip({
   icon,
   trailingIcon,
   maxWidth,
+  isDense,
 }: ChipProps): ReactNode {
   const { colors } = useAppTheme();
   const contentColor = isSelected ? 'surface' : 'onSurface';
+  const maxLineCount = isDense ? 2 : 1;
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
@@ -46,9 +50,9 @@ export function Chip({
     >
       {icon && <Icon name={icon} size={18} color={contentColor} />}
       <Text
-        variant="secondaryMedium"
+        variant={isDense ? 'caption' : 'secondaryMedium'}
         color={contentColor}
-        numberOfLines={maxWidth === undefined ? undefined : 1}
+        numberOfLines={maxWidth === undefined ? undefined : maxLineCount}
         style={styles.label}
       >
         {label}

@@ -12,6 +12,7 @@ export function SelectChip<Value extends string>({
   icon,
   trailingIcon = 'chevron-down',
   maxWidth,
+  isDense,
   ...selectionProps
 }: SelectChipProps<Value>): ReactNode {
   const anchorRef = useRef<View>(null);
@@ -23,6 +24,7 @@ export function SelectChip<Value extends string>({
         icon={icon}
         trailingIcon={trailingIcon}
         maxWidth={maxWidth}
+        isDense={isDense}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -28,7 +28,7 @@ export default function TeamAvailabilityScreen(): ReactNode {
   return (
     <Screen
       title={t('availability.team.title')}
-      subtitle={stationOptions.find(({ value }) => value === stationId)?.label}
+      subtitle={stationOptions.length === 1 ? stationOptions[0]?.label : undefined}
       width="full"
       containsList
       toolbar={

@@ -31,7 +31,7 @@ export default function PlanningScreen(): ReactNode {
   return (
     <Screen
       title={t('planning.title')}
-      subtitle={stationOptions.find(({ value }) => value === period.stationId)?.label}
+      subtitle={stationOptions.length === 1 ? stationOptions[0]?.label : undefined}
       width="narrow"
       headerActions={
         <StationChip
