@@ -54,7 +54,7 @@ export const shifts = {
     hiddenCount_one: '{{count}} autre',
     hiddenCount_other: '{{count}} autres',
     overflow: 'Choisissez une caserne pour voir les {{total}} quarts de cette journée.',
-    available: 'Disponible',
+    available: 'Dispo.',
     training: 'Formation',
     noMatchTitle: {
       mine: 'Aucun quart à votre nom',

@@ -45,6 +45,12 @@ export function CalendarScreen(): ReactNode {
     </SwipeArea>
   );
   const onAdd = isOfficer ? (): void => setIsAdding(true) : undefined;
+  const addAction = onAdd && {
+    label: t(layoutSize === 'medium' ? 'common.add' : 'shifts.add'),
+    onPress: onAdd,
+  };
+  // On a phone, the floating button would cover the empty state's own button.
+  const hidesAddAction = layoutSize === 'compact' && calendarDays.isEmpty && !filter;
   const viewProps = { ...calendarDays, calendar, onAdd };
 
   return (
@@ -55,12 +61,7 @@ export function CalendarScreen(): ReactNode {
           subtitle={filter && t(`shifts.calendar.filters.${filter}`)}
           width="full"
           containsList={hasDayPanel}
-          addAction={
-            onAdd && {
-              label: t(layoutSize === 'medium' ? 'common.add' : 'shifts.add'),
-              onPress: onAdd,
-            }
-          }
+          addAction={hidesAddAction ? undefined : addAction}
           scrollRef={scrollRef}
           toolbar={
             !isExtraWide && (

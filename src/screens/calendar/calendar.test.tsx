@@ -61,6 +61,13 @@ test('a shift added from a template shows 0 of 4 in the month and in the week', 
   expect(screen.getByText('0 sur 4')).toBeOnTheScreen();
 });
 
+test('an empty month has a single button to add a shift on a phone', async () => {
+  await openCalendar({ shifts: [] });
+
+  expect(await screen.findByRole('button', { name: 'Ajouter un premier quart' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Ajouter un quart' })).toBeNull();
+});
+
 test('without a template, adding a shift leads through creating one', async () => {
   const { api, user, pressButton } = await openCalendar({ member: { stationIds: ['station-2'] } });
   api.handle('post', '/shift-templates', ({ body }) => {

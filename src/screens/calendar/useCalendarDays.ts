@@ -10,7 +10,7 @@ import type { ShiftSummary } from '../../services/shifts';
 import { addMonths, countDaysBetween, getMonthRange, listDates } from '../../utils/calendarDate';
 import { getMonthGridPeriod, isInPeriod } from '../../utils/calendarPeriod';
 import { countVacancies } from '../shifts/shiftAppearance';
-import type { CalendarDay } from './calendarDay';
+import { isPeriodEmpty, type CalendarDay } from './calendarDay';
 import type { ShiftFilter } from './calendarParams';
 import { getShiftScope } from './calendarQueries';
 import type { CalendarState } from './useCalendarState';
@@ -18,6 +18,8 @@ import type { CalendarState } from './useCalendarState';
 export interface CalendarDays {
   query: QueryState<ShiftSummary[]>;
   days: CalendarDay[];
+  /** The period has loaded, and has no shift or session. */
+  isEmpty: boolean;
 }
 
 function matchesFilter(shift: ShiftSummary, filter: ShiftFilter | undefined): boolean {
@@ -60,7 +62,8 @@ export function useCalendarDays({
     }
   }, [query.isSuccess, monthStart, weekStartDay, stationId, memberId]);
 
-  const shifts = (getUsableData(query) ?? []).filter(shift => matchesFilter(shift, filter));
+  const loadedShifts = getUsableData(query);
+  const shifts = (loadedShifts ?? []).filter(shift => matchesFilter(shift, filter));
   const { from, to } = view === 'month' ? grid : period;
   const emptyDays = useMemo(
     () =>
@@ -79,5 +82,5 @@ export function useCalendarDays({
     sessions: filter ? [] : sessions.filter(({ start }) => start.startsWith(date)),
     availability,
   }));
-  return { query, days };
+  return { query, days, isEmpty: loadedShifts !== undefined && isPeriodEmpty(days) };
 }

@@ -23,9 +23,9 @@ export function CalendarShiftRow({ shift }: { shift: ShiftSummary }): ReactNode 
   const onlyMissingSkill = countVacancies(shift) === 1 && shift.missingSkills[0]?.skill;
   const subtitle = joinDetails(
     shift.status === 'planned' && t('shifts.statuses.planned'),
+    stationLabel,
     type === 'shift' && shift.name ? shift.name : t(`shifts.types.${type}`),
     shift.teamName,
-    stationLabel,
     isMine
       ? formatStaffing(shift)
       : onlyMissingSkill && t('shifts.missingSkill', { skill: getSkillName(onlyMissingSkill) }),

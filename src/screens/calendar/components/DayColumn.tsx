@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/common/Text';
 import { TONE_COLORS } from '../../../constants/colors';
 import type { ShiftSummary } from '../../../services/shifts';
+import type { TrainingSession } from '../../../services/trainingSessions';
 import { formatTimeRange } from '../../../utils/dateFormat';
 import { abbreviateFirstName } from '../../../utils/text';
 import { countVacancies, getVacancyTone } from '../../shifts/shiftAppearance';
@@ -40,7 +41,7 @@ function Roster({ shift }: { shift: ShiftSummary }): ReactNode {
   const variant = isExtraWide ? 'secondary' : 'caption';
   const { start, end } = shift.block ?? shift;
   return (
-    <View style={styles.roster}>
+    <View style={styles.details}>
       <Text variant={isExtraWide ? 'secondaryStrong' : 'label'}>{formatTimeRange(start, end)}</Text>
       {shift.teamName ? <Text variant={variant}>{shift.teamName}</Text> : null}
       {shift.crew.map(({ memberId, displayName }) => (
@@ -53,8 +54,20 @@ function Roster({ shift }: { shift: ShiftSummary }): ReactNode {
   );
 }
 
-export const DayColumn = memo(function DayColumn({ day, onSelect }: DayCellProps): ReactNode {
+function SessionDetails({ session }: { session: TrainingSession }): ReactNode {
   const { isExtraWide } = useCalendarLayout();
+  const { start, end, courseName } = session;
+  return (
+    <View style={styles.details}>
+      <Text variant={isExtraWide ? 'secondaryStrong' : 'label'}>{formatTimeRange(start, end)}</Text>
+      <Text variant="caption" color="onSurface" numberOfLines={isExtraWide ? undefined : 1}>
+        {courseName}
+      </Text>
+    </View>
+  );
+}
+
+export const DayColumn = memo(function DayColumn({ day, onSelect }: DayCellProps): ReactNode {
   return (
     <DayFrame day={day} onSelect={onSelect} style={styles.column}>
       {day.shifts.slice(0, MAX_LISTED_SHIFT_COUNT).map(shift => (
@@ -63,7 +76,9 @@ export const DayColumn = memo(function DayColumn({ day, onSelect }: DayCellProps
         </ShiftPill>
       ))}
       {day.sessions.map(session => (
-        <SessionPill key={session.id} session={session} isDetailed={isExtraWide} />
+        <SessionPill key={session.id} session={session}>
+          <SessionDetails session={session} />
+        </SessionPill>
       ))}
       {day.availability && (
         <Text variant="caption" color={getAvailabilityColor(day)} style={styles.availability}>
@@ -77,6 +92,6 @@ export const DayColumn = memo(function DayColumn({ day, onSelect }: DayCellProps
 
 const styles = StyleSheet.create({
   column: { gap: 6 },
-  roster: { width: '100%', gap: 3, paddingBottom: 6 },
+  details: { width: '100%', gap: 3, paddingBottom: 6 },
   availability: { paddingHorizontal: 5 },
 });

@@ -49,10 +49,10 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: 14,
+    justifyContent: 'space-evenly',
+    columnGap: 4,
     rowGap: 2,
-    padding: 8,
+    paddingVertical: 8,
     borderTopWidth: 1,
   },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 4 },

@@ -40,11 +40,12 @@ const Weeks = memo(function Weeks({ monthStart }: { monthStart: CalendarDate }):
   );
 });
 
-export function MonthGrid({
-  monthStart,
-  days,
-  onSelect,
-}: DayGridProps & { monthStart: CalendarDate }): ReactNode {
+interface MonthGridProps extends DayGridProps {
+  monthStart: CalendarDate;
+  hasLegend: boolean;
+}
+
+export function MonthGrid({ monthStart, hasLegend, days, onSelect }: MonthGridProps): ReactNode {
   const { hasCompactCells, gridHeight } = useCalendarLayout();
   const minHeight = Math.floor(gridHeight / (days.length / 7));
   const cells = Object.fromEntries(
@@ -68,7 +69,7 @@ export function MonthGrid({
       <CellsContext value={cells}>
         <Weeks monthStart={monthStart} />
       </CellsContext>
-      {hasCompactCells && <Legend days={days} />}
+      {hasLegend && <Legend days={days} />}
     </GridCard>
   );
 }

@@ -28,10 +28,15 @@ function VacancyBadge({ days }: { days: CalendarDay[] }): ReactNode {
 /** With a day panel, the grid and the panel scroll separately, so the screen must not scroll. */
 export function MonthView(props: PeriodViewProps): ReactNode {
   const { hasCompactCells, fitsDayPanel } = useCalendarLayout();
-  const { days, calendar, onAdd } = props;
+  const { days, isEmpty, calendar, onAdd } = props;
   const day = days.find(({ isSelected }) => isSelected);
   const grid = (
-    <MonthGrid monthStart={calendar.period.from} days={days} onSelect={calendar.selectDate} />
+    <MonthGrid
+      monthStart={calendar.period.from}
+      hasLegend={hasCompactCells && !isEmpty}
+      days={days}
+      onSelect={calendar.selectDate}
+    />
   );
 
   if (fitsDayPanel) {

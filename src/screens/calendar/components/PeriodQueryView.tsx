@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryView } from '../../../components/QueryView';
 import { ListSkeleton } from '../../../components/skeletons/ListSkeleton';
-import { isPeriodEmpty } from '../calendarDay';
 import type { CalendarDays } from '../useCalendarDays';
 import type { CalendarState } from '../useCalendarState';
 
@@ -45,7 +44,7 @@ export function PeriodQueryView({
 }: PeriodViewProps & { children?: ReactNode }): ReactNode {
   return (
     <QueryView query={props.query} skeleton={<ListSkeleton rowCount={2} />}>
-      {() => (isPeriodEmpty(props.days) ? <EmptyPeriod {...props} /> : children)}
+      {() => (props.isEmpty ? <EmptyPeriod {...props} /> : children)}
     </QueryView>
   );
 }

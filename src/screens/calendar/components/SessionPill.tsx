@@ -4,36 +4,34 @@ import { Text } from '../../../components/common/Text';
 import { createThemedStyles } from '../../../hooks/useAppTheme';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { TrainingSession } from '../../../services/trainingSessions';
-import { formatTime, formatTimeRange } from '../../../utils/dateFormat';
+import { formatTimeRange } from '../../../utils/dateFormat';
 import { joinDetails } from '../../../utils/text';
 import { TrainingMark } from './DayMarks';
 import { GridButton } from './GridButton';
 
 interface SessionPillProps {
   session: TrainingSession;
-  /** Shows the end time and the course's whole name. */
-  isDetailed?: boolean;
+  /** Details under the first line. */
+  children?: ReactNode;
 }
 
-export function SessionPill({ session, isDetailed }: SessionPillProps): ReactNode {
+export function SessionPill({ session, children }: SessionPillProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { id, courseName, start, end } = session;
-  const timeRange = formatTimeRange(start, end);
+  const title = t('shifts.calendar.training');
   return (
     <GridButton
-      label={joinDetails(t('shifts.calendar.training'), timeRange, courseName)}
+      label={joinDetails(title, formatTimeRange(start, end), courseName)}
       style={styles.pill}
       onPress={() => navigation.navigate('TrainingSession', { sessionId: id })}
     >
       <TrainingMark />
-      <Text variant="label" color="onSurfaceVariant" style={styles.time}>
-        {isDetailed ? timeRange : formatTime(start)}
+      <Text variant="caption" numberOfLines={1} style={styles.title}>
+        {title}
       </Text>
-      <Text variant="caption" numberOfLines={isDetailed ? undefined : 1} style={styles.course}>
-        {courseName}
-      </Text>
+      {children}
     </GridButton>
   );
 }
@@ -44,12 +42,10 @@ const useStyles = createThemedStyles(colors => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 3,
-    paddingHorizontal: 4,
-    paddingVertical: 1,
+    paddingLeft: 4,
     borderWidth: 1,
     borderColor: colors.outlineVariant,
     borderRadius: 7,
   },
-  time: { flex: 1, fontSize: 12, lineHeight: 16 },
-  course: { width: '100%' },
+  title: { flex: 1, lineHeight: 22 },
 }));

@@ -15,12 +15,12 @@ const MAX_PILL_COUNT = 3;
  * When some must be hidden, the member's own shifts and those with a vacancy stay. The segments of
  * on-call blocks come first, so that they line up from day to day.
  */
-function selectVisibleShifts(shifts: ShiftSummary[]): ShiftSummary[] {
+function selectVisibleShifts(shifts: ShiftSummary[], maxCount: number): ShiftSummary[] {
   const ordered = [...shifts.filter(({ block }) => block), ...shifts.filter(({ block }) => !block)];
   const visible = [
     ...ordered.filter(shift => getShiftTone(shift) !== 'neutral'),
     ...ordered.filter(shift => getShiftTone(shift) === 'neutral'),
-  ].slice(0, MAX_PILL_COUNT);
+  ].slice(0, maxCount);
   return ordered.filter(shift => visible.includes(shift));
 }
 
@@ -58,12 +58,13 @@ export const WideDayCell = memo(function WideDayCell({
   minHeight,
   startsWeek,
 }: DayCellProps & { minHeight: number; startsWeek: boolean }): ReactNode {
-  const hiddenCount = day.shifts.length - MAX_PILL_COUNT;
+  const maxShiftCount = day.sessions.length > 0 ? MAX_PILL_COUNT - 1 : MAX_PILL_COUNT;
+  const hiddenCount = day.shifts.length - maxShiftCount;
   const repeatsBlockLabel =
     startsWeek || hiddenCount > 0 || day.shifts.filter(({ block }) => block).length > 1;
   return (
     <DayFrame day={day} onSelect={onSelect} style={{ minHeight }}>
-      {selectVisibleShifts(day.shifts).map(shift => (
+      {selectVisibleShifts(day.shifts, maxShiftCount).map(shift => (
         <MonthPill key={shift.id} shift={shift} repeatsBlockLabel={repeatsBlockLabel} />
       ))}
       {day.sessions.map(session => (
