@@ -56,3 +56,23 @@ describe('a leave', () => {
     expect(api.listRequests('post', '/leaves/{id}/refuse')).toEqual([]);
   });
 });
+
+test('a desktop shows the selected leave beside the list', async () => {
+  const desktop = createTestDevice({ width: 1440 });
+  desktop.api.seed('/leaves', [
+    PENDING_LEAVE,
+    {
+      ...PENDING_LEAVE,
+      id: 'leave-2',
+      startsOn: '2027-02-01',
+      endsOn: '2027-02-05',
+      reason: 'Déménagement',
+    },
+  ]);
+  await desktop.renderApp('/leaves');
+
+  await pressButtons(/au 5 février/);
+
+  expect(await screen.findByText('Déménagement')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /14 au 16 janvier/ })).toBeOnTheScreen();
+});

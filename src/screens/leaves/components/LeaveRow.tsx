@@ -7,7 +7,13 @@ import type { Leave } from '../../../services/leaves';
 import { formatLeaveDates, formatLeaveDuration } from '../leaveText';
 import { LeaveBadge } from './LeaveBadge';
 
-export function LeaveRow({ leave }: { leave: Leave }): ReactNode {
+interface LeaveRowProps {
+  leave: Leave;
+  /** Defaults to opening the leave's screen. */
+  onPress?(): void;
+}
+
+export function LeaveRow({ leave, onPress }: LeaveRowProps): ReactNode {
   const navigation = useAppNavigation();
   const isOwnLeave = useMembership().member.id === leave.memberId;
   return (
@@ -16,7 +22,7 @@ export function LeaveRow({ leave }: { leave: Leave }): ReactNode {
       title={formatLeaveDates(leave)}
       subtitle={isOwnLeave ? formatLeaveDuration(leave) : leave.memberName}
       trailing={<LeaveBadge status={leave.status} />}
-      onPress={() => navigation.navigate('Leave', { leaveId: leave.id })}
+      onPress={onPress ?? (() => navigation.navigate('Leave', { leaveId: leave.id }))}
     />
   );
 }
