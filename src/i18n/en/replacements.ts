@@ -3,10 +3,10 @@ import type { replacements as french } from '../fr/replacements';
 export const replacements: typeof french = {
   title: 'Replacements',
   shiftRequests: 'Active requests',
-  slot: 'Slot to fill',
-  vacantSlot: 'Vacant slot',
+  slot: 'Position to fill',
+  vacantSlot: 'Open position',
   replaces: '{{filledByName}} replaces {{requesterName}}',
-  fillsSlot: '{{filledByName}} fills the slot',
+  fillsSlot: '{{filledByName}} fills the position',
   today: { day: 'today', evening: 'tonight' },
   tomorrow: { day: 'tomorrow', evening: 'tomorrow night' },
   recentHours: '{{hours}} in 30 days',
@@ -54,15 +54,16 @@ export const replacements: typeof french = {
     withdraw: {
       title: 'Withdraw the request?',
       shift: 'The offers end, and {{name}} keeps the shift.',
-      slot: 'The offers end, and the slot stays vacant.',
+      slot: 'The offers end, and the position stays vacant.',
     },
     reverse: {
       title: 'Reverse this replacement?',
       shift: '{{name}} gets the shift back. Both members will be notified.',
-      slot: 'The slot will be vacant again, and the member will be notified.',
+      slot: 'The position will be vacant again, and the member will be notified.',
     },
   },
   list: {
+    newRequest: 'New request',
     status: 'Request status',
     tabs: { active: 'Active', filled: 'Filled', expired: 'Expired', cancelled: 'Cancelled' },
     groups: {
@@ -117,8 +118,8 @@ export const replacements: typeof french = {
   },
   ranking: {
     whyMe: 'Why me?',
-    position: 'Position {{position}}',
-    ownPosition: 'You are in position {{position}}',
+    position: 'No. {{position}}',
+    ownPosition: 'You are number {{position}}',
     positionLabel: 'Among the eligible members',
     recentHours: 'Worked in the last 30 days',
     weeklyHours: 'Already scheduled that week',
@@ -159,7 +160,7 @@ export const replacements: typeof french = {
       widened: 'Widened to all stations by {{actorName}}',
       restarted: 'Shift changed: offers start again',
       accepted: 'Accepted by {{actorName}}',
-      claimed: 'Slot taken by {{actorName}}',
+      claimed: 'Position taken by {{actorName}}',
       assigned: '{{actorName}} assigned {{filledByName}}',
       expired: 'Deadline reached',
       withdrawn: 'Withdrawn by {{actorName}}',
@@ -188,7 +189,7 @@ export const replacements: typeof french = {
       submit: 'Send the request',
     },
     slot: {
-      title: 'Offer the slot',
+      title: 'Offer the position',
       submit: 'Send the offers',
     },
     coverage: 'Period',
@@ -209,10 +210,10 @@ export const replacements: typeof french = {
   },
   claim: {
     title: 'You are eligible',
-    unavailable: 'To take a slot, first mark yourself available.',
-    confirmTitle: 'Take this slot?',
+    unavailable: 'To take a position, first mark yourself available.',
+    confirmTitle: 'Take this position?',
     confirmMessage: 'The shift on {{day}}, {{times}}, will be added to your schedule.',
-    confirm: 'Take the slot',
+    confirm: 'Take the position',
   },
   errors: {
     already_filled: 'Already filled',

@@ -61,6 +61,7 @@ export const replacements = {
     },
   },
   list: {
+    newRequest: 'Nouvelle demande',
     status: 'État des demandes',
     tabs: { active: 'En cours', filled: 'Comblées', expired: 'Expirées', cancelled: 'Annulées' },
     groups: {

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/common/Button';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { StationFilter } from '../../components/StationFilter';
 import { useReplacements } from '../../hooks/replacements';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useIsWideEnough, useLayoutSize } from '../../hooks/useLayoutSize';
 import { useStationFilter } from '../../hooks/useStationFilter';
 import { Screen } from '../../layout/Screen';
 import { buildOptions } from '../../utils/options';
@@ -15,6 +16,7 @@ import { ReplacementPane } from './components/ReplacementPane';
 export default function ReplacementsScreen(): ReactNode {
   const { t } = useTranslation();
   const layoutSize = useLayoutSize();
+  const hasHeaderButton = useIsWideEnough('twoColumns');
   const { stationId } = useStationFilter();
   const [tab, setTab] = useState<ListTab>('active');
   const [selectedId, setSelectedId] = useState<string>();
@@ -35,7 +37,19 @@ export default function ReplacementsScreen(): ReactNode {
   return (
     <Screen
       title={t('replacements.title')}
-      headerActions={<StationFilter />}
+      headerActions={
+        <>
+          <StationFilter />
+          {hasHeaderButton && (
+            <Button
+              variant="outlined"
+              icon="plus"
+              label={t('replacements.list.newRequest')}
+              onPress={addAction.onPress}
+            />
+          )}
+        </>
+      }
       containsList
       toolbar={
         <SegmentedControl<ListTab>
@@ -49,7 +63,13 @@ export default function ReplacementsScreen(): ReactNode {
     >
       <View style={styles.columns}>
         <View style={styles.list}>
-          <ReplacementList tab={tab} query={query} addAction={addAction} selection={selection} />
+          <ReplacementList
+            tab={tab}
+            query={query}
+            addAction={addAction}
+            hasAddButton={!hasHeaderButton}
+            selection={selection}
+          />
         </View>
         {selection && <ReplacementPane key={selection.id} replacementId={selection.id} />}
       </View>

@@ -22,6 +22,8 @@ interface ReplacementListProps {
   tab: ListTab;
   query: PagedQuery<Replacement>;
   addAction: Action;
+  /** Shows `addAction` above the active requests. */
+  hasAddButton: boolean;
   /** Set when a pane beside the list shows one request. */
   selection?: { id: string; onChange(id: string): void };
 }
@@ -30,6 +32,7 @@ export function ReplacementList({
   tab,
   query,
   addAction,
+  hasAddButton,
   selection,
 }: ReplacementListProps): ReactNode {
   const { t } = useTranslation();
@@ -59,7 +62,7 @@ export function ReplacementList({
 
   const header = (
     <>
-      {query.data?.length !== 0 && (
+      {hasAddButton && query.data?.length !== 0 && (
         <Button variant="outlined" icon="plus" style={styles.addButton} {...addAction} />
       )}
       <PendingSwaps swaps={swaps} />

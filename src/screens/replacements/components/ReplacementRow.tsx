@@ -8,8 +8,9 @@ import type { Replacement } from '../../../services/replacements';
 import { formatTimeRange } from '../../../utils/dateFormat';
 import { joinDetails } from '../../../utils/text';
 import { useOtherMonthDate } from '../../shifts/useOtherMonthDate';
+import { needsAnswer } from '../replacementStage';
 import { formatParticipants } from '../replacementText';
-import { StageBadge } from './ReplacementBadges';
+import { DeadlineBadge, StageBadge } from './ReplacementBadges';
 
 interface ReplacementRowProps {
   replacement: Replacement;
@@ -34,7 +35,13 @@ export function ReplacementRow({ replacement, onPress }: ReplacementRowProps): R
         slotName,
         getStationName(stationId),
       )}
-      trailing={<StageBadge replacement={replacement} />}
+      trailing={
+        needsAnswer(replacement) ? (
+          <DeadlineBadge deadline={replacement.deadline} length="short" />
+        ) : (
+          <StageBadge replacement={replacement} />
+        )
+      }
       onPress={onPress ?? (() => navigation.navigate('Replacement', { replacementId: id }))}
     />
   );

@@ -31,7 +31,7 @@ export function RequestDetails({ replacement }: { replacement: ReplacementDetail
 
   return (
     <>
-      <PeriodHeading period={replacement} variant="title" />
+      <PeriodHeading period={replacement} variant="display" />
       <RequestNotice replacement={replacement} />
       <WidenButton replacement={replacement} />
       <CardList>

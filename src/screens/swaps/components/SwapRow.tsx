@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
 import { StatusBadge } from '../../../components/common/StatusBadge';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useMembership } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { Swap } from '../../../services/swaps';
@@ -21,12 +23,14 @@ export function SwapRow({ swap: { id, offered, requested, actions } }: { swap: S
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { member } = useMembership();
+  const isCompact = useLayoutSize() === 'compact';
   const colleagueNames = [offered, requested]
     .filter(({ memberId }) => memberId !== member.id)
     .map(({ memberName }) => memberName);
   const expectedAction = actions.find(action => action === 'accept' || action === 'approve');
   return (
     <ListRow
+      leading={!isCompact && <IconTile icon="calendar-sync-outline" />}
       title={joinWithAnd(colleagueNames)}
       subtitle={t('swaps.dates', formatStarts(offered.start, requested.start))}
       trailing={
