@@ -3,6 +3,8 @@ import type { readiness as french } from '../fr/readiness';
 export const readiness: typeof french = {
   subtitle: 'Next 14 days',
   now: 'Right now',
+  shiftDate: '{{date}} shift',
+  ppeItems: '{{total}}\u00a0items',
   issues: {
     vehicle: 'Out of service',
     skill: 'Missing: {{names}}',

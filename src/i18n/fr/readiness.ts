@@ -1,6 +1,8 @@
 export const readiness = {
   subtitle: '14 prochains jours',
   now: 'En ce moment',
+  shiftDate: 'Quart du {{date}}',
+  ppeItems: '{{total}}\u00a0articles',
   issues: {
     vehicle: 'Hors service',
     skill: 'Manque\u00a0: {{names}}',

@@ -21,6 +21,7 @@ export default function ReadinessScreen(): ReactNode {
     <Screen
       title={t('dashboard.widgets.readiness')}
       subtitle={t('readiness.subtitle')}
+      width="narrow"
       containsList
       headerActions={
         <StationChip

@@ -10,6 +10,9 @@ import type { ReadinessIssue } from '../../../services/readiness';
 import { formatDayAndMonth, formatTimeRange } from '../../../utils/dateFormat';
 import { joinDetails } from '../../../utils/text';
 
+/** A longer list is replaced by its count. */
+const MAX_LISTED_PPE_TYPE_COUNT = 2;
+
 const APPEARANCES: Record<ReadinessIssue['kind'], StatusAppearance> = {
   vehicle: { icon: 'fire-truck', tone: 'error' },
   skill: { icon: 'account-alert-outline', tone: 'warning' },
@@ -45,9 +48,11 @@ function useIssueText(issue: ReadinessIssue): { title: string; detail: string } 
     };
   }
 
-  const names =
-    issue.certificationName ??
-    issue.ppeTypes.map(type => t(`ppe.types.${type}`).toLowerCase()).join(', ');
+  const ppeNames =
+    issue.ppeTypes.length > MAX_LISTED_PPE_TYPE_COUNT
+      ? t('readiness.ppeItems', { total: issue.ppeTypes.length })
+      : issue.ppeTypes.map(type => t(`ppe.types.${type}`).toLowerCase()).join(', ');
+  const names = issue.certificationName ?? ppeNames;
   return {
     title: issue.memberName,
     detail: t(`readiness.issues.${issue.kind}`, { names }),
@@ -66,10 +71,12 @@ export function IssueRow({
   showsContext,
   showsDate = showsContext,
 }: IssueRowProps): ReactNode {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const getStationName = useStationNameLookup();
   const { title, detail } = useIssueText(issue);
-  const date = issue.kind !== 'vehicle' && formatDayAndMonth(issue.start);
+  const date =
+    issue.kind !== 'vehicle' && t('readiness.shiftDate', { date: formatDayAndMonth(issue.start) });
   return (
     <ListRow
       leading={<IconTile {...APPEARANCES[issue.kind]} />}
