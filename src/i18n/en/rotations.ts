@@ -15,6 +15,7 @@ export const rotations: typeof french = {
   editNotice: 'Shifts already scheduled do not change.',
   delete: 'Delete “{{name}}”',
   everyDay: 'Every day',
+  weekdayRange: '{{first}} to {{last}}',
   cycleLength_one: '{{count}}-day cycle',
   cycleLength_other: '{{count}}-day cycle',
   teamCount_one: '{{count}} team',

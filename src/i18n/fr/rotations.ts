@@ -13,6 +13,7 @@ export const rotations = {
   editNotice: 'Les quarts déjà à l’horaire ne changent pas.',
   delete: 'Supprimer «\u00a0{{name}}\u00a0»',
   everyDay: 'Tous les jours',
+  weekdayRange: 'Du {{first}} au {{last}}',
   cycleLength_one: 'Cycle de {{count}} jour',
   cycleLength_other: 'Cycle de {{count}} jours',
   teamCount_one: '{{count}} équipe',

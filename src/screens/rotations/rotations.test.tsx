@@ -90,3 +90,27 @@ test("a template added from a rotation's form is selected", async () => {
 
   expect(await screen.findByRole('checkbox', { name: /^Soir/, checked: true })).toBeOnTheScreen();
 });
+
+test.each([
+  [[1, 2, 3, 4, 5], 'Du lundi au vendredi'],
+  [[1, 3, 5], 'lun., mer., ven.'],
+])('a weekly rotation on days %j is listed as "%s"', async (dayIndexes, expected) => {
+  const { api, renderApp } = createTestDevice({ role: 'officer' });
+  api.seed('/shift-templates', [DAY_TEMPLATE]);
+  api.seed('/teams', []);
+  api.seed('/rotations', [
+    {
+      id: 'rotation-1',
+      stationId: 'station-1',
+      pattern: 'weekly',
+      anchorDate: '2027-01-03',
+      cycleDays: 7,
+      templates: [{ templateId: DAY_TEMPLATE.id, dayIndexes }],
+      teams: [],
+    },
+  ]);
+
+  await renderApp('/rotations');
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});

@@ -9,9 +9,26 @@ import { useAppNavigation } from '../../../navigation/hooks';
 import type { Rotation } from '../../../services/rotations';
 import type { ShiftTemplate } from '../../../services/shiftTemplates';
 import { addDays } from '../../../utils/calendarDate';
-import { formatShortWeekday } from '../../../utils/dateFormat';
+import { formatShortWeekday, formatWeekday } from '../../../utils/dateFormat';
 import { joinWithAnd } from '../../../utils/listFormat';
 import { joinDetails } from '../../../utils/text';
+
+/** `Du lundi au vendredi`, or `lun., mer.` for days that are not consecutive. */
+function describeWeekdays(anchorDate: string, dayIndexes: number[]): string {
+  if (dayIndexes.length === 7) return i18n.t('rotations.everyDay');
+  const firstIndex = Math.min(...dayIndexes);
+  const lastIndex = Math.max(...dayIndexes);
+  if (dayIndexes.length > 2 && lastIndex - firstIndex + 1 === dayIndexes.length) {
+    return i18n.t('rotations.weekdayRange', {
+      first: formatWeekday(addDays(anchorDate, firstIndex)),
+      last: formatWeekday(addDays(anchorDate, lastIndex)),
+    });
+  }
+  return [...dayIndexes]
+    .sort()
+    .map(dayIndex => formatShortWeekday(addDays(anchorDate, dayIndex)))
+    .join(', ');
+}
 
 function describeCycle({ pattern, anchorDate, cycleDays, templates, teams }: Rotation): string {
   if (pattern !== 'weekly') {
@@ -20,12 +37,7 @@ function describeCycle({ pattern, anchorDate, cycleDays, templates, teams }: Rot
       i18n.t('rotations.cycleLength', { count: cycleDays }),
     );
   }
-  const weekdays = templates[0]?.dayIndexes ?? [];
-  if (weekdays.length === 7) return i18n.t('rotations.everyDay');
-  return [...weekdays]
-    .sort()
-    .map(weekday => formatShortWeekday(addDays(anchorDate, weekday)))
-    .join(', ');
+  return describeWeekdays(anchorDate, templates[0]?.dayIndexes ?? []);
 }
 
 export function RotationRow({
