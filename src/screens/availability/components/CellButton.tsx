@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from '../../../components/common/Icon';
+import { Icon } from '../../../components/common/Icon';
 import { Touchable } from '../../../components/common/Touchable';
 import { RADIUS, TOUCH_TARGET } from '../../../constants/dimensions';
 import { useAppTheme } from '../../../hooks/useAppTheme';
@@ -18,11 +18,6 @@ interface CellButtonProps {
   onPress(): void;
 }
 
-function getIconOverride(status: CellStatus, isWeekly: boolean): IconName | undefined {
-  if (status === 'unset') return 'plus';
-  return isWeekly && status === 'available' ? 'repeat' : undefined;
-}
-
 export function CellButton({
   cell,
   status,
@@ -36,6 +31,8 @@ export function CellButton({
   const hasEntry = status === cell.coverage && occurrences.length > 0;
   const isWeekly = hasEntry && occurrences.every(occurrence => occurrence.weeklyRepeat);
   const isPending = hasEntry && occurrences.some(occurrence => occurrence.isPending);
+  const canAddEntry = status === 'unset' && !disabled;
+  const weeklyIcon = isWeekly && status === 'available' ? 'repeat' : undefined;
 
   return (
     <Touchable
@@ -51,9 +48,9 @@ export function CellButton({
     >
       <StatusTile
         status={status}
-        icon={getIconOverride(status, isWeekly)}
+        icon={canAddEntry ? 'plus' : weeklyIcon}
         label={showsLabel && status !== 'unset' ? t(`availability.cell.${status}`) : undefined}
-        style={[styles.tile, status === 'unset' && [styles.unset, { borderColor: colors.outline }]]}
+        style={[styles.tile, canAddEntry && [styles.unset, { borderColor: colors.outline }]]}
       />
       {isPending && (
         <View style={styles.pendingIcon}>
