@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Row } from '../../components/common/Row';
+import { EmptyState } from '../../components/EmptyState';
 import { getUsableData, QueryView } from '../../components/QueryView';
 import { useApplyRoster, useRosterPreview } from '../../hooks/planning';
 import { useStationNameLookup } from '../../hooks/stations';
@@ -57,7 +58,24 @@ export default function RosterPreviewScreen(): ReactNode {
         )
       }
     >
-      <QueryView query={previewQuery}>{preview => <PreviewList preview={preview} />}</QueryView>
+      <QueryView query={previewQuery}>
+        {preview =>
+          preview.assignments.length + preview.vacancies.length > 0 ? (
+            <PreviewList preview={preview} />
+          ) : (
+            <EmptyState
+              icon="calendar-check-outline"
+              title={t('planning.preview.emptyTitle')}
+              message={t('planning.preview.emptyMessage')}
+              secondaryAction={{
+                label: t('planning.preview.backToSteps'),
+                onPress: () =>
+                  navigation.popTo('Planning', { date: period.from, stationId: period.stationId }),
+              }}
+            />
+          )
+        }
+      </QueryView>
     </Screen>
   );
 }
