@@ -31,7 +31,7 @@ export const dashboard: typeof french = {
     progress: '{{doneCount}} of {{stepCount}}',
     done: 'Done',
     hasMembers: { title: 'Invite your team', description: 'Rank, station and skills' },
-    hasTemplate: { title: 'Create a shift template', description: 'Times and slots to fill' },
+    hasTemplate: { title: 'Create a shift template', description: 'Times and positions to fill' },
     hasShift: { title: 'Schedule a first shift', description: 'Then assign your members' },
   },
 };
