@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/common/Button';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
@@ -62,13 +61,8 @@ export default function LeavesScreen(): ReactNode {
   return (
     <Screen
       title={t('leaves.title')}
-      headerActions={
-        <>
-          {OFFICER_ROLES.includes(member.role) && <StationFilter />}
-          {paneLeave && <Button variant="outlined" icon="plus" {...addAction} />}
-        </>
-      }
-      addAction={paneLeave ? undefined : addAction}
+      headerActions={OFFICER_ROLES.includes(member.role) && <StationFilter />}
+      addAction={addAction}
       containsList
       toolbar={
         <SegmentedControl<Tab>

@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { QueryView } from '../../../components/QueryView';
 import { useLeave } from '../../../hooks/leaves';
+import { useMainAction } from '../../../hooks/useMainAction';
 import { LeaveButtons } from './LeaveButtons';
 import { LeaveDetails } from './LeaveDetails';
 
 /** The selected leave, beside the list on a wide screen. */
 export function LeavePane({ leaveId }: { leaveId: string }): ReactNode {
   const query = useLeave(leaveId);
+  useMainAction(query.data?.actions.includes('approve') ?? false);
   return (
     <ScrollView style={styles.pane} contentContainerStyle={styles.content}>
       <QueryView query={query}>
