@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/common/Text';
 import { EmptyState } from '../../components/EmptyState';
+import { FormSection } from '../../components/forms/FormSection';
 import { FormScreen } from '../../layout/FormScreen';
 import { Screen } from '../../layout/Screen';
 import { useSessionStore } from '../../store/sessionStore';
@@ -29,7 +30,9 @@ export default function NewDepartmentScreen(): ReactNode {
       submitLabel={t('departments.createSubmit')}
     >
       <Text color="onSurfaceVariant">{t('departments.createMessage')}</Text>
-      <NewDepartmentFields />
+      <FormSection title={t('administration.department.identity')}>
+        <NewDepartmentFields />
+      </FormSection>
     </FormScreen>
   );
 }

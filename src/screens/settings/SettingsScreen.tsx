@@ -16,6 +16,7 @@ import { Screen } from '../../layout/Screen';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useQueueStore } from '../../store/queueStore';
 import { getServerUrl } from '../../store/sessionStore';
+import { CurrentDepartmentRow } from '../departments/components/CurrentDepartmentRow';
 import { DataExportRow } from '../privacy/components/DataExportRow';
 import { DeviceSessionsSection } from './components/DeviceSessionsSection';
 import { PreferencesSection } from './components/PreferencesSection';
@@ -35,6 +36,7 @@ export default function SettingsScreen(): ReactNode {
             <Section title={t('settings.account')}>
               <CardList>
                 <OwnProfileRow />
+                <CurrentDepartmentRow />
                 <ListRow
                   leading={
                     <IconTile

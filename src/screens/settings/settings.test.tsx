@@ -36,6 +36,13 @@ describe('settings', () => {
     expect(api.listRequests('patch', '/me/profile')).toMatchObject([{ body: { language: 'en' } }]);
   });
 
+  test("the account's departments can be opened on a tablet", async () => {
+    const { user, renderApp } = createTestDevice({ width: 820 });
+    await renderApp('/settings');
+    await user.press(await screen.findByText('Mes services'));
+    expect(await screen.findByRole('button', { name: 'Quitter ce service' })).toBeOnTheScreen();
+  });
+
   test('the dark theme applies at once', async () => {
     const { pressText } = await openScreen('/settings');
     await pressText('Thème');
