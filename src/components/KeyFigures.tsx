@@ -10,7 +10,8 @@ interface KeyFiguresProps {
 
 /** Summary cards: two per row on phones, and a single row on wider screens. */
 export function KeyFigures({ figures }: KeyFiguresProps): ReactNode {
-  const isCompact = useLayoutSize() === 'compact';
+  const layoutSize = useLayoutSize();
+  const isCompact = layoutSize === 'compact';
   const hasLargeText = useHasLargeText();
   return (
     <View style={styles.grid}>
@@ -19,7 +20,12 @@ export function KeyFigures({ figures }: KeyFiguresProps): ReactNode {
           key={label}
           role="group"
           aria-label={label}
-          style={[styles.card, isCompact && styles.compactCard, hasLargeText && styles.largeCard]}
+          style={[
+            styles.card,
+            isCompact && styles.compactCard,
+            layoutSize === 'medium' && styles.mediumCard,
+            hasLargeText && styles.largeCard,
+          ]}
         >
           <Text variant="secondary">{label}</Text>
           <Text variant={isCompact ? 'figure' : 'title'}>{value}</Text>
@@ -34,5 +40,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   card: { flexGrow: 1, flexBasis: 0, gap: 0 },
   compactCard: { flexBasis: '40%', padding: 14 },
+  mediumCard: { padding: 12 },
   largeCard: { flexBasis: 260 },
 });

@@ -14,6 +14,8 @@ interface BarChartProps {
   /** Each bar has one value per series. `valueText` replaces the text of their sum. */
   bars: { label: string; values: number[]; valueText?: string }[];
   formatValue(value: number): string;
+  /** Scales each bar to its own sum, so that bars compare shares rather than totals. */
+  isNormalized?: boolean;
 }
 
 function LegendItem({ label, color }: ChartSeries): ReactNode {
@@ -27,7 +29,13 @@ function LegendItem({ label, color }: ChartSeries): ReactNode {
 }
 
 /** Stacked bars in a card. They are vertical when their text fits side by side. */
-export function BarChart({ title, series, bars, formatValue }: BarChartProps): ReactNode {
+export function BarChart({
+  title,
+  series,
+  bars,
+  formatValue,
+  isNormalized,
+}: BarChartProps): ReactNode {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(windowWidth);
   const maximum = Math.max(1, ...bars.map(bar => sumValues(bar.values)));
@@ -35,7 +43,7 @@ export function BarChart({ title, series, bars, formatValue }: BarChartProps): R
     label,
     values,
     valueText,
-    ratio: sumValues(values) / maximum,
+    ratio: isNormalized && sumValues(values) > 0 ? 1 : sumValues(values) / maximum,
     accessibilityLabel: [
       label,
       ...series.map((entry, index) => `${entry.label} ${formatValue(values[index] ?? 0)}`),
@@ -86,5 +94,5 @@ const styles = StyleSheet.create({
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   dot: { width: 10, height: 10, borderRadius: 5 },
   columns: { flexDirection: 'row', gap: 2 },
-  rows: { gap: 8 },
+  rows: { gap: 12 },
 });

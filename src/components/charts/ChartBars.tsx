@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { Text } from '../common/Text';
 import { StackedBar, type ChartSeries } from './StackedBar';
 
@@ -44,6 +45,7 @@ export function HorizontalBar({
   ratio,
   ...segments
 }: ChartBarProps): ReactNode {
+  const { colors } = useAppTheme();
   return (
     <View accessible role="img" aria-label={accessibilityLabel} style={styles.row}>
       <View style={styles.rowText}>
@@ -52,8 +54,10 @@ export function HorizontalBar({
         </Text>
         <Text variant="secondaryMedium">{valueText}</Text>
       </View>
-      <View style={[styles.horizontalBar, { width: `${100 * ratio}%` }]}>
-        <StackedBar isVertical={false} {...segments} />
+      <View style={[styles.horizontalBar, { backgroundColor: colors.surfaceVariant }]}>
+        <View style={[styles.horizontalBar, { width: `${100 * ratio}%` }]}>
+          <StackedBar isVertical={false} {...segments} />
+        </View>
       </View>
     </View>
   );

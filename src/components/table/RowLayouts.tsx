@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET } from '../../constants/dimensions';
+import { useHasLargeText, useLayoutSize } from '../../hooks/useLayoutSize';
 import { Text } from '../common/Text';
 import type { Column, TableColumn } from './columns';
 
@@ -22,7 +23,16 @@ export function CellRow<Row>({ columns, row }: { columns: Column<Row>[]; row: Ro
   );
 }
 
+/** A fixed width keeps the fields of successive cards aligned. */
+function useFieldWidth(): `${number}%` {
+  const isCompact = useLayoutSize() === 'compact';
+  const hasLargeText = useHasLargeText();
+  if (hasLargeText) return isCompact ? '100%' : '50%';
+  return isCompact ? '50%' : '25%';
+}
+
 export function CardRow<Row>({ columns, row, highlightedKey }: RowLayoutProps<Row>): ReactNode {
+  const fieldWidth = useFieldWidth();
   const [titleColumn, ...otherColumns] = columns;
   return (
     <View style={styles.card}>
@@ -34,7 +44,7 @@ export function CardRow<Row>({ columns, row, highlightedKey }: RowLayoutProps<Ro
         {otherColumns
           .filter(column => column.key !== highlightedKey && column.getSortValue(row) !== null)
           .map(column => (
-            <View key={column.key} style={styles.field}>
+            <View key={column.key} style={[styles.field, { width: fieldWidth }]}>
               <Text variant="caption">{column.label}</Text>
               {column.renderCell(row)}
             </View>
@@ -58,5 +68,5 @@ const styles = StyleSheet.create({
   cardHeader: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   cardTitle: { flex: 1 },
   fields: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
-  field: { minWidth: '33.3%', maxWidth: '100%', paddingRight: 6 },
+  field: { paddingRight: 8 },
 });

@@ -10,6 +10,8 @@ import { formatReportValue } from '../formatReportValue';
 import { buildTableColumns } from './reportColumns';
 
 function ReportSummary({ report: { figures, chart } }: { report: Report }): ReactNode {
+  // The server sets `valueText` on a bar that shows a fraction, such as "11 of 12".
+  const showsFractions = chart?.bars.every(bar => bar.valueText !== undefined);
   return (
     <>
       <KeyFigures
@@ -18,7 +20,13 @@ function ReportSummary({ report: { figures, chart } }: { report: Report }): Reac
           value: formatReportValue(figure.type, figure.value),
         }))}
       />
-      {chart && <BarChart {...chart} formatValue={value => formatReportValue(chart.type, value)} />}
+      {chart && (
+        <BarChart
+          {...chart}
+          isNormalized={showsFractions}
+          formatValue={value => formatReportValue(chart.type, value)}
+        />
+      )}
     </>
   );
 }
