@@ -6,6 +6,8 @@ export const activities: typeof french = {
   record: 'Add an activity',
   recordFirst: 'Add a first activity',
   edit: 'Edit activity',
+  locked: 'This pay period is locked',
+  lockedHint: 'An administrator must reopen it before this activity can change.',
   editAttendees: 'Edit attendance',
   saved: 'Activity saved',
   searchPlaceholder: 'Number or notes',

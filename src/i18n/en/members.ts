@@ -15,6 +15,8 @@ export const members: typeof french = {
   invitations: {
     title: 'Send invitations',
     recipients: 'Members without access',
+    emptyTitle: 'No one to invite',
+    emptyMessage: 'Every member who has an email address is already invited.',
     pending_one: '{{count, number}} member is not invited yet',
     pending_other: '{{count, number}} members are not invited yet',
     submit_one: 'Invite {{count, number}} member',

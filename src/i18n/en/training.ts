@@ -158,6 +158,7 @@ export const training: typeof french = {
     archived: 'Archived course',
     archivedHint: 'It is no longer required or offered. Records are kept.',
     member: 'Member',
+    noCourseHint: 'An administrator must first add a course, in the Courses tab.',
     certificationName: 'Certification name',
     issuedOn: 'Issue date',
     expiresOn: 'Expiry date',

@@ -4,6 +4,8 @@ export const activities = {
   record: 'Ajouter une activité',
   recordFirst: 'Ajouter une première activité',
   edit: 'Modifier l’activité',
+  locked: 'Cette période de paie est verrouillée',
+  lockedHint: 'La direction doit la rouvrir pour modifier cette activité.',
   editAttendees: 'Modifier les présences',
   saved: 'Activité enregistrée',
   searchPlaceholder: 'Numéro ou notes',

@@ -13,6 +13,8 @@ export const members = {
   invitations: {
     title: 'Envoyer des invitations',
     recipients: 'Membres sans accès',
+    emptyTitle: 'Personne à inviter',
+    emptyMessage: 'Tous les membres qui ont un courriel sont déjà invités.',
     pending_one: '{{count, number}} membre reste à inviter',
     pending_other: '{{count, number}} membres restent à inviter',
     submit_one: 'Inviter {{count, number}} membre',

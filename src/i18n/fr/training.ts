@@ -42,8 +42,8 @@ export const training = {
   alerts: {
     expiring: '{{name}} : à renouveler d’ici {{days}}\u00a0jours',
     expired: '{{name}} : certification expirée',
-    expiringSkill: 'La compétence « {{skill}} » sera ensuite suspendue.',
-    expiredSkill: 'La compétence « {{skill}} » est suspendue jusqu’au renouvellement.',
+    expiringSkill: 'La compétence «\u00a0{{skill}}\u00a0» sera ensuite suspendue.',
+    expiredSkill: 'La compétence «\u00a0{{skill}}\u00a0» est suspendue jusqu’au renouvellement.',
   },
   certifications: {
     title: 'Certifications',
@@ -156,6 +156,7 @@ export const training = {
     archived: 'Cours archivé',
     archivedHint: 'Il n’est plus exigé ni offert. Les dossiers sont conservés.',
     member: 'Membre',
+    noCourseHint: 'La direction doit d’abord ajouter un cours, dans l’onglet Cours.',
     certificationName: 'Nom de la certification',
     issuedOn: 'Date de délivrance',
     expiresOn: 'Date d’expiration',

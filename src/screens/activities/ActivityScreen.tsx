@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { Notice } from '../../components/common/Notice';
 import { useActivity } from '../../hooks/activities';
 import { useMembership } from '../../hooks/useMembership';
 import { QueryScreen } from '../../layout/QueryScreen';
@@ -11,6 +10,7 @@ import type { ActivityDetail } from '../../services/activities';
 import { canManageStation, OFFICER_ROLES } from '../../utils/permissions';
 import { ActivityDetails } from './components/ActivityDetails';
 import { ActivityMenu } from './components/ActivityMenu';
+import { LockedPeriodNotice } from './components/LockedPeriodNotice';
 
 function ActivityContent({ activity }: { activity: ActivityDetail }): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +24,6 @@ function ActivityContent({ activity }: { activity: ActivityDetail }): ReactNode 
     <Screen
       title={typeName}
       subtitle={number || undefined}
-      width="narrow"
       headerActions={canEdit && managesStation && <ActivityMenu activity={activity} />}
       footer={
         canEdit && (
@@ -37,9 +36,7 @@ function ActivityContent({ activity }: { activity: ActivityDetail }): ReactNode 
         )
       }
     >
-      {isLocked && (
-        <Notice tone="info" icon="lock-outline" message={t('timesheets.errors.period_locked')} />
-      )}
+      {isLocked && <LockedPeriodNotice />}
       <ActivityDetails activity={activity} />
     </Screen>
   );

@@ -16,7 +16,7 @@ function EditActivityForm({ activity }: { activity: ActivityDetail }): ReactNode
   const updateActivity = useUpdateActivity();
   // A live update must not advance the version on which the typed values are based.
   const [version] = useState(activity.version);
-  const { id, stationId, attendees } = activity;
+  const { id, stationId, attendees, isLocked } = activity;
   const initialValues = {
     ...activity,
     ...toTimeRangeValues(activity),
@@ -28,12 +28,14 @@ function EditActivityForm({ activity }: { activity: ActivityDetail }): ReactNode
       title={t('activities.edit')}
       fields={<ActivityFields />}
       initialValues={initialValues}
+      isLocked={isLocked}
       onSave={changes => updateActivity.mutateAsync({ ...changes, id, version })}
     />
   ) : (
     <ActivityForm
       title={t('activities.editAttendees')}
       initialValues={initialValues}
+      isLocked={isLocked}
       onSave={({ memberIds }) => updateActivity.mutateAsync({ memberIds, id, version })}
     />
   );

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { EmptyState } from '../../components/EmptyState';
 import { useInvitableMembers, useInviteMembers } from '../../hooks/members';
 import { useForm } from '../../hooks/useForm';
 import { FormScreen } from '../../layout/FormScreen';
 import { QueryScreen } from '../../layout/QueryScreen';
+import { Screen } from '../../layout/Screen';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { Member } from '../../services/members';
 import { showToast } from '../../services/toast';
@@ -45,12 +47,29 @@ function InvitationsForm({ members }: { members: Member[] }): ReactNode {
   );
 }
 
+function NoRecipientsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Screen title={t('members.invitations.title')} width="narrow">
+      <EmptyState
+        icon="email-check-outline"
+        title={t('members.invitations.emptyTitle')}
+        message={t('members.invitations.emptyMessage')}
+        action={{ label: t('members.invite'), onPress: () => navigation.navigate('NewMember') }}
+      />
+    </Screen>
+  );
+}
+
 export default function InviteMembersScreen(): ReactNode {
   const { t } = useTranslation();
   const membersQuery = useInvitableMembers();
   return (
     <QueryScreen title={t('members.invitations.title')} query={membersQuery}>
-      {members => <InvitationsForm members={members} />}
+      {members =>
+        members.length > 0 ? <InvitationsForm members={members} /> : <NoRecipientsScreen />
+      }
     </QueryScreen>
   );
 }

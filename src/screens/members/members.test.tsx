@@ -67,6 +67,13 @@ test("a new department's list leads to the import", async () => {
   expect(await screen.findByText('Importer le personnel')).toBeOnTheScreen();
 });
 
+test('the invitations screen says when no member is left to invite', async () => {
+  const { api, renderApp } = createTestDevice({ role: 'admin' });
+  api.seed('/members', []);
+  await renderApp('/members/invitations');
+  expect(await screen.findByText('Personne à inviter')).toBeOnTheScreen();
+});
+
 test('the members who have no access are invited together', async () => {
   const { api, user, renderApp } = createTestDevice({ role: 'admin' });
   const memberIds = ['member-2', 'member-3'];

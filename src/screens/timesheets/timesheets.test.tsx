@@ -138,6 +138,11 @@ test('an activity of a locked period cannot be edited', async () => {
   expect(screen.queryByRole('button', { name: /Modifier/ })).toBeNull();
 });
 
+test("an activity's form warns that its period is locked", async () => {
+  await openScreen('/activities/activity-1/edit', { activity: { ...FIRE, isLocked: true } });
+  expect(await screen.findByText(/période de paie est verrouillée/)).toBeOnTheScreen();
+});
+
 test('a minimum typed in hours is saved in minutes', async () => {
   const { fillField, expectRequest } = await openScreen('/administration/pay');
   await pressControl(/Incendie/);

@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../components/forms/DateTimeField';
 import { FormSection } from '../../components/forms/FormSection';
-import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
-import { useCourseOptions } from '../../hooks/courses';
 import { useActiveMembers } from '../../hooks/members';
 import { useTrainingSession } from '../../hooks/trainingSessions';
 import { useToday } from '../../hooks/useDepartmentTime';
@@ -17,6 +15,7 @@ import type { Member } from '../../services/members';
 import type { TrainingSessionDetail } from '../../services/trainingSessions';
 import { canManageMember } from '../../utils/permissions';
 import { MemberPicker } from '../members/components/MemberPicker';
+import { CourseSelectField } from './components/CourseSelectField';
 import { UnrecordedSessions } from './components/UnrecordedSessions';
 import { useAttendanceForm } from './useAttendanceForm';
 
@@ -31,7 +30,6 @@ function AttendanceForm({
   const navigation = useAppNavigation();
   const today = useToday();
   const { stationId } = useStationFilter();
-  const courseOptions = useCourseOptions();
   const form = useAttendanceForm(members, session);
   const count = form.values.memberIds.length;
 
@@ -54,13 +52,7 @@ function AttendanceForm({
           />
         )}
         <FormSection title={session?.courseName ?? t('training.attendance.withoutSession')}>
-          {!session && (
-            <SelectField
-              name="courseId"
-              label={t('training.fields.course')}
-              options={courseOptions}
-            />
-          )}
+          {!session && <CourseSelectField />}
           <DateTimeField name="completedOn" mode="date" label={t('training.fields.date')} />
           <TextField
             name="hours"

@@ -20,7 +20,6 @@ export default function MemberTrainingScreen(): ReactNode {
         <Screen
           title={member.displayName}
           subtitle={title}
-          width="narrow"
           containsList
           headerActions={
             <IconButton

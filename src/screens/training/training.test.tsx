@@ -163,6 +163,16 @@ describe('session form', () => {
     expect(await screen.findByText('Ce champ est requis.')).toBeOnTheScreen();
   });
 
+  test('offers a retry when the courses fail to load', async () => {
+    const { api, user, renderApp } = createTrainingDevice('officer');
+    api.isReachable = false;
+    await renderApp('/training/sessions/new');
+    const retryButton = await screen.findByRole('button', { name: 'Réessayer' });
+    api.isReachable = true;
+    await user.press(retryButton);
+    expect(await screen.findByRole('button', { name: 'Cours, Choisir' })).toBeOnTheScreen();
+  });
+
   test('puts an end time before the start time on the next day', async () => {
     const { renderApp, user, expectRequestBody } = createTrainingDevice('officer');
     await renderApp(`${SESSION_PATH}/edit`);

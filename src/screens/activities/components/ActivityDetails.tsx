@@ -6,6 +6,7 @@ import { DetailRow } from '../../../components/common/DetailRow';
 import { ListRow } from '../../../components/common/ListRow';
 import { Section } from '../../../components/common/Section';
 import { Text } from '../../../components/common/Text';
+import { TwoColumns } from '../../../components/common/TwoColumns';
 import { TimeRangeHeading } from '../../../components/TimeRangeHeading';
 import { useStationNameLookup } from '../../../hooks/stations';
 import { useAppNavigation } from '../../../navigation/hooks';
@@ -14,12 +15,10 @@ import { toCalendarDate } from '../../../utils/calendarDate';
 import { formatHours } from '../../../utils/numberFormat';
 import { joinDetails } from '../../../utils/text';
 
-export function ActivityDetails({ activity }: { activity: ActivityDetail }): ReactNode {
+function ActivitySummary({ activity }: { activity: ActivityDetail }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const getStationName = useStationNameLookup();
-  const { start, end, notes, paidHours, isMinimumApplied, attendees, attendeeCount } = activity;
-  const unlistedCount = attendeeCount - attendees.length;
+  const { start, end, notes, paidHours, isMinimumApplied } = activity;
 
   return (
     <>
@@ -46,33 +45,52 @@ export function ActivityDetails({ activity }: { activity: ActivityDetail }): Rea
           </Card>
         </Section>
       )}
-      <Section title={t('activities.attendees')} detail={String(attendeeCount)}>
-        {attendees.length > 0 && (
-          <CardList>
-            {attendees.map(({ id, displayName, photoKey, hours, isDuringShift }) => (
-              <ListRow
-                key={id}
-                leading={<Avatar name={displayName} photoKey={photoKey} />}
-                title={displayName}
-                subtitle={isDuringShift ? t('activities.duringShift') : undefined}
-                trailing={<Text variant="bodyStrong">{formatHours(hours)}</Text>}
-                onPress={() =>
-                  navigation.navigate('MemberTimesheet', {
-                    memberId: id,
-                    date: toCalendarDate(start),
-                  })
-                }
-              />
-            ))}
-          </CardList>
-        )}
-        {attendees.some(attendee => attendee.isDuringShift) && (
-          <Text variant="secondary">{t('activities.duringShiftHint')}</Text>
-        )}
-        {unlistedCount > 0 && (
-          <Text variant="secondary">{t('activities.unlistedCount', { count: unlistedCount })}</Text>
-        )}
-      </Section>
     </>
+  );
+}
+
+function AttendeesSection({ activity }: { activity: ActivityDetail }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { start, attendees, attendeeCount } = activity;
+  const unlistedCount = attendeeCount - attendees.length;
+
+  return (
+    <Section title={t('activities.attendees')} detail={String(attendeeCount)}>
+      {attendees.length > 0 && (
+        <CardList>
+          {attendees.map(({ id, displayName, photoKey, hours, isDuringShift }) => (
+            <ListRow
+              key={id}
+              leading={<Avatar name={displayName} photoKey={photoKey} />}
+              title={displayName}
+              subtitle={isDuringShift ? t('activities.duringShift') : undefined}
+              trailing={<Text variant="bodyStrong">{formatHours(hours)}</Text>}
+              onPress={() =>
+                navigation.navigate('MemberTimesheet', {
+                  memberId: id,
+                  date: toCalendarDate(start),
+                })
+              }
+            />
+          ))}
+        </CardList>
+      )}
+      {attendees.some(attendee => attendee.isDuringShift) && (
+        <Text variant="secondary">{t('activities.duringShiftHint')}</Text>
+      )}
+      {unlistedCount > 0 && (
+        <Text variant="secondary">{t('activities.unlistedCount', { count: unlistedCount })}</Text>
+      )}
+    </Section>
+  );
+}
+
+export function ActivityDetails({ activity }: { activity: ActivityDetail }): ReactNode {
+  return (
+    <TwoColumns
+      first={<ActivitySummary activity={activity} />}
+      second={<AttendeesSection activity={activity} />}
+    />
   );
 }

@@ -13,6 +13,7 @@ import { canManageMember } from '../../../utils/permissions';
 import { resolveTimeRange, timeRangeFields } from '../../../utils/timeRangeForm';
 import { notesField, requireField } from '../../../utils/validation';
 import { MemberPicker } from '../../members/components/MemberPicker';
+import { LockedPeriodNotice } from './LockedPeriodNotice';
 
 const activityFormSchema = z.object({
   ...timeRangeFields,
@@ -32,6 +33,7 @@ interface ActivityFormProps {
   onSave(activity: NewActivity): Promise<Activity>;
   /** Omitted to edit the attendees only. */
   fields?: ReactNode;
+  isLocked?: boolean;
 }
 
 export function ActivityForm({
@@ -39,6 +41,7 @@ export function ActivityForm({
   initialValues,
   onSave,
   fields,
+  isLocked,
 }: ActivityFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -68,6 +71,7 @@ export function ActivityForm({
             title={t('training.attendance.members')}
             members={members.filter(member => canManageMember(viewer, member))}
           >
+            {isLocked && <LockedPeriodNotice />}
             {fields}
           </MemberPicker>
         </FormScreen>

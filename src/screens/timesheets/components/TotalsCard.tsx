@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { Text } from '../../../components/common/Text';
 import { HOURS_CATEGORIES } from '../../../constants/payroll';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useMembership } from '../../../hooks/useMembership';
 import type { Timesheet } from '../../../services/timesheets';
 import { formatHours } from '../../../utils/numberFormat';
@@ -13,6 +14,7 @@ import { TimesheetStatusBadge } from './TimesheetStatusBadge';
 export function TotalsCard({ timesheet }: { timesheet: Timesheet }): ReactNode {
   const { t } = useTranslation();
   const { member: viewer } = useMembership();
+  const isCompact = useLayoutSize() === 'compact';
   const { id, totals, status } = timesheet;
   return (
     <Card style={styles.card}>
@@ -22,12 +24,16 @@ export function TotalsCard({ timesheet }: { timesheet: Timesheet }): ReactNode {
           <TimesheetStatusBadge status={status} />
         </View>
       </View>
-      {HOURS_CATEGORIES.filter(category => totals[category] > 0).map(category => (
-        <View key={category} style={styles.row}>
-          <Text variant="secondary">{t(`timesheets.categories.${category}`)}</Text>
-          <Text variant="secondaryStrong">{formatHours(totals[category])}</Text>
-        </View>
-      ))}
+      <View style={[styles.categories, !isCompact && styles.categoryColumns]}>
+        {HOURS_CATEGORIES.filter(category => totals[category] > 0).map(category => (
+          <View key={category} style={isCompact && styles.row}>
+            <Text variant="secondary">{t(`timesheets.categories.${category}`)}</Text>
+            <Text variant={isCompact ? 'secondaryStrong' : 'heading'}>
+              {formatHours(totals[category])}
+            </Text>
+          </View>
+        ))}
+      </View>
       {id === viewer.id && needsConfirmation(timesheet) && (
         <Text variant="caption">
           {t(status === 'changed' ? 'timesheets.changedHint' : 'timesheets.confirmHint')}
@@ -39,6 +45,8 @@ export function TotalsCard({ timesheet }: { timesheet: Timesheet }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 8 },
+  categories: { rowGap: 8 },
+  categoryColumns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 32 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -8,6 +8,7 @@ import { useMembership } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { Certification } from '../../../services/certifications';
 import { formatDate, formatDayAndMonth } from '../../../utils/dateFormat';
+import { joinDetails } from '../../../utils/text';
 
 const MAX_DAYS_WITHOUT_YEAR = 90;
 
@@ -55,7 +56,7 @@ export function CertificationRow({ certification, hidesMember }: CertificationRo
         />
       }
       title={name}
-      subtitle={showsMember ? `${memberName}\n${describeExpiry()}` : describeExpiry()}
+      subtitle={joinDetails(showsMember && memberName, describeExpiry())}
       trailing={<CertificationBadge certification={certification} />}
       onPress={() => navigation.navigate('Certification', { certificationId: id })}
     />

@@ -10,6 +10,7 @@ import { useSkillNameLookup } from '../../../hooks/skills';
 import { useMembership } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { Course } from '../../../services/courses';
+import { joinDetails } from '../../../utils/text';
 import { useTrainingActions } from '../useTrainingActions';
 
 function CourseRow({ course }: { course: Course }): ReactNode {
@@ -35,7 +36,7 @@ function CourseRow({ course }: { course: Course }): ReactNode {
     <ListRow
       leading={<IconTile icon="book-open-variant-outline" />}
       title={course.name}
-      subtitle={course.mandatory ? `${validity}\n${scope}` : validity}
+      subtitle={joinDetails(validity, course.mandatory && scope)}
       onPress={
         isAdministrator
           ? () => navigation.navigate('EditCourse', { courseId: course.id })

@@ -5,7 +5,6 @@ import { NotesField } from '../../../components/forms/NotesField';
 import { SelectField } from '../../../components/forms/SelectField';
 import { TextField } from '../../../components/forms/TextField';
 import { TimeRangeFields } from '../../../components/forms/TimeRangeFields';
-import { useCourseOptions } from '../../../hooks/courses';
 import { useManagedStationOptions } from '../../../hooks/stations';
 import { useSaveTrainingSession } from '../../../hooks/trainingSessions';
 import { useForm } from '../../../hooks/useForm';
@@ -14,6 +13,7 @@ import { FormScreen } from '../../../layout/FormScreen';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { showToast } from '../../../services/toast';
 import { sessionFormSchema, toSessionFormValues, type InitialSession } from '../sessionForm';
+import { CourseSelectField } from './CourseSelectField';
 
 /** Edits `initial` if it has an id, and creates a session otherwise. */
 export function SessionForm({
@@ -26,7 +26,6 @@ export function SessionForm({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isAdministrator = useMembership().member.role === 'admin';
-  const courseOptions = useCourseOptions();
   const stationOptions = useManagedStationOptions();
   const saveSession = useSaveTrainingSession();
   const form = useForm({
@@ -42,7 +41,7 @@ export function SessionForm({
   return (
     <FormScreen title={title} form={form} submitLabel={t('common.save')}>
       <FormSection title={t('training.sessions.one')}>
-        <SelectField name="courseId" label={t('training.fields.course')} options={courseOptions} />
+        <CourseSelectField />
         <SelectField
           name="stationId"
           label={t('common.station')}
