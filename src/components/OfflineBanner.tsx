@@ -75,7 +75,8 @@ export function OfflineBanner(): ReactNode {
   const oldestId = pending[0]?.id;
   const earlierOldestId = useDebouncedValue(oldestId, SLOW_SEND_DELAY_MS);
   const isSendingSlowly = isOnline && oldestId !== undefined && oldestId === earlierOldestId;
-  if (isSyncScreen || (isOnline && !isSendingSlowly && refused.length === 0)) return null;
+  const isQueueOnScreen = isSyncScreen && pending.length + refused.length > 0;
+  if (isQueueOnScreen || (isOnline && !isSendingSlowly && refused.length === 0)) return null;
 
   return (
     <View style={styles.banners}>

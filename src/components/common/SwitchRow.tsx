@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -27,8 +28,18 @@ export function SwitchRow({
       title={label}
       subtitle={description}
       control={
-        <Switch aria-label={label} value={value} disabled={disabled} onValueChange={onChange} />
+        <Switch
+          aria-label={label}
+          value={value}
+          disabled={disabled}
+          style={styles.switch}
+          onValueChange={onChange}
+        />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  switch: { marginRight: 4 },
+});

@@ -8,6 +8,7 @@ export type AdministrationRouteParams = {
   Stations: undefined;
   Ranks: undefined;
   Skills: undefined;
+  PaySettings: undefined;
   AuditLog: undefined;
   Departments: undefined;
   NewDepartment: undefined;
@@ -42,6 +43,11 @@ export const administrationRoutes: RouteTable<AdministrationRouteParams> = {
   Skills: {
     path: 'skills',
     component: lazy(() => import('../../screens/administration/SkillsScreen')),
+    roles: ADMIN_ROLES,
+  },
+  PaySettings: {
+    path: 'administration/pay',
+    component: lazy(() => import('../../screens/timesheets/PaySettingsScreen')),
     roles: ADMIN_ROLES,
   },
   AuditLog: {

@@ -1,5 +1,5 @@
 import { lazy } from 'react';
-import { ADMIN_ROLES, OFFICER_ROLES } from '../../utils/permissions';
+import { OFFICER_ROLES } from '../../utils/permissions';
 import type { RouteTable } from '../routeDefinition';
 
 export type HoursTab = 'own' | 'team' | 'activities';
@@ -10,7 +10,6 @@ export type PayrollRouteParams = {
   NewActivity: undefined;
   Activity: { activityId: string };
   EditActivity: { activityId: string };
-  PaySettings: undefined;
 };
 
 export const payrollRoutes: RouteTable<PayrollRouteParams> = {
@@ -36,10 +35,5 @@ export const payrollRoutes: RouteTable<PayrollRouteParams> = {
     path: 'activities/:activityId/edit',
     component: lazy(() => import('../../screens/activities/EditActivityScreen')),
     roles: OFFICER_ROLES,
-  },
-  PaySettings: {
-    path: 'administration/pay',
-    component: lazy(() => import('../../screens/timesheets/PaySettingsScreen')),
-    roles: ADMIN_ROLES,
   },
 };

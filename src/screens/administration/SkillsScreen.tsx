@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/common/Card';
+import { IconTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { useSkills } from '../../hooks/skills';
@@ -27,6 +28,7 @@ export default function SkillsScreen(): ReactNode {
             {skills.map(skill => (
               <ListRow
                 key={skill.id}
+                leading={<IconTile icon="star-circle-outline" />}
                 title={skill.name}
                 trailing={skill.archived && <ArchivedBadge />}
                 onPress={() => setEditedSkill(skill)}

@@ -31,6 +31,7 @@ function BrandPanel(): ReactNode {
 
 /** The frame of the screens that come before a department is open. */
 export function AuthLayout({ title, introduction, children }: AuthLayoutProps): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useAppTheme();
   const language = usePreferencesStore(state => state.language);
   const isExpanded = useLayoutSize() === 'expanded';
@@ -54,6 +55,7 @@ export function AuthLayout({ title, introduction, children }: AuthLayoutProps): 
               />
             ))}
           </View>
+          {!isExpanded && <Text variant="secondaryMedium">{t('auth.tagline')}</Text>}
           <View style={styles.heading}>
             <Text role="heading" variant="title">
               {title}

@@ -10,9 +10,9 @@ import { joinDetails } from '../../../utils/text';
 import { formatChange } from '../formatChange';
 
 const ACTION_APPEARANCES = {
-  created: { icon: 'plus', tone: 'neutral' },
-  updated: { icon: 'pencil-outline', tone: 'info' },
-  deleted: { icon: 'minus', tone: 'warning' },
+  created: { icon: 'file-plus-outline', tone: 'neutral' },
+  updated: { icon: 'file-edit-outline', tone: 'info' },
+  deleted: { icon: 'file-remove-outline', tone: 'warning' },
 } as const;
 
 export function AuditEventRow({
