@@ -28,7 +28,7 @@ export const sync = {
   discard: {
     action: 'Abandonner',
     title: 'Abandonner cette saisie?',
-    message: '« {{title}} » sera effacé de cet appareil et ne sera jamais envoyé.',
+    message: '«\u00a0{{title}}\u00a0» sera effacé de cet appareil et ne sera jamais envoyé.',
     confirm: 'Effacer la saisie',
   },
   signOut: {
