@@ -5,7 +5,7 @@ import type { MapHandlers, MapMarker, MapScene } from '../../src/platform/map';
 import { FallbackTileLayer } from './tileLayer';
 
 /** Inverts lightness and keeps hues, so one set of downloaded tiles serves both themes. */
-const DARK_FILTER = 'invert(1) hue-rotate(180deg) brightness(1.8)';
+const DARK_FILTER = 'invert(1) hue-rotate(180deg) saturate(0.35) brightness(2.4)';
 
 export interface LeafletMap {
   showScene(scene: MapScene): void;
