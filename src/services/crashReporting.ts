@@ -1,3 +1,4 @@
+import { CancelledError } from '@tanstack/react-query';
 import { getPlatform } from '../platform';
 import { useSessionStore } from '../store/sessionStore';
 import { ApiError } from './apiError';
@@ -8,5 +9,6 @@ export function startCrashReporting(): void {
 
 /** For work that the user did not start, and that runs again on the next connection. */
 export function reportUnexpectedError(error: unknown): void {
-  if (!(error instanceof ApiError)) getPlatform().reportError(error);
+  const isExpected = error instanceof ApiError || error instanceof CancelledError;
+  if (!isExpected) getPlatform().reportError(error);
 }

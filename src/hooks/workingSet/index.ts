@@ -1,4 +1,4 @@
-import { ApiError } from '../../services/apiError';
+import { reportUnexpectedError } from '../../services/crashReporting';
 import { deleteExpiredQueries } from '../../services/offline/readCache';
 import { selectIsOnline, useConnectionStore } from '../../store/connectionStore';
 import { getMembership } from '../../store/sessionStore';
@@ -36,12 +36,8 @@ export async function prefetchWorkingSet(
   for (const prefetchArea of AREA_PREFETCHERS) {
     const isSameMember = getMembership()?.member.id === membership.member.id;
     if (!isSameMember || !selectIsOnline(useConnectionStore.getState())) return;
-    try {
-      await prefetchArea({ ...membership, today, stationId });
-    } catch (error) {
-      // The area's screens show a failed request when they are opened.
-      if (!(error instanceof ApiError)) throw error;
-    }
+    // The area's screens show a failed request when they are opened.
+    await prefetchArea({ ...membership, today, stationId }).catch(reportUnexpectedError);
   }
   await deleteExpiredQueries();
 }

@@ -117,6 +117,18 @@ test('a sign-out in another tab signs this one out', async () => {
   expect(await screen.findByRole('button', { name: 'Recevoir un code' })).toBeOnTheScreen();
 });
 
+test('a sign-out during the offline download reports no error', async () => {
+  const { api, platform } = await openCachedMemberList();
+  api.handle('get', '/ranks', () => new Promise(() => {}));
+  await advanceTime(3000);
+  expect(api.listRequests('get', '/ranks')).toHaveLength(1);
+
+  await act(() => signOut());
+  await advanceTime(100);
+
+  expect(platform.reportedErrors).toEqual([]);
+});
+
 test('a refresh that is answered after a sign-out stores no token', async () => {
   const { api, platform } = await openCachedMemberList();
   api.handle('post', '/auth/refresh', async () => {
