@@ -10,6 +10,11 @@ interface DepartmentScope<Id = string> {
   now: Date;
 }
 
+/** Selecting this expression makes `current_instant()` return `now` for the rest of the transaction. */
+export function buildClockSetting(now: Date): RawBuilder<string> {
+  return sql`set_config('app.now', ${now.toISOString()}, true)`;
+}
+
 /** Selecting this expression turns on row-level security for the rest of the transaction. */
 export function buildScopeSettings({
   departmentId,
@@ -20,7 +25,7 @@ export function buildScopeSettings({
     set_config('role', 'tocsin_tenant', true),
     set_config('app.department_id', ${departmentId}::text, true),
     set_config('app.actor_id', ${actorId ?? ''}::text, true),
-    set_config('app.now', ${now.toISOString()}, true)
+    ${buildClockSetting(now)}
   )`;
 }
 

@@ -79,9 +79,9 @@ export async function sendInvitation(
 
 /** Accepts the invitations sent to the account's address, then lists its active members. */
 export async function claimMemberships(
-  { database }: Dependencies,
+  { database, clock }: Dependencies,
   { email, accountId }: Omit<Session, 'id'>,
 ): Promise<Member[]> {
-  await linkInvitedMembers(database.db, email, accountId);
+  await linkInvitedMembers(database.db, email, accountId, clock.getNow());
   return selectMembers(database.db, { accountId, active: true });
 }

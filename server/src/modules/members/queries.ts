@@ -5,6 +5,7 @@ import {
   type SelectQueryBuilder,
   type Updateable,
 } from 'kysely';
+import { buildClockSetting } from '../../db/departmentScope.ts';
 import { isAnyOf, matchesSearch, NEXT_VERSION } from '../../db/expressions.ts';
 import { selectPageByIds, type Page } from '../../db/pagination.ts';
 import type { DB, Members } from '../../db/schema.generated.ts';
@@ -158,6 +159,7 @@ export async function linkInvitedMembers(
   db: Kysely<DB>,
   email: string,
   accountId: string,
+  now: Date,
 ): Promise<void> {
   await db
     .updateTable('members')
@@ -165,5 +167,7 @@ export async function linkInvitedMembers(
     .where('email', '=', email)
     .where('invitedAt', 'is not', null)
     .where('active', '=', true)
+    // Outside a department transaction, the audit trigger would read the database's clock.
+    .returning(buildClockSetting(now).as('clockSetting'))
     .execute();
 }
