@@ -1,10 +1,9 @@
 import { Kysely, PostgresDialect, type PostgresPool, type QueryCompiler } from 'kysely';
-import type pg from 'pg';
 import { camelCaseResultPlugin, SnakeCaseQueryCompiler } from './nameCase.ts';
 import type { DB } from './schema.generated.ts';
 
 export interface Connection {
-  query(text: string, values: unknown[]): Promise<pg.QueryResult>;
+  query(text: string, values: unknown[]): Promise<unknown>;
   release(error?: Error | boolean): void;
 }
 
@@ -16,7 +15,7 @@ class SnakeCaseDialect extends PostgresDialect {
 
 export function createQueryBuilder(acquireConnection: () => Promise<Connection>): Kysely<DB> {
   // Kysely calls the cursor overload of `query` only when its dialect has a cursor class.
-  const pool = { connect: acquireConnection, end: async () => {} } as unknown as PostgresPool;
+  const pool = { connect: acquireConnection, end: async () => {} } as PostgresPool;
   return new Kysely<DB>({
     dialect: new SnakeCaseDialect({ pool }),
     plugins: [camelCaseResultPlugin],
