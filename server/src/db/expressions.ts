@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 
-/** Every update of a versioned row sets this, so that an edit based on the earlier row is refused. */
+/** Increments `version` in an update, so that an edit based on the earlier row is refused. */
 export const NEXT_VERSION = sql<number>`version + 1`;
 
 /** True when `column`, a normalized search column, contains every word of `search`. */
