@@ -43,8 +43,12 @@ export function runInDepartment<Result>(
 ): Promise<Result> {
   return runInTransaction(database, async db => {
     const now = clock.getNow();
-    await applyDepartmentScope(db, { departmentId, now });
-    const department = await db.selectFrom('departments').selectAll().executeTakeFirstOrThrow();
+    const department = await db
+      .selectFrom('departments')
+      .selectAll()
+      .select(buildScopeSettings({ departmentId, now }).as('scopeSettings'))
+      .where('id', '=', departmentId)
+      .executeTakeFirstOrThrow();
     return callback({ db, department, now, services });
   });
 }

@@ -15,5 +15,7 @@ export function matchesSearch(column: string, search: string): RawBuilder<boolea
 
 /** Like SQL's IN, but valid for an empty array and bound as one parameter. */
 export function isAnyOf(column: string, values: readonly string[]): RawBuilder<boolean> {
+  // A reused plan assumes ten elements in an array, so a single value gets its own statement.
+  if (values.length === 1) return sql<boolean>`${sql.ref(column)} = ${values[0]}`;
   return sql<boolean>`${sql.ref(column)} = ANY(${values})`;
 }

@@ -1,5 +1,6 @@
 // Does what Kysely's CamelCasePlugin does, without copying each query tree and JSON value.
-import { PostgresQueryCompiler, type KyselyPlugin, type UnknownRow } from 'kysely';
+import type { UnknownRow } from 'kysely';
+import type pg from 'pg';
 
 function memoizeConversion(convertName: (name: string) => string): (name: string) => string {
   const convertedNames = new Map<string, string>();
@@ -13,7 +14,7 @@ function memoizeConversion(convertName: (name: string) => string): (name: string
   };
 }
 
-const toSnakeCase = memoizeConversion(name =>
+export const toSnakeCase = memoizeConversion(name =>
   name.replace(/(?<=[^A-Z])[A-Z]/g, '_$&').toLowerCase(),
 );
 
@@ -22,35 +23,26 @@ const toCamelCase = memoizeConversion(name =>
 );
 
 function convertJsonKeys(value: unknown): unknown {
+  if (typeof value !== 'object' || value === null) return value;
   if (Array.isArray(value)) return value.map(convertJsonKeys);
-  if (!value || Object.getPrototypeOf(value) !== Object.prototype) return value;
+  if (Object.getPrototypeOf(value) !== Object.prototype) return value;
   const converted: UnknownRow = {};
   for (const key in value)
     converted[toCamelCase(key)] = convertJsonKeys((value as UnknownRow)[key]);
   return converted;
 }
 
-function convertRows(rows: UnknownRow[]): UnknownRow[] {
-  const columns = Object.keys(rows[0] ?? {}).map(name => ({ name, key: toCamelCase(name) }));
+/** Builds the rows of a result that was read with `rowMode: 'array'`. */
+export function toCamelCaseRows({ fields, rows }: pg.QueryArrayResult<unknown[]>): UnknownRow[] {
+  const columns = fields.map(({ name }, index) => ({ key: toCamelCase(name), index }));
   // V8 turns an object into a slow dictionary when many keys are added to it one at a time.
   const emptyRow = Object.fromEntries(columns.map(({ key }) => [key, null]));
-  return rows.map(row => {
-    const converted: UnknownRow = { ...emptyRow };
-    for (const { name, key } of columns) {
-      const value = row[name];
-      converted[key] = typeof value === 'object' ? convertJsonKeys(value) : value;
+  return rows.map(values => {
+    const row: UnknownRow = { ...emptyRow };
+    for (const { key, index } of columns) {
+      const value = values[index];
+      if (value !== null) row[key] = convertJsonKeys(value);
     }
-    return converted;
+    return row;
   });
 }
-
-export class SnakeCaseQueryCompiler extends PostgresQueryCompiler {
-  protected override sanitizeIdentifier(identifier: string): string {
-    return super.sanitizeIdentifier(toSnakeCase(identifier));
-  }
-}
-
-export const camelCaseResultPlugin: KyselyPlugin = {
-  transformQuery: ({ node }) => node,
-  transformResult: ({ result }) => Promise.resolve({ ...result, rows: convertRows(result.rows) }),
-};

@@ -39,10 +39,7 @@ export async function selectPage<Tables, Table extends keyof Tables, Row>(
   { cursor, limit }: PageQuery,
 ): Promise<Page<Row>> {
   const offset = Number(cursor ?? 0);
-  const rows = await query
-    .offset(offset)
-    .limit(limit + 1)
-    .execute();
+  const rows = await (offset > 0 ? query.offset(offset) : query).limit(limit + 1).execute();
   return {
     items: rows.slice(0, limit),
     nextCursor: rows.length > limit ? String(offset + limit) : null,

@@ -1,28 +1,31 @@
 import { sql, type Kysely } from 'kysely';
 import type pg from 'pg';
+import { toCamelCaseRows } from './nameCase.ts';
 import type { DB } from './schema.generated.ts';
 
-/** Bounds the memory of each connection, since filters multiply the distinct queries. */
-const MAX_STATEMENT_COUNT = 500;
+/** Bounds the memory of a connection, since filters multiply the distinct queries. */
+const MAX_STATEMENT_COUNT = 600;
+/** A statement with more is a bulk insert, whose text changes with its row count. */
+const MAX_PARAMETER_COUNT = 60;
 
-const statementNames = new Map<string, string>();
+const statementNamesByClient = new WeakMap<pg.PoolClient, Map<string, string>>();
 
-/** Writes are left unnamed: the text of a bulk insert changes with its row count. */
-function getStatementName(text: string): string | undefined {
-  const isNewRead = !statementNames.has(text) && /^\s*(select|with)\b/i.test(text);
-  if (isNewRead && statementNames.size < MAX_STATEMENT_COUNT) {
-    statementNames.set(text, `read_${statementNames.size}`);
-  }
-  return statementNames.get(text);
+function getStatementName(client: pg.PoolClient, text: string): string | undefined {
+  const names = statementNamesByClient.get(client) ?? new Map<string, string>();
+  statementNamesByClient.set(client, names);
+  if (!names.has(text) && names.size < MAX_STATEMENT_COUNT) names.set(text, `query_${names.size}`);
+  return names.get(text);
 }
 
-/** Runs a read as a named statement, which PostgreSQL parses once per connection and can plan once. */
-export function runStatement(
+/** Runs `text` as a named statement, which PostgreSQL parses once per connection and can plan once. */
+export async function runStatement(
   client: pg.PoolClient,
   text: string,
   values: unknown[],
-): Promise<pg.QueryResult> {
-  return client.query({ name: getStatementName(text), text, values });
+): Promise<Pick<pg.QueryResult, 'command' | 'rowCount' | 'rows'>> {
+  const name = values.length <= MAX_PARAMETER_COUNT ? getStatementName(client, text) : undefined;
+  const result = await client.query<unknown[]>({ name, text, values, rowMode: 'array' });
+  return { command: result.command, rowCount: result.rowCount, rows: toCamelCaseRows(result) };
 }
 
 /** For a transaction whose date ranges vary widely: a reused plan assumes a narrow range. */

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { Dependencies } from '../context.ts';
 import { retryOnDeadlock } from '../db/transientErrors.ts';
 import { authenticateSession } from '../modules/auth/authentication.ts';
+import { groupBy } from '../tables/aggregates.ts';
 import { formatInstant } from '../time/zonedTime.ts';
 import { ApiError } from './errors.ts';
 import type { FileResponse, Route } from './route.ts';
@@ -84,15 +85,39 @@ function createRouteHandler(dependencies: Dependencies, route: Route): RequestHa
   };
 }
 
-export function createApiRouter(dependencies: Dependencies, routes: Route[]): Router {
+function createResourceRouter(dependencies: Dependencies, routes: Route[]): Router {
   const router = express.Router();
-  router.use(express.json({ limit: MAX_JSON_BODY_SIZE }), cookieParser());
   for (const route of routes) {
     const uploadHandlers = route.maxUploadBytes
       ? createUploadHandlers(dependencies, route.maxUploadBytes)
       : [];
     router[route.method](route.path, ...uploadHandlers, createRouteHandler(dependencies, route));
   }
+  return router;
+}
+
+/** The first segment of `path`. Express ignores the case of paths. */
+function getResourceName(path: string): string | undefined {
+  return path.split('/')[1]?.toLowerCase();
+}
+
+/** Has one router per resource, since Express tests the routes of a router one by one. */
+function createDispatcher(dependencies: Dependencies, routes: Route[]): RequestHandler {
+  const routersByResource = new Map<string | undefined, Router>();
+  for (const [name, resourceRoutes] of groupBy(routes, ({ path }) => getResourceName(path))) {
+    routersByResource.set(name, createResourceRouter(dependencies, resourceRoutes));
+  }
+  return (request, response, next) => {
+    const router = routersByResource.get(getResourceName(request.path));
+    if (router) router(request, response, next);
+    else next();
+  };
+}
+
+export function createApiRouter(dependencies: Dependencies, routes: Route[]): Router {
+  const router = express.Router();
+  router.use(express.json({ limit: MAX_JSON_BODY_SIZE }), cookieParser());
+  router.use(createDispatcher(dependencies, routes));
   router.use(request => {
     throw new ApiError(404, 'not_found', `No route for ${request.method} ${request.path}`);
   });

@@ -25,9 +25,18 @@ function getOffsetMinutes(instant: Date, timeZone: string): number {
   return -getZone(timeZone).utcOffset(instant.getTime());
 }
 
+/** The wall-clock time as milliseconds since 1970-01-01T00:00, in which every day lasts `DAY_MS`. */
+export function toWallClockMs(instant: Date, timeZone: string): number {
+  return instant.getTime() + getOffsetMinutes(instant, timeZone) * MINUTE_MS;
+}
+
+/** A skipped time moves forward, and a repeated time means its first occurrence. */
+export function resolveWallClockMs(wallClockMs: number, timeZone: string): Date {
+  return new Date(wallClockMs + getZone(timeZone).parse(wallClockMs) * MINUTE_MS);
+}
+
 export function toLocalDateTime(instant: Date, timeZone: string): LocalDateTime {
-  const wallClockMs = instant.getTime() + getOffsetMinutes(instant, timeZone) * MINUTE_MS;
-  return new Date(wallClockMs).toISOString().slice(0, 19);
+  return new Date(toWallClockMs(instant, timeZone)).toISOString().slice(0, 19);
 }
 
 export function toCalendarDate(instant: Date, timeZone: string): CalendarDate {
@@ -48,14 +57,10 @@ export function formatInstant(instant: Date, timeZone: string): string {
   return dateTime + formatOffset(offsetMinutes);
 }
 
-/**
- * Reads an ISO date-time. Without an offset it is wall-clock time in `timeZone`: a skipped time
- * moves forward, and a repeated time means its first occurrence.
- */
+/** Reads an ISO date-time. Without an offset it is wall-clock time in `timeZone`. */
 export function resolveInstant(dateTime: string, timeZone: string): Date {
   if (OFFSET_SUFFIX.test(dateTime)) return new Date(dateTime);
-  const wallClockMs = Date.parse(`${dateTime}Z`);
-  return new Date(wallClockMs + getZone(timeZone).parse(wallClockMs) * MINUTE_MS);
+  return resolveWallClockMs(Date.parse(`${dateTime}Z`), timeZone);
 }
 
 export function addWallClockMinutes(dateTime: LocalDateTime, minutes: number): LocalDateTime {

@@ -1,12 +1,6 @@
-import { addDays, countDaysBetween } from '../../time/calendarDate.ts';
-import type { TimeRange } from '../../time/duration.ts';
+import { DAY_MS, type TimeRange } from '../../time/duration.ts';
 import { clipRange, mergeRanges, rangesOverlap, subtractRanges } from '../../time/timeRanges.ts';
-import {
-  resolveInstant,
-  toCalendarDate,
-  toLocalDateTime,
-  type LocalDateTime,
-} from '../../time/zonedTime.ts';
+import { resolveWallClockMs, toWallClockMs } from '../../time/zonedTime.ts';
 import type { Availability } from './schemas.ts';
 
 type Entry = Pick<Availability, 'start' | 'end' | 'available' | 'weeklyRepeat' | 'repeatUntil'>;
@@ -17,26 +11,23 @@ export interface ResolvedAvailability {
   unavailable: TimeRange[];
 }
 
-function addWeeks(dateTime: LocalDateTime, weekCount: number): LocalDateTime {
-  return addDays(dateTime.slice(0, 10), weekCount * 7) + dateTime.slice(10);
-}
+const WEEK_MS = 7 * DAY_MS;
 
 /** Repeats `entry` at the same wall-clock times, in each week that may overlap `period`. */
 function listWeeklyOccurrences(entry: Entry, period: TimeRange, timeZone: string): TimeRange[] {
-  const start = toLocalDateTime(entry.start, timeZone);
-  const end = toLocalDateTime(entry.end, timeZone);
-  const firstDate = toCalendarDate(period.start, timeZone);
-  const periodEndDate = toCalendarDate(period.end, timeZone);
-  const lastDate =
-    entry.repeatUntil && entry.repeatUntil < periodEndDate ? entry.repeatUntil : periodEndDate;
-  const firstWeek = Math.max(0, Math.ceil(countDaysBetween(end.slice(0, 10), firstDate) / 7));
-  const lastWeek = Math.floor(countDaysBetween(start.slice(0, 10), lastDate) / 7);
+  const startMs = toWallClockMs(entry.start, timeZone);
+  const endMs = toWallClockMs(entry.end, timeZone);
+  // A margin of one day covers any offset between an instant and its wall-clock time.
+  const minEndMs = period.start.getTime() - DAY_MS;
+  const repeatUntilMs = entry.repeatUntil ? Date.parse(entry.repeatUntil) : Infinity;
+  const startLimitMs = Math.min(period.end.getTime(), repeatUntilMs) + DAY_MS;
+  const firstWeek = Math.max(0, Math.ceil((minEndMs - endMs) / WEEK_MS));
 
   const occurrences: TimeRange[] = [];
-  for (let week = firstWeek; week <= lastWeek; week += 1) {
+  for (let week = firstWeek; startMs + week * WEEK_MS < startLimitMs; week += 1) {
     occurrences.push({
-      start: resolveInstant(addWeeks(start, week), timeZone),
-      end: resolveInstant(addWeeks(end, week), timeZone),
+      start: resolveWallClockMs(startMs + week * WEEK_MS, timeZone),
+      end: resolveWallClockMs(endMs + week * WEEK_MS, timeZone),
     });
   }
   // A start in the hour that a clock change skips moves forward, possibly past the end.

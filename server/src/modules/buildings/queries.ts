@@ -89,8 +89,9 @@ export function selectOpenDeficiencies(
     .select(sql<boolean>`coalesce(deadline < ${today}, false)`.as('overdue'))
     .select(TOTAL_COUNT)
     .where('targetType', '=', 'building')
-    .where('status', '=', 'open')
-    .orderBy('deadline')
+    .where('status', '=', sql.lit('open'))
+    // On the plain column, PostgreSQL would follow the index as if the total needed no other row.
+    .orderBy(sql`coalesce(deadline, 'infinity')`)
     .orderBy('deficiencies.id')
     .limit(limit)
     .execute();

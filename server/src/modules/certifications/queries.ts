@@ -33,7 +33,7 @@ function buildCertificationQuery(
     .selectAll('certifications')
     .select([
       'displayName as memberName',
-      isCurrentCertification.as('isCurrent'),
+      (isCurrent ? sql.lit(true) : isCurrentCertification).as('isCurrent'),
       sql<string | null>`(
         SELECT linked_skill FROM courses WHERE courses.id = course_id AND NOT archived
       )`.as('linkedSkill'),

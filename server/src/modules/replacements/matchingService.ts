@@ -9,7 +9,7 @@ import { alertMembers, alertRequesterAndOfficers } from './alertService.ts';
 import { insertEvent, selectEvents } from './eventQueries.ts';
 import { ADVANCE_REQUEST_JOB } from './jobTypes.ts';
 import { insertOffers } from './offerQueries.ts';
-import { selectRequests, updateRequestRow, type RequestRecord } from './queries.ts';
+import { selectWaitingRequests, updateRequestRow, type RequestRecord } from './queries.ts';
 import {
   closeRequest,
   getRequest,
@@ -118,7 +118,7 @@ export async function runAdvanceJob(
 
 /** Gives each waiting request its own job, so that no transaction locks two shifts. */
 export async function runRematchJob(context: DepartmentContext): Promise<void> {
-  for (const { id, nextBatchAt } of await selectRequests(context.db, { active: true })) {
-    if (!nextBatchAt) await enqueueJob(context, ADVANCE_REQUEST_JOB, { requestId: id });
+  for (const { id } of await selectWaitingRequests(context.db)) {
+    await enqueueJob(context, ADVANCE_REQUEST_JOB, { requestId: id });
   }
 }

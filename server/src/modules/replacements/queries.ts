@@ -20,6 +20,9 @@ import { isInBlockOf } from '../../db/shiftBlocks.ts';
 
 export const ACTIVE_STATUSES: ReplacementStatus[] = ['open', 'offered'];
 
+/** Has no parameter, so that a reused plan can use the partial index on these statuses. */
+const IS_ACTIVE = sql<boolean>`replacement_requests.status IN (${sql.join(ACTIVE_STATUSES.map(sql.lit))})`;
+
 export interface RequestRecord extends Selectable<ReplacementRequests> {
   stationId: string;
   stationName: string;
@@ -64,9 +67,7 @@ function buildFilteredQuery(db: Kysely<DB>, filter: RequestFilter): RequestQuery
     .innerJoin('shifts', 'shifts.id', 'replacementRequests.shiftId');
   if (id) query = query.where('replacementRequests.id', '=', id);
   if (filter.ids) query = query.where(isAnyOf('replacementRequests.id', filter.ids));
-  if (active !== undefined) {
-    query = query.where('replacementRequests.status', active ? 'in' : 'not in', ACTIVE_STATUSES);
-  }
+  if (active !== undefined) query = query.where(eb => (active ? IS_ACTIVE : eb.not(IS_ACTIVE)));
   if (status) query = query.where('replacementRequests.status', '=', status);
   if (shiftId) query = query.where(isInBlockOf('shiftId', [shiftId]));
   if (slotIds) query = query.where(isAnyOf('slotId', slotIds));
@@ -137,6 +138,17 @@ export function selectRequestPage(
         .orderBy('replacementRequests.start')
     : query.orderBy('replacementRequests.start', 'desc');
   return selectPage(orderedQuery.orderBy('replacementRequests.id'), filter);
+}
+
+/** The active requests that have no batch scheduled. */
+export function selectWaitingRequests(db: Kysely<DB>): Promise<{ id: string }[]> {
+  return db
+    .selectFrom('replacementRequests')
+    .select('id')
+    .where(IS_ACTIVE)
+    .where('nextBatchAt', 'is', null)
+    .orderBy('start')
+    .execute();
 }
 
 export async function lockRequestRow(db: Kysely<DB>, id: string): Promise<void> {

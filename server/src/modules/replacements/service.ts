@@ -17,11 +17,11 @@ export function toReplacement(actor: Actor, request: RequestRecord): Replacement
   const ownOffer = offers.find(({ memberId }) => memberId === actor.id);
   const recipientIds = offers.map(({ memberId }) => memberId);
   return {
-    ...request,
-    reason: canViewPrivateRecords(actor, requester) ? request.reason : undefined,
     offeredTo: canManageStation(actor, stationId) ? recipientIds : undefined,
     offerCount: offers.length,
     ownOffer: ownOffer ? (ownOffer.answer ?? 'pending') : null,
+    ...request,
+    reason: canViewPrivateRecords(actor, requester) ? request.reason : undefined,
   };
 }
 

@@ -40,7 +40,7 @@ export function selectUnusableWaterPoints(
 ): Promise<(WaterPointRow & { totalCount: number })[]> {
   return filterWaterPoints(db, { stationId })
     .select(TOTAL_COUNT)
-    .where('status', '<>', 'usable')
+    .where('status', '<>', sql.lit('usable'))
     .clearOrderBy()
     .orderBy('status', 'desc')
     .orderBy('number')
