@@ -1,24 +1,13 @@
 // Does what Kysely's CamelCasePlugin does, without copying each query tree and JSON value.
 import type { UnknownRow } from 'kysely';
 import type pg from 'pg';
+import { memoize } from '../memoize.ts';
 
-function memoizeConversion(convertName: (name: string) => string): (name: string) => string {
-  const convertedNames = new Map<string, string>();
-  return name => {
-    let convertedName = convertedNames.get(name);
-    if (convertedName === undefined) {
-      convertedName = convertName(name);
-      convertedNames.set(name, convertedName);
-    }
-    return convertedName;
-  };
-}
-
-export const toSnakeCase = memoizeConversion(name =>
+export const toSnakeCase = memoize(name =>
   name.replace(/(?<=[^A-Z])[A-Z]/g, '_$&').toLowerCase(),
 );
 
-const toCamelCase = memoizeConversion(name =>
+const toCamelCase = memoize(name =>
   name.replace(/(?<=.)_(.)/g, (_match, letter: string) => letter.toUpperCase()),
 );
 

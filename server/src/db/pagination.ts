@@ -1,5 +1,6 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type Kysely, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
+import type { DB } from './schema.generated.ts';
 
 export const pageQuerySchema = z.object({
   cursor: z
@@ -33,33 +34,40 @@ export function createSummarySchema<ItemSchema extends z.ZodType>(
   return z.object({ totalCount: z.int(), items: z.array(itemSchema) });
 }
 
+/** Selects one more row than the page has, which tells whether another page follows. */
+function limitToPage<Tables, Table extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  { cursor, limit }: PageQuery,
+): SelectQueryBuilder<Tables, Table, Row> {
+  return (cursor ? query.offset(Number(cursor)) : query).limit(limit + 1);
+}
+
+function toPage<Row>(rows: Row[], { cursor, limit }: PageQuery): Page<Row> {
+  const nextCursor = rows.length > limit ? String(Number(cursor ?? 0) + limit) : null;
+  return { items: rows.slice(0, limit), nextCursor };
+}
+
 /** Runs `query`, which must have a total order, for one page. */
 export async function selectPage<Tables, Table extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Table, Row>,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<Row>> {
-  const offset = Number(cursor ?? 0);
-  const rows = await (offset > 0 ? query.offset(offset) : query).limit(limit + 1).execute();
-  return {
-    items: rows.slice(0, limit),
-    nextCursor: rows.length > limit ? String(offset + limit) : null,
-  };
+  return toPage(await limitToPage(query, page).execute(), page);
 }
 
-/** Pages over `idQuery` first, so that `selectRows` computes nothing for the rows that are skipped. */
-export async function selectPageByIds<
-  Tables,
-  Table extends keyof Tables,
-  Row extends { id: string },
->(
-  idQuery: SelectQueryBuilder<Tables, Table, { id: string }>,
+/** Pages over `idQuery` first, so that `rowQuery` computes nothing for the rows that are skipped. */
+export async function selectPageByIds<Table extends keyof DB, Row extends { id: string }>(
+  db: Kysely<DB>,
+  idQuery: SelectQueryBuilder<DB, Table, { id: string }>,
+  rowQuery: SelectQueryBuilder<DB, Table, Row>,
   page: PageQuery,
-  selectRows: (ids: string[]) => Promise<Row[]>,
 ): Promise<Page<Row>> {
-  const { items, nextCursor } = await selectPage(idQuery, page);
-  const ids = items.map(({ id }) => id);
-  const rowsById = new Map((await selectRows(ids)).map(row => [row.id, row]));
-  return { items: ids.flatMap(id => rowsById.get(id) ?? []), nextCursor };
+  const { rows } = await sql<Row>`
+    SELECT item.* FROM unnest(ARRAY${limitToPage(idQuery, page)}) WITH ORDINALITY AS page (id, index)
+    JOIN ${rowQuery} AS item USING (id)
+    ORDER BY page.index
+  `.execute(db);
+  return toPage(rows, page);
 }
 
 /** Wraps a list whose size is already bounded. */

@@ -1,6 +1,7 @@
 // Zone rules come from moment-timezone because those of Node and PostgreSQL are outdated for
 // several Canadian zones. Never use Intl or AT TIME ZONE for these conversions.
 import moment from 'moment-timezone';
+import { memoize } from '../memoize.ts';
 import { addDays, type CalendarDate } from './calendarDate.ts';
 import { MINUTE_MS, type TimeRange } from './duration.ts';
 
@@ -14,11 +15,11 @@ export interface OffsetTransition {
 
 const OFFSET_SUFFIX = /(Z|[+-]\d\d:\d\d)$/;
 
-function getZone(timeZone: string): moment.MomentZone {
+const getZone = memoize((timeZone): moment.MomentZone => {
   const zone = moment.tz.zone(timeZone);
   if (!zone) throw new Error(`Unknown timeZone "${timeZone}"`);
   return zone;
-}
+});
 
 /** Minutes ahead of UTC: negative everywhere in Canada. */
 function getOffsetMinutes(instant: Date, timeZone: string): number {

@@ -1,6 +1,6 @@
 import type { Insertable, Kysely, Selectable, Updateable } from 'kysely';
 import type { Actor } from '../../context.ts';
-import { isAnyOf } from '../../db/expressions.ts';
+import { isAnyOf, NEXT_VERSION } from '../../db/expressions.ts';
 import { isInMemberScope } from '../../db/memberScope.ts';
 import type { Activities, DB } from '../../db/schema.generated.ts';
 
@@ -28,7 +28,7 @@ export async function updateActivityRow(
   id: string,
   row: Updateable<Activities>,
 ): Promise<void> {
-  await db.updateTable('activities').set(row).where('id', '=', id).execute();
+  await db.updateTable('activities').set({ ...row, version: NEXT_VERSION }).where('id', '=', id).execute();
 }
 
 export async function deleteActivityRow(db: Kysely<DB>, id: string): Promise<void> {

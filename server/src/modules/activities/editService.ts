@@ -83,7 +83,6 @@ export async function updateActivity(
     ...fields,
     ...range,
     minimumMinutes,
-    version: activity.version + 1,
   });
   if (memberIds) await saveAttendees(context, id, memberIds);
   return getActivity(context, id);

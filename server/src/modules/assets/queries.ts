@@ -1,4 +1,4 @@
-import { sql, type Insertable, type Kysely, type Selectable, type Updateable } from 'kysely';
+import { sql, type Insertable, type Kysely, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { isAnyOf, matchesSearch, NEXT_VERSION } from '../../db/expressions.ts';
 import { selectPage, selectPageByIds, type Page, type PageQuery } from '../../db/pagination.ts';
@@ -38,11 +38,8 @@ const SORT_EXPRESSIONS: SortExpressions<AssetListQuery> = {
   status: sql`status`,
 };
 
-export function selectAssets(
-  db: Kysely<DB>,
-  { ids, stationId, archived }: AssetFilter,
-): Promise<DetailedAssetRow[]> {
-  let query = db
+function buildDetailQuery(db: Kysely<DB>): SelectQueryBuilder<DB, 'assets', DetailedAssetRow> {
+  return db
     .selectFrom('assets')
     .selectAll()
     .select(eb => [
@@ -59,7 +56,14 @@ export function selectAssets(
           .orderBy('nextDue')
           .orderBy('name'),
       ).as('scheduleRows'),
-    ])
+    ]);
+}
+
+export function selectAssets(
+  db: Kysely<DB>,
+  { ids, stationId, archived }: AssetFilter,
+): Promise<DetailedAssetRow[]> {
+  let query = buildDetailQuery(db)
     .orderBy('kind')
     .orderBy('searchText')
     .orderBy('id');
@@ -92,7 +96,7 @@ export function selectAssetPage(
       .where('nextDue', '<=', warningHorizon);
     query = query.where('id', maintenanceDue ? 'in' : 'not in', dueSchedules.select('assetId'));
   }
-  return selectPageByIds(query, page, ids => selectAssets(db, { ids }));
+  return selectPageByIds(db, query, buildDetailQuery(db), page);
 }
 
 export function lockAssetRow(db: Kysely<DB>, id: string): Promise<AssetRow | undefined> {

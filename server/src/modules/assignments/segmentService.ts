@@ -11,8 +11,10 @@ export async function splitAssignment(
   range: TimeRange,
 ): Promise<AssignmentRecord> {
   const { id, shiftId, slotId, memberId, replacedAssignmentId } = assignment;
+  const remainingRanges = subtractRanges([assignment], [range]);
+  if (remainingRanges.length === 0) return assignment;
   const shortened = await updateAssignmentRow(db, id, { start: range.start, end: range.end });
-  for (const { start, end } of subtractRanges([assignment], [range])) {
+  for (const { start, end } of remainingRanges) {
     await insertAssignment(db, { shiftId, slotId, memberId, replacedAssignmentId, start, end });
   }
   return shortened;

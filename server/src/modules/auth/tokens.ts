@@ -2,6 +2,7 @@ import { createSecretKey } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { z } from 'zod';
 import { ApiError } from '../../http/errors.ts';
+import { memoize } from '../../memoize.ts';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../time/duration.ts';
 
 /** A token is valid only for the `audience` that it was signed for. */
@@ -28,6 +29,8 @@ export const REFRESH_TOKEN: TokenType<{ sessionId: string; generation: number }>
   claimsSchema: z.object({ sessionId: z.uuid(), generation: z.int() }),
 };
 
+const getSecretKey = memoize(authSecret => createSecretKey(authSecret, 'utf8'));
+
 function toEpochSeconds(instant: Date): number {
   return Math.floor(instant.getTime() / 1000);
 }
@@ -38,7 +41,7 @@ export function signToken<Claims extends object>(
   { authSecret, now }: SigningOptions,
 ): string {
   const exp = toEpochSeconds(addMilliseconds(now, type.lifetimeMs));
-  return jwt.sign({ claims, exp }, createSecretKey(authSecret, 'utf8'), {
+  return jwt.sign({ claims, exp }, getSecretKey(authSecret), {
     algorithm: 'HS256',
     audience: type.audience,
     noTimestamp: true,
@@ -51,7 +54,7 @@ export function verifyToken<Claims>(
   { authSecret, now }: SigningOptions,
 ): Claims {
   try {
-    const payload = jwt.verify(token, createSecretKey(authSecret, 'utf8'), {
+    const payload = jwt.verify(token, getSecretKey(authSecret), {
       algorithms: ['HS256'],
       audience: type.audience,
       clockTimestamp: toEpochSeconds(now),

@@ -41,8 +41,10 @@ async function applyEdit(
   entry: Availability,
 ): Promise<WriteResult<Availability>> {
   const { db } = context;
-  const sameId = await selectEntry(db, entry.id);
-  const sameRange = await selectEntryByRange(db, entry);
+  const [sameId, sameRange] = await Promise.all([
+    selectEntry(db, entry.id),
+    selectEntryByRange(db, entry),
+  ]);
   const laterEdit = [sameRange, sameId].find(stored => !isLatestEdit(entry.editedAt, stored));
   if (laterEdit) {
     // The tombstone maps the id to its range, for the device's next write with that id.

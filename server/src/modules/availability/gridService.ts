@@ -20,14 +20,16 @@ export async function getAvailabilityGrid(
   const memberIds = members.map(member => member.id);
   const period = resolveDateRange(from, to, context.department.timeZone);
 
-  const availabilityByMember = await resolveAvailability(context, memberIds, period);
-  const leaveRanges = await listLeaveRanges(context, memberIds, period);
-  const duties = await listDuties(context, {
-    memberIds,
-    period,
-    startsAfter: addMilliseconds(period.start, -MAX_ELAPSED_SHIFT_MS),
-    includesDrafts: true,
-  });
+  const [availabilityByMember, leaveRanges, duties] = await Promise.all([
+    resolveAvailability(context, memberIds, period),
+    listLeaveRanges(context, memberIds, period),
+    listDuties(context, {
+      memberIds,
+      period,
+      startsAfter: addMilliseconds(period.start, -MAX_ELAPSED_SHIFT_MS),
+      includesDrafts: true,
+    }),
+  ]);
 
   return members.map(member => {
     const { available = [], unavailable = [] } = availabilityByMember.get(member.id) ?? {};

@@ -5,7 +5,7 @@ import {
   type SelectQueryBuilder,
   type Updateable,
 } from 'kysely';
-import { isAnyOf, matchesSearch } from '../../db/expressions.ts';
+import { isAnyOf, matchesSearch, NEXT_VERSION } from '../../db/expressions.ts';
 import { selectPageByIds, TOTAL_COUNT, type Page, type PageQuery } from '../../db/pagination.ts';
 import type { Buildings, DB } from '../../db/schema.generated.ts';
 import { applySort, type SortExpressions } from '../../db/sorting.ts';
@@ -43,14 +43,16 @@ function filterBuildings(
   return query;
 }
 
-export function selectBuildings(db: Kysely<DB>, ids: string[]): Promise<BuildingRow[]> {
+function buildDetailQuery(db: Kysely<DB>): SelectQueryBuilder<DB, 'buildings', BuildingRow> {
   return db
     .selectFrom('buildings')
     .selectAll()
     .select(OPEN_DEFICIENCY_COUNT.as('openDeficiencyCount'))
-    .where(isAnyOf('id', ids))
-    .$narrowType<{ contacts: Contact[] }>()
-    .execute();
+    .$narrowType<{ contacts: Contact[] }>();
+}
+
+export function selectBuildings(db: Kysely<DB>, ids: string[]): Promise<BuildingRow[]> {
+  return buildDetailQuery(db).where(isAnyOf('id', ids)).execute();
 }
 
 export function selectBuildingPage(
@@ -59,9 +61,7 @@ export function selectBuildingPage(
 ): Promise<Page<BuildingRow>> {
   let query = applySort(filterBuildings(db, filter).select('id'), filter, SORT_EXPRESSIONS);
   if (filter.dueBy) query = query.orderBy('nextInspection').orderBy('riskLevel', 'desc');
-  return selectPageByIds(query.orderBy('sortKey').orderBy('id'), filter, ids =>
-    selectBuildings(db, ids),
-  );
+  return selectPageByIds(db, query.orderBy('sortKey').orderBy('id'), buildDetailQuery(db), filter);
 }
 
 export async function countBuildings(db: Kysely<DB>, filter: BuildingFilter): Promise<number> {
@@ -113,7 +113,7 @@ export async function updateBuildingRow(
   id: string,
   row: Updateable<Buildings>,
 ): Promise<void> {
-  await db.updateTable('buildings').set(row).where('id', '=', id).execute();
+  await db.updateTable('buildings').set({ ...row, version: NEXT_VERSION }).where('id', '=', id).execute();
 }
 
 /** A visit that ended as absent or refused has no result, and does not count. */

@@ -85,7 +85,6 @@ export async function updateBuilding(
     ...fields,
     contacts: contacts && JSON.stringify(contacts),
     initialInspection,
-    version: building.version + 1,
   });
   await refreshLastInspection(context.db, id);
   return getBuilding(context, id);

@@ -1,6 +1,6 @@
 import { sql, type Kysely, type SelectQueryBuilder } from 'kysely';
 import { isAnyOf } from '../../db/expressions.ts';
-import { isInMemberScope, type MemberScope } from '../../db/memberScope.ts';
+import { refersToMemberInScope, type MemberScope } from '../../db/memberScope.ts';
 import { selectPage, TOTAL_COUNT, type Page, type PageQuery } from '../../db/pagination.ts';
 import type { DB } from '../../db/schema.generated.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
@@ -45,7 +45,7 @@ function buildCertificationQuery(
   if (id) query = query.where('certifications.id', '=', id);
   if (memberId) query = query.where('memberId', '=', memberId);
   if (seriesKey !== undefined) query = query.where('seriesKey', '=', seriesKey);
-  if (scope) query = query.where(isInMemberScope(scope));
+  if (scope) query = query.where(refersToMemberInScope('memberId', scope));
   if (isCurrent) query = query.where(isCurrentCertification);
   if (renewalDueBy) {
     query = query

@@ -52,9 +52,9 @@ export async function inviteMember(context: MemberContext, id: string): Promise<
 
 /** Skips the members who cannot be invited or already are, so that a retry sends nothing twice. */
 export async function inviteMembers(context: MemberContext, ids: string[]): Promise<void> {
-  for (const member of await getMembers(context, ids)) {
-    const { email, active, invitedAt, authSubject } = member;
-    if (email && active && !invitedAt && !authSubject) await queueInvitation(context, member);
+  await getMembers(context, ids);
+  for (const member of await selectMembers(context.db, { ids, active: true, isInvitable: true })) {
+    await queueInvitation(context, member);
   }
 }
 

@@ -12,6 +12,8 @@ import type { DB, Members } from '../../db/schema.generated.ts';
 import { applySort, type SortExpressions } from '../../db/sorting.ts';
 import type { Member, MemberFilter, MemberListQuery } from './schemas.ts';
 
+type MemberQuery<Row> = SelectQueryBuilder<DB, 'members', Row>;
+
 const SORT_EXPRESSIONS: SortExpressions<MemberListQuery> = {
   displayName: sql`search_text`,
   rank: sql`(SELECT level FROM ranks WHERE ranks.id = members.rank_id)`,
@@ -26,7 +28,7 @@ const SORT_EXPRESSIONS: SortExpressions<MemberListQuery> = {
 function filterMembers(
   db: Kysely<DB>,
   filter: MemberFilter,
-): SelectQueryBuilder<DB, 'members', object> {
+): MemberQuery<object> {
   const { ids, roles, accountId, search, stationId, rank, skill, employment, active } = filter;
   let query = db
     .selectFrom('members')
@@ -61,8 +63,8 @@ function filterMembers(
   return query;
 }
 
-export function selectMembers(db: Kysely<DB>, filter: MemberFilter): Promise<Member[]> {
-  return filterMembers(db, filter)
+function addMemberColumns(query: MemberQuery<object>): MemberQuery<Member> {
+  return query
     .selectAll('members')
     .select([
       'accountId as authSubject',
@@ -73,14 +75,16 @@ export function selectMembers(db: Kysely<DB>, filter: MemberFilter): Promise<Mem
       sql<string[]>`to_json(ARRAY(
         SELECT skill FROM member_skills WHERE member_id = members.id ORDER BY skill
       ))`.as('skills'),
-    ])
-    .execute();
+    ]);
+}
+
+export function selectMembers(db: Kysely<DB>, filter: MemberFilter): Promise<Member[]> {
+  return addMemberColumns(filterMembers(db, filter)).execute();
 }
 
 export function selectMemberPage(db: Kysely<DB>, query: MemberListQuery): Promise<Page<Member>> {
-  return selectPageByIds(filterMembers(db, query).select('id'), query, ids =>
-    selectMembers(db, { ids }),
-  );
+  const idQuery = filterMembers(db, query).select('id');
+  return selectPageByIds(db, idQuery, addMemberColumns(db.selectFrom('members')), query);
 }
 
 export function selectManagers(db: Kysely<DB>, stationIds: string[]): Promise<{ id: string }[]> {
@@ -89,7 +93,7 @@ export function selectManagers(db: Kysely<DB>, stationIds: string[]): Promise<{ 
   return activeMembers
     .where('role', '=', 'officer')
     .where('id', 'in', stationMembers.select('memberId'))
-    .union(activeMembers.where('role', '=', 'admin'))
+    .union(activeMembers.where('role', '=', sql.lit('admin')))
     .execute();
 }
 

@@ -6,13 +6,15 @@ import {
   type Updateable,
 } from 'kysely';
 import { isAnyOf, matchesSearch, NEXT_VERSION } from '../../db/expressions.ts';
-import { selectPage, type Page } from '../../db/pagination.ts';
+import { selectPageByIds, type Page } from '../../db/pagination.ts';
 import type { DB, PpeItems } from '../../db/schema.generated.ts';
 import { applySort, type SortExpressions } from '../../db/sorting.ts';
 import type { CalendarDate } from '../../time/calendarDate.ts';
 import { isAtStation, isInView, isNotRetired } from './conditions.ts';
 import type { StoredPpeItem } from './rules.ts';
 import type { PpeFilter, PpeListQuery } from './schemas.ts';
+
+type ItemQuery<Row> = SelectQueryBuilder<DB, 'ppeItems' | 'members', Row>;
 
 function buildSortExpressions(today: CalendarDate): SortExpressions<PpeListQuery> {
   return {
@@ -25,22 +27,26 @@ function buildSortExpressions(today: CalendarDate): SortExpressions<PpeListQuery
   };
 }
 
-function buildItemQuery(
+function joinWearers(db: Kysely<DB>): ItemQuery<object> {
+  return db.selectFrom('ppeItems').leftJoin('members', 'members.id', 'ppeItems.memberId');
+}
+
+function addItemColumns(query: ItemQuery<object>): ItemQuery<StoredPpeItem> {
+  return query.selectAll('ppeItems').select([
+    'members.displayName as memberName',
+    sql<string[]>`to_json(CASE WHEN ppe_items.member_id IS NULL
+      THEN array_remove(ARRAY[ppe_items.station_id], NULL)
+      ELSE ARRAY(SELECT station_id FROM member_stations WHERE member_id = ppe_items.member_id)
+    END)`.as('stationIds'),
+  ]);
+}
+
+function filterItems(
   db: Kysely<DB>,
   { id, memberId, memberIds, search, view, type, stationId, ...sortQuery }: PpeFilter,
   today: CalendarDate,
-): SelectQueryBuilder<DB, 'ppeItems', StoredPpeItem> {
-  let query = db
-    .selectFrom('ppeItems')
-    .leftJoin('members', 'members.id', 'ppeItems.memberId')
-    .selectAll('ppeItems')
-    .select([
-      'members.displayName as memberName',
-      sql<string[]>`to_json(CASE WHEN ppe_items.member_id IS NULL
-        THEN array_remove(ARRAY[ppe_items.station_id], NULL)
-        ELSE ARRAY(SELECT station_id FROM member_stations WHERE member_id = ppe_items.member_id)
-      END)`.as('stationIds'),
-    ])
+): ItemQuery<object> {
+  let query = joinWearers(db)
     .where(isAtStation(stationId))
     .$call(items => applySort(items, sortQuery, buildSortExpressions(today)))
     .orderBy('members.searchText')
@@ -70,7 +76,7 @@ export function selectItems(
   filter: PpeFilter,
   today: CalendarDate,
 ): Promise<StoredPpeItem[]> {
-  return buildItemQuery(db, filter, today).execute();
+  return addItemColumns(filterItems(db, filter, today)).execute();
 }
 
 export function selectItemPage(
@@ -78,7 +84,8 @@ export function selectItemPage(
   query: PpeListQuery,
   today: CalendarDate,
 ): Promise<Page<StoredPpeItem>> {
-  return selectPage(buildItemQuery(db, query, today), query);
+  const idQuery = filterItems(db, query, today).select('ppeItems.id');
+  return selectPageByIds(db, idQuery, addItemColumns(joinWearers(db)), query);
 }
 
 export function lockItemRow(

@@ -5,7 +5,7 @@ import {
   type SelectQueryBuilder,
   type Updateable,
 } from 'kysely';
-import { isAnyOf } from '../../db/expressions.ts';
+import { isAnyOf, NEXT_VERSION } from '../../db/expressions.ts';
 import { selectPage, type Page } from '../../db/pagination.ts';
 import type { DB, ResponsePlans } from '../../db/schema.generated.ts';
 import type { Contact } from '../buildings/schemas.ts';
@@ -110,7 +110,7 @@ export async function updatePlanRow(
   id: string,
   row: Updateable<ResponsePlans>,
 ): Promise<void> {
-  await db.updateTable('responsePlans').set(row).where('id', '=', id).execute();
+  await db.updateTable('responsePlans').set({ ...row, version: NEXT_VERSION }).where('id', '=', id).execute();
 }
 
 export async function replaceLinkedBuildings(

@@ -85,7 +85,6 @@ export async function updateResponsePlan(
     ...fields,
     contacts: contacts && JSON.stringify(contacts),
     updatedAt: context.now,
-    version: stored.version + 1,
   });
   if (linkedBuildingIds) await replaceLinkedBuildings(context.db, id, linkedBuildingIds);
   if (fields.fileKeys)

@@ -1,8 +1,7 @@
-import type { DepartmentContext } from '../../context.ts';
+import type { Actor, MemberContext } from '../../context.ts';
 import type { Page, PageQuery } from '../../db/pagination.ts';
-import { groupBy } from '../../tables/aggregates.ts';
-import type { ShiftSummary, Slot } from './schemas.ts';
-import type { ShiftRecord } from './service.ts';
+import { groupBy, sumBy } from '../../tables/aggregates.ts';
+import type { RequiredSkill, ShiftSummary, Slot } from './schemas.ts';
 import {
   selectShiftPage,
   selectSlotStaffing,
@@ -11,28 +10,58 @@ import {
   type SlotStaffingRow,
 } from './summaryQueries.ts';
 
-export type StaffedShift = ShiftRecord &
-  Pick<ShiftSummary, 'crew' | 'teamName' | 'block'> & { slots: Slot[]; totalCount: number };
+export type StaffedShift = ShiftRow & ShiftSummary & { slots: Slot[] };
+
+function countSlotsBySkill(slots: Slot[]): RequiredSkill[] {
+  const counts: RequiredSkill[] = [];
+  for (const { skill } of slots) {
+    const entry = counts.find(other => other.skill === skill);
+    if (entry) entry.count += 1;
+    else counts.push({ skill, count: 1 });
+  }
+  return counts;
+}
 
 /** A slot's active assignments never overlap, so it is filled when their durations add up. */
-function addStaffing(shift: ShiftRow, rows: SlotStaffingRow[]): StaffedShift {
-  const shiftMs = shift.end.getTime() - shift.start.getTime();
-  const assignedMsBySlot = new Map<string, number>();
-  const slots = new Map<string, Slot>();
-  const crew = new Map<string, StaffedShift['crew'][number]>();
-  for (const { slotId: id, skill, memberId, displayName, assignedMs } of rows) {
-    const totalMs = (assignedMsBySlot.get(id) ?? 0) + (assignedMs ?? 0);
-    assignedMsBySlot.set(id, totalMs);
-    slots.set(id, { id, skill, isFilled: totalMs === shiftMs });
-    if (memberId && displayName) crew.set(memberId, { memberId, displayName });
+function listSlots({ start, end }: ShiftRow, rows: SlotStaffingRow[]): Slot[] {
+  const shiftMs = end.getTime() - start.getTime();
+  const slots: Slot[] = [];
+  for (const [id, slotRows] of groupBy(rows, row => row.slotId)) {
+    const isFilled = sumBy(slotRows, row => row.assignedMs ?? 0) === shiftMs;
+    slots.push({ id, skill: slotRows[0].skill, isFilled });
   }
+  return slots;
+}
+
+function listCrew(rows: SlotStaffingRow[]): ShiftSummary['crew'] {
+  const crew: ShiftSummary['crew'] = [];
+  for (const { memberId, displayName } of rows) {
+    const isListed = crew.some(member => member.memberId === memberId);
+    if (memberId && displayName && !isListed) crew.push({ memberId, displayName });
+  }
+  return crew;
+}
+
+function addStaffing(shift: ShiftRow, rows: SlotStaffingRow[], actor: Actor): StaffedShift {
   const { blockStart, blockEnd } = shift;
-  const block = blockStart && blockEnd && { start: blockStart, end: blockEnd };
-  return { block, slots: [...slots.values()], crew: [...crew.values()], ...shift };
+  const slots = listSlots(shift, rows);
+  const vacantSlots = slots.filter(slot => !slot.isFilled);
+  const crew = listCrew(rows);
+  return {
+    block: blockStart && blockEnd && { start: blockStart, end: blockEnd },
+    slots,
+    requiredSkills: countSlotsBySkill(slots),
+    missingSkills: countSlotsBySkill(vacantSlots),
+    slotCount: slots.length,
+    filledCount: slots.length - vacantSlots.length,
+    crew,
+    isMine: crew.some(({ memberId }) => memberId === actor.id),
+    ...shift,
+  };
 }
 
 export async function findStaffedShifts(
-  { db }: DepartmentContext,
+  { db, actor }: MemberContext,
   filter: ShiftFilter,
   page: PageQuery,
 ): Promise<Page<StaffedShift>> {
@@ -40,7 +69,7 @@ export async function findStaffedShifts(
   const shiftIds = items.map(({ id }) => id);
   const rowsByShift = groupBy(await selectSlotStaffing(db, shiftIds), row => row.shiftId);
   return {
-    items: items.map(shift => addStaffing(shift, rowsByShift.get(shift.id) ?? [])),
+    items: items.map(shift => addStaffing(shift, rowsByShift.get(shift.id) ?? [], actor)),
     nextCursor,
   };
 }

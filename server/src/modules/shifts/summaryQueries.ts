@@ -117,7 +117,7 @@ export function selectSlotStaffing(db: Kysely<DB>, shiftIds: string[]): Promise<
       'slots.skill',
       'assignments.memberId',
       'members.displayName',
-      sql<number | null>`extract(epoch FROM "end" - start) * 1000`.as('assignedMs'),
+      sql<number | null>`round(date_part('epoch', "end" - start) * 1000)`.as('assignedMs'),
     ])
     .where(isAnyOf('slots.shiftId', shiftIds))
     .where('slots.archived', '=', false)
