@@ -1,15 +1,16 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ComponentType, ReactNode } from 'react';
+import { Linking } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmationHost } from './src/components/ConfirmationHost';
 import { ThemeProvider } from './src/components/ThemeProvider';
 import { ToastHost } from './src/components/ToastHost';
 import { SessionSwitch } from './src/navigation/SessionSwitch';
-import { setPlatform, type PlatformServices } from './src/platform';
+import type { PlatformServices } from './src/platform';
 import { queryClient } from './src/services/queryClient';
-import { startServices } from './src/services/startup';
+import { startApp } from './src/startApp';
 
-function App(): ReactNode {
+export function App(): ReactNode {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <QueryClientProvider client={queryClient}>
@@ -23,9 +24,8 @@ function App(): ReactNode {
   );
 }
 
-/** Each entry point calls this once, with its own implementation of the device features. */
+/** Each phone entry point calls this once, with its own implementation of the device features. */
 export function createApp(platform: PlatformServices): ComponentType {
-  setPlatform(platform);
-  void startServices();
+  startApp(platform, () => Linking.getInitialURL()).catch(platform.reportError);
   return App;
 }

@@ -4,6 +4,7 @@ import subsetFont from 'subset-font';
 import type { Plugin } from 'vite';
 
 const ICON_PACKAGE = '@react-native-vector-icons/material-design-icons';
+const GLYPH_MAP = `${ICON_PACKAGE}/glyphmaps/MaterialDesignIcons.json`;
 const SOURCE_DIRECTORIES = ['../src/', './platform/'].map(path => new URL(path, import.meta.url));
 const requireModule = createRequire(import.meta.url);
 
@@ -17,25 +18,34 @@ async function listStringLiterals(directory: URL): Promise<string[]> {
   return sources.flatMap(source => source.match(/(?<=['"])[a-z0-9-]+(?=['"])/g) ?? []);
 }
 
-/** Reduces the 1.3 MB icon font to the icons whose names appear as string literals in the source. */
+async function findUsedIcons(): Promise<Record<string, number>> {
+  const codePoints: Record<string, number> = requireModule(GLYPH_MAP);
+  const literals = new Set((await Promise.all(SOURCE_DIRECTORIES.map(listStringLiterals))).flat());
+  return Object.fromEntries(Object.entries(codePoints).filter(([name]) => literals.has(name)));
+}
+
+async function writeFontSubset(codePoints: number[]): Promise<void> {
+  const font = await readFile(
+    requireModule.resolve(`${ICON_PACKAGE}/fonts/MaterialDesignIcons.ttf`),
+  );
+  const text = String.fromCodePoint(...codePoints);
+  const subset = await subsetFont(font, text, { targetFormat: 'woff2' });
+  await writeFile(new URL('./icons.generated.woff2', import.meta.url), subset);
+}
+
+/**
+ * Reduces the 1.3 MB icon font and its 230 kB glyph map to the icons whose names appear as string
+ * literals in the source.
+ */
 export function createIconFontPlugin(): Plugin {
+  let usedIcons: Record<string, number>;
   return {
     name: 'icon-font-subset',
+    enforce: 'pre',
     async buildStart() {
-      const codePoints: Record<string, number> = requireModule(
-        `${ICON_PACKAGE}/glyphmaps/MaterialDesignIcons.json`,
-      );
-      const literals = new Set(
-        (await Promise.all(SOURCE_DIRECTORIES.map(listStringLiterals))).flat(),
-      );
-      const glyphs = Object.entries(codePoints)
-        .filter(([name]) => literals.has(name))
-        .map(([, codePoint]) => String.fromCodePoint(codePoint));
-      const font = await readFile(
-        requireModule.resolve(`${ICON_PACKAGE}/fonts/MaterialDesignIcons.ttf`),
-      );
-      const subset = await subsetFont(font, glyphs.join(''), { targetFormat: 'woff2' });
-      await writeFile(new URL('./icons.generated.woff2', import.meta.url), subset);
+      usedIcons = await findUsedIcons();
+      await writeFontSubset(Object.values(usedIcons));
     },
+    transform: { filter: { id: `**/${GLYPH_MAP}` }, handler: () => JSON.stringify(usedIcons) },
   };
 }

@@ -12,28 +12,28 @@
     <link
       rel="preload"
       href="../node_modules/@fontsource/inter/files/inter-latin-400-normal.woff2"
-      as="font"
+      as="font" fetchpriority="low"
       crossorigin
     />
     <link
       rel="preload"
       href="../node_modules/@fontsource/inter/files/inter-latin-500-normal.woff2"
-      as="font"
+      as="font" fetchpriority="low"
       crossorigin
     />
     <link
       rel="preload"
       href="../node_modules/@fontsource/inter/files/inter-latin-600-normal.woff2"
-      as="font"
+      as="font" fetchpriority="low"
       crossorigin
     />
     <link
       rel="preload"
       href="../node_modules/@fontsource/inter/files/inter-latin-700-normal.woff2"
-      as="font"
+      as="font" fetchpriority="low"
       crossorigin
     />
-    <link rel="preload" href="./icons.generated.woff2" as="font" crossorigin />
+    <link rel="preload" href="./icons.generated.woff2" as="font" fetchpriority="low" crossorigin />
   </head>
   <body>
     <div id="root"></div>

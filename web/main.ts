@@ -3,5 +3,5 @@ import { mountApp } from './mountApp';
 import { browserPlatform } from './platform';
 import { scheduleServiceWorkerRegistration } from './serviceWorker';
 
-mountApp(browserPlatform);
+void mountApp(browserPlatform);
 scheduleServiceWorkerRegistration();

@@ -9,6 +9,8 @@ const OPTIONAL_DEPENDENCIES = [
   'expo-font',
   'react-native-reanimated',
   '@react-native-vector-icons/get-image',
+  // Paper's icons. The app imports the package's /static entry point.
+  '@react-native-vector-icons/material-design-icons',
   '@expo/vector-icons/MaterialCommunityIcons',
   'react-native-vector-icons/MaterialCommunityIcons',
   'moment',

@@ -3,4 +3,4 @@ import { mountApp } from '../../web/mountApp';
 import { browserPlatform } from '../../web/platform';
 import { TestLoginPicker } from '../TestLoginPicker';
 
-mountApp({ ...browserPlatform, SignInFooter: TestLoginPicker });
+void mountApp({ ...browserPlatform, SignInFooter: TestLoginPicker });

@@ -1,9 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
 import { Appearance, Platform, StatusBar, useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { THEMES } from '../constants/themes';
 import { usePreferencesStore } from '../store/preferencesStore';
 
+/** The app uses neither the portal host nor the icons that `PaperProvider` adds to the theme. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const preference = usePreferencesStore(state => state.theme);
   const systemScheme = useColorScheme();
@@ -16,9 +17,9 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   }, [preference]);
 
   return (
-    <PaperProvider theme={isDark ? THEMES.dark : THEMES.light}>
+    <PaperThemeProvider theme={isDark ? THEMES.dark : THEMES.light}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {children}
-    </PaperProvider>
+    </PaperThemeProvider>
   );
 }

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { RADIUS } from '../constants/dimensions';
 import { useLayoutSize } from '../hooks/useLayoutSize';
-import type { ToastContent } from '../services/toast';
+import { subscribeToToasts, type ToastContent } from '../services/toast';
 import { Notice } from './common/Notice';
 
 /** Clears a pinned or floating button and, on phones, the bottom bar under it. */
@@ -31,9 +31,15 @@ const TOAST_CONFIG: ToastConfig = {
   message: ({ isVisible, props }) => isVisible && <ToastMessage {...(props as ToastContent)} />,
 };
 
+function displayToast(content: ToastContent): void {
+  const needsAttention = content.action !== undefined || content.tone === 'error';
+  Toast.show({ type: 'message', props: content, visibilityTime: needsAttention ? 8000 : 4000 });
+}
+
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const layoutSize = useLayoutSize();
+  useEffect(() => subscribeToToasts(displayToast), []);
   return (
     <Toast
       config={TOAST_CONFIG}

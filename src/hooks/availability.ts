@@ -19,6 +19,7 @@ import {
 } from '../utils/calendarDate';
 import { joinWithAnd } from '../utils/listFormat';
 import { getDaysRange, toLocalRange } from '../utils/localRange';
+import { compareCodeUnits } from '../utils/text';
 import { useOwnLeaves } from './leaves';
 import type { QueryDefinition } from './queryTypes';
 import { usePendingWrites } from './writeQueue';
@@ -65,7 +66,7 @@ export function useOwnAvailability(): OwnAvailability {
         entry => !changedIds.has(entry.id) && !pending.some(other => isSameEntry(entry, other)),
       );
     return [...unchanged, ...pending].sort((first, second) =>
-      first.start.localeCompare(second.start),
+      compareCodeUnits(first.start, second.start),
     );
   }, [storedEntries, saves, deletes]);
   return { data, error, refetch };

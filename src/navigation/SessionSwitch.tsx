@@ -3,14 +3,14 @@ import { LazyBoundary } from '../components/LazyBoundary';
 import { MembershipContext } from '../hooks/useMembership';
 import { selectMembership, useSessionStore } from '../store/sessionStore';
 import { AppNavigator } from './AppNavigator';
-import { useInitialScreenPrefetch } from './useInitialScreenPrefetch';
+import { useIsAppReady } from './useIsAppReady';
 
 const SignInScreen = lazy(() => import('../screens/auth/SignInScreen'));
 const WelcomeScreen = lazy(() => import('../screens/auth/WelcomeScreen'));
 
 /** The navigator mounts only for a member, so a deep link survives the sign-in that precedes it. */
 export function SessionSwitch(): ReactNode {
-  const isReady = useInitialScreenPrefetch();
+  const isReady = useIsAppReady();
   const email = useSessionStore(state => state.account?.email);
   const membership = useSessionStore(selectMembership);
   const [firstMemberId, setFirstMemberId] = useState<string>();

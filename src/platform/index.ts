@@ -23,6 +23,6 @@ export function setPlatform(platform: PlatformServices): void {
 }
 
 export function getPlatform(): PlatformServices {
-  if (!currentPlatform) throw new Error('getPlatform was called before createApp');
+  if (!currentPlatform) throw new Error('getPlatform was called before startApp');
   return currentPlatform;
 }

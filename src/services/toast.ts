@@ -1,4 +1,3 @@
-import Toast from 'react-native-toast-message';
 import { getErrorMessage } from './errorMessage';
 
 export interface ToastContent {
@@ -7,17 +6,15 @@ export interface ToastContent {
   action?: { label: string; onPress(): void };
 }
 
-const errorListeners = new Set<(content: ToastContent) => void>();
+const listeners = new Set<(content: ToastContent) => void>();
 
-export function subscribeToErrorToasts(listener: (content: ToastContent) => void): () => void {
-  errorListeners.add(listener);
-  return () => errorListeners.delete(listener);
+export function subscribeToToasts(listener: (content: ToastContent) => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
 }
 
 export function showToast(content: ToastContent): void {
-  if (content.tone === 'error') errorListeners.forEach(listener => listener(content));
-  const needsAttention = content.action !== undefined || content.tone === 'error';
-  Toast.show({ type: 'message', props: content, visibilityTime: needsAttention ? 8000 : 4000 });
+  listeners.forEach(listener => listener(content));
 }
 
 export function showErrorToast(error: unknown): void {

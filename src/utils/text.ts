@@ -52,3 +52,9 @@ export function getInitials(name: string): string {
 export function preventLineBreaks(text: string): string {
   return text.replace(/ /g, '\u00a0');
 }
+
+/** Orders ISO dates and times, without the locale data that `localeCompare` loads on first use. */
+export function compareCodeUnits(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

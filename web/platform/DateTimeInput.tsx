@@ -14,7 +14,7 @@ const MODES = {
 };
 
 /** A text field, because native date and time fields follow the browser's locale, not the app's. */
-export function DateTimeInput({
+export default function DateTimeInput({
   mode,
   value,
   label,

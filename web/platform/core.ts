@@ -1,6 +1,6 @@
 import type { CoreServices } from '../../src/platform/core';
-import { DateTimeInput } from './DateTimeInput';
 import { keyboardFocus } from './keyboardFocus';
+import { createLazyView } from './lazyView';
 
 const operatingSystem = /iPhone|iPad|Android|Windows|Mac|Linux/.exec(navigator.userAgent)?.[0];
 
@@ -16,7 +16,7 @@ export const coreServices: CoreServices = {
   deviceName: operatingSystem ? `Web · ${operatingSystem}` : 'Web',
   tokenStorage: null,
   httpAdapter: 'xhr',
-  DateTimeInput,
+  DateTimeInput: createLazyView('DateTimeInput', () => import('./DateTimeInput')),
   guardAgainstExit,
   keyboardFocus,
   copyText: text => navigator.clipboard.writeText(text),

@@ -1,8 +1,8 @@
 import type { LocalFile, MediaServices } from '../../src/platform/media';
+import { createLazyView } from './lazyView';
 import { dictation } from './media/dictation';
 import { pickFiles, pickUploadFile } from './media/filePicker';
 import { fileStorage } from './media/fileStorage';
-import { PdfView } from './media/PdfView';
 import { exportDrawing } from './media/photoCanvas';
 import { PhotoView } from './media/PhotoView';
 
@@ -25,5 +25,5 @@ export const mediaServices: MediaServices = {
   saveFile,
   shareFile: null,
   PhotoView,
-  PdfView,
+  PdfView: createLazyView('PdfView', () => import('./media/PdfView')),
 };

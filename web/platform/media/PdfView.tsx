@@ -70,7 +70,7 @@ function PdfPage({ page, onError }: { page: PDFPageProxy; onError(): void }): Re
   );
 }
 
-export function PdfView({ uri, onError }: PdfViewProps): ReactNode {
+export default function PdfView({ uri, onError }: PdfViewProps): ReactNode {
   const [pages, setPages] = useState<PDFPageProxy[]>([]);
 
   useEffect(() => {
