@@ -12,25 +12,29 @@
     <link
       rel="preload"
       href="../node_modules/@fontsource/inter/files/inter-latin-400-normal.woff2"
-      as="font" fetchpriority="low"
+      as="font"
+      fetchpriority="low"
       crossorigin
     />
     <link
       rel="preload"
       href="../node_modules/@fontsource/inter/files/inter-latin-500-normal.woff2"
-      as="font" fetchpriority="low"
+      as="font"
+      fetchpriority="low"
       crossorigin
     />
     <link
       rel="preload"
       href="../node_modules/@fontsource/inter/files/inter-latin-600-normal.woff2"
-      as="font" fetchpriority="low"
+      as="font"
+      fetchpriority="low"
       crossorigin
     />
     <link
       rel="preload"
       href="../node_modules/@fontsource/inter/files/inter-latin-700-normal.woff2"
-      as="font" fetchpriority="low"
+      as="font"
+      fetchpriority="low"
       crossorigin
     />
     <link rel="preload" href="./icons.generated.woff2" as="font" fetchpriority="low" crossorigin />

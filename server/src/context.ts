@@ -45,6 +45,11 @@ export interface DepartmentContext {
   department: Department;
   now: Date;
   services: Omit<Dependencies, 'database' | 'clock'>;
+  /**
+   * Runs a slow read on another connection when one is spare, so that PostgreSQL executes it in
+   * parallel. It may therefore not see this transaction's writes.
+   */
+  readInParallel<Result>(read: (db: Kysely<DB>) => Promise<Result>): Promise<Result>;
 }
 
 export interface MemberContext extends DepartmentContext {

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import { pino } from 'pino';
+import { pino, type Logger } from 'pino';
 import { createApp } from './app.ts';
-import { exitWithError, parseConfig } from './config.ts';
+import { exitWithError, parseConfig, type Config } from './config.ts';
 import type { Dependencies } from './context.ts';
 import { connectDatabase } from './db/database.ts';
 import { migrateDatabase } from './db/migrate.ts';
@@ -18,13 +18,17 @@ import { systemClock } from './time/clock.ts';
 
 const WEB_DIRECTORY = fileURLToPath(new URL('../../web/dist', import.meta.url));
 
-async function main(): Promise<void> {
-  const config = parseConfig(process.env);
-  const logger = pino();
-  const database = await connectDatabase(config.DATABASE_URL, logger);
-  await migrateDatabase(database, logger);
+const REQUEST_CONNECTION_COUNT = 10;
+/** One for each of the four concurrent jobs, one that listens for new jobs, and one for short queries. */
+const JOB_CONNECTION_COUNT = 6;
 
-  const dependencies: Dependencies = {
+async function createDependencies(
+  config: Config,
+  logger: Logger,
+  maxConnectionCount: number,
+): Promise<Dependencies> {
+  const database = await connectDatabase(config.DATABASE_URL, logger, maxConnectionCount);
+  return {
     database,
     clock: systemClock,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
@@ -37,8 +41,18 @@ async function main(): Promise<void> {
     isDepartmentCreationClosed: config.DEPARTMENT_CREATION === 'closed',
     sentryDsn: config.SENTRY_DSN,
   };
+}
+
+async function main(): Promise<void> {
+  const config = parseConfig(process.env);
+  const logger = pino();
+  const dependencies = await createDependencies(config, logger, REQUEST_CONNECTION_COUNT);
+  // With their own pool, jobs do not take the connections that hold the requests' cached plans.
+  const jobDependencies = await createDependencies(config, logger, JOB_CONNECTION_COUNT);
+  await migrateDatabase(dependencies.database, logger);
+
   const app = createApp(dependencies).use(createWebAppRouter(WEB_DIRECTORY), handleError);
-  const worker = startWorker(dependencies, jobHandlers);
+  const worker = startWorker(jobDependencies, jobHandlers);
   const server = await startServer(app, dependencies, {
     port: config.PORT,
     host: config.LISTEN_HOST,
@@ -47,7 +61,7 @@ async function main(): Promise<void> {
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   await Promise.all([server.stop(), worker.stop()]);
-  await database.pool.end();
+  await Promise.all([dependencies.database.pool.end(), jobDependencies.database.pool.end()]);
 }
 
 main().catch(exitWithError);

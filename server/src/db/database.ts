@@ -8,10 +8,14 @@ import { createQueryBuilder } from './queryBuilder.ts';
 import type { DB } from './schema.generated.ts';
 
 pg.types.setTypeParser(pg.types.builtins.DATE, text => text);
+pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, text => new Date(text));
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 // pg reads the default user from $USER, which service managers and CI often leave unset.
 pg.defaults.user ??= userInfo().username;
+
+/** A new connection has no prepared statement or cached plan, so a few stay open when idle. */
+const PERSISTENT_CONNECTION_COUNT = 4;
 
 /** Unscoped access that bypasses row-level security. Department code gets a context instead. */
 export interface Database {
@@ -20,16 +24,27 @@ export interface Database {
   db: Kysely<DB>;
 }
 
-export async function connectDatabase(url: string, logger: Logger): Promise<Database> {
+/** True when one of the persistent connections is neither in use nor awaited. */
+export function hasSpareConnection({ pool }: Database): boolean {
+  return pool.totalCount - pool.idleCount + pool.waitingCount < PERSISTENT_CONNECTION_COUNT;
+}
+
+export async function connectDatabase(
+  url: string,
+  logger: Logger,
+  maxConnectionCount = 16,
+): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: url,
-    // A new connection has no prepared statement or cached plan, so a few stay open when idle.
-    min: 4,
-    max: 16,
+    min: PERSISTENT_CONNECTION_COUNT,
+    max: maxConnectionCount,
+    // Replacing a connection frees the prepared statements that are no longer used.
+    maxLifetimeSeconds: 86_400,
     pipeline: true,
     connectionTimeoutMillis: 10_000,
     // The default random_page_cost assumes a hard disk, and scans a small table for each outer row.
-    options: '-c jit=off -c random_page_cost=1.1',
+    // In some time zones an old instant has an offset with seconds, which Date cannot parse.
+    options: '-c jit=off -c random_page_cost=1.1 -c timezone=UTC',
   });
   const logConnectionError = (error: Error): void => {
     logger.warn({ reason: error.message }, 'Database connection lost');

@@ -1,5 +1,6 @@
 import { sql, type Kysely, type RawBuilder } from 'kysely';
 import type { DepartmentContext, Dependencies } from '../context.ts';
+import { hasSpareConnection } from './database.ts';
 import type { DB } from './schema.generated.ts';
 import { runInTransaction } from './transaction.ts';
 
@@ -36,19 +37,35 @@ export async function applyDepartmentScope(
   await sql`SELECT ${buildScopeSettings(scope)}`.execute(transaction);
 }
 
+/** `db` is a transaction that is already scoped to `department`. */
+export function createDepartmentContext(
+  { database, ...services }: Dependencies,
+  { db, department, now }: Pick<DepartmentContext, 'db' | 'department' | 'now'>,
+): DepartmentContext {
+  const readInParallel: DepartmentContext['readInParallel'] = read => {
+    // Waiting for a connection while holding one could exhaust the pool.
+    if (!hasSpareConnection(database)) return read(db);
+    return runInTransaction(database, async parallelDb => {
+      await applyDepartmentScope(parallelDb, { departmentId: department.id, now });
+      return read(parallelDb);
+    });
+  };
+  return { db, department, now, services, readInParallel };
+}
+
 export function runInDepartment<Result>(
-  { database, clock, ...services }: Dependencies,
+  dependencies: Dependencies,
   departmentId: string,
   callback: (context: DepartmentContext) => Promise<Result>,
 ): Promise<Result> {
-  return runInTransaction(database, async db => {
-    const now = clock.getNow();
+  return runInTransaction(dependencies.database, async db => {
+    const now = dependencies.clock.getNow();
     const department = await db
       .selectFrom('departments')
       .selectAll()
       .select(buildScopeSettings({ departmentId, now }).as('scopeSettings'))
       .where('id', '=', departmentId)
       .executeTakeFirstOrThrow();
-    return callback({ db, department, now, services });
+    return callback(createDepartmentContext(dependencies, { db, department, now }));
   });
 }

@@ -3,9 +3,7 @@ import type { UnknownRow } from 'kysely';
 import type pg from 'pg';
 import { memoize } from '../memoize.ts';
 
-export const toSnakeCase = memoize(name =>
-  name.replace(/(?<=[^A-Z])[A-Z]/g, '_$&').toLowerCase(),
-);
+export const toSnakeCase = memoize(name => name.replace(/(?<=[^A-Z])[A-Z]/g, '_$&').toLowerCase());
 
 const toCamelCase = memoize(name =>
   name.replace(/(?<=.)_(.)/g, (_match, letter: string) => letter.toUpperCase()),

@@ -8,12 +8,17 @@ const MAX_STATEMENT_COUNT = 600;
 /** A statement with more is a bulk insert, whose text changes with its row count. */
 const MAX_PARAMETER_COUNT = 60;
 
+/** Excludes scripts, and utility statements such as FETCH, whose columns can change between calls. */
+const PREPARABLE_STATEMENT = /^\s*(select|with|insert|update|delete)\b[^;]*$/i;
+
 const statementNamesByClient = new WeakMap<pg.PoolClient, Map<string, string>>();
 
 function getStatementName(client: pg.PoolClient, text: string): string | undefined {
   const names = statementNamesByClient.get(client) ?? new Map<string, string>();
-  statementNamesByClient.set(client, names);
-  if (!names.has(text) && names.size < MAX_STATEMENT_COUNT) names.set(text, `query_${names.size}`);
+  if (!names.has(text) && names.size < MAX_STATEMENT_COUNT && PREPARABLE_STATEMENT.test(text)) {
+    names.set(text, `statement_${names.size}`);
+    statementNamesByClient.set(client, names);
+  }
   return names.get(text);
 }
 
@@ -25,6 +30,8 @@ export async function runStatement(
 ): Promise<Pick<pg.QueryResult, 'command' | 'rowCount' | 'rows'>> {
   const name = values.length <= MAX_PARAMETER_COUNT ? getStatementName(client, text) : undefined;
   const result = await client.query<unknown[]>({ name, text, values, rowMode: 'array' });
+  // A script, such as a migration, has one result per statement.
+  if (Array.isArray(result)) return { command: '', rowCount: null, rows: [] };
   return { command: result.command, rowCount: result.rowCount, rows: toCamelCaseRows(result) };
 }
 

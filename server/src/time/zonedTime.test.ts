@@ -1,6 +1,12 @@
 import fc from 'fast-check';
+import moment from 'moment-timezone';
 import { expect, test } from 'vitest';
-import { formatInstant, getWallClockMinutes, resolveInstant } from './zonedTime.ts';
+import {
+  addWallClockMinutes,
+  formatInstant,
+  getWallClockMinutes,
+  resolveInstant,
+} from './zonedTime.ts';
 
 const TORONTO = 'America/Toronto';
 
@@ -41,5 +47,18 @@ test('formatting then resolving returns the same instant', () => {
       expect(resolveInstant(formatInstant(instant, timeZone), timeZone)).toEqual(instant);
     }),
     { seed: 1 },
+  );
+});
+
+test('a local time within two days of a clock change resolves as moment-timezone resolves it', () => {
+  const changeDates = fc.constantFrom('2026-03-08', '2026-11-01', '2027-03-14', '2027-11-07');
+  const halfHourCounts = fc.integer({ min: -96, max: 96 });
+  const timeZones = fc.constantFrom(TORONTO, 'America/St_Johns', 'America/Vancouver');
+  fc.assert(
+    fc.property(changeDates, halfHourCounts, timeZones, (date, halfHourCount, timeZone) => {
+      const dateTime = addWallClockMinutes(`${date}T02:00`, halfHourCount * 30);
+      expect(resolveInstant(dateTime, timeZone)).toEqual(moment.tz(dateTime, timeZone).toDate());
+    }),
+    { seed: 1, numRuns: 1000 },
   );
 });

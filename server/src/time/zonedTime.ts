@@ -3,7 +3,7 @@
 import moment from 'moment-timezone';
 import { memoize } from '../memoize.ts';
 import { addDays, type CalendarDate } from './calendarDate.ts';
-import { MINUTE_MS, type TimeRange } from './duration.ts';
+import { DAY_MS, MINUTE_MS, type TimeRange } from './duration.ts';
 
 /** Wall-clock time without an offset, as `YYYY-MM-DDTHH:mm` with optional seconds. */
 export type LocalDateTime = string;
@@ -33,7 +33,12 @@ export function toWallClockMs(instant: Date, timeZone: string): number {
 
 /** A skipped time moves forward, and a repeated time means its first occurrence. */
 export function resolveWallClockMs(wallClockMs: number, timeZone: string): Date {
-  return new Date(wallClockMs + getZone(timeZone).parse(wallClockMs) * MINUTE_MS);
+  const zone = getZone(timeZone);
+  const previousOffset = zone.utcOffset(wallClockMs - DAY_MS);
+  const isNearClockChange = previousOffset !== zone.utcOffset(wallClockMs + DAY_MS);
+  // utcOffset is a binary search, whereas parse scans the zone's whole history.
+  const offset = isNearClockChange ? zone.parse(wallClockMs) : previousOffset;
+  return new Date(wallClockMs + offset * MINUTE_MS);
 }
 
 export function toLocalDateTime(instant: Date, timeZone: string): LocalDateTime {

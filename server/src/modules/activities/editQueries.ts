@@ -28,7 +28,11 @@ export async function updateActivityRow(
   id: string,
   row: Updateable<Activities>,
 ): Promise<void> {
-  await db.updateTable('activities').set({ ...row, version: NEXT_VERSION }).where('id', '=', id).execute();
+  await db
+    .updateTable('activities')
+    .set({ ...row, version: NEXT_VERSION })
+    .where('id', '=', id)
+    .execute();
 }
 
 export async function deleteActivityRow(db: Kysely<DB>, id: string): Promise<void> {

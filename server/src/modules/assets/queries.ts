@@ -1,4 +1,11 @@
-import { sql, type Insertable, type Kysely, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
+import {
+  sql,
+  type Insertable,
+  type Kysely,
+  type Selectable,
+  type SelectQueryBuilder,
+  type Updateable,
+} from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { isAnyOf, matchesSearch, NEXT_VERSION } from '../../db/expressions.ts';
 import { selectPage, selectPageByIds, type Page, type PageQuery } from '../../db/pagination.ts';
@@ -63,10 +70,7 @@ export function selectAssets(
   db: Kysely<DB>,
   { ids, stationId, archived }: AssetFilter,
 ): Promise<DetailedAssetRow[]> {
-  let query = buildDetailQuery(db)
-    .orderBy('kind')
-    .orderBy('searchText')
-    .orderBy('id');
+  let query = buildDetailQuery(db).orderBy('kind').orderBy('searchText').orderBy('id');
   if (ids) query = query.where(isAnyOf('id', ids));
   if (stationId) query = query.where('stationId', '=', stationId);
   if (archived !== undefined) query = query.where('archived', '=', archived);

@@ -1,6 +1,7 @@
 import type { Request } from 'express';
 import type { Kysely } from 'kysely';
 import type { Dependencies, MemberContext, Session } from '../../context.ts';
+import { createDepartmentContext } from '../../db/departmentScope.ts';
 import type { DB } from '../../db/schema.generated.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../http/errors.ts';
@@ -32,7 +33,7 @@ export async function runAsMember<Result>(
   request: Request,
   callback: (context: MemberContext & { sessionId: string }) => Promise<Result>,
 ): Promise<Result> {
-  const { database, clock, ...services } = dependencies;
+  const { database, clock } = dependencies;
   const sessionId = readSessionId(dependencies, request);
   const departmentId = request.get('X-Department-Id');
 
@@ -51,6 +52,7 @@ export async function runAsMember<Result>(
       throw new ApiError(403, 'membership_required', 'No active membership in this department');
     }
     const { actor, ...department } = membership;
-    return callback({ db, department, actor, sessionId, now, services });
+    const context = createDepartmentContext(dependencies, { db, department, now });
+    return callback({ actor, sessionId, ...context });
   });
 }

@@ -76,25 +76,27 @@ export function selectOpenDeficiencies(
   db: Kysely<DB>,
   { stationId, today, limit }: { stationId?: string; today: CalendarDate; limit: number },
 ): Promise<(OpenDeficiency & { totalCount: number })[]> {
-  return filterBuildings(db, { stationId })
-    .innerJoin('deficiencies', 'deficiencies.targetId', 'buildings.id')
-    .select([
-      'deficiencies.id',
-      'buildings.id as buildingId',
-      'address',
-      'item',
-      'description',
-      'deadline',
-    ])
-    .select(sql<boolean>`coalesce(deadline < ${today}, false)`.as('overdue'))
-    .select(TOTAL_COUNT)
-    .where('targetType', '=', 'building')
-    .where('status', '=', sql.lit('open'))
-    // On the plain column, PostgreSQL would follow the index as if the total needed no other row.
-    .orderBy(sql`coalesce(deadline, 'infinity')`)
-    .orderBy('deficiencies.id')
-    .limit(limit)
-    .execute();
+  return (
+    filterBuildings(db, { stationId })
+      .innerJoin('deficiencies', 'deficiencies.targetId', 'buildings.id')
+      .select([
+        'deficiencies.id',
+        'buildings.id as buildingId',
+        'address',
+        'item',
+        'description',
+        'deadline',
+      ])
+      .select(sql<boolean>`coalesce(deadline < ${today}, false)`.as('overdue'))
+      .select(TOTAL_COUNT)
+      .where('targetType', '=', 'building')
+      .where('status', '=', sql.lit('open'))
+      // On the plain column, PostgreSQL would follow the index as if the total needed no other row.
+      .orderBy(sql`coalesce(deadline, 'infinity')`)
+      .orderBy('deficiencies.id')
+      .limit(limit)
+      .execute()
+  );
 }
 
 export async function lockBuildingRow(db: Kysely<DB>, id: string): Promise<void> {
@@ -113,7 +115,11 @@ export async function updateBuildingRow(
   id: string,
   row: Updateable<Buildings>,
 ): Promise<void> {
-  await db.updateTable('buildings').set({ ...row, version: NEXT_VERSION }).where('id', '=', id).execute();
+  await db
+    .updateTable('buildings')
+    .set({ ...row, version: NEXT_VERSION })
+    .where('id', '=', id)
+    .execute();
 }
 
 /** A visit that ended as absent or refused has no result, and does not count. */

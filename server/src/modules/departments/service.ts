@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Department, DepartmentContext, Dependencies, Session } from '../../context.ts';
-import { applyDepartmentScope } from '../../db/departmentScope.ts';
+import { applyDepartmentScope, createDepartmentContext } from '../../db/departmentScope.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import { assertPermitted } from '../../http/errors.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimit.ts';
@@ -50,12 +50,13 @@ export async function getAccount(dependencies: Dependencies, session: Session): 
 
 /** Creates the department with its defaults, its first station, and the account as administrator. */
 export async function createDepartment(
-  { database, clock, ...services }: Dependencies,
+  dependencies: Dependencies,
   { accountId, email }: Omit<Session, 'id'>,
   { name, province, stationName, displayName, language, timeZone }: NewDepartment,
   initializers: DepartmentInitializer[],
 ): Promise<DepartmentProfile> {
-  assertPermitted(!services.isDepartmentCreationClosed, 'DEPARTMENT_CREATION is closed');
+  const { database, clock, isDepartmentCreationClosed } = dependencies;
+  assertPermitted(!isDepartmentCreationClosed, 'DEPARTMENT_CREATION is closed');
   await consumeRateLimit(database.db, CREATION_LIMIT, accountId);
   return runInTransaction(database, async db => {
     const now = clock.getNow();
@@ -67,7 +68,7 @@ export async function createDepartment(
       timeZone: timeZone ?? SUGGESTED_TIME_ZONES[province],
     });
 
-    const context: DepartmentContext = { db, department, now, services };
+    const context = createDepartmentContext(dependencies, { db, department, now });
     for (const initialize of initializers) await initialize(context, language);
     const station = await createStation(context, { name: stationName });
     await createMember(context, {

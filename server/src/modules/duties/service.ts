@@ -24,7 +24,7 @@ export async function listDuties({ db }: DepartmentContext, filter: DutyFilter):
       previous.assignments.push(assignment);
       previous.end = assignment.end;
     } else {
-      const duty = { ...assignment, assignments: [assignment] };
+      const duty = { assignments: [assignment], ...assignment };
       duties.push(duty);
       latestDuties.set(key, duty);
     }

@@ -25,10 +25,7 @@ const SORT_EXPRESSIONS: SortExpressions<MemberListQuery> = {
   employment: sql`employment`,
 };
 
-function filterMembers(
-  db: Kysely<DB>,
-  filter: MemberFilter,
-): MemberQuery<object> {
+function filterMembers(db: Kysely<DB>, filter: MemberFilter): MemberQuery<object> {
   const { ids, roles, accountId, search, stationId, rank, skill, employment, active } = filter;
   let query = db
     .selectFrom('members')
@@ -64,18 +61,16 @@ function filterMembers(
 }
 
 function addMemberColumns(query: MemberQuery<object>): MemberQuery<Member> {
-  return query
-    .selectAll('members')
-    .select([
-      'accountId as authSubject',
-      sql<string | null>`(SELECT name FROM ranks WHERE ranks.id = members.rank_id)`.as('rank'),
-      sql<string[]>`to_json(ARRAY(
+  return query.selectAll('members').select([
+    'accountId as authSubject',
+    sql<string | null>`(SELECT name FROM ranks WHERE ranks.id = members.rank_id)`.as('rank'),
+    sql<string[]>`to_json(ARRAY(
         SELECT station_id FROM member_stations WHERE member_id = members.id
       ))`.as('stationIds'),
-      sql<string[]>`to_json(ARRAY(
+    sql<string[]>`to_json(ARRAY(
         SELECT skill FROM member_skills WHERE member_id = members.id ORDER BY skill
       ))`.as('skills'),
-    ]);
+  ]);
 }
 
 export function selectMembers(db: Kysely<DB>, filter: MemberFilter): Promise<Member[]> {

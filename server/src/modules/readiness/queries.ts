@@ -12,6 +12,8 @@ import type { MemberIssue, SkillIssue, VehicleIssue } from './schemas.ts';
 export interface ReadinessScope {
   actor: Actor;
   stationIds: string[];
+  /** True when reading the whole department's records is faster than looking each one up. */
+  coversDepartment: boolean;
   /** From now to the end of `lastDate`. */
   period: TimeRange;
   firstDate: CalendarDate;
@@ -52,6 +54,9 @@ export async function selectSkillIssues(
   db: Kysely<DB>,
   scope: ReadinessScope,
 ): Promise<SkillIssue[]> {
+  const hasSkill = scope.coversDepartment
+    ? sql`(member_id, slots.skill) IN (SELECT member_id, skill FROM member_skills)`
+    : sql`slots.skill IN (SELECT skill FROM member_skills WHERE member_id = assignments.member_id)`;
   const { rows } = await sql<SkillIssue>`
     SELECT 'skill' AS kind, shifts.id, station_id, start, "end", json_agg(DISTINCT skill) AS skills
     FROM shifts, LATERAL (
@@ -61,7 +66,7 @@ export async function selectSkillIssues(
       WHERE slots.shift_id = shifts.id AND NOT slots.archived AND slots.skill IS NOT NULL
       GROUP BY slots.id
       HAVING shifts.end - shifts.start IS DISTINCT FROM sum(assignments.end - assignments.start)
-        FILTER (WHERE (member_id, slots.skill) IN (SELECT member_id, skill FROM member_skills))
+        FILTER (WHERE ${hasSkill})
     ) AS uncovered_slots
     WHERE ${isShiftInScope(scope)}
     GROUP BY shifts.id
@@ -94,8 +99,7 @@ function buildLapsesQuery({ firstDate, lastDate }: ReadinessScope): RawBuilder<u
 
 /** Redundant, but spares a few stations from reading the whole department's records. */
 function isScheduledMember(scope: ReadinessScope): RawBuilder<boolean> {
-  const coversDepartment = scope.actor.role === 'admin' && scope.stationIds.length > 1;
-  if (coversDepartment) return sql`true`;
+  if (scope.coversDepartment) return sql`true`;
   return sql`lapses.member_id = ANY(ARRAY(
     SELECT DISTINCT unnest(ARRAY(SELECT member_id FROM assignments WHERE shift_id = shifts.id))
     FROM shifts WHERE ${isShiftInScope(scope)}

@@ -24,17 +24,18 @@ function buildScope(context: MemberContext, stationIds: string[]): ReadinessScop
   const dayStarts = Array.from({ length: DAY_COUNT }, (_, index) =>
     resolveInstant(`${addDays(firstDate, index)}T00:00`, department.timeZone),
   );
-  return { actor, stationIds, period: { start: now, end }, firstDate, lastDate, dayStarts };
+  const coversDepartment = actor.role === 'admin' && stationIds.length > 1;
+  const period = { start: now, end };
+  return { actor, stationIds, coversDepartment, period, firstDate, lastDate, dayStarts };
 }
 
 /** Vehicles first, then the other issues in order of their first shift. */
 async function listIssues(context: MemberContext, stationIds: string[]): Promise<ReadinessIssue[]> {
-  const { db } = context;
   const scope = buildScope(context, stationIds);
   const [memberIssues, skillIssues, vehicleIssues] = await Promise.all([
-    selectMemberIssues(db, scope),
-    selectSkillIssues(db, scope),
-    selectVehicleIssues(db, scope),
+    context.readInParallel(db => selectMemberIssues(db, scope)),
+    context.readInParallel(db => selectSkillIssues(db, scope)),
+    selectVehicleIssues(context.db, scope),
   ]);
   const crewIssues = [...skillIssues, ...memberIssues];
   crewIssues.sort((first, second) => first.start.getTime() - second.start.getTime());

@@ -110,7 +110,11 @@ export async function updatePlanRow(
   id: string,
   row: Updateable<ResponsePlans>,
 ): Promise<void> {
-  await db.updateTable('responsePlans').set({ ...row, version: NEXT_VERSION }).where('id', '=', id).execute();
+  await db
+    .updateTable('responsePlans')
+    .set({ ...row, version: NEXT_VERSION })
+    .where('id', '=', id)
+    .execute();
 }
 
 export async function replaceLinkedBuildings(

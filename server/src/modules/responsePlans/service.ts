@@ -38,11 +38,11 @@ function measureWaterPoints({ building, nearestWaterPoints }: PlanRow): NearbyWa
 function toResponsePlan(row: PlanRow, today: CalendarDate): ResponsePlan {
   const linkedBuildings = row.linkedBuildings.filter(({ id }) => id !== row.buildingId);
   return {
+    linkedBuildingIds: linkedBuildings.map(({ id }) => id),
+    reviewOverdue: row.reviewDate !== null && row.reviewDate < today,
     ...row,
     linkedBuildings,
-    linkedBuildingIds: linkedBuildings.map(({ id }) => id),
     nearestWaterPoints: measureWaterPoints(row),
-    reviewOverdue: row.reviewDate !== null && row.reviewDate < today,
   };
 }
 

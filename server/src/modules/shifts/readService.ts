@@ -6,12 +6,7 @@ import { resolveDateRange } from '../../time/zonedTime.ts';
 import { addBlockRanges } from '../assignments/blockService.ts';
 import { listVisibleAssignments } from '../assignments/readService.ts';
 import { OFFICER_ROLES } from '../auth/permissions.ts';
-import type {
-  Shift,
-  ShiftListQuery,
-  ShiftSummary,
-  UpcomingShifts,
-} from './schemas.ts';
+import type { Shift, ShiftListQuery, ShiftSummary, UpcomingShifts } from './schemas.ts';
 import { findStaffedShifts } from './staffingService.ts';
 
 function canViewDrafts(actor: Actor): boolean {
