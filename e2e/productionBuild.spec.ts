@@ -26,3 +26,27 @@ test('the browser refuses a script injected into the page', async ({ page, serve
     /Content Security Policy/,
   );
 });
+
+test('the calendar requests its shifts before the views have loaded', async ({
+  department,
+  openApp,
+}) => {
+  const page = await openApp(department.admin, '/settings', { serviceWorkers: 'block' });
+  // A request that no handler continues stays pending.
+  await page.route(/\/static\/(views|react-native-web)-/, () => {});
+  const shiftsResponse = page.waitForResponse(/\/api\/shifts\?.*from=2030-/);
+
+  await page.goto('/calendar?date=2030-06-15', { waitUntil: 'commit' });
+
+  expect((await shiftsResponse).status()).toBe(200);
+});
+
+test('the entry point does not load react-native-web', async ({ page, server }) => {
+  await page.route(/\/static\/views-/, () => {});
+  const viewsRequest = page.waitForRequest(/\/static\/views-/);
+
+  await page.goto(server.url, { waitUntil: 'commit' });
+  await viewsRequest;
+
+  await expect(page.locator('#react-native-stylesheet')).toHaveCount(0);
+});

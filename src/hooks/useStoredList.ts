@@ -20,7 +20,11 @@ export function useStoredList<Item>(
   const server = usePagedQuery(serverQuery);
   const isComplete = server.data !== undefined && !server.isPlaceholderData && !server.hasNextPage;
   const needsStoredCopy = !isComplete && (!isOnline || isTemporaryError(server.error));
-  const stored = useQuery({ ...storedQuery, enabled: needsStoredCopy, select: filterItems });
+  const stored = useQuery({
+    ...storedQuery,
+    enabled: needsStoredCopy,
+    select: needsStoredCopy ? filterItems : undefined,
+  });
   // The copy is partial, so having no match in it does not mean that the list is empty.
   return needsStoredCopy && stored.data?.length ? stored : server;
 }

@@ -1,7 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useId, type ReactNode, type Ref } from 'react';
+import { useDeferredValue, useId, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { LIST_ID_PREFIX, LIST_ROW_ID_PREFIX } from '../../constants/elementIds';
+
+const DRAW_DISTANCE = 400;
 
 export interface RecyclingListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -27,11 +29,14 @@ export function RecyclingList<Item>({
   ...listProps
 }: RecyclingListProps<Item>): ReactNode {
   const id = useId();
+  // The rows beyond the viewport render after the first frame.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   return (
     <FlashList
       {...listProps}
       id={`${LIST_ID_PREFIX}${id}`}
       data={items}
+      drawDistance={drawDistance}
       tabIndex={0}
       keyExtractor={getKey}
       keyboardShouldPersistTaps="handled"

@@ -19,7 +19,7 @@ export default function SearchableOptionList({
   const [search, setSearch] = useState('');
   return (
     <>
-      <SearchBar value={search} placeholder={t('common.search')} onChange={setSearch} />
+      <SearchBar defaultValue={search} placeholder={t('common.search')} onChange={setSearch} />
       <VirtualList
         items={options.filter(option =>
           matchesSearch(joinDetails(option.label, option.description), search),

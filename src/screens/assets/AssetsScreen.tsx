@@ -6,7 +6,6 @@ import { QueryList } from '../../components/QueryList';
 import { useAssets } from '../../hooks/assets';
 import { usePendingInspections } from '../../hooks/inspections';
 import { useStationNameLookup } from '../../hooks/stations';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useMembership } from '../../hooks/useMembership';
 import { useStationFilter } from '../../hooks/useStationFilter';
 import { Screen } from '../../layout/Screen';
@@ -34,7 +33,7 @@ export default function AssetsScreen(): ReactNode {
     ...filters,
     ...table.sortQuery,
     stationId,
-    search: useDebouncedValue(search),
+    search,
   });
   const pendingInspections = usePendingInspections();
   const openNewAsset = (): void => navigation.navigate('NewAsset');

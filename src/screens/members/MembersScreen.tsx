@@ -4,7 +4,6 @@ import { SearchBar } from '../../components/common/SearchBar';
 import { NoMatchState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
 import { useMembers } from '../../hooks/members';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useMembership } from '../../hooks/useMembership';
 import { Screen } from '../../layout/Screen';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -21,13 +20,12 @@ export default function MembersScreen(): ReactNode {
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState<MemberFilters>({});
   const table = useMemberTable();
-  const debouncedSearch = useDebouncedValue(search);
-  const isFiltered = debouncedSearch !== '' || Object.values(filters).some(Boolean);
+  const isFiltered = search !== '' || Object.values(filters).some(Boolean);
   const members = useMembers({
     ...filters,
     ...table.sortQuery,
     active: filters.active ?? 'true',
-    search: debouncedSearch,
+    search,
   });
   const inviteAction = isAdministrator
     ? { label: t('members.invite'), onPress: () => navigation.navigate('NewMember') }
@@ -40,7 +38,11 @@ export default function MembersScreen(): ReactNode {
       addAction={inviteAction}
       containsList
       toolbar={
-        <SearchBar value={search} placeholder={t('members.searchPlaceholder')} onChange={setSearch}>
+        <SearchBar
+          defaultValue={search}
+          placeholder={t('members.searchPlaceholder')}
+          onChange={setSearch}
+        >
           <MemberFilterButton filters={filters} onChange={setFilters} />
         </SearchBar>
       }

@@ -75,6 +75,8 @@ test('the matrix names the missing course on a phone', async () => {
 test('a missing cell of the grid opens a sheet with that member selected', async () => {
   const { renderApp } = createTrainingDevice('officer', { width: 1280 });
   await renderApp('/training');
+  const layout = { width: 1000, height: 600 };
+  fireEvent(await screen.findByLabelText('Rechercher'), 'layout', { nativeEvent: { layout } });
   await pressControl('Léa Tremblay · Premiers soins · Manquante');
   expect(await screen.findByRole('checkbox', { name: /Léa Tremblay/ })).toBeChecked();
 });

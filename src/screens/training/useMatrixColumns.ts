@@ -6,6 +6,8 @@ const MIN_COURSE_COLUMN_WIDTH = 116;
 
 export interface MatrixColumns {
   courses: Course[];
+  /** False until `setWidth` is called. */
+  isMeasured: boolean;
   firstIndex: number;
   totalCount: number;
   setFirstIndex(index: number): void;
@@ -23,6 +25,7 @@ export function useMatrixColumns(courses: Course[]): MatrixColumns {
   const firstIndex = Math.max(0, Math.min(requestedIndex, courses.length - columnCount));
   return {
     courses: courses.slice(firstIndex, firstIndex + columnCount),
+    isMeasured: width > 0,
     firstIndex,
     totalCount: courses.length,
     setFirstIndex,

@@ -8,7 +8,6 @@ import { EmptyState } from '../../../components/EmptyState';
 import { QueryList } from '../../../components/QueryList';
 import { useActivities } from '../../../hooks/activities';
 import { useStationNameLookup } from '../../../hooks/stations';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { formatMonth, formatTimeRange } from '../../../utils/dateFormat';
 import { capitalizeFirstLetter, joinDetails } from '../../../utils/text';
@@ -21,13 +20,13 @@ export function ActivityList(): ReactNode {
   const getStationName = useStationNameLookup();
   const recordActivity = useRecordActivityAction();
   const [search, setSearch] = useState('');
-  const query = useActivities({ search: useDebouncedValue(search) });
+  const query = useActivities({ search });
 
   return (
     <>
       <View style={styles.search}>
         <SearchBar
-          value={search}
+          defaultValue={search}
           placeholder={t('activities.searchPlaceholder')}
           onChange={setSearch}
         />

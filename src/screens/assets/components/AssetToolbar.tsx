@@ -33,7 +33,11 @@ export function AssetToolbar({
 
   return (
     <>
-      <SearchBar value={search} placeholder={t('assets.searchPlaceholder')} onChange={onSearch}>
+      <SearchBar
+        defaultValue={search}
+        placeholder={t('assets.searchPlaceholder')}
+        onChange={onSearch}
+      >
         <FilterButton<AssetFilters>
           filters={filters}
           onChange={onFilter}

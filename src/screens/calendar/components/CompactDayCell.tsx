@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GridButton } from '../../../components/common/GridButton';
 import { Text } from '../../../components/common/Text';
 import type { ColorName } from '../../../constants/colors';
 import { RADIUS } from '../../../constants/dimensions';
@@ -14,7 +15,6 @@ import {
 } from '../calendarDay';
 import { useDropTarget } from '../gestures/dragContext';
 import { OwnStatusMark, TrainingMark, VacancyMark } from './DayMarks';
-import { GridButton } from './GridButton';
 
 function getNumberColor(day: CalendarDay, hasOwnShift: boolean): ColorName {
   if (day.isSelected) return 'surface';

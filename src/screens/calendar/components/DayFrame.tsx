@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { GridButton } from '../../../components/common/GridButton';
 import { Text } from '../../../components/common/Text';
 import { createThemedStyles } from '../../../hooks/useAppTheme';
 import { describeDay, getDayOfMonth, type DayCellProps } from '../calendarDay';
 import { useDropTarget } from '../gestures/dragContext';
 import { OwnStatusMark } from './DayMarks';
-import { GridButton } from './GridButton';
 
 export const CELL_PADDING = 5;
 

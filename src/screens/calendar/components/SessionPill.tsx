@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GridButton } from '../../../components/common/GridButton';
 import { Text } from '../../../components/common/Text';
 import { createThemedStyles } from '../../../hooks/useAppTheme';
 import { useAppNavigation } from '../../../navigation/hooks';
@@ -7,7 +8,6 @@ import type { TrainingSession } from '../../../services/trainingSessions';
 import { formatTimeRange } from '../../../utils/dateFormat';
 import { joinDetails } from '../../../utils/text';
 import { TrainingMark } from './DayMarks';
-import { GridButton } from './GridButton';
 
 interface SessionPillProps {
   session: TrainingSession;

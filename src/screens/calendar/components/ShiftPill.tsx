@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { GridButton } from '../../../components/common/GridButton';
 import { Icon } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
 import { TONE_COLORS } from '../../../constants/colors';
@@ -10,7 +11,6 @@ import { useDragContext } from '../gestures/dragContext';
 import { DeferredDragSource } from '../gestures/DragSource';
 import { describeShift, getShortShiftName } from '../shiftText';
 import { useStationLabel } from '../useStationLabel';
-import { GridButton } from './GridButton';
 
 interface ShiftPillProps {
   shift: ShiftSummary;

@@ -87,7 +87,7 @@ export function MemberPicker({
           <Section title={title} action={listedIds.length > 0 ? bulkAction : undefined}>
             {error !== undefined && <Notice tone="error" message={error} />}
             <SearchBar
-              value={search}
+              defaultValue={search}
               placeholder={t('members.searchPlaceholder')}
               onChange={setSearch}
             >

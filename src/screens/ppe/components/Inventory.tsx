@@ -7,7 +7,6 @@ import { FilterButton } from '../../../components/FilterButton';
 import { PPE_TYPES } from '../../../constants/ppe';
 import { usePpeSummary } from '../../../hooks/ppe';
 import { useStationOptions } from '../../../hooks/stations';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useStationFilter } from '../../../hooks/useStationFilter';
 import { Screen } from '../../../layout/Screen';
 import { useAppNavigation } from '../../../navigation/hooks';
@@ -30,7 +29,7 @@ export function Inventory(): ReactNode {
   const [view, setView] = useState<InventoryView>('issued');
   const [type, setType] = useState<PpeType>();
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const search = searchText.trim();
 
   const addItem = (): void => navigation.navigate('NewPpeItem');
   const isFirstUse = summary?.itemCount === 0;
@@ -78,7 +77,7 @@ export function Inventory(): ReactNode {
       toolbar={
         <>
           <SearchBar
-            value={searchText}
+            defaultValue={searchText}
             placeholder={t('ppe.searchPlaceholder')}
             onChange={setSearchText}
           >

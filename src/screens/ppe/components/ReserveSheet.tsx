@@ -10,7 +10,6 @@ import { QueryList } from '../../../components/QueryList';
 import { StationFilter } from '../../../components/StationFilter';
 import { usePpeItems } from '../../../hooks/ppe';
 import { useStationNameLookup } from '../../../hooks/stations';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useToday } from '../../../hooks/useDepartmentTime';
 import { useMembership } from '../../../hooks/useMembership';
 import { useStationFilter } from '../../../hooks/useStationFilter';
@@ -41,7 +40,7 @@ export function ReserveSheet({ memberId, type, onSelect, onClose }: ReserveSheet
     view: 'reserve',
     type,
     stationId,
-    search: useDebouncedValue(search),
+    search,
   });
 
   function addItem(): void {
@@ -78,7 +77,7 @@ export function ReserveSheet({ memberId, type, onSelect, onClose }: ReserveSheet
       footer={<Button variant="outlined" icon="plus" label={t('ppe.add')} onPress={addItem} />}
       onClose={onClose}
     >
-      <SearchBar value={search} placeholder={t('common.search')} onChange={setSearch}>
+      <SearchBar defaultValue={search} placeholder={t('common.search')} onChange={setSearch}>
         <StationFilter />
       </SearchBar>
       <QueryList

@@ -4,7 +4,6 @@ import { SearchBar } from '../../../components/common/SearchBar';
 import { FilterButton } from '../../../components/FilterButton';
 import { RISK_LEVELS } from '../../../constants/prevention';
 import { useStationOptions } from '../../../hooks/stations';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import type { BuildingQuery } from '../../../services/buildings';
 import { buildOptions } from '../../../utils/options';
 import { buildArchiveFilterGroup } from '../archiveFilter';
@@ -23,13 +22,12 @@ export function BuildingsTab(): ReactNode {
   const stationOptions = useStationOptions();
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState<BuildingFilters>({});
-  const debouncedSearch = useDebouncedValue(search);
 
   return (
     <TabLayout
       searchBar={
         <SearchBar
-          value={search}
+          defaultValue={search}
           placeholder={t('prevention.buildings.searchPlaceholder')}
           onChange={setSearch}
         >
@@ -58,12 +56,9 @@ export function BuildingsTab(): ReactNode {
       }
     >
       {view === 'deficiencies' ? (
-        <BuildingDeficiencyList search={debouncedSearch} />
+        <BuildingDeficiencyList search={search} />
       ) : (
-        <BuildingList
-          filters={{ ...filters, search: debouncedSearch }}
-          showsDueOnly={view === 'due'}
-        />
+        <BuildingList filters={{ ...filters, search }} showsDueOnly={view === 'due'} />
       )}
     </TabLayout>
   );

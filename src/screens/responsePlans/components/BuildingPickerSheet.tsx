@@ -5,7 +5,6 @@ import { Sheet } from '../../../components/common/Sheet';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryList } from '../../../components/QueryList';
 import { useBuildings } from '../../../hooks/buildings';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { Building } from '../../../services/buildings';
 import { BuildingRow } from '../../prevention/components/BuildingRow';
@@ -19,7 +18,7 @@ export function BuildingPickerSheet({ onSelect, onClose }: BuildingPickerSheetPr
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [search, setSearch] = useState('');
-  const query = useBuildings({ search: useDebouncedValue(search) });
+  const query = useBuildings({ search });
   function addBuilding(): void {
     onClose();
     navigation.navigate('NewBuilding');
@@ -28,7 +27,7 @@ export function BuildingPickerSheet({ onSelect, onClose }: BuildingPickerSheetPr
   return (
     <Sheet title={t('prevention.plans.linkBuilding')} containsList onClose={onClose}>
       <SearchBar
-        value={search}
+        defaultValue={search}
         placeholder={t('prevention.buildings.searchPlaceholder')}
         onChange={setSearch}
       />

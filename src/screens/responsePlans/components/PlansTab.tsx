@@ -47,7 +47,7 @@ export function PlansTab(): ReactNode {
     <TabLayout
       searchBar={
         <SearchBar
-          value={search}
+          defaultValue={search}
           placeholder={t('prevention.plans.searchPlaceholder')}
           onChange={setSearch}
         >

@@ -84,7 +84,7 @@ export function TeamSheet({ team, onSave, onClose }: TeamSheetProps): ReactNode 
           void form.setFieldValue('memberIds', toggleValue(selectedIds, memberId))
         }
       >
-        <SearchBar value={search} placeholder={t('common.search')} onChange={setSearch} />
+        <SearchBar defaultValue={search} placeholder={t('common.search')} onChange={setSearch} />
       </OptionList>
     </FormSheet>
   );

@@ -35,7 +35,7 @@ export function CandidateSheet({
   );
   return (
     <Sheet {...sheetProps} containsList footer={stationSwitch}>
-      <SearchBar value={search} placeholder={t('common.search')} onChange={setSearch} />
+      <SearchBar defaultValue={search} placeholder={t('common.search')} onChange={setSearch} />
       <QueryView query={query}>
         {({ eligible, excluded }) => (
           <VirtualList

@@ -82,7 +82,7 @@ export function SwapOptionList({ offered, options }: SwapOptions): ReactNode {
                 detail={t('swaps.propose.optionCount', { count: options.length })}
               >
                 <SearchBar
-                  value={search}
+                  defaultValue={search}
                   placeholder={t('swaps.propose.search')}
                   onChange={setSearch}
                 />

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GridButton } from '../../../components/common/GridButton';
 import { Icon } from '../../../components/common/Icon';
 import { StatusBadge } from '../../../components/common/StatusBadge';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import { TOUCH_TARGET } from '../../../constants/dimensions';
+import { i18n } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { MatrixRow } from '../../../services/compliance';
 import type { Course } from '../../../services/courses';
@@ -14,7 +16,6 @@ import { getCellAppearance } from '../cellAppearance';
 import { NAME_COLUMN_WIDTH } from '../useMatrixColumns';
 
 function GridCell({ row, course }: { row: MatrixRow; course: Course }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const cell = row.cells.find(({ courseId }) => courseId === course.id);
   if (!cell) {
@@ -26,10 +27,10 @@ function GridCell({ row, course }: { row: MatrixRow; course: Course }): ReactNod
   }
 
   const { certificationId } = cell;
-  const label = t(`training.statuses.${cell.status}`);
+  const label = i18n.t(`training.statuses.${cell.status}`);
   return (
-    <Touchable
-      aria-label={joinDetails(row.displayName, course.name, label)}
+    <GridButton
+      label={joinDetails(row.displayName, course.name, label)}
       style={styles.cell}
       onPress={() =>
         certificationId
@@ -45,7 +46,7 @@ function GridCell({ row, course }: { row: MatrixRow; course: Course }): ReactNod
       ) : (
         <StatusBadge {...getCellAppearance(cell)} label={label} />
       )}
-    </Touchable>
+    </GridButton>
   );
 }
 

@@ -8,7 +8,6 @@ import { QueryList } from '../../../components/QueryList';
 import { QueryView } from '../../../components/QueryView';
 import { useComplianceSummary, useTrainingMatrix } from '../../../hooks/compliance';
 import { useActiveCourses, useCourses } from '../../../hooks/courses';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useHasLargeText, useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useStationFilter } from '../../../hooks/useStationFilter';
 import type { MatrixQuery } from '../../../services/compliance';
@@ -28,9 +27,10 @@ function MatrixContent({ courses }: { courses: Course[] }): ReactNode {
   const showsCards = useLayoutSize() === 'compact' || hasLargeText;
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState<Pick<MatrixQuery, 'isCompliant'>>({});
-  const matrix = useTrainingMatrix({ ...filters, stationId, search: useDebouncedValue(search) });
+  const matrix = useTrainingMatrix({ ...filters, stationId, search });
   const { data: summary } = useComplianceSummary(stationId);
   const columns = useMatrixColumns(courses);
+  const showsGrid = !showsCards && columns.isMeasured;
   const complianceOptions = [
     { value: 'false', label: t('training.compliance.nonCompliant') },
     { value: 'true', label: t('training.compliance.compliant') },
@@ -42,7 +42,11 @@ function MatrixContent({ courses }: { courses: Course[] }): ReactNode {
       onLayout={event => columns.setWidth(event.nativeEvent.layout.width)}
     >
       <PendingSheetsNotice />
-      <SearchBar value={search} placeholder={t('members.searchPlaceholder')} onChange={setSearch}>
+      <SearchBar
+        defaultValue={search}
+        placeholder={t('members.searchPlaceholder')}
+        onChange={setSearch}
+      >
         <FilterButton
           groups={[
             {
@@ -55,25 +59,27 @@ function MatrixContent({ courses }: { courses: Course[] }): ReactNode {
           onChange={setFilters}
         />
       </SearchBar>
-      {!showsCards && <MatrixHeader columns={columns} summary={summary} />}
-      <QueryList
-        query={matrix}
-        emptyState={<NoMatchState />}
-        ListHeaderComponent={
-          showsCards && summary ? (
-            <View style={styles.summary}>
-              <ComplianceCard summary={summary} />
-            </View>
-          ) : null
-        }
-        renderRow={row =>
-          showsCards ? (
-            <MatrixCardRow row={row} />
-          ) : (
-            <MatrixGridRow row={row} courses={columns.courses} />
-          )
-        }
-      />
+      {showsGrid && <MatrixHeader columns={columns} summary={summary} />}
+      {(showsCards || showsGrid) && (
+        <QueryList
+          query={matrix}
+          emptyState={<NoMatchState />}
+          ListHeaderComponent={
+            showsCards && summary ? (
+              <View style={styles.summary}>
+                <ComplianceCard summary={summary} />
+              </View>
+            ) : null
+          }
+          renderRow={row =>
+            showsCards ? (
+              <MatrixCardRow row={row} />
+            ) : (
+              <MatrixGridRow row={row} courses={columns.courses} />
+            )
+          }
+        />
+      )}
     </View>
   );
 }

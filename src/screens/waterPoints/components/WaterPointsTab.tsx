@@ -6,7 +6,6 @@ import { SearchBar } from '../../../components/common/SearchBar';
 import { NoMatchState } from '../../../components/EmptyState';
 import { QueryView } from '../../../components/QueryView';
 import { ListSkeleton } from '../../../components/skeletons/ListSkeleton';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useWaterPoints } from '../../../hooks/waterPoints';
 import type { WaterPoint } from '../../../services/waterPoints';
@@ -31,9 +30,8 @@ export function WaterPointsTab(): ReactNode {
   const view = usePreventionView(WATER_POINT_VIEWS);
   const isExpanded = useLayoutSize() === 'expanded';
   const [prefersMap, setPrefersMap] = useState<boolean>();
-  const [typedSearch, setTypedSearch] = useState('');
+  const [search, setSearch] = useState('');
   const [filters, setFilters] = useState<WaterPointFilters>({});
-  const search = useDebouncedValue(typedSearch);
   const showsMap = prefersMap ?? (view === 'all' && search === '');
   const query = useWaterPoints(filters.archived);
   const matchingPoints = useMemo(
@@ -72,9 +70,9 @@ export function WaterPointsTab(): ReactNode {
     <TabLayout
       searchBar={
         <SearchBar
-          value={typedSearch}
+          defaultValue={search}
           placeholder={t('waterPoints.searchPlaceholder')}
-          onChange={setTypedSearch}
+          onChange={setSearch}
         >
           <WaterPointFilterButton filters={filters} onChange={setFilters} />
           {!isExpanded && (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
-import { createThemedStyles } from '../../../hooks/useAppTheme';
+import { createThemedStyles } from '../../hooks/useAppTheme';
 
 interface GridButtonProps {
   label: string;
@@ -9,7 +9,7 @@ interface GridButtonProps {
   children: ReactNode;
 }
 
-/** A Touchable without the ripple, which is costly for the hundred buttons of a month. */
+/** A Touchable without the ripple, which is costly for the hundred buttons of a grid. */
 export function GridButton({ label, style, onPress, children }: GridButtonProps): ReactNode {
   const styles = useStyles();
   return (
