@@ -1,4 +1,3 @@
-import { constants, getPriority, setPriority } from 'node:os';
 import { ApiError } from '../http/errors.ts';
 
 /** Each input and result must be serializable with the structured clone algorithm. */
@@ -26,8 +25,6 @@ async function handleTask(handlers: TaskHandlers, { name, input }: Task): Promis
 
 /** Answers the tasks of `createTaskRunner`. Call it from the child process's entry point. */
 export function serveTasks(handlers: TaskHandlers): void {
-  // On a busy host, the server's requests come before a document or an import.
-  setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
   process.on('message', (task: Task) => {
     void handleTask(handlers, task).then(reply => process.send?.(reply));
   });

@@ -1,4 +1,5 @@
 import { fork, type ChildProcess } from 'node:child_process';
+import { constants, getPriority, setPriority } from 'node:os';
 import { ApiError } from '../http/errors.ts';
 import { createConcurrencyLimit } from './concurrencyLimit.ts';
 import type { Task, TaskHandlers, TaskReply } from './serveTasks.ts';
@@ -6,6 +7,8 @@ import type { Task, TaskHandlers, TaskReply } from './serveTasks.ts';
 const TASK_TIMEOUT_MS = 60_000;
 const IDLE_TIMEOUT_MS = 30_000;
 const MAX_HEAP_MEGABYTES = 1536;
+/** On a busy host, requests come before a document or an import. Only root may raise a priority. */
+const CHILD_PRIORITY = Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL);
 
 /** The child process was ended by a signal, as it is when a task exceeds its time or memory. */
 export class TaskKilledError extends Error {}
@@ -27,6 +30,7 @@ function startProcess(entryUrl: URL): ChildProcess {
     serialization: 'advanced',
     execArgv: [...process.execArgv, `--max-old-space-size=${MAX_HEAP_MEGABYTES}`],
   });
+  if (child.pid) setPriority(child.pid, CHILD_PRIORITY);
   // It does not delay a shutdown, and exits by itself when the channel closes.
   child.unref();
   child.channel?.unref();

@@ -41,8 +41,11 @@ export async function buildPpeReport(
   const { stationId, itemId, language, translate } = request;
   if (itemId) return buildPpeHistoryReport(context, itemId, request);
 
-  const careTotals = await selectCareTotalsByItem(context.db, request);
-  const items = (await findPpeItems(context, { stationId })).filter(
+  const [stationItems, careTotals] = await Promise.all([
+    findPpeItems(context, { stationId }),
+    selectCareTotalsByItem(context.db, request),
+  ]);
+  const items = stationItems.filter(
     item =>
       canManageItem(context.actor, item) &&
       (item.status !== 'retired' || item.memberId !== null || careTotals.has(item.id)),
