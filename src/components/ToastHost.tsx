@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -39,7 +39,7 @@ function displayToast(content: ToastContent): void {
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const layoutSize = useLayoutSize();
-  useEffect(() => subscribeToToasts(displayToast), []);
+  useLayoutEffect(() => subscribeToToasts(displayToast), []);
   return (
     <Toast
       config={TOAST_CONFIG}

@@ -14,8 +14,8 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 // pg reads the default user from $USER, which service managers and CI often leave unset.
 pg.defaults.user ??= userInfo().username;
 
-/** A new connection has no prepared statement or cached plan, so a few stay open when idle. */
-const PERSISTENT_CONNECTION_COUNT = 4;
+/** With this many connections busy, a parallel query would only compete with them for a core. */
+const BUSY_CONNECTION_COUNT = 4;
 
 /** Unscoped access that bypasses row-level security. Department code gets a context instead. */
 export interface Database {
@@ -24,9 +24,8 @@ export interface Database {
   db: Kysely<DB>;
 }
 
-/** True when one of the persistent connections is neither in use nor awaited. */
 export function hasSpareConnection({ pool }: Database): boolean {
-  return pool.totalCount - pool.idleCount + pool.waitingCount < PERSISTENT_CONNECTION_COUNT;
+  return pool.totalCount - pool.idleCount + pool.waitingCount < BUSY_CONNECTION_COUNT;
 }
 
 export async function connectDatabase(
@@ -36,9 +35,10 @@ export async function connectDatabase(
 ): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: url,
-    min: PERSISTENT_CONNECTION_COUNT,
     max: maxConnectionCount,
-    // Replacing a connection frees the prepared statements that are no longer used.
+    // A new connection has no prepared statement or cached plan, so idle ones stay open. Replacing
+    // each one daily frees the statements that are no longer used.
+    idleTimeoutMillis: 0,
     maxLifetimeSeconds: 86_400,
     pipeline: true,
     connectionTimeoutMillis: 10_000,

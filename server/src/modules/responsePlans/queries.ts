@@ -6,7 +6,7 @@ import {
   type Updateable,
 } from 'kysely';
 import { isAnyOf, NEXT_VERSION } from '../../db/expressions.ts';
-import { selectPage, type Page } from '../../db/pagination.ts';
+import { selectPageByIds, type Page } from '../../db/pagination.ts';
 import type { DB, ResponsePlans } from '../../db/schema.generated.ts';
 import type { Contact } from '../buildings/schemas.ts';
 import type { MediaFile } from '../media/schemas.ts';
@@ -78,11 +78,13 @@ export function selectPlanPage(
   db: Kysely<DB>,
   { archived = false, ...page }: ResponsePlanListQuery,
 ): Promise<Page<PlanRow>> {
-  const query = buildPlanQuery(db)
+  const idQuery = db
+    .selectFrom('responsePlans')
+    .select('id')
     .where('archived', '=', archived)
     .orderBy(sql`normalize_search_text(title)`)
     .orderBy('id');
-  return selectPage(query, page);
+  return selectPageByIds(db, idQuery, buildPlanQuery(db), page);
 }
 
 export function selectPlan(db: Kysely<DB>, id: string): Promise<PlanRow | undefined> {
