@@ -2,6 +2,7 @@
 import 'dayjs/locale/fr-ca';
 import { getLanguage, i18n } from '../i18n';
 import { isMultiDay, parseWallClock, toCalendarDate, type CalendarDate } from './calendarDate';
+import { memoizeText } from './memoizeText';
 
 function formatWithPatterns(value: string, frenchPattern: string, englishPattern: string): string {
   const date = parseWallClock(value);
@@ -10,6 +11,14 @@ function formatWithPatterns(value: string, frenchPattern: string, englishPattern
     .locale('fr-ca')
     .format(date.date() === 1 ? frenchPattern.replace('D', 'D[er]') : frenchPattern);
 }
+
+const formatDayOfDate = memoizeText((date: CalendarDate) =>
+  formatWithPatterns(date, 'dddd D MMMM', 'dddd, MMMM D'),
+);
+
+const joinTimes = memoizeText((start: string, end: string) =>
+  i18n.t('common.timeRange', { start, end }),
+);
 
 /** `15 janvier 2027` */
 export function formatDate(value: string): string {
@@ -28,7 +37,7 @@ export function formatDayAndMonth(value: string): string {
 
 /** `vendredi 15 janvier` */
 export function formatDay(value: string): string {
-  return formatWithPatterns(value, 'dddd D MMMM', 'dddd, MMMM D');
+  return formatDayOfDate(toCalendarDate(value));
 }
 
 /** `janv. 2027` */
@@ -97,7 +106,7 @@ export function formatTimeRange(start: string, end: string): string {
   if (start.includes('T') && isMultiDay(start, end)) {
     return formatDateRange(toCalendarDate(start), toCalendarDate(end));
   }
-  return i18n.t('common.timeRange', { start: formatTime(start), end: formatTime(end) });
+  return joinTimes(formatTime(start), formatTime(end));
 }
 
 /** `vendredi 18 h au lundi 6 h` */

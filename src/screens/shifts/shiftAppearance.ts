@@ -2,6 +2,7 @@ import type { IconName } from '../../components/common/Icon';
 import type { Tone } from '../../constants/colors';
 import { i18n } from '../../i18n';
 import type { RequiredSkill, ShiftSummary, ShiftType } from '../../services/shifts';
+import { memoizeText } from '../../utils/memoizeText';
 
 const DAY_SHIFT_START_TIMES = { from: '04:00', until: '16:00' };
 
@@ -33,7 +34,11 @@ export function getShiftTone(shift: ShiftSummary): Tone {
   return vacancyCount > 0 ? getVacancyTone(vacancyCount) : 'neutral';
 }
 
+const formatSlotCounts = memoizeText((filledCount: number, slotCount: number) =>
+  i18n.t('shifts.staffing', { filledCount, slotCount }),
+);
+
 /** `3 sur 4` */
 export function formatStaffing({ filledCount, slotCount }: ShiftSummary): string {
-  return i18n.t('shifts.staffing', { filledCount, slotCount });
+  return formatSlotCounts(filledCount, slotCount);
 }

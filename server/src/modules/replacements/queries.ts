@@ -21,7 +21,7 @@ import { isInBlockOf } from '../../db/shiftBlocks.ts';
 export const ACTIVE_STATUSES: ReplacementStatus[] = ['open', 'offered'];
 
 /** Has no parameter, so that a reused plan can use the partial index on these statuses. */
-const IS_ACTIVE = sql<boolean>`replacement_requests.status IN (${sql.join(ACTIVE_STATUSES.map(sql.lit))})`;
+const IS_ACTIVE = sql<boolean>`replacement_requests.status IN (${sql.join(ACTIVE_STATUSES.map(status => sql.lit(status)))})`;
 
 export interface RequestRecord extends Selectable<ReplacementRequests> {
   stationId: string;
