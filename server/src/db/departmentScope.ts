@@ -2,7 +2,7 @@ import { sql, type Kysely, type RawBuilder } from 'kysely';
 import type { DepartmentContext, Dependencies } from '../context.ts';
 import { hasSpareConnection } from './database.ts';
 import type { DB } from './schema.generated.ts';
-import { runInTransaction } from './transaction.ts';
+import { runInReadOnlyTransaction, runInTransaction } from './transaction.ts';
 
 interface DepartmentScope<Id = string> {
   departmentId: Id;
@@ -45,7 +45,7 @@ export function createDepartmentContext(
   const readInParallel: DepartmentContext['readInParallel'] = read => {
     // Waiting for a connection while holding one could exhaust the pool.
     if (!hasSpareConnection(database)) return read(db);
-    return runInTransaction(database, async parallelDb => {
+    return runInReadOnlyTransaction(database, async parallelDb => {
       await applyDepartmentScope(parallelDb, { departmentId: department.id, now });
       return read(parallelDb);
     });

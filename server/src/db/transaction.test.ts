@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { createEmail } from '../../test/testDepartment.ts';
 import { setUpTestServer } from '../../test/testServer.ts';
 import { upsertAccount } from '../modules/auth/queries.ts';
-import { runInTransaction } from './transaction.ts';
+import { runInReadOnlyTransaction, runInTransaction } from './transaction.ts';
 
 const server = setUpTestServer();
 
@@ -33,6 +33,25 @@ test('a transaction whose failed query was caught does not report success', asyn
   );
 
   await expect(transaction).rejects.toThrow('rolled back');
+});
+
+test('a read-only transaction refuses a write', async () => {
+  const transaction = runInReadOnlyTransaction(server.dependencies.database, db =>
+    upsertAccount(db, createEmail(), new Date()),
+  );
+
+  await expect(transaction).rejects.toThrow('read-only transaction');
+});
+
+test.each([
+  ['succeeds', sql`SELECT 1`],
+  ['fails', sql`SELECT 1 / 0`],
+])('a read-only transaction that %s releases its connection', async (_outcome, query) => {
+  const { database } = server.dependencies;
+
+  await Promise.allSettled([runInReadOnlyTransaction(database, db => query.execute(db))]);
+
+  await expect.poll(() => database.pool.totalCount - database.pool.idleCount).toBe(0);
 });
 
 test('queries that start together each get their own rows', async () => {

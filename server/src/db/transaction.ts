@@ -11,6 +11,7 @@ import type { DB } from './schema.generated.ts';
  */
 async function runOnClient<Result>(
   client: pg.PoolClient,
+  beginStatement: string,
   callback: (db: Kysely<DB>) => Promise<Result>,
 ): Promise<Result> {
   let hasEnded = false;
@@ -23,11 +24,20 @@ async function runOnClient<Result>(
   };
   const db = createQueryBuilder(() => Promise.resolve(connection));
   try {
-    const [, result] = await Promise.all([client.query('BEGIN'), callback(db)]);
+    const [, result] = await Promise.all([client.query(beginStatement), callback(db)]);
     return result;
   } finally {
     hasEnded = true;
   }
+}
+
+/** Never rejects: a connection on which `endStatement` fails is closed instead of being reused. */
+async function endAndRelease(client: pg.PoolClient, endStatement: string): Promise<void> {
+  const isBroken = await client.query(endStatement).then(
+    () => false,
+    () => true,
+  );
+  client.release(isBroken);
 }
 
 /**
@@ -40,18 +50,27 @@ export async function runInTransaction<Result>(
 ): Promise<Result> {
   const client = await pool.connect();
   try {
-    const result = await runOnClient(client, callback);
+    const result = await runOnClient(client, 'BEGIN', callback);
     const { command } = await client.query('COMMIT');
     if (command === 'ROLLBACK')
       throw new Error('A query failed, so the transaction was rolled back');
     client.release();
     return result;
   } catch (error) {
-    const isBroken = await client.query('ROLLBACK').then(
-      () => false,
-      () => true,
-    );
-    client.release(isBroken);
+    await endAndRelease(client, 'ROLLBACK');
     throw error;
+  }
+}
+
+/** Has no write to lose, so it resolves without waiting for the end of the transaction. */
+export async function runInReadOnlyTransaction<Result>(
+  { pool }: Database,
+  callback: (db: Kysely<DB>) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    return await runOnClient(client, 'BEGIN READ ONLY', callback);
+  } finally {
+    void endAndRelease(client, 'COMMIT');
   }
 }

@@ -3,7 +3,7 @@ import type { Kysely } from 'kysely';
 import type { Dependencies, MemberContext, Session } from '../../context.ts';
 import { createDepartmentContext } from '../../db/departmentScope.ts';
 import type { DB } from '../../db/schema.generated.ts';
-import { runInTransaction } from '../../db/transaction.ts';
+import { runInReadOnlyTransaction, runInTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../http/errors.ts';
 import { applyMembershipScope, selectSession } from './queries.ts';
 import { ACCESS_TOKEN, verifyToken } from './tokens.ts';
@@ -36,8 +36,9 @@ export async function runAsMember<Result>(
   const { database, clock } = dependencies;
   const sessionId = readSessionId(dependencies, request);
   const departmentId = request.get('X-Department-Id');
+  const runTransaction = request.method === 'GET' ? runInReadOnlyTransaction : runInTransaction;
 
-  return runInTransaction(database, async db => {
+  return runTransaction(database, async db => {
     const now = clock.getNow();
     const [membership, ...others] = await applyMembershipScope(db, {
       sessionId,
