@@ -1,5 +1,5 @@
 /** For a pure function whose inputs are few, since no result is ever evicted. */
-export function memoize<Result extends object | string>(
+export function memoizeFunction<Result extends object | string>(
   compute: (input: string) => Result,
 ): (input: string) => Result {
   const results = new Map<string, Result>();

@@ -1,11 +1,13 @@
 // Does what Kysely's CamelCasePlugin does, without copying each query tree and JSON value.
 import type { UnknownRow } from 'kysely';
 import type pg from 'pg';
-import { memoize } from '../memoize.ts';
+import { memoizeFunction } from '../memoize.ts';
 
-export const toSnakeCase = memoize(name => name.replace(/(?<=[^A-Z])[A-Z]/g, '_$&').toLowerCase());
+export const toSnakeCase = memoizeFunction(name =>
+  name.replace(/(?<=[^A-Z])[A-Z]/g, '_$&').toLowerCase(),
+);
 
-const toCamelCase = memoize(name =>
+const toCamelCase = memoizeFunction(name =>
   name.replace(/(?<=.)_(.)/g, (_match, letter: string) => letter.toUpperCase()),
 );
 

@@ -1,7 +1,7 @@
 // Zone rules come from moment-timezone because those of Node and PostgreSQL are outdated for
 // several Canadian zones. Never use Intl or AT TIME ZONE for these conversions.
 import moment from 'moment-timezone';
-import { memoize } from '../memoize.ts';
+import { memoizeFunction } from '../memoize.ts';
 import { addDays, type CalendarDate } from './calendarDate.ts';
 import { DAY_MS, MINUTE_MS, type TimeRange } from './duration.ts';
 
@@ -15,7 +15,7 @@ export interface OffsetTransition {
 
 const OFFSET_SUFFIX = /(Z|[+-]\d\d:\d\d)$/;
 
-const getZone = memoize((timeZone): moment.MomentZone => {
+const getZone = memoizeFunction((timeZone): moment.MomentZone => {
   const zone = moment.tz.zone(timeZone);
   if (!zone) throw new Error(`Unknown timeZone "${timeZone}"`);
   return zone;

@@ -3,7 +3,7 @@ import type { ShiftTemplate } from '../../services/shiftTemplates';
 import { toCalendarDate } from '../../utils/calendarDate';
 import { formatTimeRange } from '../../utils/dateFormat';
 import { buildRange, isSameRange, type LocalRange } from '../../utils/localRange';
-import { preventLineBreaks } from '../../utils/text';
+import { compareCodeUnits, preventLineBreaks } from '../../utils/text';
 
 /** A column of the availability grid. */
 export interface Block {
@@ -32,7 +32,7 @@ function isSplitInTwo(block: Block, blocks: Block[]): boolean {
 export function listBlocks(templates: ShiftTemplate[], stationIds: string[]): Block[] {
   const blocks = templates
     .filter(({ stationId }) => stationIds.includes(stationId))
-    .sort((a, b) => a.startTime.localeCompare(b.startTime) || a.name.length - b.name.length)
+    .sort((a, b) => compareCodeUnits(a.startTime, b.startTime) || a.name.length - b.name.length)
     .map(({ name, startTime, endTime }) => ({
       key: `${startTime}-${endTime}`,
       label: `${name}, ${preventLineBreaks(formatTimeRange(startTime, endTime))}`,

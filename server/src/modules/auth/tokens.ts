@@ -2,7 +2,7 @@ import { createSecretKey } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { z } from 'zod';
 import { ApiError } from '../../http/errors.ts';
-import { memoize } from '../../memoize.ts';
+import { memoizeFunction } from '../../memoize.ts';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../time/duration.ts';
 
 /** A token is valid only for the `audience` that it was signed for. */
@@ -29,7 +29,7 @@ export const REFRESH_TOKEN: TokenType<{ sessionId: string; generation: number }>
   claimsSchema: z.object({ sessionId: z.uuid(), generation: z.int() }),
 };
 
-const getSecretKey = memoize(authSecret => createSecretKey(authSecret, 'utf8'));
+const getSecretKey = memoizeFunction(authSecret => createSecretKey(authSecret, 'utf8'));
 
 function toEpochSeconds(instant: Date): number {
   return Math.floor(instant.getTime() / 1000);

@@ -52,6 +52,7 @@ export async function inviteMember(context: MemberContext, id: string): Promise<
 
 /** Skips the members who cannot be invited or already are, so that a retry sends nothing twice. */
 export async function inviteMembers(context: MemberContext, ids: string[]): Promise<void> {
+  // Throws 404 for an unknown id, which the filter below would skip.
   await getMembers(context, ids);
   for (const member of await selectMembers(context.db, { ids, active: true, isInvitable: true })) {
     await queueInvitation(context, member);

@@ -7,6 +7,7 @@ import { useFormField } from '../../../hooks/useFormField';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { Rotation } from '../../../services/rotations';
 import { toggleValue } from '../../../utils/options';
+import { compareCodeUnits } from '../../../utils/text';
 import { formatTemplateDetails } from '../../shiftTemplates/templateText';
 import { takesOneTemplate, type RotationFormValues } from '../rotationForm';
 import { OptionList } from './OptionList';
@@ -34,7 +35,7 @@ export function TemplatesField({
     setValue(
       templates
         .filter(({ id }) => ids.includes(id))
-        .sort((first, second) => first.startTime.localeCompare(second.startTime))
+        .sort((first, second) => compareCodeUnits(first.startTime, second.startTime))
         .map(
           ({ id }) =>
             entries.find(entry => entry.templateId === id) ?? { templateId: id, dayIndexes: [] },
