@@ -13,7 +13,7 @@ export type AppendEntry = (
 export function createArchiveStream(
   writeEntries: (appendEntry: AppendEntry) => Promise<void>,
 ): Readable {
-  const archive = new ZipArchive({ zlib: { level: 1 } });
+  const archive = new ZipArchive();
   const controller = new AbortController();
   const { signal } = controller;
   archive.on('close', () => controller.abort());
