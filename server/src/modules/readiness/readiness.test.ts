@@ -43,6 +43,13 @@ test('a slot whose member lacks its skill is an issue', async () => {
   ]);
 });
 
+test('with several stations, only the slot whose member lacks its skill is an issue', async () => {
+  await department.addStation();
+  await addStaffedShift(department, member, PUMP_SLOT);
+  const { shift } = await addStaffedShift(department, await department.addMember(), PUMP_SLOT);
+  expect(await listIssues()).toMatchObject([{ kind: 'skill', id: shift.id }]);
+});
+
 test.each([
   ['2027-01-11', 1],
   ['2027-01-12', 0],
