@@ -1,6 +1,6 @@
 import type { Insertable, Kysely, Selectable, SelectQueryBuilder } from 'kysely';
 import { isAnyOf } from '../../db/expressions.ts';
-import { selectPage, type Page, type PageQuery } from '../../db/pagination.ts';
+import { selectPage, TOTAL_COUNT, type Page, type PageQuery } from '../../db/pagination.ts';
 import type { Alerts, DB } from '../../db/schema.generated.ts';
 
 export type AlertRow = Selectable<Alerts>;
@@ -46,7 +46,7 @@ export function selectUnreadAlerts(
   limit: number,
 ): Promise<(AlertRow & { totalCount: number })[]> {
   return buildUnreadAlertsQuery(db)
-    .select(({ fn }) => fn.countAll<number>().over().as('totalCount'))
+    .select(TOTAL_COUNT)
     .where('memberId', '=', memberId)
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')

@@ -5,7 +5,7 @@ import {
   type SelectQueryBuilder,
   type Updateable,
 } from 'kysely';
-import { isAnyOf, matchesSearch, NEXT_VERSION } from '../../db/expressions.ts';
+import { matchesSearch, NEXT_VERSION } from '../../db/expressions.ts';
 import { selectPageByIds, TOTAL_COUNT, type Page, type PageQuery } from '../../db/pagination.ts';
 import type { Buildings, DB } from '../../db/schema.generated.ts';
 import { applySort, type SortExpressions } from '../../db/sorting.ts';
@@ -51,8 +51,8 @@ function buildDetailQuery(db: Kysely<DB>): SelectQueryBuilder<DB, 'buildings', B
     .$narrowType<{ contacts: Contact[] }>();
 }
 
-export function selectBuildings(db: Kysely<DB>, ids: string[]): Promise<BuildingRow[]> {
-  return buildDetailQuery(db).where(isAnyOf('id', ids)).execute();
+export function selectBuilding(db: Kysely<DB>, id: string): Promise<BuildingRow | undefined> {
+  return buildDetailQuery(db).where('id', '=', id).executeTakeFirst();
 }
 
 export function selectBuildingPage(

@@ -10,8 +10,8 @@ import {
   insertBuilding,
   lockBuildingRow,
   refreshLastInspection,
+  selectBuilding,
   selectBuildingPage,
-  selectBuildings,
   updateBuildingRow,
   type BuildingRow,
 } from './queries.ts';
@@ -47,7 +47,7 @@ export async function listBuildings(
 }
 
 export async function getBuilding(context: DepartmentContext, id: string): Promise<Building> {
-  const [row] = await selectBuildings(context.db, [id]);
+  const row = await selectBuilding(context.db, id);
   return toBuilding(requireFound(row, 'building', id), getToday(context));
 }
 

@@ -10,16 +10,11 @@ import {
   type SlotStaffingRow,
 } from './summaryQueries.ts';
 
-export type StaffedShift = ShiftRow & ShiftSummary & { slots: Slot[] };
+type StaffedShift = ShiftRow & ShiftSummary & { slots: Slot[] };
 
 function countSlotsBySkill(slots: Slot[]): RequiredSkill[] {
-  const counts: RequiredSkill[] = [];
-  for (const { skill } of slots) {
-    const entry = counts.find(other => other.skill === skill);
-    if (entry) entry.count += 1;
-    else counts.push({ skill, count: 1 });
-  }
-  return counts;
+  const slotsBySkill = groupBy(slots, slot => slot.skill);
+  return [...slotsBySkill].map(([skill, group]) => ({ skill, count: group.length }));
 }
 
 /** A slot's active assignments never overlap, so it is filled when their durations add up. */
@@ -34,12 +29,11 @@ function listSlots({ start, end }: ShiftRow, rows: SlotStaffingRow[]): Slot[] {
 }
 
 function listCrew(rows: SlotStaffingRow[]): ShiftSummary['crew'] {
-  const crew: ShiftSummary['crew'] = [];
+  const crew = new Map<string, ShiftSummary['crew'][number]>();
   for (const { memberId, displayName } of rows) {
-    const isListed = crew.some(member => member.memberId === memberId);
-    if (memberId && displayName && !isListed) crew.push({ memberId, displayName });
+    if (memberId && displayName) crew.set(memberId, { memberId, displayName });
   }
-  return crew;
+  return [...crew.values()];
 }
 
 function addStaffing(shift: ShiftRow, rows: SlotStaffingRow[], actor: Actor): StaffedShift {
