@@ -31,7 +31,7 @@ export function QueryPlaceholder({
   );
 }
 
-interface QueryViewProps<Data> extends QueryPlaceholderProps {
+export interface QueryViewProps<Data> extends QueryPlaceholderProps {
   query: QueryState<Data>;
   children(data: Data): ReactNode;
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { QueryView } from '../../../components/QueryView';
+import { QueryPane } from '../../../components/QueryPane';
 import { useLeave } from '../../../hooks/leaves';
 import { useMainAction } from '../../../hooks/useMainAction';
 import { LeaveButtons } from './LeaveButtons';
@@ -11,20 +10,13 @@ export function LeavePane({ leaveId }: { leaveId: string }): ReactNode {
   const query = useLeave(leaveId);
   useMainAction(query.data?.actions.includes('approve') ?? false);
   return (
-    <ScrollView style={styles.pane} contentContainerStyle={styles.content}>
-      <QueryView query={query}>
-        {leave => (
-          <>
-            <LeaveDetails leave={leave} />
-            {leave.actions.length > 0 && <LeaveButtons leave={leave} />}
-          </>
-        )}
-      </QueryView>
-    </ScrollView>
+    <QueryPane query={query}>
+      {leave => (
+        <>
+          <LeaveDetails leave={leave} />
+          {leave.actions.length > 0 && <LeaveButtons leave={leave} />}
+        </>
+      )}
+    </QueryPane>
   );
 }
-
-const styles = StyleSheet.create({
-  pane: { flex: 1 },
-  content: { gap: 16, paddingBottom: 24 },
-});

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { QueryView } from '../../../components/QueryView';
+import { QueryPane } from '../../../components/QueryPane';
 import { useReplacement } from '../../../hooks/replacements';
 import { needsAnswer } from '../replacementStage';
 import { OfferButtons } from './OfferButtons';
@@ -13,30 +12,23 @@ import { Timeline } from './Timeline';
 export function ReplacementPane({ replacementId }: { replacementId: string }): ReactNode {
   const query = useReplacement(replacementId);
   return (
-    <ScrollView style={styles.pane} contentContainerStyle={styles.content}>
-      <QueryView query={query}>
-        {replacement => (
-          <>
-            {needsAnswer(replacement) ? (
-              <>
-                <OfferDetails replacement={replacement} />
-                <OfferButtons replacement={replacement} size="large" />
-              </>
-            ) : (
-              <>
-                <RequestDetails replacement={replacement} />
-                <RequestButtons replacement={replacement} />
-              </>
-            )}
-            <Timeline replacement={replacement} />
-          </>
-        )}
-      </QueryView>
-    </ScrollView>
+    <QueryPane query={query}>
+      {replacement => (
+        <>
+          {needsAnswer(replacement) ? (
+            <>
+              <OfferDetails replacement={replacement} />
+              <OfferButtons replacement={replacement} size="large" />
+            </>
+          ) : (
+            <>
+              <RequestDetails replacement={replacement} />
+              <RequestButtons replacement={replacement} />
+            </>
+          )}
+          <Timeline replacement={replacement} />
+        </>
+      )}
+    </QueryPane>
   );
 }
-
-const styles = StyleSheet.create({
-  pane: { flex: 1 },
-  content: { gap: 16, paddingBottom: 24 },
-});
